@@ -23,6 +23,9 @@ export function stepsOf(exercise: Exercise): string[] {
 }
 
 /** The family's faults or tips that apply to this variant. */
-export function applyingTo<Entry extends { only?: readonly string[] }>(exercise: Exercise, entries: readonly Entry[]): Entry[] {
+export function applyingTo<Entry extends { only?: readonly string[] }>(
+  exercise: Exercise,
+  entries: readonly Entry[],
+): Entry[] {
   return entries.filter(entry => entry.only?.includes(exercise.implement) ?? true);
 }

@@ -1,7 +1,27 @@
 export const MUSCLES = [
-  'chest', 'frontDelts', 'sideDelts', 'rearDelts', 'rotatorCuff', 'biceps', 'triceps', 'forearms',
-  'lats', 'upperBack', 'traps', 'lowerBack', 'neck', 'abs', 'obliques',
-  'glutes', 'abductors', 'adductors', 'hipFlexors', 'quads', 'hamstrings', 'calves', 'shins',
+  'chest',
+  'frontDelts',
+  'sideDelts',
+  'rearDelts',
+  'rotatorCuff',
+  'biceps',
+  'triceps',
+  'forearms',
+  'lats',
+  'upperBack',
+  'traps',
+  'lowerBack',
+  'neck',
+  'abs',
+  'obliques',
+  'glutes',
+  'abductors',
+  'adductors',
+  'hipFlexors',
+  'quads',
+  'hamstrings',
+  'calves',
+  'shins',
 ] as const;
 export type Muscle = (typeof MUSCLES)[number];
 
@@ -55,19 +75,56 @@ export const PATTERNS = [
 ] as const;
 export type Pattern = (typeof PATTERNS)[number];
 
-export const IMPLEMENTS = ['none', 'dumbbell', 'barbell', 'kettlebell', 'plate', 'smith', 'band', 'roller', 'strap'] as const;
+export const IMPLEMENTS = [
+  'none',
+  'dumbbell',
+  'barbell',
+  'kettlebell',
+  'plate',
+  'smith',
+  'band',
+  'roller',
+  'strap',
+] as const;
 export type Implement = (typeof IMPLEMENTS)[number];
 
 /** Things outside the seven toggles. A wall, chair, step, towel, door, rack or the outdoors is assumed. */
 export const EXTRAS = [
-  'pullUpBar', 'dipBars', 'lowBar', 'jumpRope', 'bike', 'rower', 'treadmill', 'ezBar', 'trapBar', 'landmine',
-  'abWheel', 'stabilityBall', 'medicineBall', 'plyoBox',
+  'pullUpBar',
+  'dipBars',
+  'lowBar',
+  'jumpRope',
+  'bike',
+  'rower',
+  'treadmill',
+  'ezBar',
+  'trapBar',
+  'landmine',
+  'abWheel',
+  'stabilityBall',
+  'medicineBall',
+  'plyoBox',
 ] as const;
 export type Extra = (typeof EXTRAS)[number];
 
 /** The lowest position that the move reaches: a burpee is `plank`, a wall or incline push-up is `standing`. */
-export const RAISED_POSITIONS = ['standing', 'seated', 'reclined', 'benchSupine', 'benchProne', 'hanging'] as const;
-export const FLOOR_POSITIONS = ['floorSeated', 'kneeling', 'allFours', 'plank', 'supine', 'prone', 'sideLying'] as const;
+export const RAISED_POSITIONS = [
+  'standing',
+  'seated',
+  'reclined',
+  'benchSupine',
+  'benchProne',
+  'hanging',
+] as const;
+export const FLOOR_POSITIONS = [
+  'floorSeated',
+  'kneeling',
+  'allFours',
+  'plank',
+  'supine',
+  'prone',
+  'sideLying',
+] as const;
 export type Position = (typeof RAISED_POSITIONS)[number] | (typeof FLOOR_POSITIONS)[number];
 
 export const JOINTS = ['knee', 'lowBack', 'shoulder', 'wrist', 'elbow', 'neck', 'hip', 'ankle'] as const;

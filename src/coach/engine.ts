@@ -24,7 +24,11 @@ export type Generation = {
 
 export type CoachEngine = {
   /** Never rejects: a failure is an ending. Calls run one at a time, in order. */
-  generate(messages: readonly EngineMessage[], systemPrompt: string, options: GenerateOptions): Promise<Generation>;
+  generate(
+    messages: readonly EngineMessage[],
+    systemPrompt: string,
+    options: GenerateOptions,
+  ): Promise<Generation>;
   /** Ends the running call and every queued one. */
   stop(): void;
   /** Loads the model if need be. False when it is missing or corrupt, or memory is short. */
