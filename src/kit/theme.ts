@@ -1,0 +1,37 @@
+import { useCSSVariable } from 'uniwind';
+
+/** Written out in full, because the class compiler finds class names by reading the source. */
+export const TEXT_TONES = {
+  strong: 'text-strong',
+  soft: 'text-soft',
+  faint: 'text-faint',
+  emberText: 'text-emberText',
+  good: 'text-good',
+  bad: 'text-bad',
+  caution: 'text-caution',
+  onFill: 'text-onFill',
+  panel: 'text-panel',
+  onSlab: 'text-onSlab',
+  onSlabSoft: 'text-onSlabSoft',
+  onSlabEmber: 'text-onSlabEmber',
+} as const;
+export type Tone = keyof typeof TEXT_TONES;
+
+type Fill =
+  'page' | 'recess' | 'ember' | 'edge' | 'emberWash' | 'goodWash' | 'badWash' | 'slab' | 'rule' | 'scrim';
+export type ColorName = Tone | Fill;
+
+/** A colour of global.css, for components that take no class names. It follows light and dark. */
+export function useColor(name: ColorName): string {
+  return String(useCSSVariable(`--color-${name}`));
+}
+
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export const GUTTER = 20;
+export const MOTION_MS = { quick: 120, base: 200, slow: 400 } as const;

@@ -1,0 +1,29 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { common, shell } from './common';
+import { exercise } from './exercise';
+
+const translation = {
+  common,
+  shell,
+  exercise,
+};
+
+declare module 'i18next' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface merges
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React draws strings as text, so escaping would show as "&amp;" in a plan's name.
+  interpolation: { escapeValue: false },
+});
+
+/** The language is fixed for the life of the app, so components call this directly. A wrong key fails the type check. */
+export const t = i18n.t;
