@@ -1,0 +1,104 @@
+import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, LIE_KNEES_BENT, LIE_TABLETOP } from '../../advice/core';
+import type { FamilySource } from '../../family';
+
+const FLATTEN = 'Breathe out and press your lower back gently into the floor.';
+
+export const family: FamilySource = {
+  name: 'Dead bug',
+  summary:
+    'You lie on your back and move your limbs slowly while your trunk stays still. Your head stays down and your hands take no body weight, so it suits sore necks and wrists.',
+  feel: 'You should feel your abs working low and deep, and nothing in your back or neck.',
+  cues: ['Keep your lower back on the floor.', 'Move slowly.', 'Keep your ribs down.', 'Rest your head.'],
+  breathing: 'Breathe out as a leg moves away from its starting place and in as it returns.',
+  faults: [
+    BACK_LIFTS,
+    {
+      sign: 'You mix up which limb moves.',
+      fix: 'Start with your legs only and pause between reps. Add your arms once that feels automatic.',
+      words: ['coordination', 'confusing', 'same side', 'wrong arm'],
+    },
+    HIP_FLEXORS_TAKE_OVER,
+    {
+      sign: 'It feels too easy.',
+      fix: 'Take three seconds on the way out and empty your lungs as you go. Speed hides the work.',
+      words: ['too easy', 'feel nothing', 'too fast'],
+    },
+  ],
+  tips: [
+    {
+      topic: 'range',
+      text: 'Reach only as far as you can without your back lifting. The range grows with practice.',
+    },
+  ],
+  tags: {
+    category: 'core',
+    pattern: 'plank',
+    primaryMuscles: ['abs'],
+    secondaryMuscles: ['obliques', 'hipFlexors'],
+    position: 'supine',
+    loads: [],
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Dead Bug',
+      aliases: ['dying bug'],
+      staple: 3,
+      steps: [
+        LIE_TABLETOP,
+        'Reach both arms to the ceiling.',
+        FLATTEN,
+        'Lower one arm overhead and straighten the opposite leg until both hover above the floor.',
+        'Return and alternate sides.',
+      ],
+      easier: ['Supine Toe Tap', 'Supine March'],
+      harder: ['Dumbbell Dead Bug', 'Hollow Hold'],
+      substitutes: ['Bird Dog', 'Plank'],
+    },
+    {
+      name: 'Supine Toe Tap',
+      aliases: ['pilates toe tap', 'dead bug heel tap', 'tabletop toe tap'],
+      steps: [
+        LIE_TABLETOP,
+        FLATTEN,
+        'Keeping the knee bent, lower one foot to tap the floor.',
+        'Lift it back and alternate legs.',
+      ],
+    },
+    {
+      name: 'Supine March',
+      aliases: ['lying march', 'bent-knee march'],
+      steps: [
+        LIE_KNEES_BENT,
+        FLATTEN,
+        'Lift one bent leg until the knee is over your hip.',
+        'Set it down softly and alternate legs.',
+      ],
+    },
+    {
+      name: 'Dumbbell Dead Bug',
+      aliases: ['weighted dead bug'],
+      implement: 'dumbbell',
+      level: 2,
+      steps: [
+        LIE_TABLETOP,
+        'Hold a dumbbell in each hand with your arms straight over your chest.',
+        FLATTEN,
+        'Straighten one leg until it hovers above the floor, keeping the weights still.',
+        'Return and alternate legs.',
+      ],
+    },
+    {
+      name: 'Band Dead Bug',
+      aliases: ['banded dead bug'],
+      implement: 'band',
+      secondaryMuscles: ['obliques', 'hipFlexors', 'lats'],
+      steps: [
+        'Anchor a band low behind your head and lie on your back with your knees over your hips.',
+        'Pull the band until your straight arms are over your chest, and keep them there.',
+        'Straighten one leg until it hovers above the floor.',
+        'Return and alternate legs.',
+      ],
+    },
+  ],
+};

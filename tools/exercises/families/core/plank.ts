@@ -1,0 +1,128 @@
+import { BREATHE_BRACED, BREATH_HELD, HIPS_SAG, WRISTS_ACHE } from '../../advice/core';
+import type { FamilySource } from '../../family';
+
+const HOLD = 'Tighten your stomach, squeeze your glutes and hold, breathing steadily.';
+
+export const family: FamilySource = {
+  name: 'Plank',
+  summary:
+    'A still hold in which your abs keep your body in one straight line against gravity. Unlike a crunch, your spine does not bend.',
+  feel: 'You should feel it across your abs, with some work in your shoulders and glutes, and not in your lower back.',
+  cues: [
+    'Keep your head, hips and legs in one line.',
+    'Squeeze your glutes and pull your ribs down.',
+    'Press away through your arms.',
+    'Keep your neck long.',
+  ],
+  breathing: BREATHE_BRACED,
+  faults: [
+    HIPS_SAG,
+    {
+      sign: 'Your hips ride up high.',
+      fix: 'Lower them until they line up with your shoulders and legs. If that is too hard, take an easier version instead of piking.',
+      words: ['butt up', 'hips too high', 'pike', 'bum in the air'],
+    },
+    {
+      sign: 'Your shoulders tire or ache first.',
+      fix: 'Set your arms straight below your shoulders and press away, so your chest does not sink between your shoulder blades.',
+      words: ['shoulders hurt', 'shoulders burn', 'arms give out', 'elbows hurt'],
+    },
+    {
+      sign: 'You shake or can only hold for a few seconds.',
+      fix: 'Shaking is normal. Do several tidy holds of 10 to 15 seconds, or plank from your knees or against a wall.',
+      words: ['shaking', 'cannot hold', 'too hard', 'trembling', 'collapse'],
+    },
+    {
+      sign: 'Your head drops or cranes up.',
+      fix: 'Look at a spot between your hands and keep the back of your neck long.',
+      words: ['neck hurts', 'head hangs', 'looking up', 'where to look'],
+    },
+    WRISTS_ACHE,
+    BREATH_HELD,
+  ],
+  tips: [
+    {
+      topic: 'tempo',
+      text: 'Holds of 20 to 60 seconds are plenty. Once a minute is easy, move to a harder version instead of a longer hold.',
+    },
+    {
+      topic: 'stance',
+      text: 'Keep your legs about hip-width apart. Wider is steadier, and together is harder.',
+    },
+    {
+      topic: 'setup',
+      text: 'Your upper arms should be at right angles to your body, about shoulder-width apart.',
+    },
+  ],
+  tags: {
+    category: 'core',
+    pattern: 'plank',
+    primaryMuscles: ['abs'],
+    secondaryMuscles: ['obliques', 'frontDelts', 'glutes'],
+    position: 'plank',
+    loads: [],
+    isTimed: true,
+  },
+  variants: [
+    {
+      name: 'Plank',
+      aliases: ['forearm plank', 'front plank', 'elbow plank', 'low plank', 'plank hold'],
+      staple: 3,
+      steps: [
+        'Set your forearms on the floor with your elbows under your shoulders.',
+        'Step your feet back onto your toes so your body is straight from head to heels.',
+        HOLD,
+        'Lower your knees to finish.',
+      ],
+      easier: ['Knee Plank', 'Incline Plank', 'Wall Plank'],
+      harder: ['Plank Leg Lift', 'Body Saw', 'Plank Shoulder Tap'],
+      substitutes: ['Dead Bug', 'High Plank', 'Bird Dog'],
+    },
+    {
+      name: 'High Plank',
+      aliases: ['straight-arm plank', 'full plank', 'push-up hold'],
+      loads: ['wrist'],
+      steps: [
+        'Place your hands on the floor under your shoulders with your arms straight.',
+        'Step your feet back so your body is straight from head to heels.',
+        HOLD,
+      ],
+    },
+    {
+      name: 'Knee Plank',
+      aliases: ['kneeling plank', 'modified plank', 'half plank'],
+      traits: ['kneels'],
+      steps: [
+        'Kneel and set your forearms on the floor with your elbows under your shoulders.',
+        'Walk your knees back until your body is straight from head to knees.',
+        HOLD,
+      ],
+      easier: ['Incline Plank', 'Wall Plank'],
+      harder: ['Plank'],
+    },
+    {
+      name: 'Incline Plank',
+      aliases: ['chair plank', 'elevated plank'],
+      position: 'standing',
+      loads: ['wrist'],
+      steps: [
+        'Set a sturdy chair where it cannot slide and put your hands on the seat.',
+        'Walk your feet back until your arms are straight and your body is one line from head to heels.',
+        HOLD,
+      ],
+      easier: ['Wall Plank'],
+      harder: ['High Plank', 'Plank'],
+    },
+    {
+      name: 'Wall Plank',
+      aliases: ['standing plank'],
+      position: 'standing',
+      steps: [
+        'Face a wall and rest your forearms on it, with your elbows just below shoulder height.',
+        'Walk your feet back until you lean in one straight line from head to heels.',
+        HOLD,
+      ],
+      harder: ['Incline Plank', 'Knee Plank'],
+    },
+  ],
+};
