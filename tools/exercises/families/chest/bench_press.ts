@@ -1,0 +1,256 @@
+import type { FamilySource } from '../../family';
+import { BENCH_FAULTS, BENCH_SAFETY, LIFTING_HIPS, PRESS_BREATHING } from '../../phrases/pressing';
+
+const LIE_UNDER_BAR =
+  'Lie on a flat bench with your eyes under the bar, feet planted and shoulder blades pulled back.';
+const LIE_BACK = 'Lie back on a flat bench with your feet planted and your shoulder blades pulled back.';
+const UNRACK = 'Lift the bar out of the rack and hold it over your shoulders on straight arms.';
+const PRESS_BAR = 'Press it up and slightly back until your arms are straight.';
+const PRESS_PAIR = 'Press them back up over your shoulders until your arms are straight.';
+
+export const family: FamilySource = {
+  name: 'Bench press',
+  summary:
+    'Lying on a flat bench, you lower a weight to chest level and press it back up. Your shoulders and elbows both bend, so it moves more load than a fly and goes deeper than a floor press.',
+  feel: 'Across your chest, with help from your triceps and the front of your shoulders. It should not pinch inside the shoulder.',
+  cues: [
+    'Pin your shoulder blades back and down.',
+    'Keep your wrists stacked over your elbows.',
+    'Lower under control, then press hard.',
+    'Keep your head and hips on the bench.',
+  ],
+  breathing: PRESS_BREATHING,
+  faults: [...BENCH_FAULTS, LIFTING_HIPS],
+  tips: [
+    {
+      topic: 'grip',
+      text: 'For the standard lift, take the bar about one and a half shoulder widths wide, so your forearms are upright at the bottom.',
+      only: ['barbell', 'smith'],
+    },
+    {
+      topic: 'grip',
+      text: 'Hold the middle of the handle with a straight wrist. Turning your palms toward each other is often easier on the shoulders.',
+      only: ['dumbbell'],
+    },
+    {
+      topic: 'range',
+      text: 'Touch the bar lightly to your lower chest, around the nipple line, and finish with straight arms.',
+      only: ['barbell', 'smith'],
+    },
+    {
+      topic: 'range',
+      text: 'Lower until your hands are about level with your chest and you feel a mild stretch.',
+      only: ['dumbbell', 'kettlebell', 'band'],
+    },
+    {
+      topic: 'path',
+      text: 'The bar travels on a slight diagonal, from over your shoulders down to your lower chest and back.',
+      only: ['barbell'],
+    },
+    {
+      topic: 'stance',
+      text: 'Plant your feet a little wider than your hips and push the floor away. Only the Larsen press takes your feet off the floor.',
+    },
+    {
+      topic: 'setup',
+      text: 'Lift your chest and tuck your shoulder blades under you. A small arch is normal as long as your hips stay on the bench.',
+    },
+    ...BENCH_SAFETY,
+  ],
+  tags: {
+    category: 'chest',
+    pattern: 'chestPress',
+    primaryMuscles: ['chest'],
+    secondaryMuscles: ['triceps', 'frontDelts'],
+    position: 'benchSupine',
+    loads: ['shoulder'],
+    needsBench: true,
+  },
+  variants: [
+    {
+      name: 'Barbell Bench Press',
+      aliases: [
+        'bench',
+        'bench press',
+        'flat bench',
+        'flat bench press',
+        'bb bench',
+        'barbell chest press',
+        'flat barbell bench press',
+      ],
+      implement: 'barbell',
+      staple: 3,
+      loads: ['shoulder', 'wrist'],
+      steps: [
+        LIE_UNDER_BAR,
+        'Grip the bar overhand, a little wider than your shoulders, with your thumbs around it.',
+        UNRACK,
+        'Lower it to your lower chest with your elbows under your wrists.',
+        PRESS_BAR,
+      ],
+      easier: ['Dumbbell Bench Press', 'Smith Machine Bench Press', 'Push-Up'],
+      harder: ['Barbell Larsen Press', 'Wide-Grip Barbell Bench Press'],
+      substitutes: [
+        'Dumbbell Bench Press',
+        'Smith Machine Bench Press',
+        'Dumbbell Floor Press',
+        'Push-Up',
+        'Standing Band Chest Press',
+      ],
+    },
+    {
+      name: 'Dumbbell Bench Press',
+      aliases: [
+        'db bench',
+        'dumbbell bench',
+        'dumbbell chest press',
+        'chest press',
+        'flat dumbbell press',
+        'dumbbell press',
+      ],
+      implement: 'dumbbell',
+      staple: 3,
+      steps: [
+        'Sit on the end of a flat bench with a dumbbell on each thigh.',
+        'Lie back, plant your feet and press the dumbbells over your shoulders, palms toward your feet.',
+        'Lower them to the sides of your chest with your forearms upright.',
+        PRESS_PAIR,
+      ],
+      easier: ['Dumbbell Floor Press', 'Incline Push-Up'],
+      harder: ['Barbell Bench Press', 'One-Arm Dumbbell Bench Press'],
+      substitutes: [
+        'Barbell Bench Press',
+        'Dumbbell Floor Press',
+        'Push-Up',
+        'Smith Machine Bench Press',
+        'Standing Band Chest Press',
+      ],
+    },
+    {
+      name: 'Smith Machine Bench Press',
+      aliases: ['smith bench', 'smith machine chest press', 'flat smith press'],
+      implement: 'smith',
+      staple: 3,
+      loads: ['shoulder', 'wrist'],
+      steps: [
+        'Center a flat bench so the bar comes down to your lower chest, and set the safety stops.',
+        'Lie back, grip the bar a little wider than your shoulders and unhook it.',
+        'Lower it until it lightly touches your chest.',
+        'Press to straight arms, and hook the bar back on after the last rep.',
+      ],
+      easier: ['Smith Machine Incline Push-Up', 'Smith Machine Floor Press'],
+      harder: ['Barbell Bench Press'],
+      substitutes: ['Barbell Bench Press', 'Dumbbell Bench Press', 'Push-Up'],
+    },
+    {
+      name: 'Neutral-Grip Dumbbell Bench Press',
+      aliases: ['hammer grip bench press', 'palms-in dumbbell bench press', 'neutral grip bench'],
+      implement: 'dumbbell',
+      loads: [],
+      note: 'Palms face each other; keep your elbows near your ribs.',
+      steps: [
+        LIE_BACK,
+        'Hold the dumbbells over your shoulders with your palms facing each other.',
+        'Lower them beside your lower chest with your elbows close to your ribs, only as deep as feels smooth.',
+        PRESS_PAIR,
+      ],
+    },
+    {
+      name: 'One-Arm Dumbbell Bench Press',
+      aliases: ['single-arm dumbbell bench press', 'single-arm chest press'],
+      implement: 'dumbbell',
+      level: 2,
+      isOneSided: true,
+      note: 'Brace so the weight does not roll you off center.',
+      steps: [
+        LIE_BACK,
+        'Hold one dumbbell over your shoulder and rest your free hand on your stomach.',
+        'Lower it to the side of your chest without letting your body twist.',
+        'Press it back up. Finish your reps, then change arms.',
+      ],
+    },
+    {
+      name: 'Alternating Dumbbell Bench Press',
+      aliases: ['alternating chest press'],
+      implement: 'dumbbell',
+      level: 2,
+      staple: 1,
+      isOneSided: true,
+      steps: [
+        LIE_BACK,
+        'Hold both dumbbells over your shoulders on straight arms.',
+        'Lower one to the side of your chest while the other stays up.',
+        'Press it back up, then repeat with the other arm.',
+      ],
+    },
+    {
+      name: 'Wide-Grip Barbell Bench Press',
+      aliases: ['wide grip bench', 'wide grip bench press'],
+      implement: 'barbell',
+      level: 2,
+      staple: 1,
+      loads: ['shoulder', 'wrist'],
+      steps: [
+        LIE_UNDER_BAR,
+        'Grip the bar overhand, about a hand wider on each side than you normally would.',
+        UNRACK,
+        'Lower it slowly to the middle of your chest.',
+        PRESS_BAR,
+      ],
+    },
+    {
+      name: 'Reverse-Grip Barbell Bench Press',
+      aliases: ['reverse grip bench press', 'underhand bench press'],
+      implement: 'barbell',
+      level: 3,
+      staple: 1,
+      loads: ['shoulder', 'wrist', 'elbow'],
+      steps: [
+        LIE_UNDER_BAR,
+        'Grip the bar underhand with your thumbs around it, and have a spotter help you lift it out.',
+        'Lower it to just below your chest with your elbows tucked.',
+        PRESS_BAR,
+      ],
+    },
+    {
+      name: 'Barbell Larsen Press',
+      aliases: ['larsen press', 'legs-up bench press', 'feet-up bench press'],
+      implement: 'barbell',
+      level: 3,
+      staple: 1,
+      loads: ['shoulder', 'wrist', 'lowBack'],
+      note: 'Legs stay straight and off the floor, so go lighter.',
+      steps: [
+        LIE_UNDER_BAR,
+        UNRACK,
+        'Straighten your legs and hold them off the floor, level with the bench.',
+        'Lower the bar to your lower chest.',
+        PRESS_BAR,
+      ],
+    },
+    {
+      name: 'Kettlebell Bench Press',
+      aliases: ['kettlebell chest press', 'kb bench'],
+      implement: 'kettlebell',
+      level: 2,
+      steps: [
+        LIE_BACK,
+        'Hold two kettlebells over your shoulders, each resting on the back of your forearm.',
+        'Lower them beside your chest with straight wrists.',
+        PRESS_PAIR,
+      ],
+    },
+    {
+      name: 'Band Bench Press',
+      aliases: ['resistance band bench press'],
+      implement: 'band',
+      loads: [],
+      steps: [
+        'Pass a band under a flat bench, in line with your chest.',
+        'Lie back with your feet planted and hold an end in each hand beside your chest.',
+        'Press up until your arms are straight over your shoulders.',
+        'Lower slowly against the pull of the band.',
+      ],
+    },
+  ],
+};
