@@ -1,2 +1,11 @@
-export const CATEGORIES = ['chest', 'back', 'legs', 'shoulders', 'arms', 'core', 'cardio', 'mobility'] as const;
+export const CATEGORIES = [
+  'chest',
+  'back',
+  'legs',
+  'shoulders',
+  'arms',
+  'core',
+  'cardio',
+  'mobility',
+] as const;
 export type Category = (typeof CATEGORIES)[number];

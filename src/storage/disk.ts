@@ -1,0 +1,7 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { Disk } from './store';
+
+export function openDisk(): Disk {
+  // By default MMKV discards its whole file when a checksum fails.
+  return createMMKV({ id: 'chalkline', recoveryStrategy: 'recover-on-error' });
+}

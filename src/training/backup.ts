@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { inOrder } from './order';
+import {
+  type Backup,
+  chatMessageSchema,
+  type Plan,
+  planSchema,
+  SCHEMA_VERSION,
+  type Session,
+  sessionSchema,
+  settingsSchema,
+} from './records';
+
+export const MAX_BACKUP_BYTES = 200_000_000;
+
+export type BackupFault =
+  | { kind: 'empty' | 'notJson' | 'notBackup' | 'tooLarge' }
+  | { kind: 'newerVersion'; version: number }
+  | { kind: 'badField'; path: string; problem: string }
+  | { kind: 'repeatedId'; path: string; id: string };
+
+export type BackupReading = { ok: true; backup: Backup } | { ok: false; fault: BackupFault };
+
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+
+const outlineSchema = z.object({
+  exportedAt: planSchema.shape.createdAt,
+  settings: settingsSchema,
+  plans: z.array(z.unknown()),
+  sessions: z.array(z.unknown()),
+  chat: z.array(z.unknown()),
+});
+
+class Refusal extends Error {
+  constructor(readonly fault: BackupFault) {
+    super(fault.kind);
+  }
+}
+
+function check<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new Refusal({
+    kind: 'badField',
+    path: z.core.toDotPath([...path, ...issue.path]),
+    problem: issue.message,
+  });
+}
+
+/** Record by record, so that a long file of bad records is refused at the first. */
+function checkList<Item extends { id: string }>(
+  name: string,
+  schema: z.ZodType<Item>,
+  list: unknown[],
+): Item[] {
+  const seen = new Set<string>();
+  return list.map((value, position) => {
+    const item = check(schema, value, [name, position]);
+    if (seen.has(item.id))
+      throw new Refusal({ kind: 'repeatedId', path: `${name}[${position}]`, id: item.id });
+    seen.add(item.id);
+    return item;
+  });
+}
+
+function parseJson(text: string): unknown {
+  // trim() also drops a byte-order mark.
+  const json = text.trim();
+  if (json === '') throw new Refusal({ kind: 'empty' });
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new Refusal({ kind: 'notJson' });
+  }
+}
+
+// The app takes a record's position for its order, while other writers may count from 1 or leave gaps.
+const orderedPlan = (plan: Plan): Plan => ({ ...plan, items: inOrder(plan.items, 'order') });
+const orderedSession = (session: Session): Session => ({
+  ...session,
+  entries: inOrder(session.entries, 'order').map(entry => ({ ...entry, sets: inOrder(entry.sets, 'index') })),
+});
+
+function toBackup(json: unknown): Backup {
+  if (typeof json !== 'object' || json === null || !('schemaVersion' in json)) {
+    throw new Refusal({ kind: 'notBackup' });
+  }
+  const { schemaVersion } = check(versionSchema, json, []);
+  if (schemaVersion > SCHEMA_VERSION) throw new Refusal({ kind: 'newerVersion', version: schemaVersion });
+  const { exportedAt, settings, plans, sessions, chat } = check(outlineSchema, json, []);
+  return {
+    schemaVersion,
+    exportedAt,
+    settings,
+    plans: checkList('plans', planSchema, plans).map(orderedPlan),
+    sessions: checkList('sessions', sessionSchema, sessions).map(orderedSession),
+    chat: checkList('chat', chatMessageSchema, chat).map(message =>
+      message.planDraft ? { ...message, planDraft: orderedPlan(message.planDraft) } : message,
+    ),
+  };
+}
+
+/** Checks every record of a backup file's text. */
+export function readBackup(text: string): BackupReading {
+  try {
+    return { ok: true, backup: toBackup(parseJson(text)) };
+  } catch (error) {
+    if (error instanceof Refusal) return { ok: false, fault: error.fault };
+    throw error;
+  }
+}
