@@ -1,0 +1,65 @@
+import { FINISH_THEN_SWITCH } from '../../advice/core';
+import { BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Ankle mobility drill',
+  summary: 'Easy, repeated ankle movements that loosen the joint before walking, running or squatting.',
+  feel: 'You should feel movement at the ankle and light work or stretch in your calf and shin.',
+  cues: ['Move slowly.', 'Use all of the comfortable range.', 'Keep your knee in line with your foot.'],
+  breathing: BREATHE_MOVING,
+  faults: [
+    {
+      sign: 'The front of your ankle pinches.',
+      fix: 'Stop just short of the pinch and work in that range.',
+      words: ['pinch', 'ankle hurts', 'blocked'],
+    },
+    {
+      sign: 'Your calf or foot cramps.',
+      fix: 'Point your toes less hard and rest for a moment.',
+      words: ['cramp', 'clicking'],
+    },
+    RANGE_FORCED,
+  ],
+  tips: [],
+  tags: {
+    category: 'mobility',
+    pattern: 'dynamicMobility',
+    primaryMuscles: ['calves', 'shins'],
+    position: 'seated',
+    loads: [],
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Chair Ankle Circle',
+      aliases: ['ankle circle', 'ankle roll', 'ankle rotation'],
+      steps: [
+        'Sit on a chair and lift one foot off the floor.',
+        'Draw slow circles with your toes, keeping your leg still.',
+        'Go both ways, then switch feet.',
+      ],
+    },
+    {
+      name: 'Chair Ankle Pump',
+      aliases: ['ankle pump', 'point and flex'],
+      steps: [
+        'Sit on a chair and hold one leg out in front.',
+        'Point your toes away, then pull them toward your shin.',
+        'Finish your reps, then switch feet.',
+      ],
+    },
+    {
+      name: 'Knee-to-Wall Ankle Rock',
+      aliases: ['ankle rock', 'knee to wall', 'ankle dorsiflexion drill'],
+      position: 'standing',
+      loads: ['ankle', 'knee'],
+      primaryMuscles: ['calves'],
+      steps: [
+        'Face a wall in a split stance with your hands on it and your front toes a few inches away.',
+        'Glide your front knee toward the wall, keeping that heel down.',
+        FINISH_THEN_SWITCH,
+      ],
+    },
+  ],
+};

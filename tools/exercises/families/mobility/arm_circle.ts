@@ -1,0 +1,73 @@
+import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
+import { BREATHE_MOVING, RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Arm circle',
+  summary: 'You circle your arms or shoulders to warm up the shoulder joints before upper-body work.',
+  feel: 'You should feel warmth and easy movement around your shoulders.',
+  cues: ['Draw smooth circles.', 'Keep your trunk still.', 'Go both ways.'],
+  breathing: BREATHE_MOVING,
+  faults: [
+    {
+      sign: 'Your shoulder pinches or clicks.',
+      fix: 'Painless clicks are common. If it pinches, make the circles smaller and lower.',
+      words: ['pinch', 'clicking', 'popping', 'shoulder hurts'],
+    },
+    RIBS_FLARE,
+    RANGE_FORCED,
+  ],
+  tips: [],
+  tags: {
+    category: 'mobility',
+    pattern: 'dynamicMobility',
+    primaryMuscles: ['sideDelts', 'frontDelts', 'rearDelts'],
+    secondaryMuscles: ['traps'],
+    position: 'standing',
+    loads: [],
+    isTimed: true,
+  },
+  variants: [
+    {
+      name: 'Arm Circle',
+      aliases: ['small arm circle'],
+      staple: 3,
+      steps: [
+        'Stand tall with your arms straight out to the sides at shoulder height.',
+        'Draw circles about the size of a dinner plate.',
+        'Reverse direction halfway through.',
+      ],
+    },
+    {
+      name: 'Big Arm Circle',
+      aliases: ['large arm circle', 'arm windmill'],
+      loads: ['shoulder'],
+      steps: [
+        STAND_TALL,
+        'Sweep both straight arms forward, overhead, out and down in the biggest circle that is comfortable.',
+        'Reverse direction halfway through.',
+      ],
+    },
+    {
+      name: 'Shoulder Roll',
+      aliases: ['shoulder circle'],
+      primaryMuscles: ['traps', 'upperBack'],
+      secondaryMuscles: [],
+      steps: [
+        'Stand tall with your arms hanging loose.',
+        'Roll your shoulders forward, up, back and down.',
+        'Reverse direction halfway through.',
+      ],
+    },
+    {
+      name: 'Chair Elbow Circle',
+      aliases: ['elbow circle', 'seated shoulder circle'],
+      position: 'seated',
+      steps: [
+        SIT_ON_CHAIR,
+        'Rest your fingertips on your shoulders.',
+        'Draw big circles with your elbows, reversing halfway through.',
+      ],
+    },
+  ],
+};

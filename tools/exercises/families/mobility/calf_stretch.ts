@@ -1,0 +1,67 @@
+import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Calf stretch',
+  summary:
+    'A held stretch that brings your toes toward your shin. A straight knee reaches the upper calf, and a bent knee the lower calf.',
+  feel: 'You should feel it in your calf, with no sharp pull at the heel.',
+  cues: ['Reach through your heel.', 'Keep your foot pointing straight.', 'Ease in slowly.'],
+  breathing: BREATHE_STRETCHING,
+  faults: [
+    {
+      sign: 'Your heel lifts.',
+      fix: 'Shorten your stance or ease off until the heel stays down.',
+      words: ['heel lifts', 'heel comes up'],
+    },
+    {
+      sign: 'Your foot turns out or your arch collapses.',
+      fix: 'Line your toes up with your knee.',
+      words: ['foot turns out', 'arch drops', 'feel nothing'],
+    },
+    STRETCH_HURTS,
+  ],
+  tips: [HOLD_TIME],
+  tags: {
+    category: 'mobility',
+    pattern: 'stretch',
+    primaryMuscles: ['calves'],
+    position: 'standing',
+    loads: [],
+    isTimed: true,
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Wall Calf Stretch',
+      aliases: ['calf stretch', 'gastrocnemius stretch', 'standing calf stretch'],
+      staple: 3,
+      steps: [
+        'Put your hands on a wall and step one foot well back.',
+        'Keep that leg straight and its heel down as you bend the front knee.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Wall Soleus Stretch',
+      aliases: ['soleus stretch', 'bent-knee calf stretch', 'achilles stretch'],
+      loads: ['ankle'],
+      steps: [
+        'Put your hands on a wall and take a short step back with one foot.',
+        'Bend both knees, keeping the back heel down.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Strap Calf Stretch',
+      aliases: ['seated calf stretch', 'towel calf stretch'],
+      position: 'floorSeated',
+      implement: 'strap',
+      steps: [
+        'Sit on the floor with your legs straight and a strap around the ball of one foot.',
+        'Sit tall and pull your toes toward you.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+  ],
+};

@@ -1,0 +1,74 @@
+import {
+  BREATHE_STRETCHING,
+  HOLD_AND_RELEASE,
+  HOLD_AND_SWITCH,
+  HOLD_TIME,
+  STRETCH_HURTS,
+} from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Knee-to-chest stretch',
+  summary:
+    'You lie on your back and draw your knees in, which eases your lower back and stretches your hips.',
+  feel: 'You should feel a mild stretch in your buttocks and lower back.',
+  cues: ['Rest your head and shoulders.', 'Draw in gently.', 'Let your back relax.'],
+  breathing: BREATHE_STRETCHING,
+  faults: [
+    {
+      sign: 'Your head and shoulders lift.',
+      fix: 'Hold behind your thighs or loop a towel around your legs, and rest your head on a cushion.',
+      words: ['neck hurts', 'cannot reach'],
+    },
+    {
+      sign: 'The front of your hip or your knee pinches.',
+      fix: 'Aim the knee a little wider, pull less and hold behind the thigh.',
+      words: ['hip pinch', 'knee hurts', 'groin pinch'],
+    },
+    STRETCH_HURTS,
+  ],
+  tips: [HOLD_TIME],
+  tags: {
+    category: 'mobility',
+    pattern: 'stretch',
+    primaryMuscles: ['glutes', 'lowerBack'],
+    position: 'supine',
+    loads: ['hip'],
+    traits: ['deepHipBend'],
+    isTimed: true,
+  },
+  variants: [
+    {
+      name: 'Knee-to-Chest Stretch',
+      aliases: ['single knee to chest', 'lower back stretch'],
+      staple: 3,
+      isOneSided: true,
+      steps: [
+        'Lie on your back with your legs long.',
+        'Hold one knee with both hands and draw it toward your chest.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Double Knee-to-Chest Stretch',
+      aliases: ['knees to chest', 'lying knee hug'],
+      primaryMuscles: ['lowerBack', 'glutes'],
+      steps: [
+        'Lie on your back and lift both knees.',
+        'Put a hand on each knee and draw them toward your chest.',
+        HOLD_AND_RELEASE,
+      ],
+    },
+    {
+      name: 'Happy Baby Pose',
+      aliases: ['happy baby'],
+      primaryMuscles: ['adductors', 'glutes'],
+      secondaryMuscles: ['lowerBack', 'hamstrings'],
+      steps: [
+        'Lie on your back and draw your knees wide toward your armpits, with your soles facing up.',
+        'Hold your shins or ankles and ease your knees down.',
+        HOLD_AND_RELEASE,
+      ],
+    },
+  ],
+};

@@ -1,0 +1,62 @@
+import { STAND_TALL } from '../../advice/core';
+import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Neck mobility drill',
+  summary: 'Slow, unloaded head movements that take your neck through a comfortable range.',
+  feel: 'You should feel easy movement and a light pull, never pain or dizziness.',
+  cues: ['Move slowly.', 'Keep your shoulders still.', 'Stay in a comfortable range.'],
+  breathing: BREATHE_MOVING,
+  faults: [
+    {
+      sign: 'Your trunk moves with your head.',
+      fix: 'Sit or stand tall and keep your chest facing forward.',
+      words: ['shoulders turn', 'body moves'],
+    },
+    SHOULDERS_CREEP_UP,
+    RANGE_FORCED,
+  ],
+  tips: [
+    { topic: 'safety', text: 'Do not roll your head backward in full circles, and stop if you feel dizzy.' },
+  ],
+  tags: {
+    category: 'mobility',
+    pattern: 'dynamicMobility',
+    primaryMuscles: ['neck'],
+    secondaryMuscles: ['traps'],
+    position: 'standing',
+    loads: [],
+  },
+  variants: [
+    {
+      name: 'Neck Rotation',
+      aliases: ['head turn', 'neck turn'],
+      isOneSided: true,
+      steps: [
+        STAND_TALL,
+        'Turn your head slowly to look over one shoulder.',
+        'Come back through the middle and turn to the other side.',
+      ],
+    },
+    {
+      name: 'Neck Half Circle',
+      aliases: ['neck roll', 'neck circle'],
+      loads: ['neck'],
+      steps: [
+        'Stand tall and tip one ear toward that shoulder.',
+        'Roll your chin slowly down across your chest to the other side.',
+        'Roll back the same way.',
+      ],
+    },
+    {
+      name: 'Chin Tuck',
+      aliases: ['neck retraction', 'cervical retraction'],
+      steps: [
+        'Stand tall and look straight ahead.',
+        'Glide your head straight back, as if making a double chin.',
+        'Pause for a moment and release.',
+      ],
+    },
+  ],
+};

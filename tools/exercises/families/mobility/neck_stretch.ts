@@ -1,0 +1,70 @@
+import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
+import {
+  BREATHE_STRETCHING,
+  HOLD_AND_RELEASE,
+  HOLD_AND_SWITCH,
+  HOLD_TIME,
+  SHOULDERS_CREEP_UP,
+  STRETCH_HURTS,
+} from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Neck stretch',
+  summary: 'A gentle held tilt of your head that lengthens the muscles between your neck and shoulders.',
+  feel: 'You should feel a mild pull along the side or back of your neck, and nothing down your arm.',
+  cues: ['Keep your shoulders down.', 'Let the weight of your head do the work.', 'Stay tall.'],
+  breathing: BREATHE_STRETCHING,
+  faults: [
+    {
+      sign: 'You pull hard on your head.',
+      fix: 'Only rest your hand there, or leave it off. The neck needs very little force.',
+      words: ['pulling head', 'neck hurts', 'too hard'],
+    },
+    SHOULDERS_CREEP_UP,
+    STRETCH_HURTS,
+  ],
+  tips: [HOLD_TIME, { topic: 'safety', text: 'Stop if you feel dizzy.' }],
+  tags: {
+    category: 'mobility',
+    pattern: 'stretch',
+    primaryMuscles: ['neck', 'traps'],
+    position: 'standing',
+    loads: ['neck'],
+    isTimed: true,
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Neck Side Stretch',
+      aliases: ['neck stretch', 'upper trap stretch', 'ear to shoulder stretch'],
+      staple: 3,
+      steps: [
+        STAND_TALL,
+        'Tip one ear toward that shoulder and rest the hand on that side lightly on your head.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Chair Levator Scapulae Stretch',
+      aliases: ['levator scapulae stretch', 'nose to armpit stretch'],
+      position: 'seated',
+      steps: [
+        SIT_ON_CHAIR,
+        'Turn your head halfway to one side and look down toward that armpit.',
+        'Rest the hand on that side lightly on the back of your head.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Chin-to-Chest Stretch',
+      aliases: ['neck flexion stretch', 'back of neck stretch'],
+      isOneSided: false,
+      steps: [
+        STAND_TALL,
+        'Nod your chin down toward your chest, keeping your back upright.',
+        HOLD_AND_RELEASE,
+      ],
+    },
+  ],
+};

@@ -1,0 +1,44 @@
+import { LIE_KNEES_BENT } from '../../advice/core';
+import { RANGE_FORCED } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Pelvic tilt',
+  summary:
+    'A small rock of your pelvis that flattens and releases your lower back while the floor supports you.',
+  feel: 'You should feel your lower abs tighten and your lower back move gently.',
+  cues: ['Flatten your back into the floor.', 'Keep your hips down.', 'Keep it small and smooth.'],
+  breathing: 'Breathe out as you flatten and in as you release.',
+  faults: [
+    {
+      sign: 'Your hips lift into a bridge.',
+      fix: 'Leave your seat on the floor and only roll your pelvis.',
+      words: ['hips lift', 'bridge'],
+    },
+    {
+      sign: 'You push with your legs.',
+      fix: 'Relax your feet and draw your belt buckle toward your ribs with your abs.',
+      words: ['legs working', 'not feeling abs'],
+    },
+    RANGE_FORCED,
+  ],
+  tips: [],
+  tags: {
+    category: 'mobility',
+    pattern: 'dynamicMobility',
+    primaryMuscles: ['lowerBack', 'abs'],
+    position: 'supine',
+    loads: [],
+  },
+  variants: [
+    {
+      name: 'Pelvic Tilt',
+      aliases: ['posterior pelvic tilt', 'pelvic rock'],
+      steps: [
+        LIE_KNEES_BENT,
+        'Tighten your stomach and roll your pelvis back until your lower back presses down.',
+        'Release until a small gap returns under your back.',
+      ],
+    },
+  ],
+};

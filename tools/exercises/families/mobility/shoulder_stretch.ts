@@ -1,0 +1,48 @@
+import {
+  BREATHE_STRETCHING,
+  HOLD_AND_SWITCH,
+  HOLD_TIME,
+  SHOULDERS_CREEP_UP,
+  STRETCH_HURTS,
+} from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Shoulder stretch',
+  summary: 'A held stretch that draws your arm across your body to lengthen the back of your shoulder.',
+  feel: 'You should feel it behind your shoulder and around the shoulder blade, with no pinch in front.',
+  cues: ['Keep the shoulder down.', 'Keep your chest facing forward.', 'Ease the arm across.'],
+  breathing: BREATHE_STRETCHING,
+  faults: [
+    {
+      sign: 'Your trunk turns with your arm.',
+      fix: 'Keep your chest square so the stretch stays in the shoulder.',
+      words: ['twisting', 'feel nothing'],
+    },
+    SHOULDERS_CREEP_UP,
+    STRETCH_HURTS,
+  ],
+  tips: [HOLD_TIME],
+  tags: {
+    category: 'mobility',
+    pattern: 'stretch',
+    primaryMuscles: ['rearDelts', 'sideDelts'],
+    secondaryMuscles: ['upperBack', 'rotatorCuff'],
+    position: 'standing',
+    loads: [],
+    isTimed: true,
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Cross-Body Shoulder Stretch',
+      aliases: ['shoulder stretch', 'cross-arm stretch', 'rear delt stretch'],
+      staple: 3,
+      steps: [
+        'Stand tall and bring one straight arm across your chest.',
+        'Use your other arm to draw it closer, pressing just above the elbow.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+  ],
+};

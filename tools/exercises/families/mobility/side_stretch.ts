@@ -1,0 +1,56 @@
+import { SIT_ON_CHAIR } from '../../advice/core';
+import { HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import type { FamilySource } from '../../family';
+
+export const family: FamilySource = {
+  name: 'Side stretch',
+  summary: 'You reach one arm overhead and lean away from it to lengthen the side of your trunk.',
+  feel: 'You should feel it from your hip along your ribs to your armpit.',
+  cues: ['Reach up before you lean over.', 'Keep your chest facing forward.', 'Keep your weight even.'],
+  breathing: 'Breathe slowly into the ribs on the stretched side.',
+  faults: [
+    {
+      sign: 'You tip forward or twist.',
+      fix: 'Lean less far and keep your top arm beside your ear.',
+      words: ['leaning forward', 'twisting'],
+    },
+    {
+      sign: 'You crunch into the lower side.',
+      fix: 'Grow taller first and keep both sides of your waist long.',
+      words: ['pinch', 'lower back hurts', 'collapsing'],
+    },
+    STRETCH_HURTS,
+  ],
+  tips: [HOLD_TIME],
+  tags: {
+    category: 'mobility',
+    pattern: 'stretch',
+    primaryMuscles: ['lats', 'obliques'],
+    position: 'standing',
+    loads: ['shoulder'],
+    isTimed: true,
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Standing Side Stretch',
+      aliases: ['side stretch', 'overhead side reach', 'standing lat stretch'],
+      staple: 3,
+      steps: [
+        'Stand tall with one hand on your hip and reach the other arm overhead.',
+        'Lean toward the hand on your hip.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+    {
+      name: 'Chair Side Stretch',
+      aliases: ['seated side stretch'],
+      position: 'seated',
+      steps: [
+        SIT_ON_CHAIR,
+        'Reach one arm overhead and lean away from it, keeping both hips on the seat.',
+        HOLD_AND_SWITCH,
+      ],
+    },
+  ],
+};
