@@ -1,0 +1,250 @@
+import type { FamilySource } from '../../family';
+
+const HINGE = 'Soften your knees and hinge forward with a flat back, letting your arms hang.';
+const LOWER = 'Lower until your arms are straight, keeping your trunk still.';
+const ROW_TO_WAIST = 'Pull your elbows back until your hands reach the sides of your waist.';
+
+export const family: FamilySource = {
+  name: 'Bent-over row',
+  summary:
+    'You hold a hip hinge with nothing to lean on and pull toward your trunk. It trains the lats and upper back, and asks more of the lower back than a supported or seated row.',
+  feel: 'You should feel it between your shoulder blades and down the sides of your back. Your biceps help and your lower back holds you still, but neither should take over.',
+  cues: [
+    'Keep your back flat and pull with your elbows.',
+    'Hold your trunk at one angle.',
+    'Squeeze your shoulder blades at the top.',
+    'Lower until your arms are straight.',
+  ],
+  breathing: 'Keep your belly braced. Breathe out as you pull and in as you lower.',
+  faults: [
+    {
+      sign: 'Your lower back rounds or aches.',
+      fix: 'Bend your knees more, push your hips back and go lighter. If it still aches, change to a chest-supported or one-arm row.',
+      words: ['rounding', 'back hurts', 'back pain', 'hunch', 'lower back tired'],
+    },
+    {
+      sign: 'You stand up or jerk to finish the rep.',
+      fix: 'Use a load that you can pause at the top while your trunk stays still.',
+      words: ['swinging', 'momentum', 'cheating', 'heaving', 'too upright'],
+    },
+    {
+      sign: 'You feel it mostly in your biceps.',
+      fix: 'Think of your hands as hooks and drive your elbows back. Keep your forearms hanging straight down instead of curling.',
+      words: ['arms take over', "can't feel my back", "can't feel lats", 'forearms'],
+    },
+    {
+      sign: 'Your shoulders shrug toward your ears.',
+      fix: 'Keep your neck long, look at the floor a little ahead of you, and pull lower on your trunk.',
+      words: ['neck hurts', 'feel it in my neck', 'traps take over', 'shrugging'],
+    },
+    {
+      sign: 'Your wrists curl or your grip slips.',
+      fix: 'Keep your knuckles in line with your forearms. Go lighter, or use straps for heavy sets.',
+      words: ['wrists hurt', 'grip gives out', 'bent wrists'],
+      only: ['barbell', 'smith', 'dumbbell', 'kettlebell'],
+    },
+  ],
+  tips: [
+    {
+      topic: 'stance',
+      text: 'Stand with your feet hip- to shoulder-width apart and your knees soft. Lean forward at least 45 degrees from upright.',
+    },
+    {
+      topic: 'grip',
+      text: 'Hold a straight bar just wider than your shoulders. Overhand favors the upper back; underhand keeps the elbows in and adds biceps.',
+      only: ['barbell', 'smith'],
+    },
+    {
+      topic: 'path',
+      text: 'Elbows close to your sides and a pull toward the belly favor the lats. Wider elbows and a pull toward the chest favor the upper back.',
+    },
+    {
+      topic: 'range',
+      text: 'Go from straight arms until your elbows are level with or just past your back. A straight bar touches between your navel and lower ribs.',
+    },
+    {
+      topic: 'safety',
+      text: 'Hinge to pick the load up and put it down, and end the set when you cannot hold your back flat.',
+    },
+  ],
+  tags: {
+    category: 'back',
+    pattern: 'row',
+    primaryMuscles: ['lats', 'upperBack'],
+    secondaryMuscles: ['biceps', 'rearDelts', 'lowerBack'],
+    position: 'standing',
+    loads: ['lowBack'],
+  },
+  variants: [
+    {
+      name: 'Barbell Bent-Over Row',
+      aliases: ['row', 'barbell row', 'bent over row', 'bb row', 'bent row', 'bor'],
+      implement: 'barbell',
+      level: 2,
+      staple: 3,
+      steps: [
+        'Stand holding a barbell overhand, just wider than your shoulders.',
+        HINGE,
+        'Pull the bar to your upper belly and squeeze your shoulder blades together.',
+        LOWER,
+      ],
+      easier: ['One-Arm Dumbbell Row', 'Chest-Supported Dumbbell Row', 'Dumbbell Bent-Over Row'],
+      harder: ['Barbell Pendlay Row'],
+      substitutes: [
+        'Dumbbell Bent-Over Row',
+        'Chest-Supported Dumbbell Row',
+        'One-Arm Dumbbell Row',
+        'Smith Machine Bent-Over Row',
+        'Seated Band Row',
+        'Inverted Row',
+      ],
+    },
+    {
+      name: 'Dumbbell Bent-Over Row',
+      aliases: ['two arm dumbbell row', 'double dumbbell row', 'db bent over row'],
+      implement: 'dumbbell',
+      staple: 3,
+      steps: ['Stand with a dumbbell in each hand, palms facing each other.', HINGE, ROW_TO_WAIST, LOWER],
+      easier: ['Chair-Supported Dumbbell Row', 'Chest-Supported Dumbbell Row'],
+      harder: ['Barbell Bent-Over Row', 'Dumbbell Renegade Row'],
+      substitutes: [
+        'One-Arm Dumbbell Row',
+        'Barbell Bent-Over Row',
+        'Kettlebell Bent-Over Row',
+        'Band Bent-Over Row',
+      ],
+    },
+    {
+      name: 'Kettlebell Bent-Over Row',
+      aliases: ['double kettlebell row'],
+      implement: 'kettlebell',
+      steps: ['Stand with a kettlebell in each hand, palms facing each other.', HINGE, ROW_TO_WAIST, LOWER],
+    },
+    {
+      name: 'Band Bent-Over Row',
+      implement: 'band',
+      steps: [
+        'Stand on the middle of a band and grip it short on each side, palms facing each other.',
+        HINGE,
+        ROW_TO_WAIST,
+        LOWER,
+      ],
+    },
+    {
+      name: 'Smith Machine Bent-Over Row',
+      aliases: ['smith machine row', 'smith row'],
+      implement: 'smith',
+      staple: 3,
+      steps: [
+        'Stand close to the bar, grip it overhand just wider than your shoulders, and unhook it.',
+        HINGE,
+        'Pull the bar up the rails to your belly.',
+        LOWER,
+      ],
+      easier: ['Chest-Supported Dumbbell Row'],
+      harder: ['Barbell Bent-Over Row'],
+      substitutes: ['Barbell Bent-Over Row', 'Dumbbell Bent-Over Row', 'Smith Machine Inverted Row'],
+    },
+    {
+      name: 'Underhand Barbell Row',
+      aliases: ['yates row', 'reverse grip barbell row', 'supinated row'],
+      implement: 'barbell',
+      level: 2,
+      loads: ['lowBack', 'elbow', 'wrist'],
+      steps: [
+        'Stand holding a barbell at shoulder width, palms facing forward.',
+        HINGE,
+        'Pull the bar to your navel with your elbows close to your sides.',
+        LOWER,
+      ],
+    },
+    {
+      name: 'Underhand Dumbbell Row',
+      aliases: ['reverse grip dumbbell row'],
+      implement: 'dumbbell',
+      staple: 1,
+      loads: ['lowBack', 'elbow'],
+      steps: ['Stand with a dumbbell in each hand, palms facing forward.', HINGE, ROW_TO_WAIST, LOWER],
+    },
+    {
+      name: 'Underhand Band Row',
+      aliases: ['reverse grip band row'],
+      implement: 'band',
+      staple: 1,
+      steps: [
+        'Stand on the middle of a band and grip it short on each side, palms facing forward.',
+        HINGE,
+        ROW_TO_WAIST,
+        LOWER,
+      ],
+    },
+    {
+      name: 'Underhand Smith Machine Row',
+      aliases: ['reverse grip smith row'],
+      implement: 'smith',
+      level: 2,
+      staple: 1,
+      loads: ['lowBack', 'elbow', 'wrist'],
+      steps: [
+        'Stand close to the bar, grip it underhand at shoulder width, and unhook it.',
+        HINGE,
+        'Pull the bar up the rails to your navel with your elbows close.',
+        LOWER,
+      ],
+    },
+    {
+      name: 'Barbell Pendlay Row',
+      aliases: ['pendlay row', 'dead stop row'],
+      implement: 'barbell',
+      level: 3,
+      loads: ['lowBack', 'hip'],
+      traits: ['deepHipBend'],
+      note: 'Start every rep from the floor with your back flat.',
+      steps: [
+        'Stand with the bar on the floor over the middle of your feet.',
+        'Hinge until your flat back is almost level with the floor, and grip the bar wider than your shoulders.',
+        'Pull it briskly to your lower chest without lifting your trunk.',
+        'Return it to a full stop on the floor.',
+      ],
+    },
+    {
+      name: 'Landmine T-Bar Row',
+      aliases: ['t bar row', 'landmine row'],
+      implement: 'barbell',
+      alsoNeeds: ['landmine'],
+      level: 2,
+      steps: [
+        'Straddle a landmine bar, facing the loaded end, and grip it with both hands just behind the plate.',
+        'Stand up with it, then hinge forward with soft knees and a flat back.',
+        'Pull the bar toward your chest with your elbows close.',
+        LOWER,
+      ],
+    },
+    {
+      name: 'Kettlebell Gorilla Row',
+      aliases: ['gorilla row'],
+      implement: 'kettlebell',
+      level: 2,
+      isOneSided: true,
+      loads: ['lowBack', 'hip'],
+      traits: ['deepHipBend'],
+      steps: [
+        'Stand wide with two kettlebells on the floor between your feet.',
+        'Sit your hips back with a flat back and take both handles.',
+        'Press down on one bell while you row the other to your waist.',
+        'Set it down and row the other side.',
+      ],
+    },
+    {
+      name: 'Towel Bent-Over Row',
+      aliases: ['bodyweight bent over row'],
+      note: 'Keep pulling the towel apart as you row.',
+      steps: [
+        'Hold a towel overhand, just wider than your shoulders, and pull it taut.',
+        HINGE,
+        'Keep pulling it apart as you row it to your lower ribs and squeeze your shoulder blades.',
+        LOWER,
+      ],
+    },
+  ],
+};
