@@ -5,6 +5,8 @@ import { Text } from './Text';
 
 const KINDS = {
   accent: { surface: 'bg-ember', tone: 'onFill' },
+  /** The accent on a charcoal block, where the light theme's own is too dark. */
+  accentOnSlab: { surface: 'bg-onSlabEmber', tone: 'slab' },
   charcoal: { surface: 'bg-slab', tone: 'onSlab' },
   outline: { surface: 'border border-edge', tone: 'strong' },
   tint: { surface: 'bg-emberWash', tone: 'emberText' },

@@ -11,6 +11,7 @@ export const TEXT_TONES = {
   caution: 'text-caution',
   onFill: 'text-onFill',
   panel: 'text-panel',
+  slab: 'text-slab',
   onSlab: 'text-onSlab',
   onSlabSoft: 'text-onSlabSoft',
   onSlabEmber: 'text-onSlabEmber',
@@ -18,7 +19,7 @@ export const TEXT_TONES = {
 export type Tone = keyof typeof TEXT_TONES;
 
 type Fill =
-  'page' | 'recess' | 'ember' | 'edge' | 'emberWash' | 'goodWash' | 'badWash' | 'slab' | 'rule' | 'scrim';
+  'page' | 'recess' | 'ember' | 'edge' | 'emberWash' | 'goodWash' | 'badWash' | 'rule' | 'scrim' | 'stage';
 export type ColorName = Tone | Fill;
 
 /** A colour of global.css, for components that take no class names. It follows light and dark. */

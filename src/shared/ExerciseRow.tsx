@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { findExercise } from '@/catalog/catalog';
-import { Icon, Tap, Text } from '@/kit';
+import { Icon, Tap, Text, type IconName } from '@/kit';
 import { t } from '@/wording';
 import { equipmentText, exerciseName } from './exerciseText';
 import { Thumbnail } from './Thumbnail';
@@ -16,13 +16,15 @@ type ExerciseRowProps = {
   /** Defaults to "Name, open demo". */
   spokenLabel?: string;
   spokenHint?: string;
+  /** What a press does, where it does not open a page. */
+  icon?: IconName;
   /** A control of its own beside the row, in place of the chevron. */
   trailing?: ReactNode;
 };
 
 /** It has no surface or side padding of its own, so that it fits any card. */
 export function ExerciseRow(props: ExerciseRowProps): ReactElement {
-  const { exerciseId, children, onPress, spokenLabel, spokenHint, trailing } = props;
+  const { exerciseId, children, onPress, spokenLabel, spokenHint, trailing, icon = 'forward' } = props;
   const exercise = findExercise(exerciseId);
   const name = exerciseName(exerciseId);
   const caption =
@@ -49,7 +51,7 @@ export function ExerciseRow(props: ExerciseRowProps): ReactElement {
           className={layout}
         >
           {content}
-          {!trailing && !children && <Icon name="forward" size={18} tone="faint" />}
+          {!trailing && !children && <Icon name={icon} size={18} tone="faint" />}
         </Tap>
       ) : (
         <View className={layout}>{content}</View>

@@ -77,5 +77,5 @@ export const exercise = {
     calves: 'Calves',
     shins: 'Shins',
   },
-  level: { 1: 'Beginner', 2: 'Intermediate', 3: 'Advanced' },
+  level: { '1': 'Beginner', '2': 'Intermediate', '3': 'Advanced' },
 } as const;

@@ -1,12 +1,17 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { coach } from './coach';
 import { common, shell } from './common';
 import { exercise } from './exercise';
+import { library } from './library';
+import { welcome } from './welcome';
 
 const translation = {
   common,
   shell,
   exercise,
+  welcome,
+  coach,
+  library,
 };
 
 declare module 'i18next' {
@@ -17,7 +22,7 @@ declare module 'i18next' {
 }
 
 const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,

@@ -1,0 +1,52 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { ChatMessage } from '@/training/records';
+import { turnsOf, type Turn } from '../thread';
+import { SwapSheet, type SwapTarget } from './SwapSheet';
+import { TurnView } from './TurnView';
+
+/**
+ * The latest turn is at least as tall as the view, and its request is scrolled to the top. The reply then grows
+ * into the space below and is read from its first line, with no scrolling while it streams.
+ */
+export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement {
+  const turns = useMemo(() => turnsOf(chat), [chat]);
+  const list = useRef<FlashListRef<Turn>>(null);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [swapTarget, setSwapTarget] = useState<SwapTarget>();
+  const isMotionReduced = useReducedMotion();
+  const latest = turns.length - 1;
+  const [openedAt] = useState(latest);
+
+  useEffect(() => {
+    void list.current?.scrollToIndex({ index: latest, animated: !isMotionReduced });
+  }, [latest, isMotionReduced]);
+
+  return (
+    <View
+      className="flex-1"
+      // A covered screen may report no height at all.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewHeight(layout.height)}
+    >
+      {viewHeight > 0 && (
+        <FlashList
+          ref={list}
+          testID="thread"
+          data={turns}
+          extraData={viewHeight}
+          keyExtractor={turn => turn.id}
+          initialScrollIndex={Math.min(openedAt, latest)}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: turn, index }) => (
+            <View className="px-4 pt-2 pb-4" style={{ minHeight: index === latest ? viewHeight : 0 }}>
+              <TurnView key={turn.id} turn={turn} isLatest={index === latest} onSwap={setSwapTarget} />
+            </View>
+          )}
+        />
+      )}
+      <SwapSheet target={swapTarget} onClose={() => setSwapTarget(undefined)} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Exercise } from '@/catalog/exercise';
+import { Card, Fact, Section, Text } from '@/kit';
+import { setText } from '@/shared/setText';
+import { useLastPerformance } from '@/state/history';
+import { useSettings } from '@/state/settings';
+import { t } from '@/wording';
+
+export function LastPerformance({ exercise }: { exercise: Exercise }): ReactElement | null {
+  const performance = useLastPerformance(exercise.id);
+  const { unit } = useSettings();
+  if (!performance) return null;
+  return (
+    <Section title={t('library.detail.last')}>
+      <Card className="gap-2">
+        <Text variant="bodyBold">{format(performance.startedAt, 'EEE d MMM yyyy')}</Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          {performance.sets.map((set, index) => (
+            <Fact key={index} label={setText(set, unit)} />
+          ))}
+        </View>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+/** Always a new page, so that Back retraces a chain of easier and harder versions. */
+export function useOpenExercise(): (exerciseId: string) => void {
+  const navigation = useNavigation();
+  return exerciseId => navigation.dispatch(StackActions.push('ExerciseDetail', { exerciseId }));
+}
