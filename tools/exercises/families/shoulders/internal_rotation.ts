@@ -1,0 +1,36 @@
+import type { FamilySource } from '../../family';
+import { CHECK_BAND } from '../../phrases/pressing';
+import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotator_cuff';
+
+export const family: FamilySource = {
+  name: 'Shoulder internal rotation',
+  summary:
+    'With your elbow bent and held at your side, you turn your forearm in across your stomach. It trains the front of the rotator cuff and pairs with external rotation.',
+  feel: 'As a mild, deep effort at the front of your shoulder and armpit.',
+  cues: ['Keep your elbow against your side.', 'Close your forearm like a gate.', 'Return slowly.'],
+  breathing: 'Breathe out as you turn in and breathe in as you return.',
+  faults: [ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS],
+  tips: [CHECK_BAND],
+  tags: {
+    category: 'shoulders',
+    pattern: 'rotatorCuff',
+    primaryMuscles: ['rotatorCuff'],
+    secondaryMuscles: ['chest', 'frontDelts'],
+    position: 'standing',
+    loads: [],
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'Band Internal Rotation',
+      aliases: ['internal rotation', 'shoulder internal rotation'],
+      implement: 'band',
+      steps: [
+        'Anchor a light band at elbow height and stand side-on to it.',
+        'Hold it in your nearer hand, with that elbow bent at your side and your forearm turned out.',
+        'Turn your forearm in across your stomach.',
+        'Return slowly. Finish your reps, then change sides.',
+      ],
+    },
+  ],
+};
