@@ -51,7 +51,7 @@ export const family: FamilySource = {
   variants: [
     {
       name: 'Chest Dip',
-      aliases: ['dip', 'parallel bar dip', 'forward-lean dip'],
+      aliases: ['chest-focused dip', 'forward-lean dip'],
       staple: 3,
       steps: [
         'Support yourself on parallel bars with straight arms and your knees bent behind you.',
@@ -63,7 +63,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Band-Assisted Chest Dip',
-      aliases: ['assisted dip', 'band-assisted dip', 'banded dip'],
+      aliases: ['assisted chest dip', 'band-assisted dip', 'banded dip'],
       implement: 'band',
       steps: [
         'Stretch a band across parallel bars and trap an end under each hand.',

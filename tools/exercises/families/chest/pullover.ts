@@ -1,16 +1,14 @@
 import type { FamilySource } from '../../family';
 
 const ON_BENCH = 'Lie along a flat bench with your head supported and your feet planted.';
-const ON_FLOOR = 'Lie on the floor with your knees bent and your feet flat.';
 const CUP = 'Hold one dumbbell over your chest in both hands, with your elbows slightly bent.';
 const LOWER = 'Lower it in an arc behind your head until your upper arms are beside your ears.';
-const LOWER_TO_FLOOR = 'Lower it in an arc behind your head until it is just off the floor.';
 const PULL = 'Pull it back over your chest along the same arc.';
 
 export const family: FamilySource = {
   name: 'Pullover',
   summary:
-    'Lying on your back, you lower a weight in an arc behind your head and pull it back over your chest. Your elbows stay slightly bent, so the chest and lats move it from the shoulders.',
+    'Lying on a bench, you lower a weight in an arc behind your head and pull it back over your chest. Your elbows stay slightly bent, so the chest and lats move it from the shoulders.',
   feel: 'As a stretch through your chest and the sides of your back, not a pinch on top of the shoulder.',
   cues: [
     'Keep your ribs down as your arms go back.',
@@ -60,15 +58,9 @@ export const family: FamilySource = {
       level: 2,
       staple: 3,
       steps: [ON_BENCH, CUP, LOWER, PULL],
-      easier: ['Dumbbell Floor Pullover'],
+      easier: ['Dumbbell Floor Lat Pullover'],
       harder: ['Barbell Pullover'],
-      substitutes: ['Dumbbell Floor Pullover', 'Kettlebell Floor Pullover'],
-    },
-    {
-      name: 'Dumbbell Floor Pullover',
-      aliases: ['floor pullover'],
-      position: 'supine',
-      steps: [ON_FLOOR, CUP, LOWER_TO_FLOOR, PULL],
+      substitutes: ['Dumbbell Floor Lat Pullover', 'Kettlebell Pullover'],
     },
     {
       name: 'Barbell Pullover',
@@ -86,14 +78,15 @@ export const family: FamilySource = {
       ],
     },
     {
-      name: 'Kettlebell Floor Pullover',
-      aliases: ['kettlebell pullover'],
+      name: 'Kettlebell Pullover',
+      aliases: ['kb pullover'],
       implement: 'kettlebell',
-      position: 'supine',
+      needsBench: true,
+      level: 2,
       steps: [
-        ON_FLOOR,
+        ON_BENCH,
         'Hold a kettlebell over your chest by the sides of its handle, with your elbows slightly bent.',
-        LOWER_TO_FLOOR,
+        LOWER,
         PULL,
       ],
     },

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
-import { TURN_HURTS } from '../../phrases/rotator_cuff';
+import { TURN_HURTS } from '../../phrases/rotatorCuff';
 
 const TURN = 'Keeping your elbows still, turn your forearms up until they point at the ceiling.';
 const RETURN = 'Turn them slowly back to level.';

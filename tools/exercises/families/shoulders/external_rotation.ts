@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { CHECK_BAND, SHRUGGING } from '../../phrases/pressing';
-import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotator_cuff';
+import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
 
 const RETURN_ONE = 'Return slowly. Finish your reps, then change sides.';
 

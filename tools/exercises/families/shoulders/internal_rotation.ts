@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { CHECK_BAND } from '../../phrases/pressing';
-import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotator_cuff';
+import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
 
 export const family: FamilySource = {
   name: 'Shoulder internal rotation',

@@ -42,7 +42,7 @@ export const family: FamilySource = {
   variants: [
     {
       name: 'Dumbbell Rear Delt Row',
-      aliases: ['rear delt row', 'elbows-out row'],
+      aliases: ['rear delt row'],
       implement: 'dumbbell',
       steps: ['Hold a dumbbell in each hand, palms facing your legs.', HINGE, PULL, LOWER],
     },
