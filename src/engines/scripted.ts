@@ -22,6 +22,13 @@ export type ScriptedEngine = Engine & { requests: CompletionRequest[] };
 
 const CHARACTERS_PER_TOKEN = 4;
 
+const CARD = {
+  name: 'Scripted engine',
+  source: 'tests',
+  licenceName: 'None',
+  licenceText: 'No model is used.',
+};
+
 function wait(milliseconds: number, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
     const timer = setTimeout(finish, milliseconds);
@@ -64,6 +71,7 @@ export function createScriptedEngine(
       if (throws && !signal.aborted) throw throws;
       return 'done';
     },
+    describeModel: async () => (unavailable === 'missing' ? undefined : CARD),
   };
 
   return { ...createEngine(runtime), requests };

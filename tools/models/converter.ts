@@ -1,6 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { run } from '../project';
 
 /** llama.cpp's Python package. It brings NumPy and needs Python 3.10. */
 const GGUF_PACKAGE = 'gguf==0.19.0';
@@ -10,9 +10,9 @@ export const CHECKPOINT_FILES = ['config.json', 'tokenizer.json', 'tokenizer_con
 
 export type Converter = (folder: string, output: string, quantization: string, name: string) => void;
 
-function run(command: string, args: string[], failure: string): void {
+function runPython(python: string, args: string[], failure: string): void {
   // Callers keep stdout for their own results.
-  if (spawnSync(command, args, { stdio: ['ignore', 2, 2] }).status !== 0) throw new Error(failure);
+  run(python, args, failure, { stdio: ['ignore', 2, 2] });
 }
 
 /** Installs the converter into a Python environment of its own, once. */
@@ -24,17 +24,18 @@ export function installConverter(cacheFolder: string): Converter {
 
   if (!existsSync(installed) || !existsSync(python)) {
     console.error(`Installing the converter (${GGUF_PACKAGE})`);
-    run(
+    runPython(
       process.env.PYTHON ?? (isWindows ? 'python' : 'python3'),
       ['-m', 'venv', '--clear', environment],
       'converting it needs Python 3.10 or later with its venv module, on PATH or named by PYTHON',
     );
-    run(
+    runPython(
       python,
       ['-m', 'pip', 'install', '--quiet', GGUF_PACKAGE],
       `pip could not install ${GGUF_PACKAGE}, which needs Python 3.10 or later`,
     );
     writeFileSync(installed, '');
   }
-  return (...args) => run(python, [join(__dirname, 'convert.py'), ...args], 'the conversion to GGUF failed');
+  return (...args) =>
+    runPython(python, [join(__dirname, 'convert.py'), ...args], 'the conversion to GGUF failed');
 }

@@ -5,9 +5,9 @@ import { HubRefusal } from './hub';
 import { findInstalled, install, type Model, modelFolder } from './install';
 import { type ManifestEntry, MODELS } from './manifest';
 
-function cacheFolder(): string {
+export function cacheFolder(): string {
   const { CHALKLINE_CACHE, XDG_CACHE_HOME } = process.env;
-  return CHALKLINE_CACHE || join(XDG_CACHE_HOME || join(homedir(), '.cache'), 'chalkline');
+  return resolve(CHALKLINE_CACHE || join(XDG_CACHE_HOME || join(homedir(), '.cache'), 'chalkline'));
 }
 
 function refusalNote(entry: ManifestEntry): string {
