@@ -18,7 +18,8 @@ export type StackRoutes = {
   ExercisePicker: { purpose: 'builder' | 'progress' };
   Builder: undefined;
   Workout: undefined;
-  SessionDetail: { sessionId: string };
+  /** `isSummary` when it follows Finish. */
+  SessionDetail: { sessionId: string; isSummary?: boolean };
   Progress: { exerciseId?: string } | undefined;
 };
 

@@ -1,4 +1,5 @@
 import { exportBackup, mergeBackup, type MergeCounts, replaceWithBackup } from '@/storage/transfer';
+import type { DataCounts } from '@/training/backup';
 import type { Backup } from '@/training/records';
 import { commit, database, useStored } from './database';
 
@@ -27,6 +28,14 @@ function swapData(change: () => void): boolean {
 
 export function currentBackup(now: Date): Backup {
   return exportBackup(database, now.toISOString());
+}
+
+export function currentCounts(): DataCounts {
+  return {
+    plans: database.plans().length,
+    workouts: database.history.count(),
+    messages: database.chat.length(),
+  };
 }
 
 export function replaceAllData(backup: Backup): boolean {

@@ -12,8 +12,8 @@ export function useWorkout(): Session | undefined {
   return useStored(getWorkout);
 }
 
-export function useHasWorkout(): boolean {
-  return useStored(() => getWorkout() !== undefined);
+export function useRestEnd(): string | undefined {
+  return useStored(() => getWorkout()?.rest?.endsAt);
 }
 
 /** The routine that the trainee asked to start. The workout feature starts it, or first asks about the one under way. */

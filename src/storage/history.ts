@@ -56,6 +56,11 @@ export class History implements TrainingLog {
       .map(([list]) => list);
   }
 
+  /** Finished workouts, counted from the lists alone. */
+  count(): number {
+    return this.headsOf(ALL).reduce((sum, newest) => sum + this.page(ALL, yearOf(newest)).length, 0);
+  }
+
   /** Changes identity whenever a workout is added, edited or removed. */
   revision(): object {
     return this.directory();
@@ -63,7 +68,7 @@ export class History implements TrainingLog {
 
   /** Reads every workout, in no particular order. */
   all(): Session[] {
-    return this.store.keys(SESSION_PREFIX).flatMap(key => this.store.read(key, sessionSchema) ?? []);
+    return this.store.keysUnder(SESSION_PREFIX).flatMap(key => this.store.read(key, sessionSchema) ?? []);
   }
 
   save(session: Session): void {
@@ -150,7 +155,7 @@ export class History implements TrainingLog {
       }
     }
     this.store.repair(() => {
-      for (const key of this.store.keys(`${DIRECTORY_KEY}/`)) this.store.write(key, undefined);
+      for (const key of this.store.keysUnder(`${DIRECTORY_KEY}/`)) this.store.write(key, undefined);
       const directory: Directory = [];
       for (const [name, pages] of lists) {
         for (const [year, page] of pages) this.store.write(pageKey(name, year), page);

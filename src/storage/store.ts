@@ -77,7 +77,7 @@ export class Store {
   }
 
   /** Visits every key on the disk, so it is for export, import and repair alone. */
-  keys(prefix: string): string[] {
+  keysUnder(prefix: string): string[] {
     const all = new Set([...(this.isNewer ? [] : this.disk.getAllKeys()), ...(this.pending?.keys() ?? [])]);
     const isRemoved = (key: string): boolean =>
       !!this.pending?.has(key) && this.pending.get(key) === undefined;

@@ -54,11 +54,11 @@ export class Thread {
     return this.store.read(MESSAGE_PREFIX + position, chatMessageSchema);
   }
 
-  private length(): number {
+  length(): number {
     const stored = this.store.readDerived(LENGTH_KEY, lengthSchema);
     if (stored !== undefined) return stored;
     const length = this.store
-      .keys(MESSAGE_PREFIX)
+      .keysUnder(MESSAGE_PREFIX)
       .reduce((longest, key) => Math.max(longest, Number(key.slice(MESSAGE_PREFIX.length)) + 1 || 0), 0);
     this.store.repair(() => this.store.write(LENGTH_KEY, length));
     return length;

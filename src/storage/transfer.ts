@@ -42,7 +42,7 @@ function addSessions(database: Database, sessions: readonly Session[]): void {
 export function replaceWithBackup(database: Database, backup: Backup): void {
   const { store } = database;
   store.transact(() => {
-    for (const key of store.keys('')) store.write(key, undefined);
+    for (const key of store.keysUnder('')) store.write(key, undefined);
     database.saveSettings(backup.settings);
     database.savePlans(backup.plans);
     database.chat.append(backup.chat);

@@ -110,3 +110,10 @@ export function readBackup(text: string): BackupReading {
     throw error;
   }
 }
+
+export type DataCounts = { plans: number; workouts: number; messages: number };
+
+export function countsOf({ plans, sessions, chat }: Backup): DataCounts {
+  const workouts = sessions.filter(session => session.status === 'finished').length;
+  return { plans: plans.length, workouts, messages: chat.length };
+}

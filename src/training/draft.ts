@@ -26,9 +26,14 @@ export function isBlank(draft: Draft): boolean {
   return draft.rows.length === 0 && draft.name.trim() === '';
 }
 
+/** The row gets a new key, as its old one may have been taken since it was removed. */
+export function withRowAt(draft: Draft, row: DraftRow, position: number): Draft {
+  const key = Math.max(-1, ...draft.rows.map(other => other.key)) + 1;
+  return { ...draft, rows: draft.rows.toSpliced(position, 0, { ...row, key }) };
+}
+
 export function withExercise(draft: Draft, movement: Movement): Draft {
-  const key = Math.max(-1, ...draft.rows.map(row => row.key)) + 1;
-  return { ...draft, rows: [...draft.rows, toRow(defaultItem(movement, key))] };
+  return withRowAt(draft, toRow(defaultItem(movement, 0)), draft.rows.length);
 }
 
 export function withRowChanged(draft: Draft, key: number, change: Partial<DraftRow>): Draft {

@@ -23,14 +23,18 @@ export function defaultItem(movement: Movement, order: number): PlanItem {
     : { ...item, targetReps: DEFAULT_REPS * sides };
 }
 
+export function cutName(name: string, length: number = PLAN_LIMITS.nameLength.max): string {
+  // The cut must not leave half of a surrogate pair behind.
+  return name.slice(0, length).replace(/[\uD800-\uDBFF]$/, '');
+}
+
 export function newPlan(
   { name, kind, source, items }: Pick<Plan, 'name' | 'kind' | 'source' | 'items'>,
   stamp: Stamp,
 ): Plan {
   return {
     id: stamp.id,
-    // The cut must not leave half of a surrogate pair behind.
-    name: name.slice(0, PLAN_LIMITS.nameLength.max).replace(/[\uD800-\uDBFF]$/, ''),
+    name: cutName(name),
     kind,
     source,
     items: renumbered(items, 'order'),

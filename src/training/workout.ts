@@ -118,11 +118,21 @@ export function restSecondsLeft(rest: NonNullable<Session['rest']>, nowMs: numbe
   return Math.max(0, Math.ceil((Date.parse(rest.endsAt) - nowMs) / 1000));
 }
 
+export function elapsedSeconds(session: Session, nowMs: number): number {
+  return Math.max(0, Math.floor((nowMs - Date.parse(session.startedAt)) / 1000));
+}
+
 /** The sets still to do, in order. */
 export function openSets(session: Session): SetPlace[] {
   return session.entries.flatMap((entry, entryIndex) =>
     entry.skipped ? [] : entry.sets.flatMap((set, setIndex) => (set.done ? [] : [{ entryIndex, setIndex }])),
   );
+}
+
+/** The sets of a skipped exercise leave the total. */
+export function setCounts(session: Session): { done: number; total: number } {
+  const done = doneSets(session.entries).length;
+  return { done, total: done + openSets(session).length };
 }
 
 /** The next set of the exercise being worked on, which need not be the first one left open. */

@@ -2,6 +2,11 @@ import { createInstance } from 'i18next';
 import { coach } from './coach';
 import { common, shell } from './common';
 import { exercise } from './exercise';
+import { history, progress } from './history';
+import { log } from './log';
+import { builder, plans } from './plans';
+import { settings } from './settings';
+import { workout } from './workout';
 import { library } from './library';
 import { welcome } from './welcome';
 
@@ -9,6 +14,13 @@ const translation = {
   common,
   shell,
   exercise,
+  log,
+  builder,
+  plans,
+  workout,
+  history,
+  progress,
+  settings,
   welcome,
   coach,
   library,

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState, LIST_PROPS, ListCell, PageFrame, TabHeader } from '@/kit';
+import { ListHeading } from '@/shared/ListHeading';
+import { useTrainingLog } from '@/state/history';
+import { useSettings } from '@/state/settings';
+import { newest, recentSessions } from '@/training/progress';
+import { t } from '@/wording';
+import { HISTORY_PAGE, historyListOf } from './historyList';
+import { SessionCard } from './parts/SessionCard';
+
+export function HistoryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const log = useTrainingLog();
+  const { unit } = useSettings();
+  const [count, setCount] = useState(HISTORY_PAGE);
+  const { sessions, hasMore } = useMemo(() => newest(log.sessions(), count), [log, count]);
+  const rows = useMemo(() => historyListOf(sessions), [sessions]);
+  const workouts = t('log.workouts', { count: recentSessions(log, new Date()).length });
+
+  return (
+    <PageFrame inTabs>
+      <FlashList
+        {...LIST_PROPS}
+        data={rows}
+        CellRendererComponent={ListCell}
+        // A workout that has just been finished goes on top, and must be seen there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? <ListHeading title={item} /> : <SessionCard session={item} unit={unit} />
+        }
+        onEndReached={() => hasMore && setCount(count + HISTORY_PAGE)}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <View className={rows.length > 0 ? 'pb-2' : 'pb-5'}>
+            <TabHeader
+              title={t('history.title')}
+              caption={t('history.recent', { workouts })}
+              action={
+                <Button
+                  small
+                  kind="raised"
+                  icon="chart"
+                  label={t('progress.title')}
+                  onPress={() => navigation.navigate('Progress')}
+                />
+              }
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="history"
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+            action={
+              <Button
+                label={t('history.toPlans')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Plans' })}
+              />
+            }
+          />
+        }
+      />
+    </PageFrame>
+  );
+}

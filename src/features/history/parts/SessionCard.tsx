@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Fact, Tap, Text } from '@/kit';
+import { categoryOf, dayText, namesText } from '@/shared/logText';
+import type { Session } from '@/training/records';
+import { wasPerformed, workByCategory } from '@/training/sessionFacts';
+import type { WeightUnit } from '@/training/units';
+import { t } from '@/wording';
+import { sessionFigures } from '../sessionFigures';
+
+type SessionCardProps = { session: Session; unit: WeightUnit };
+
+export const SessionCard = memo(function SessionCard({ session, unit }: SessionCardProps): ReactElement {
+  const navigation = useNavigation();
+  const day = dayText(session.startedAt);
+  const figures = sessionFigures(session, unit);
+  const categories = workByCategory(session.entries, categoryOf).map(work =>
+    t(`exercise.category.${work.category}`),
+  );
+  return (
+    <View className="pb-3">
+      <Tap
+        flat
+        label={`${session.name}, ${day}`}
+        accessibilityHint={[...figures.map(({ label, value }) => `${label} ${value}`), ...categories].join(
+          ', ',
+        )}
+        onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+        className="gap-3 rounded-card bg-panel p-4 shadow-row"
+      >
+        <View className="gap-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="heading" className="shrink">
+              {session.name}
+            </Text>
+            <Text variant="label" tone="soft">
+              {day}
+            </Text>
+          </View>
+          <Text variant="caption" numberOfLines={2}>
+            {namesText(session.entries.filter(wasPerformed))}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          {figures.map(({ label, value }) => (
+            <View key={label} className="grow rounded-tile bg-recess px-3 py-2">
+              <Text variant="overline">{label}</Text>
+              <Text variant="bodyBold" className="tabular-nums">
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {categories.length > 0 && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {categories.map(category => (
+              <Fact key={category} kind="accent" label={category} />
+            ))}
+          </View>
+        )}
+      </Tap>
+    </View>
+  );
+});

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useScreenAwake } from '@/device/keepAwake';
+import { Button, LIST_PROPS, PageFrame, ProgressBar, StackHeader } from '@/kit';
+import { clockText } from '@/shared/logText';
+import type { ScreenProps } from '@/shell/routes';
+import { useTrainingLog } from '@/state/history';
+import { useSettings } from '@/state/settings';
+import { useWorkout } from '@/state/workout';
+import { previousSets } from '@/training/hints';
+import type { Session } from '@/training/records';
+import { currentSet, elapsedSeconds, setCounts } from '@/training/workout';
+import { t } from '@/wording';
+import { askToDiscard, askToFinish, type Ending } from './flows';
+import { ExerciseCard } from './parts/ExerciseCard';
+import { RestBar } from './parts/RestBar';
+import { useFollowCurrent } from './useFollowCurrent';
+import { useNow } from './useNow';
+import { nextText, progressText } from './workoutText';
+
+export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElement {
+  const session = useWorkout();
+  useScreenAwake();
+  // The workout is gone a moment before the screen is.
+  if (!session) return <PageFrame>{null}</PageFrame>;
+
+  const leaveAfter = (ending: Ending): void => {
+    if (ending === 'finished')
+      navigation.replace('SessionDetail', { sessionId: session.id, isSummary: true });
+    if (ending === 'discarded') navigation.goBack();
+  };
+  const finish = (): void => void askToFinish(session).then(leaveAfter);
+
+  return (
+    <PageFrame>
+      <Header session={session} onFinish={finish} />
+      <Exercises session={session}>
+        <View className="mt-3 gap-1">
+          <Button kind="charcoal" icon="finish" label={t('workout.finishWorkout')} onPress={finish} />
+          <Button
+            kind="plain"
+            label={t('workout.discardWorkout')}
+            onPress={() => askToDiscard(session).then(leaveAfter)}
+          />
+        </View>
+      </Exercises>
+      {session.rest && <RestBar rest={session.rest} next={nextText(session)} />}
+    </PageFrame>
+  );
+}
+
+/** Apart from the list, so that its clock redraws nothing else. */
+function Header({ session, onFinish }: { session: Session; onFinish: () => void }): ReactElement {
+  const now = useNow(session.startedAt);
+  const { done, total } = setCounts(session);
+  return (
+    <>
+      <StackHeader
+        title={session.name}
+        caption={`${clockText(elapsedSeconds(session, now))} · ${progressText(session)}`}
+        action={
+          <Button
+            small
+            kind={done === total ? 'accent' : 'tint'}
+            label={t('workout.finish')}
+            onPress={onFinish}
+          />
+        }
+      />
+      <View className="px-5 py-2">
+        <ProgressBar label={t('workout.progressLabel')} fraction={done / Math.max(1, total)} />
+      </View>
+    </>
+  );
+}
+
+function Exercises({ session, children }: { session: Session; children: ReactElement }): ReactElement {
+  const { unit } = useSettings();
+  const log = useTrainingLog();
+  const [demoIndex, setDemoIndex] = useState<number>();
+  const current = currentSet(session);
+  const { scrollProps, onCardLayout } = useFollowCurrent(current?.entryIndex);
+  return (
+    <ScrollView {...LIST_PROPS} {...scrollProps} className="flex-1">
+      <View className="gap-3 pt-1">
+        {session.entries.map((entry, entryIndex) => (
+          <View key={`${entryIndex} ${entry.exerciseId}`} onLayout={event => onCardLayout(entryIndex, event)}>
+            <ExerciseCard
+              entry={entry}
+              previous={previousSets(log, session, entryIndex)}
+              unit={unit}
+              currentSetIndex={current?.entryIndex === entryIndex ? current.setIndex : undefined}
+              isDemoOpen={demoIndex === entryIndex}
+              onDemo={setDemoIndex}
+            />
+          </View>
+        ))}
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { haptic } from '@/device/haptics';
+import { Button, IconButton, Text } from '@/kit';
+import { secondsText } from '@/shared/dose';
+import { clockText } from '@/shared/logText';
+import { changeWorkout } from '@/state/workout';
+import type { Session } from '@/training/records';
+import { endRest, restSecondsLeft, shiftRest } from '@/training/workout';
+import { t } from '@/wording';
+import { useNow } from '../useNow';
+
+const STEP_SECONDS = 15;
+
+type RestBarProps = { rest: NonNullable<Session['rest']>; next: string };
+
+function shift(seconds: number): void {
+  haptic('select');
+  changeWorkout(session => shiftRest(session, seconds));
+}
+
+export function RestBar({ rest, next }: RestBarProps): ReactElement {
+  // The clock's last reading may be from just before this rest began.
+  const now = Math.max(useNow(rest.endsAt), Date.parse(rest.startedAt));
+  const left = restSecondsLeft(rest, now);
+  const whole = restSecondsLeft(rest, Date.parse(rest.startedAt));
+  const dismiss = (): void => void changeWorkout(endRest);
+
+  return (
+    <View className="mx-3 my-2 overflow-hidden rounded-card bg-slab">
+      {left > 0 ? (
+        <View className="min-h-17 flex-row flex-wrap items-center gap-2 py-2.5 pr-3 pl-5">
+          <View
+            accessible
+            role="timer"
+            aria-label={t('workout.rest.left', { time: secondsText(left) })}
+            className="grow"
+          >
+            <Text variant="overline" tone="onSlabSoft" maxFontSizeMultiplier={1.5}>
+              {t('workout.rest.title')}
+            </Text>
+            <Text variant="title" tone="onSlab" className="tabular-nums" maxFontSizeMultiplier={1.5}>
+              {clockText(left)}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-2">
+            <Button
+              small
+              kind="onSlab"
+              label={t('workout.rest.shorter', { count: STEP_SECONDS })}
+              spokenLabel={t('workout.rest.spokenShorter', { count: STEP_SECONDS })}
+              onPress={() => shift(-STEP_SECONDS)}
+            />
+            <Button
+              small
+              kind="onSlab"
+              label={t('workout.rest.longer', { count: STEP_SECONDS })}
+              spokenLabel={t('workout.rest.spokenLonger', { count: STEP_SECONDS })}
+              onPress={() => shift(STEP_SECONDS)}
+            />
+            <IconButton icon="skip" kind="onSlab" label={t('workout.rest.skip')} onPress={dismiss} />
+          </View>
+          <View
+            className="absolute bottom-0 left-0 h-[3px] bg-onSlabEmber"
+            style={{ width: `${(100 * left) / whole}%` }}
+          />
+        </View>
+      ) : (
+        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-3 pl-5">
+          <View className="flex-1">
+            <Text variant="heading" tone="onSlabEmber" maxFontSizeMultiplier={1.5}>
+              {t('workout.rest.over')}
+            </Text>
+            <Text variant="caption" tone="onSlabSoft" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {next}
+            </Text>
+          </View>
+          <IconButton icon="close" kind="onSlab" label={t('workout.rest.dismiss')} onPress={dismiss} />
+        </View>
+      )}
+    </View>
+  );
+}
