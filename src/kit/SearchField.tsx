@@ -5,11 +5,16 @@ import { Icon } from './Icon';
 import { Input } from './Input';
 import { useKitLabels } from './labels';
 
-type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+type SearchFieldProps = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onFocus?: () => void;
+};
 
 const LONGEST_QUERY = 80;
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChangeText, onFocus }: SearchFieldProps): ReactElement {
   const labels = useKitLabels();
   return (
     <View className="min-h-13 flex-row items-center gap-2.5 rounded-full bg-panel pr-1 pl-4 shadow-row">
@@ -20,6 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         maxLength={LONGEST_QUERY}
         autoCapitalize="none"
         autoCorrect={false}

@@ -14,7 +14,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
@@ -38,7 +38,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Square from 'lucide-react-native/icons/square';
+
 import Star from 'lucide-react-native/icons/star';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
@@ -70,7 +70,7 @@ export const STOCK_ICONS = {
   delete: Trash,
   down: ChevronDown,
   download: Download,
-  dumbbell: Dumbbell,
+
   easier: TrendingDown,
   edit: Pencil,
   file: FileText,
@@ -97,7 +97,7 @@ export const STOCK_ICONS = {
   share: Share,
   skip: SkipForward,
   star: Star,
-  stop: Square,
+
   swap: ArrowLeftRight,
   target: Target,
   timer: Timer,
@@ -107,8 +107,11 @@ export const STOCK_ICONS = {
   weight: Weight,
 } as const;
 
-/** Gym kit that the icon set lacks, as paths on the same 24-point grid. */
+/** What the icon set lacks or draws too finely for small sizes, as paths on the same 24-point grid. */
 export const DRAWN_ICONS = {
+  dumbbell:
+    'M9 12h6M5 7.5a2 2 0 0 1 4 0v9a2 2 0 0 1-4 0ZM15 7.5a2 2 0 0 1 4 0v9a2 2 0 0 1-4 0ZM2 10v4M22 10v4',
+  stop: 'M8 6h8a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2H8a2 2 0 0 1-2-2V8a2 2 0 0 1 2-2Z',
   bench: 'M4 9h16a2 2 0 0 1 0 4H4a2 2 0 0 1 0-4ZM6.5 13v6M17.5 13v6M4 19h5M15 19h5',
   rack: 'M7 21V3h10v18M2 11h20M4 8.5v5M20 8.5v5M5 21h4M15 21h4',
   band: 'M6 15V9a3 3 0 0 1 6 0v6a3 3 0 0 0 6 0V9M6 15l-3 5h6ZM18 9l-3-5h6Z',

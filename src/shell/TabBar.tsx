@@ -15,7 +15,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <View className="bg-panel" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-rule bg-panel" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-180 flex-row self-center px-1">
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

@@ -80,7 +80,7 @@ export function importDirections(tests) {
       [...tests, 'tools/bench/**'],
       [
         {
-          regex: `^@/(${appOnly.join('|')})(/|$)`,
+          regex: `^@/(?!device/modelRecord$)(${appOnly.join('|')})(/|$)`,
           message: 'Tools use the pure folders and the engines only.',
         },
       ],

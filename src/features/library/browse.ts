@@ -1,7 +1,7 @@
 import { EXERCISES } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
-import { createSearch } from '@/catalog/search';
-import type { Category } from '@/training/categories';
+import { createSearch, plainFirst } from '@/catalog/search';
+import { CATEGORIES, type Category } from '@/training/categories';
 import { passesEquipment, type Equipment } from '@/training/equipment';
 
 export type Filters = { query: string; category?: Category; onlyMine: boolean };
@@ -9,10 +9,20 @@ export type Filters = { query: string; category?: Category; onlyMine: boolean };
 const search = createSearch(EXERCISES);
 let staplesFirst: readonly Exercise[] | undefined;
 
+/** Builds the index while the keyboard opens, so that the first keystroke is as quick as the rest. */
+export function prepareSearch(): void {
+  search('');
+}
+
+/** Staples first, and one from each category in turn, so that the first screen shows the library's range. */
 function wholeCatalog(): readonly Exercise[] {
-  staplesFirst ??= [...EXERCISES].sort(
-    (first, second) => second.staple - first.staple || (first.name < second.name ? -1 : 1),
-  );
+  staplesFirst ??= CATEGORIES.flatMap(category =>
+    EXERCISES.filter(exercise => exercise.category === category)
+      .sort(plainFirst)
+      .map((exercise, place) => ({ exercise, place })),
+  )
+    .sort((first, second) => second.exercise.staple - first.exercise.staple || first.place - second.place)
+    .map(({ exercise }) => exercise);
   return staplesFirst;
 }
 

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ListCell } from '@/kit';
 import type { ChatMessage } from '@/training/records';
 import { turnsOf, type Turn } from '../thread';
 import { SwapSheet, type SwapTarget } from './SwapSheet';
@@ -22,19 +23,20 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
 
   useEffect(() => {
     void list.current?.scrollToIndex({ index: latest, animated: !isMotionReduced });
-  }, [latest, isMotionReduced]);
+  }, [latest, viewHeight, isMotionReduced]);
 
   return (
     <View
       className="flex-1"
-      // A covered screen may report no height at all.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewHeight(layout.height)}
+      // The tallest so far, so that the keyboard coming and going does not move the thread.
+      onLayout={({ nativeEvent: { layout } }) => setViewHeight(tallest => Math.max(tallest, layout.height))}
     >
       {viewHeight > 0 && (
         <FlashList
           ref={list}
           testID="thread"
           data={turns}
+          CellRendererComponent={ListCell}
           extraData={viewHeight}
           keyExtractor={turn => turn.id}
           initialScrollIndex={Math.min(openedAt, latest)}

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Exercise } from '@/catalog/exercise';
-import { Button, EmptyState, GUTTER } from '@/kit';
+import { Button, EmptyState, GUTTER, ListCell } from '@/kit';
 import { t } from '@/wording';
 import type { Browser } from '../useBrowser';
 import { ExerciseTile, TILE_MARGIN } from './ExerciseTile';
@@ -35,6 +35,7 @@ export function ExerciseGrid({ browser, onPress, header, picked }: ExerciseGridP
       data={browser.shown}
       extraData={picked}
       numColumns={columns}
+      CellRendererComponent={ListCell}
       keyExtractor={exercise => exercise.id}
       // The list would otherwise chase its first tile down the page as a search reorders them.
       maintainVisibleContentPosition={{ disabled: true }}

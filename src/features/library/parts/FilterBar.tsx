@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip, SearchField, SwitchRow } from '@/kit';
 import { CATEGORIES } from '@/training/categories';
 import { t } from '@/wording';
+import { prepareSearch } from '../browse';
 import type { Browser } from '../useBrowser';
 
 export function FilterBar({
@@ -15,6 +16,7 @@ export function FilterBar({
       <SearchField
         label={t('library.search')}
         value={filters.query}
+        onFocus={prepareSearch}
         onChangeText={query => change({ query })}
       />
       <ScrollView

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Exercise } from '@/catalog/exercise';
 import { Card, Fact, Section, Text } from '@/kit';
-import { setText } from '@/shared/setText';
+import { setText } from '@/shared/logText';
 import { useLastPerformance } from '@/state/history';
 import { useSettings } from '@/state/settings';
 import { t } from '@/wording';
