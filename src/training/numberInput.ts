@@ -16,7 +16,7 @@ export type NumberFault = 'required' | 'negative' | 'notNumber' | 'notWhole' | '
 export type NumberReading = { value?: number; fault?: NumberFault };
 
 const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
-const CLOCK = /^\d+(:[0-5]?\d?){1,2}$/;
+const CLOCK = /^\d+(:([0-5]?\d)?){1,2}$/;
 
 function readDigits(text: string, kind: NumberRule['kind']): NumberReading {
   if (kind === 'seconds' && CLOCK.test(text)) {
