@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { basename, dirname, join } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import type { Exercise, Family } from '@/catalog/exercise';
 import type { FamilySource, Variant } from './family';
 import { FAMILIES_FOLDER } from './paths';
@@ -24,7 +24,7 @@ export function loadSources(files = familyFiles()): Sources {
   const sources: Sources = { families: [], entries: [], problems: [] };
   for (const file of files) {
     try {
-      const source: FamilySource = load(join(FAMILIES_FOLDER, file)).family;
+      const source: FamilySource = load(resolve(FAMILIES_FOLDER, file)).family;
       const { tags, variants, ...words } = source;
       const id = basename(file, '.ts');
       sources.entries.push(
@@ -38,8 +38,9 @@ export function loadSources(files = familyFiles()): Sources {
   return sources;
 }
 
-/** Loads only what a filter names: a category folder, else a family, else an exercise by name or id. */
+/** Loads only what a filter names: a file, a category folder, else a family, else an exercise by name or id. */
 export function loadMatching(filter: string): Sources {
+  if (filter.endsWith('.ts')) return loadSources([resolve(filter)]);
   const wanted = toId(filter);
   const files = familyFiles();
   for (const nameOf of [dirname, (file: string) => basename(file, '.ts')]) {

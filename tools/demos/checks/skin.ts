@@ -1,0 +1,216 @@
+// Checks against the very skin that is drawn.
+import type { Vector3 } from 'three';
+import type { Muscle } from '@/catalog/tags';
+import { loadBody, once, shareOfBones } from '../body/mesh';
+import { skinOf } from '../body/skin';
+import type { Demo } from '../demo';
+import { vertexNormals } from '../draw/mesh';
+import { Renderer } from '../draw/renderer';
+import { stage } from '../draw/scene';
+import { between, minus, plus, range, rotate, UP, vector } from '../math';
+import type { Animation, Frame } from '../pose/animation';
+import { SIDES } from '../pose/pose';
+import { distanceTo, type Part, type Role } from '../props/part';
+import { partsOf } from '../props/parts';
+import type { Prop } from '../props/prop';
+import type { Findings } from './findings';
+import { framesOf } from './skeleton';
+
+const TOUCH = 1.6;
+const DEEPEST: Partial<Record<Role, number>> = { solid: 2, support: 3.5, cradled: 3.5 };
+/** These push or pull on the body from outside, so its weight need not lie over its contacts. */
+const BRACES: Prop['kind'][] = ['smith', 'landmine', 'wall', 'doorFrame', 'pullUpBar', 'lowBar', 'dipBars'];
+const HAND_WEIGHTS: Prop['kind'][] = [
+  'barbell',
+  'ezBar',
+  'trapBar',
+  'dumbbell',
+  'oneDumbbell',
+  'kettlebell',
+  'oneKettlebell',
+];
+const BACK_MUSCLES: Muscle[] = [
+  'upperBack',
+  'lowerBack',
+  'traps',
+  'rearDelts',
+  'rotatorCuff',
+  'lats',
+  'glutes',
+];
+const handShare = once(() => shareOfBones(/wrist|finger/));
+const smallRenderer = once(() => new Renderer(96));
+
+function boneAt(vertex: number): string {
+  const { boneNames, weights } = loadBody();
+  return boneNames[weights[vertex][0][0]];
+}
+
+/** How far a point lies outside the contacts' convex hull, seen from above. */
+function overhang(point: Vector3, contacts: Vector3[]): number {
+  const headings = range(24).map(step =>
+    vector(Math.cos((step * Math.PI) / 12), 0, Math.sin((step * Math.PI) / 12)),
+  );
+  return Math.max(
+    ...headings.map(
+      heading =>
+        point.dot(heading) -
+        contacts.reduce((most, contact) => Math.max(most, contact.dot(heading)), -Infinity),
+    ),
+  );
+}
+
+/** The vertices that may lie within `margin` of a part. */
+function verticesNear(skin: Float32Array, { at, size, rotation }: Part, margin: number): number[] {
+  const reach = vector().setScalar(margin);
+  for (const edge of [vector(size.x, 0, 0), vector(0, size.y, 0), vector(0, 0, size.z)]) {
+    const { x, y, z } = rotate(rotation, edge);
+    reach.addScaledVector(vector(Math.abs(x), Math.abs(y), Math.abs(z)), 0.5);
+  }
+  const near: number[] = [];
+  for (let offset = 0; offset < skin.length; offset += 3) {
+    if (
+      Math.abs(skin[offset + 1] - at.y) < reach.y &&
+      Math.abs(skin[offset] - at.x) < reach.x &&
+      Math.abs(skin[offset + 2] - at.z) < reach.z
+    )
+      near.push(offset / 3);
+  }
+  return near;
+}
+
+/** A thin bar slips between vertices, so this walks along it and asks which side of the nearest skin it is on. */
+function checkBar(
+  part: Part,
+  name: string,
+  skin: Float32Array,
+  normals: Float32Array,
+  where: string,
+  findings: Findings,
+): void {
+  const vertices = verticesNear(skin, part, 10);
+  const point = vector();
+  for (let offset = -part.size.y / 2; offset < part.size.y / 2; offset += 4) {
+    const probe = plus(part.at, rotate(part.rotation, UP), offset);
+    let [nearest, least] = [-1, 100];
+    for (const vertex of vertices) {
+      const squared = point.fromArray(skin, vertex * 3).distanceToSquared(probe);
+      if (squared < least) [nearest, least] = [vertex, squared];
+    }
+    if (nearest < 0 || handShare()[nearest] > 0.3) continue;
+    const depth = minus(point.fromArray(skin, nearest * 3), probe).dot(
+      vector().fromArray(normals, nearest * 3),
+    );
+    findings.limit('inside-prop', name, depth, 1.5, `in ${boneAt(nearest)} ${where}`);
+  }
+}
+
+/** Returns the props that the body rests on. */
+function checkFrame({ motion }: Demo, frame: Frame, findings: Findings): Prop[] {
+  const {
+    where,
+    pose,
+    skeleton: { points },
+  } = frame;
+  const props = motion.props ?? [];
+  const skin = skinOf(frame);
+  const normals = once(() => vertexNormals(skin, loadBody().triangles));
+  const contacts: Vector3[] = [];
+  const touched: Prop[] = [];
+  let lowest = 0;
+  for (let vertex = 0; vertex < skin.length / 3; vertex++) {
+    if (skin[vertex * 3 + 1] < skin[lowest * 3 + 1]) lowest = vertex;
+    if (skin[vertex * 3 + 1] < TOUCH) contacts.push(vector().fromArray(skin, vertex * 3));
+  }
+  findings.limit('through-floor', 'skin', -skin[lowest * 3 + 1], 2, `at ${boneAt(lowest)} ${where}`);
+
+  for (const prop of props) {
+    for (const part of partsOf(prop, frame)) {
+      const distance = distanceTo(part);
+      const deepest = DEEPEST[part.role];
+      if (part.role === 'handle' || part.role === 'fixedHandle')
+        checkBar(part, prop.kind, skin, normals(), where, findings);
+      if (HAND_WEIGHTS.includes(prop.kind) && part.shape !== 'box') {
+        const tilt = Math.abs(rotate(part.rotation, UP).y);
+        const below =
+          part.shape === 'ball'
+            ? part.size.x
+            : tilt * part.size.y + Math.sqrt(Math.max(0, 1 - tilt ** 2)) * part.size.x;
+        findings.limit('through-floor', prop.kind, below / 2 - part.at.y, 2, where);
+      }
+      if (deepest === undefined && part.role !== 'fixedHandle') continue;
+      const point = vector();
+      for (const vertex of verticesNear(skin, part, TOUCH)) {
+        const gap = distance(point.fromArray(skin, vertex * 3));
+        if (gap < TOUCH && (part.role === 'support' || part.role === 'fixedHandle')) {
+          contacts.push(point.clone());
+          if (!touched.includes(prop)) touched.push(prop);
+        }
+        // Fingers close round whatever is held, and a ball or roller sinks into what lies on it.
+        const give =
+          (handShare()[vertex] > 0.3 && part.role !== 'solid') || prop.kind === 'stabilityBall' ? 3 : 0;
+        if (deepest && -gap > deepest + give)
+          findings.limit('inside-prop', prop.kind, -gap, 0, `in ${boneAt(vertex)} ${where}`);
+      }
+    }
+  }
+  if (pose.air) return touched;
+  const leansOnWeights = SIDES.filter(
+    side => points[`grip${side}`].y < 30 && props.some(prop => HAND_WEIGHTS.includes(prop.kind)),
+  );
+  contacts.push(...leansOnWeights.map(side => points[`grip${side}`]));
+  if (!contacts.length) findings.limit('floating', 'body', skin[lowest * 3 + 1], TOUCH, where);
+  const isBraced = props.some(
+    prop =>
+      BRACES.includes(prop.kind) || (prop.kind === 'band' && 'anchor' in prop && prop.anchor !== 'feet'),
+  );
+  if (
+    contacts.length &&
+    !isBraced &&
+    !motion.dynamic &&
+    !motion.travel &&
+    !motion.keys.some(key => key.air)
+  ) {
+    // Between keys, the weight may be on its way from one foot to the other.
+    const load = props.some(prop => HAND_WEIGHTS.includes(prop.kind)) ? 0.15 : 0;
+    findings.limit(
+      'off-balance',
+      'weight',
+      overhang(between(points.com, points.hands, load), contacts),
+      pose.towards ? 9 : 2,
+      where,
+    );
+  }
+  return touched;
+}
+
+function checkTint(demo: Demo, animation: Animation, findings: Findings): void {
+  // No camera sees the back of someone who lies or leans on it.
+  const isBackCovered =
+    ['supine', 'benchSupine', 'reclined'].includes(demo.position) ||
+    demo.motion.props?.some(prop => prop.kind === 'wall');
+  if (isBackCovered && demo.primaryMuscles.every(muscle => BACK_MUSCLES.includes(muscle))) return;
+  const { meshesAt, cameraAt } = stage(demo, animation);
+  const camera = cameraAt(demo.motion.view);
+  const isSeen = [animation.peakPhase, 0].some(
+    phase => smallRenderer().render(meshesAt(phase), camera).primaryShare > 0.005,
+  );
+  if (!isSeen) findings.add('muscle-hidden', `${demo.primaryMuscles.join(', ')} cannot be seen`);
+}
+
+export function checkSkin(demo: Demo, animation: Animation, findings: Findings): void {
+  const frames = framesOf(animation);
+  const stride = Math.max(3, Math.round(frames.length / (animation.isCycle ? 16 : 6)));
+  const samples = new Set([
+    ...animation.keyPhases.map(animation.frameAt),
+    ...frames.filter((_, index) => index % stride === 0),
+  ]);
+  const touched = [...samples].flatMap(frame => checkFrame(demo, frame, findings));
+  for (const prop of demo.motion.props ?? []) {
+    const bearsWeight = partsOf(prop, frames[0]).some(
+      part => part.role === 'support' || part.role === 'fixedHandle',
+    );
+    if (bearsWeight && !touched.includes(prop)) findings.add('prop-untouched', prop.kind);
+  }
+  checkTint(demo, animation, findings);
+}

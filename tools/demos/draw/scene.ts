@@ -1,0 +1,94 @@
+// What stands before the camera in each frame of a demo.
+import { loadBody } from '../body/mesh';
+import { paintOf } from '../body/muscles';
+import { skinOf } from '../body/skin';
+import { type Demo, hasMat } from '../demo';
+import { about, RADIANS, ramp, range, UP, vector } from '../math';
+import type { Animation, Frame } from '../pose/animation';
+import { box, type Part } from '../props/part';
+import { partsOf } from '../props/parts';
+import { type Camera, fitCamera } from './camera';
+import { linearColour, type Mesh, vertexNormals } from './mesh';
+import { partMesh } from './partMesh';
+
+export type Scene = {
+  meshesAt: (phase: number, breath?: number) => Mesh[];
+  cameraAt: (view: number[]) => Camera;
+};
+
+const SKIN_COLOUR = linearColour('#D6D3CE');
+
+/** A mat under all that comes near the floor. */
+function matUnder(frames: Frame[]): Part {
+  const low = frames.flatMap(frame => Object.values(frame.skeleton.points).filter(point => point.y < 24));
+  const [min, max] = [
+    low.reduce((all, point) => all.min(point), low[0].clone()),
+    low.reduce((all, point) => all.max(point), low[0].clone()),
+  ];
+  const size = max.clone().sub(min).addScalar(26);
+  const least = size.x > size.z ? vector(176, 0, 70) : vector(70, 0, 176);
+  return box(size.max(least).setY(1.2), min.lerp(max, 0.5).setY(-0.6), 'mat', 'ground');
+}
+
+/** Lines that slide past on the floor, so that a figure which the camera follows is seen to travel. */
+function floorMarks([x, z]: number[], phase: number): Part[] {
+  const distance = Math.hypot(x, z);
+  const spacing = distance / Math.max(1, Math.round(distance / 45));
+  const heading = vector(x, 0, z).normalize();
+  return range(9).flatMap(index => {
+    const offset = (index - 4) * spacing - ((phase * distance) % spacing);
+    const width = 90 * ramp(100, 45, Math.abs(offset));
+    const rotation = about(UP, Math.atan2(x, z) / RADIANS);
+    return width < 1
+      ? []
+      : [
+          box(
+            vector(width, 0.2, 3),
+            heading.clone().multiplyScalar(offset).setY(-0.1),
+            'floorMark',
+            'ground',
+            rotation,
+          ),
+        ];
+  });
+}
+
+export function stage(demo: Demo, { motion, frameAt, keyPhases, isCycle }: Animation): Scene {
+  const { triangles } = loadBody();
+  const paint = paintOf(demo);
+  const steps = range(8)
+    .map(step => step / 8)
+    .filter(phase => isCycle || motion.alternate || phase <= 0.5);
+  const mirrored = motion.alternate ? keyPhases.map(phase => phase + 0.5) : [];
+  const samples = [...new Set([...keyPhases, ...mirrored, ...steps])].map(frameAt);
+  const mat = hasMat(demo) ? [partMesh(matUnder(samples))] : [];
+  const propMeshes = (frame: Frame) =>
+    (motion.props ?? []).flatMap(prop => partsOf(prop, frame)).map(partMesh);
+  const clouds = [
+    ...samples.map(frame => skinOf(frame)),
+    ...[...mat, ...samples.flatMap(propMeshes)].map(mesh => mesh.positions),
+  ];
+  const hasMarks = motion.travel && !motion.props?.some(prop => prop.kind === 'treadmill');
+  return {
+    cameraAt: view => fitCamera(clouds, view),
+    meshesAt(phase, breath) {
+      const frame = frameAt(phase);
+      const positions = skinOf(frame, breath);
+      const figure = {
+        positions,
+        normals: vertexNormals(positions, triangles),
+        triangles,
+        colour: SKIN_COLOUR,
+        gloss: 0.06,
+        castsShadow: true,
+        paint,
+      };
+      return [
+        figure,
+        ...propMeshes(frame),
+        ...mat,
+        ...(hasMarks ? floorMarks(motion.travel!, phase).map(partMesh) : []),
+      ];
+    },
+  };
+}

@@ -1,0 +1,203 @@
+import type { Vector3 } from 'three';
+import { between, direction, FORWARD, plus, ramp, rotate, squareTo, vector, X_AXIS } from '../math';
+import type { Side } from '../motion';
+import type { Skeleton } from '../rig/skeleton';
+import {
+  along,
+  ball,
+  bothWays,
+  box,
+  eachSide,
+  handAxes,
+  headingOf,
+  locate,
+  type Part,
+  polyline,
+  rod,
+} from './part';
+import type { Weight } from './prop';
+
+function plate(centre: Vector3, axis: Vector3, radius: number, role?: Part['role']): Part[] {
+  return [
+    along(centre, axis, [-2, 2], radius, 'iron', role),
+    along(centre, axis, [-2.2, 2.2], radius - 3, 'ironFace', role),
+    along(centre, axis, [-2.4, 2.4], 3.2, 'steel', role),
+  ];
+}
+
+/** The sleeves and plates of a bar whose shaft reaches `reach` each way. */
+function loadedEnds(centre: Vector3, axis: Vector3, reach: number, plateRadius: number): Part[] {
+  return bothWays(sign => [
+    along(centre, axis, [sign * reach, sign * (reach + 22)], 2.5, 'steel'),
+    along(centre, axis, [sign * (reach + 2), sign * (reach + 11)], 4.2, 'steel'),
+    ...plate(plus(centre, axis, sign * (reach + 5.3)), axis, plateRadius),
+  ]);
+}
+
+const barbell = (centre: Vector3, axis: Vector3, plateRadius: number) => [
+  along(centre, axis, [-66, 66], 1.5, 'steel', 'handle'),
+  ...loadedEnds(centre, axis, 66, plateRadius),
+];
+
+function dumbbell(centre: Vector3, axis: Vector3, headRole: Part['role'] = 'solid'): Part[] {
+  return [
+    along(centre, axis, [-14.8, 14.8], 1.6, 'steel', 'handle'),
+    ...bothWays(sign => [
+      along(centre, axis, [sign * 7, sign * 12.5], 6.2, 'iron', headRole),
+      along(centre, axis, [sign * 12.5, sign * 14.4], 5, 'ironFace', headRole),
+    ]),
+  ];
+}
+
+function kettlebell(handle: Vector3, across: Vector3, heading: Vector3): Part[] {
+  const at = ([sideways, down]: number[]) => plus(handle, across, sideways).addScaledVector(heading, down);
+  const loop = [
+    [-6, 11],
+    [-10, 4],
+    [-8.5, 0],
+    [8.5, 0],
+    [10, 4],
+    [6, 11],
+  ].map(at);
+  return [
+    ball(at([0, 16]), 9.5, 'iron', 'cradled'),
+    ...polyline(loop, 1.7, 'iron', 'soft'),
+    ...loop.slice(1, -1).map(corner => ball(corner, 1.7, 'iron', 'soft')),
+  ];
+}
+
+/** A bell swings out along the fingers until the forearm rises, then comes to rest on the back of it. */
+function bellHeading(skeleton: Skeleton, side: Side): Vector3 {
+  const { fingers, palm } = handAxes(skeleton, side);
+  const forearm = direction(skeleton.points[`elbow${side}`], skeleton.points[`wrist${side}`]);
+  const racked = plus(vector(), palm, -0.86).addScaledVector(fingers, -0.5);
+  return between(fingers, racked, ramp(0.25, 0.8, forearm.y)).normalize();
+}
+
+function smithMachine(centre: Vector3, z: number): Part[] {
+  const height = 225;
+  return [
+    ...barbell(centre, X_AXIS, 16),
+    ...bothWays(sign => [
+      rod(vector(sign * 60, 0, z), vector(sign * 60, height, z), 1.5, 'steel', 'backdrop'),
+      box(vector(7, 5, 80), vector(sign * 60, 2.5, z), 'iron'),
+      box(vector(6, 14, 6), vector(sign * 60, centre.y, z), 'iron', 'soft'),
+    ]),
+    box(vector(127, 5, 6), vector(0, height, z), 'iron', 'backdrop'),
+  ];
+}
+
+export function weightParts(prop: Weight, skeleton: Skeleton): Part[] {
+  const { points, bones } = skeleton;
+  const rest = 'on' in prop && prop.on ? locate(prop.on, skeleton) : undefined;
+  const centre = rest ?? points.hands;
+  const handToHand = direction(points.gripR, points.gripL);
+  const across = rest ? rotate(bones.root.rotation, X_AXIS) : handToHand;
+  switch (prop.kind) {
+    case 'barbell':
+      return barbell(centre, across, prop.plateRadius ?? 19);
+    case 'ezBar': {
+      const kink = squareTo(headingOf('knuckles', skeleton), across);
+      const corners = [
+        [-44, 0],
+        [-30, 0],
+        [-23, 2.5],
+        [-12, -2.5],
+        [-5, 1.5],
+        [5, 1.5],
+        [12, -2.5],
+        [23, 2.5],
+        [30, 0],
+        [44, 0],
+      ];
+      const shaft = corners.map(([sideways, out]) =>
+        plus(centre, across, sideways).addScaledVector(kink, out),
+      );
+      return [
+        ...polyline(shaft, 1.4, 'steel', 'handle'),
+        ...loadedEnds(centre, across, 44, prop.plateRadius ?? 13),
+      ];
+    }
+    case 'trapBar': {
+      const half = points.gripL.distanceTo(points.gripR) / 2;
+      const at = (sideways: number, forward: number) =>
+        plus(centre, across, sideways).addScaledVector(FORWARD, forward);
+      return [
+        ...bothWays(sign => [
+          ...polyline(
+            [
+              at(-56, 0),
+              at(-half, sign * 20),
+              at(-16, sign * 40),
+              at(16, sign * 40),
+              at(half, sign * 20),
+              at(56, 0),
+            ],
+            1.7,
+            'iron',
+            'handle',
+          ),
+          rod(at(sign * half, -20), at(sign * half, 20), 1.5, 'steel', 'handle'),
+        ]),
+        ...loadedEnds(centre, across, 55, prop.plateRadius ?? 22.5),
+      ];
+    }
+    case 'smith':
+      return smithMachine(centre, prop.z);
+    case 'landmine': {
+      const pivot = vector(...prop.pivot);
+      const grip = prop.sides && prop.sides !== 'LR' ? points[`grip${prop.sides}`] : points.hands;
+      const inward = direction(grip, pivot);
+      return [
+        rod(plus(grip, inward, 36), pivot, 1.5, 'steel', 'handle'),
+        along(grip, inward, [-5, 36], 2.3, 'steel', 'handle'),
+        ...plate(plus(grip, inward, 32), inward, 14),
+        along(pivot, inward, [-22, 0], 3.4, 'iron'),
+        box(vector(26, 3, 26), pivot.clone().setY(1.5), 'iron'),
+      ];
+    }
+    case 'dumbbell':
+      return eachSide(prop.sides).flatMap(side =>
+        dumbbell(points[`grip${side}`], handAxes(skeleton, side).thumb),
+      );
+    case 'oneDumbbell': {
+      const grip = prop.grip ?? (rest ? 'ends' : 'cupped');
+      if (grip === 'ends' && !prop.heading) return dumbbell(centre, across, 'cradled');
+      const heading = headingOf(prop.heading ?? [0, -1, 0], skeleton);
+      return dumbbell(plus(centre, heading, grip === 'cupped' && !rest ? 7 : 0), heading, 'cradled');
+    }
+    case 'kettlebell':
+      return eachSide(prop.sides).flatMap(side => {
+        const heading = prop.heading ? headingOf(prop.heading, skeleton, side) : bellHeading(skeleton, side);
+        return kettlebell(points[`grip${side}`], squareTo(handAxes(skeleton, side).thumb, heading), heading);
+      });
+    case 'oneKettlebell': {
+      const byHorns = prop.grip === 'horns';
+      const heading = squareTo(
+        headingOf(prop.heading ?? (byHorns ? [0, -1, 0] : 'knuckles'), skeleton),
+        handToHand,
+      );
+      return kettlebell(plus(centre, heading, byHorns ? -5 : 0), handToHand, heading);
+    }
+    case 'plate': {
+      const radius = prop.radius ?? 16;
+      if (prop.grip === 'pinch') {
+        return eachSide(prop.sides).flatMap(side => {
+          const { fingers, palm } = handAxes(skeleton, side);
+          return plate(plus(points[`grip${side}`], fingers, radius - 4), palm, radius, 'cradled');
+        });
+      }
+      if (prop.grip === 'palms') return plate(centre, handToHand, prop.radius ?? 12, 'cradled');
+      const facing = headingOf(prop.heading ?? 'chest', skeleton);
+      if (rest) return plate(rest, facing, radius, 'cradled');
+      return plate(
+        centre,
+        squareTo(facing, handToHand),
+        prop.radius ?? points.gripL.distanceTo(points.gripR) / 2 + 1.5,
+        'cradled',
+      );
+    }
+    case 'medicineBall':
+      return [ball(centre, 12, 'pad', 'cradled'), along(centre, across, [-1.5, 1.5], 12.1, 'band', 'soft')];
+  }
+}
