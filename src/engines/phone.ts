@@ -139,7 +139,7 @@ function createPhoneRuntime(phone: Phone): Runtime {
         report({ text, promptTokens: 0, outputTokens });
       });
       if (outputTokens > 0) cachedSystemPrompt = request.prompt[0].content;
-      // `tokens_predicted` leaves out the first token. A prompt that was all cached has a `prompt_n` of 1.
+      // The tokens are counted here because `tokens_predicted` leaves out the first.
       report({ text: result.text, promptTokens: result.timings.prompt_n, outputTokens });
 
       if (result.stopped_limit || result.context_full) return 'tokenLimit';
