@@ -1,0 +1,106 @@
+import type { FamilySource } from '../../family';
+import { OUT_OF_BREATH, WOBBLES } from '../../wording/cardio';
+
+export const family: FamilySource = {
+  name: 'Marching and high knees',
+  summary: 'Lifting one knee after the other on the spot, from a gentle march to a fast run.',
+  feel: 'In your breathing, and at the front of your hips and thighs.',
+  cues: ['Keep your chest tall as your knees rise.', 'Work your arms in time.', 'Put your feet down softly.'],
+  breathing: 'Breathe steadily, and never hold your breath.',
+  faults: [
+    {
+      sign: 'You lean back to get your knees up.',
+      fix: 'Brace your stomach and lift only as high as you can while staying upright.',
+      words: ['leaning back', 'lower back hurts', 'knees low'],
+    },
+    {
+      sign: 'The front of your hips cramps.',
+      fix: 'Lift your knees less and slow the pace.',
+      words: ['hip flexors', 'hip pinches', 'cramp'],
+    },
+    WOBBLES,
+    OUT_OF_BREATH,
+  ],
+  tips: [],
+  tags: {
+    category: 'cardio',
+    pattern: 'cardioDrill',
+    position: 'standing',
+    primaryMuscles: ['hipFlexors', 'quads'],
+    secondaryMuscles: ['calves', 'abs'],
+    loads: [],
+    impact: 'low',
+    isOneSided: true,
+  },
+  variants: [
+    {
+      name: 'March in Place',
+      aliases: ['march', 'marching', 'marching on the spot', 'walk in place', 'low-impact high knees'],
+      staple: 3,
+      easier: ['Seated March'],
+      harder: ['Standing Knee Drive', 'High Knees'],
+      substitutes: ['Step Touch', 'Walking'],
+      steps: [
+        'Stand tall with your feet hip-width apart.',
+        'Lift one knee toward hip height as the opposite arm swings forward.',
+        'Set it down softly and change sides at a brisk pace.',
+      ],
+    },
+    {
+      name: 'High Knees',
+      aliases: ['high knee run'],
+      staple: 3,
+      level: 2,
+      impact: 'high',
+      loads: ['knee', 'ankle', 'hip'],
+      easier: ['March in Place', 'Jog in Place'],
+      harder: ['Tuck Jump', 'Sprint'],
+      substitutes: ['March in Place', 'Butt Kick', 'Mountain Climber'],
+      steps: [
+        'Stand tall with your feet hip-width apart.',
+        'Run on the spot, driving each knee up to hip height.',
+        'Pump your arms and stay on the balls of your feet.',
+      ],
+    },
+    {
+      name: 'Standing Knee Drive',
+      aliases: ['knee repeater', 'knee strike', 'power knee'],
+      traits: ['unsteady'],
+      primaryMuscles: ['hipFlexors', 'abs'],
+      secondaryMuscles: ['quads', 'glutes'],
+      steps: [
+        'Step one foot back and reach both arms up and forward.',
+        'Drive the back knee up as you pull your hands down to meet it.',
+        'Tap the foot back and repeat quickly, then change sides.',
+      ],
+    },
+    {
+      name: 'Standing Mountain Climber',
+      aliases: ['ladder climb', 'standing climber'],
+      loads: ['shoulder'],
+      secondaryMuscles: ['frontDelts', 'abs'],
+      steps: [
+        'Stand tall with your hands at your shoulders.',
+        'Lift one knee as you reach the opposite hand overhead.',
+        'Change sides briskly, as if climbing a ladder.',
+      ],
+    },
+    {
+      name: 'Seated March',
+      aliases: ['chair march', 'seated high knees'],
+      staple: 3,
+      position: 'seated',
+      impact: 'none',
+      loads: [],
+      traits: [],
+      level: 1,
+      secondaryMuscles: ['abs'],
+      harder: ['March in Place'],
+      steps: [
+        'Sit tall near the front of a sturdy chair, with your feet flat.',
+        'Lift one knee as the opposite arm swings forward.',
+        'Set it down and change sides at a brisk pace.',
+      ],
+    },
+  ],
+};
