@@ -43,7 +43,9 @@ async function loadModel({
   try {
     // llama.cpp repacks 4-bit weights for the CPU, and a mapped file would stay resident beside the copy.
     const model = await llama.loadModel({ modelPath, useMmap: false });
-    const template = new Template(model.fileInfo.metadata.tokenizer.chat_template ?? '');
+    const chatTemplate = model.fileInfo.metadata.tokenizer.chat_template;
+    if (!chatTemplate) throw new Error('It has no chat template; choose an instruction-tuned model');
+    const template = new Template(chatTemplate);
     const context = await model.createContext({
       contextSize,
       batchSize: BATCH_SIZE,

@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createPhoneEngine } from '@/engines/phone';
 import { CONTEXT_SIZE } from '@/engines/runtime';
 import { describeEngineContract } from '@/engines/testing/contract';
@@ -34,6 +35,8 @@ function asLlamaRn(context) {
       const { tokens } = await context.tokenize(params.messages.map(message => message.content).join());
       if (tokens.length >= CONTEXT_SIZE) throw new Error('Context is full');
       const result = await context.completion(params, onToken);
+      // llama.rn delivers every token before the result; here the last can come after it.
+      await sleep(50);
       return { ...result, stopped_limit: result.stopped_limited, stopped_word: result.stopped_words };
     },
     stopCompletion: () => context.stopCompletion(),
