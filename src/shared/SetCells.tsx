@@ -71,7 +71,8 @@ function Cell({ field, inputs, unit, setName, hint, isDone }: CellProps): ReactE
           setFocused(false);
           onBlur?.(event);
         }}
-        className={`w-0 grow-[3] p-0 text-right text-heading tabular-nums ${inputProps.value ? 'font-bold' : 'font-regular'}`}
+        style={textRoom(46)}
+        className={`p-0 text-right text-heading tabular-nums ${inputProps.value ? 'font-bold' : 'font-regular'}`}
       />
       <Text variant="caption" aria-hidden className="grow">
         {field === 'weightKg' ? unit : t(`log.fieldUnit.${field}`)}

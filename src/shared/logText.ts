@@ -83,7 +83,13 @@ export function clockText(seconds: number): string {
 /** The local day: "Tue, Jan 5", or "Jan 5, 2024" in another year. */
 export function dayText(moment: string): string {
   const date = new Date(moment);
-  return format(date, isThisYear(date) ? 'EEE, MMM d' : 'MMM d, yyyy');
+  return isThisYear(date) ? format(date, 'EEE, MMM d') : dateText(moment);
+}
+
+/** The same without the weekday, for a span of dates. */
+export function dateText(moment: string): string {
+  const date = new Date(moment);
+  return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
 }
 
 /** The local time, on the device's own 12- or 24-hour clock. */

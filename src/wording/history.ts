@@ -29,6 +29,7 @@ export const progress = {
   measure: 'Measure',
   latest: 'Latest',
   best: 'Best',
+  bestShown: 'Best shown',
   noValues: 'No weight, reps or time was logged for this exercise.',
   onePoint: '1 workout: {{value}} on {{day}}. Log it again to see a line.',
   trend: '{{workouts}}: from {{first}} on {{firstDay}} to {{last}} on {{lastDay}}. Best: {{best}}.',

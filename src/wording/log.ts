@@ -29,7 +29,7 @@ export const log = {
   },
   fault: {
     required: 'Enter a number.',
-    negativeWeight: 'Weight can’t be negative. For an assisted set, log the reps alone.',
+    negativeWeight: 'It can’t be negative. For an assisted set, log the reps alone.',
     notNumber: 'Use digits only.',
     notDecimal: 'Use digits and one decimal point, like 32.5.',
     notWhole: 'Use a whole number.',

@@ -24,8 +24,7 @@ export const workout = {
     left: 'Rest, {{time}} left',
     shorter: '−{{count}}',
     longer: '+{{count}}',
-    spokenShorter: 'Rest {{count}} seconds less',
-    spokenLonger: 'Rest {{count}} seconds more',
+    spoken: { shorter: 'Rest {{count}} seconds less', longer: 'Rest {{count}} seconds more' },
     skip: 'Skip rest',
     dismiss: 'Dismiss',
   },
@@ -54,7 +53,7 @@ export const workout = {
   },
   busy: {
     title: 'A workout is under way',
-    message: '“{{current}}” is at {{progress}}. What should happen to it before “{{next}}”?',
+    message: '“{{name}}”, {{progress}} done.',
     resume: 'Resume it',
     switch: 'Switch, keep my sets',
     finish: 'Finish it first',

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type FlatList, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { haptic } from '@/device/haptics';
 import {
@@ -27,7 +28,7 @@ import { requestWorkout } from '@/state/workout';
 import { type DraftRow, EMPTY_DRAFT, itemsOf, withRowMoved } from '@/training/draft';
 import { PLAN_LIMITS } from '@/training/limits';
 import { t } from '@/wording';
-import { DraftRowCard } from './parts/DraftRowCard';
+import { DraftRowCard, LIFT_MS } from './parts/DraftRowCard';
 
 export function BuilderScreen({ navigation }: ScreenProps<'Builder'>): ReactElement {
   const draft = useDraft();
@@ -35,6 +36,8 @@ export function BuilderScreen({ navigation }: ScreenProps<'Builder'>): ReactElem
   const { equipment } = useSettings();
   const list = useRef<FlatList<DraftRow>>(null);
   const [invalidKeys] = useState(() => new Set<number>());
+  // Until a row is lifted, a drag belongs to scrolling and to the swipe back.
+  const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(LIFT_MS + 20));
   const [isNameAsked, setNameAsked] = useState(false);
   const name = draft.name.trim();
   const isEmpty = draft.rows.length === 0;
@@ -107,8 +110,8 @@ export function BuilderScreen({ navigation }: ScreenProps<'Builder'>): ReactElem
         data={draft.rows}
         keyExtractor={row => String(row.key)}
         onReorder={({ from, to }) => changeDraft(current => withRowMoved(current, from, to))}
-        // Until a row is lifted, a drag belongs to scrolling and to the swipe back.
-        panActivateAfterLongPress={170}
+
+        panGesture={dragGesture}
         renderItem={({ item, index }) => (
           <DraftRowCard
             row={item}

@@ -50,7 +50,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   return (
     <StackPage
       title={isSummary ? t('history.finished') : session.name}
-      caption={isSummary ? session.name : when}
+      caption={when}
       action={
         isSummary ? undefined : (
           <IconButton

@@ -1,4 +1,4 @@
-import { dayText, valueText, volumeText } from '@/shared/logText';
+import { dateText, valueText, volumeText } from '@/shared/logText';
 import type { Trend } from '@/training/progress';
 import type { CategoryWork } from '@/training/sessionFacts';
 import type { WeightUnit } from '@/training/units';
@@ -16,12 +16,12 @@ export function trendFigures({ field, points }: Trend, unit: WeightUnit): { late
 export function trendSummary(trend: Trend, unit: WeightUnit): string {
   const { field, points } = trend;
   const { latest, best } = trendFigures(trend, unit);
-  const lastDay = dayText(points[points.length - 1].startedAt);
+  const lastDay = dateText(points[points.length - 1].startedAt);
   if (points.length === 1) return t('progress.onePoint', { value: latest, day: lastDay });
   return t('progress.trend', {
     workouts: t('log.workouts', { count: points.length }),
     first: valueText(field, points[0].value, unit),
-    firstDay: dayText(points[0].startedAt),
+    firstDay: dateText(points[0].startedAt),
     last: latest,
     lastDay,
     best,

@@ -1,22 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useScreenAwake } from '@/device/keepAwake';
-import { Button, LIST_PROPS, PageFrame, ProgressBar, StackHeader } from '@/kit';
-import { clockText } from '@/shared/logText';
+import { Button, LIST_PROPS, PageFrame } from '@/kit';
 import type { ScreenProps } from '@/shell/routes';
 import { useTrainingLog } from '@/state/history';
 import { useSettings } from '@/state/settings';
 import { useWorkout } from '@/state/workout';
 import { previousSets } from '@/training/hints';
 import type { Session } from '@/training/records';
-import { currentSet, elapsedSeconds, setCounts } from '@/training/workout';
+import { currentSet } from '@/training/workout';
 import { t } from '@/wording';
 import { askToDiscard, askToFinish, type Ending } from './flows';
 import { ExerciseCard } from './parts/ExerciseCard';
 import { RestBar } from './parts/RestBar';
+import { WorkoutHeader } from './parts/WorkoutHeader';
 import { useFollowCurrent } from './useFollowCurrent';
-import { useNow } from './useNow';
-import { nextText, progressText } from './workoutText';
+import { nextText } from './workoutText';
 
 export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElement {
   const session = useWorkout();
@@ -33,7 +32,7 @@ export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElem
 
   return (
     <PageFrame>
-      <Header session={session} onFinish={finish} />
+      <WorkoutHeader session={session} onFinish={finish} />
       <Exercises session={session}>
         <View className="mt-3 gap-1">
           <Button kind="charcoal" icon="finish" label={t('workout.finishWorkout')} onPress={finish} />
@@ -46,31 +45,6 @@ export function WorkoutScreen({ navigation }: ScreenProps<'Workout'>): ReactElem
       </Exercises>
       {session.rest && <RestBar rest={session.rest} next={nextText(session)} />}
     </PageFrame>
-  );
-}
-
-/** Apart from the list, so that its clock redraws nothing else. */
-function Header({ session, onFinish }: { session: Session; onFinish: () => void }): ReactElement {
-  const now = useNow(session.startedAt);
-  const { done, total } = setCounts(session);
-  return (
-    <>
-      <StackHeader
-        title={session.name}
-        caption={`${clockText(elapsedSeconds(session, now))} · ${progressText(session)}`}
-        action={
-          <Button
-            small
-            kind={done === total ? 'accent' : 'tint'}
-            label={t('workout.finish')}
-            onPress={onFinish}
-          />
-        }
-      />
-      <View className="px-5 py-2">
-        <ProgressBar label={t('workout.progressLabel')} fraction={done / Math.max(1, total)} />
-      </View>
-    </>
   );
 }
 

@@ -99,9 +99,8 @@ export async function askToStart(routine: Routine): Promise<boolean> {
   const answer = await choose({
     title: t('workout.busy.title'),
     message: t('workout.busy.message', {
-      current: current.name,
+      name: current.name,
       progress: progressText(current),
-      next: routine.name,
     }),
     choices: [
       { value: 'resume', label: t('workout.busy.resume') },

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { findExercise } from '@/catalog/catalog';
 import { haptic } from '@/device/haptics';
-import { Card, Fact, Field, Icon, IconButton, showToast, Text, textRoom } from '@/kit';
+import { Button, Card, Fact, Field, Icon, IconButton, showToast, Text, textRoom } from '@/kit';
 import { ExerciseRow } from '@/shared/ExerciseRow';
 import { exerciseName, missingEquipmentText } from '@/shared/exerciseText';
 import { conventionText } from '@/shared/logText';
@@ -23,7 +23,11 @@ const RULES = {
   restSec: { bounds: PLAN_LIMITS.restSec, kind: 'seconds', isRequired: true },
 } as const satisfies Record<string, NumberRule>;
 
+const FIELD_WIDTHS = { sets: 60, targetReps: 64, targetSeconds: 88, restSec: 80 };
 const LONGEST_NOTE = 500;
+
+/** How long the handle is held before its row lifts. */
+export const LIFT_MS = 150;
 
 type DraftRowCardProps = {
   row: DraftRow;
@@ -44,6 +48,8 @@ export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps)
   const fields = ['sets', isTimed ? 'targetSeconds' : 'targetReps', 'restSec'] as const;
   const missing = exercise && missingEquipmentText(exercise, owned);
   const convention = conventionText(exerciseId, []);
+  const [wantsNote, setWantsNote] = useState(false);
+  const hasNote = wantsNote || row.note !== undefined;
 
   const change = (values: Partial<DraftRow>): void =>
     void changeDraft(draft => withRowChanged(draft, key, values));
@@ -64,7 +70,7 @@ export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps)
         {missing && <Fact kind="caution" icon="alert" label={missing} />}
         <View className="flex-row flex-wrap gap-2">
           {fields.map(field => (
-            <View key={field} style={textRoom(76)}>
+            <View key={field} style={textRoom(FIELD_WIDTHS[field])}>
               <Field
                 {...inputs.inputOf(field)}
                 label={t(`builder.field.${field}`)}
@@ -80,15 +86,21 @@ export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps)
             {convention}
           </Text>
         ) : null}
-        <Field
-          label={t('builder.field.note')}
-          spokenLabel={t('builder.spokenField.note', { name })}
-          placeholder={t('builder.notePlaceholder')}
-          value={row.note ?? ''}
-          maxLength={LONGEST_NOTE}
-          onChangeText={note => change({ note })}
-        />
-        <RowActions {...props} />
+        {hasNote && (
+          <Field
+            multiline
+            submitBehavior="blurAndSubmit"
+            enterKeyHint="done"
+            autoFocus={wantsNote && row.note === undefined}
+            label={t('builder.field.note')}
+            spokenLabel={t('builder.spokenField.note', { name })}
+
+            value={row.note ?? ''}
+            maxLength={LONGEST_NOTE}
+            onChangeText={note => change({ note })}
+          />
+        )}
+        <RowActions {...props} onAddNote={hasNote ? undefined : () => setWantsNote(true)} />
       </Card>
     </View>
   );
@@ -106,7 +118,7 @@ function DragHandle(): ReactElement {
       aria-hidden
       tabIndex={-1}
       testID="drag-handle"
-      delayLongPress={150}
+      delayLongPress={LIFT_MS}
       onLongPress={lift}
       className="-mr-2 size-11 items-center justify-center"
     >
@@ -115,7 +127,12 @@ function DragHandle(): ReactElement {
   );
 }
 
-function RowActions({ row, position, isLast }: DraftRowCardProps): ReactElement {
+function RowActions({
+  row,
+  position,
+  isLast,
+  onAddNote,
+}: DraftRowCardProps & { onAddNote?: () => void }): ReactElement {
   const name = exerciseName(row.exerciseId);
   const moveBy = (step: number): void => {
     haptic('select');
@@ -127,7 +144,7 @@ function RowActions({ row, position, isLast }: DraftRowCardProps): ReactElement 
     showToast(t('builder.removed', { name }), { action: { label: t('builder.undo'), onPress: undo } });
   };
   return (
-    <View className="-mx-2 flex-row">
+    <View className="-mx-2 flex-row items-center">
       <IconButton
         icon="up"
         label={t('builder.moveUp', { name })}
@@ -140,7 +157,17 @@ function RowActions({ row, position, isLast }: DraftRowCardProps): ReactElement 
         disabled={isLast}
         onPress={() => moveBy(1)}
       />
-      <View className="flex-1" />
+      <View className="flex-1 items-end">
+        {onAddNote && (
+          <Button
+            small
+            kind="plain"
+            label={t('builder.addNote')}
+            spokenLabel={t('builder.addNoteTo', { name })}
+            onPress={onAddNote}
+          />
+        )}
+      </View>
       <IconButton icon="delete" label={t('builder.remove', { name })} onPress={remove} />
     </View>
   );

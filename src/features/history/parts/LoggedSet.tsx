@@ -28,10 +28,8 @@ export function LoggedSet(props: LoggedSetProps): ReactElement {
   const setName = t('log.setName', { number, exercise });
   if (isEditing) return <SetEditor {...props} setName={setName} onClose={() => setEditing(false)} />;
   return (
-    <View className="-mr-2 flex-row items-center border-t border-rule">
-      <Text variant="label" tone="faint" className="min-w-8 pl-1 tabular-nums">
-        {number}
-      </Text>
+    <View className="flex-row items-center border-t border-rule">
+      <SetNumber number={number} />
       <Text variant="bodyBold" className="flex-1 py-2 tabular-nums">
         {setText(set, unit)}
       </Text>
@@ -40,14 +38,27 @@ export function LoggedSet(props: LoggedSetProps): ReactElement {
         label={t('history.editSet', { set: setName })}
         onPress={() => setEditing(true)}
       />
-      <IconButton icon="delete" label={t('history.deleteSet', { set: setName })} onPress={onDelete} />
+      <IconButton
+        icon="delete"
+        label={t('history.deleteSet', { set: setName })}
+        onPress={onDelete}
+        className="-mr-2"
+      />
     </View>
+  );
+}
+
+function SetNumber({ number }: { number: number }): ReactElement {
+  return (
+    <Text variant="label" tone="faint" className="min-w-8 pl-1 tabular-nums">
+      {number}
+    </Text>
   );
 }
 
 type SetEditorProps = LoggedSetProps & { setName: string; onClose: () => void };
 
-function SetEditor({ set, setName, fields, unit, onSave, onClose }: SetEditorProps): ReactElement {
+function SetEditor({ set, number, setName, fields, unit, onSave, onClose }: SetEditorProps): ReactElement {
   const navigation = useNavigation();
   // Only what was typed is saved, so an untouched weight keeps its exact kilograms.
   const [typed, setTyped] = useState<SetValues>({});
@@ -72,7 +83,8 @@ function SetEditor({ set, setName, fields, unit, onSave, onClose }: SetEditorPro
 
   return (
     <View className="gap-2 border-t border-rule py-3">
-      <View className="flex-row">
+      <View className="flex-row items-center">
+        <SetNumber number={number} />
         <SetCells fields={shown} inputs={inputs} unit={unit} setName={setName} />
       </View>
       <SetErrors fields={shown} inputs={inputs} />

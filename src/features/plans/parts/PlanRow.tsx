@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { findExercise } from '@/catalog/catalog';
-import { Card, Fact, IconButton, SwipeToDelete, Tap, Text } from '@/kit';
+import { Button, Card, Fact, SwipeToDelete, Tap, Text } from '@/kit';
 import { namesText, planSizeText } from '@/shared/logText';
 import { requestWorkout } from '@/state/workout';
 import { type Equipment, passesEquipment } from '@/training/equipment';
@@ -21,35 +21,39 @@ export function PlanRow({ plan, owned, onOpen }: PlanRowProps): ReactElement {
   return (
     <View className="pb-3">
       <SwipeToDelete onDelete={() => askToDelete(plan)}>
-        <Card flush className="flex-row items-center pr-4">
+        <Card flush>
           <Tap
             flat
             label={t('plans.open', { name })}
-            accessibilityHint={[size, warning].filter(Boolean).join('. ')}
+            accessibilityHint={namesText(items)}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' && askToDelete(plan)
             }
             onPress={onOpen}
-            className="flex-1 gap-1 p-4"
+            className="gap-1 px-4 pt-4 pb-2"
           >
             <Text variant="heading">{name}</Text>
             <Text variant="caption" numberOfLines={2}>
               {namesText(items)}
             </Text>
-            <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          </Tap>
+          <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pb-3">
+            <View className="shrink gap-1.5">
               <Fact icon="clock" label={size} />
               {warning && <Fact kind="caution" icon="alert" label={warning} />}
             </View>
-          </Tap>
-          <IconButton
-            icon="play"
-            iconFilled
-            kind="accent"
-            label={t('plans.startName', { name })}
-            disabled={items.length === 0}
-            onPress={() => requestWorkout(plan)}
-          />
+            <Button
+              small
+              kind="tint"
+              icon="play"
+              iconFilled
+              label={t('common.start')}
+              spokenLabel={t('plans.startName', { name })}
+              disabled={items.length === 0}
+              onPress={() => requestWorkout(plan)}
+            />
+          </View>
         </Card>
       </SwipeToDelete>
     </View>

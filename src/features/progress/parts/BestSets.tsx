@@ -39,7 +39,11 @@ export function BestSets({ log, exerciseId, unit, onChoose }: BestSetsProps): Re
           </Text>
           <Icon name="down" tone="soft" />
         </Tap>
-        {trend ? <TrendView trend={trend} unit={unit} /> : <Text tone="soft">{t('progress.noValues')}</Text>}
+        {trend ? (
+          <TrendView trend={trend} unit={unit} isWhole={!hasMore} />
+        ) : (
+          <Text tone="soft">{t('progress.noValues')}</Text>
+        )}
         {trend && trends.length > 1 && (
           <Segmented
             label={t('progress.measure')}
@@ -56,14 +60,17 @@ export function BestSets({ log, exerciseId, unit, onChoose }: BestSetsProps): Re
   );
 }
 
-function TrendView({ trend, unit }: { trend: Trend; unit: WeightUnit }): ReactElement {
+type TrendViewProps = { trend: Trend; unit: WeightUnit; isWhole: boolean };
+
+function TrendView({ trend, unit, isWhole }: TrendViewProps): ReactElement {
   const figures = trendFigures(trend, unit);
+  const labels = { latest: t('progress.latest'), best: t(isWhole ? 'progress.best' : 'progress.bestShown') };
   return (
     <>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2 px-1">
         {(['latest', 'best'] as const).map(name => (
           <View accessible key={name}>
-            <Text variant="overline">{t(`progress.${name}`)}</Text>
+            <Text variant="overline">{labels[name]}</Text>
             <Text variant="figure" tone={name === 'latest' ? 'strong' : 'faint'}>
               {figures[name]}
             </Text>

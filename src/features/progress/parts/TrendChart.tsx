@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { VictoryArea, VictoryAxis, VictoryScatter } from 'victory-native';
 import { FONTS, Text, useColor } from '@/kit';
-import { dayText } from '@/shared/logText';
+import { dateText } from '@/shared/logText';
 import type { Trend } from '@/training/progress';
 import { shownWeight, type WeightUnit } from '@/training/units';
 import { ticksFor } from '../chartScale';
@@ -101,8 +101,8 @@ export function TrendChart({ trend, unit }: { trend: Trend; unit: WeightUnit }):
         className={`flex-row flex-wrap gap-x-3 ${isSingle ? 'justify-center' : 'justify-between'}`}
         style={{ paddingLeft: padding.left }}
       >
-        {!isSingle && <Text variant="caption">{dayText(points[0].startedAt)}</Text>}
-        <Text variant="caption">{dayText(points[points.length - 1].startedAt)}</Text>
+        {!isSingle && <Text variant="caption">{dateText(points[0].startedAt)}</Text>}
+        <Text variant="caption">{dateText(points[points.length - 1].startedAt)}</Text>
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptic } from '@/device/haptics';
-import { Button, IconButton, Text } from '@/kit';
+import { IconButton, Tap, Text } from '@/kit';
 import { secondsText } from '@/shared/dose';
 import { clockText } from '@/shared/logText';
 import { changeWorkout } from '@/state/workout';
@@ -14,9 +14,24 @@ const STEP_SECONDS = 15;
 
 type RestBarProps = { rest: NonNullable<Session['rest']>; next: string };
 
-function shift(seconds: number): void {
-  haptic('select');
-  changeWorkout(session => shiftRest(session, seconds));
+/** Narrower than a Button, so that the bar stays one line high with large text. */
+function Step({ seconds }: { seconds: number }): ReactElement {
+  const [direction, count] = [seconds < 0 ? 'shorter' : 'longer', Math.abs(seconds)] as const;
+  const shift = (): void => {
+    haptic('select');
+    changeWorkout(session => shiftRest(session, seconds));
+  };
+  return (
+    <Tap
+      label={t(`workout.rest.spoken.${direction}`, { count })}
+      onPress={shift}
+      className="items-center justify-center rounded-full border border-onSlabSoft px-1.5"
+    >
+      <Text variant="label" tone="onSlab" maxFontSizeMultiplier={1.5}>
+        {t(`workout.rest.${direction}`, { count })}
+      </Text>
+    </Tap>
+  );
 }
 
 export function RestBar({ rest, next }: RestBarProps): ReactElement {
@@ -29,7 +44,7 @@ export function RestBar({ rest, next }: RestBarProps): ReactElement {
   return (
     <View className="mx-3 my-2 overflow-hidden rounded-card bg-slab">
       {left > 0 ? (
-        <View className="min-h-17 flex-row flex-wrap items-center gap-2 py-2.5 pr-3 pl-5">
+        <View className="min-h-17 flex-row flex-wrap items-center gap-1 py-2.5 pr-3 pl-4">
           <View
             accessible
             role="timer"
@@ -43,21 +58,9 @@ export function RestBar({ rest, next }: RestBarProps): ReactElement {
               {clockText(left)}
             </Text>
           </View>
-          <View className="flex-row items-center gap-2">
-            <Button
-              small
-              kind="onSlab"
-              label={t('workout.rest.shorter', { count: STEP_SECONDS })}
-              spokenLabel={t('workout.rest.spokenShorter', { count: STEP_SECONDS })}
-              onPress={() => shift(-STEP_SECONDS)}
-            />
-            <Button
-              small
-              kind="onSlab"
-              label={t('workout.rest.longer', { count: STEP_SECONDS })}
-              spokenLabel={t('workout.rest.spokenLonger', { count: STEP_SECONDS })}
-              onPress={() => shift(STEP_SECONDS)}
-            />
+          <View className="flex-row items-center gap-1.5">
+            <Step seconds={-STEP_SECONDS} />
+            <Step seconds={STEP_SECONDS} />
             <IconButton icon="skip" kind="onSlab" label={t('workout.rest.skip')} onPress={dismiss} />
           </View>
           <View
@@ -66,7 +69,7 @@ export function RestBar({ rest, next }: RestBarProps): ReactElement {
           />
         </View>
       ) : (
-        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-3 pl-5">
+        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-3 pl-4">
           <View className="flex-1">
             <Text variant="heading" tone="onSlabEmber" maxFontSizeMultiplier={1.5}>
               {t('workout.rest.over')}
