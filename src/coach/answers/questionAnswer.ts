@@ -1,0 +1,56 @@
+import { OPEN_BRIEF } from '../brief';
+import { marksOf } from '../language/sentence';
+import { askOne } from '../model/askOne';
+import { AREAS } from '../planning/areas';
+import { draftChoices } from '../planning/blueprint';
+import { readBrief } from '../reading/readBrief';
+import { readLimits } from '../reading/readLimits';
+import { type Answer, chooserFor, type Turn } from '../turn';
+import { bullets } from '../words';
+import { formAnswer } from './formAnswer';
+import { subjectOfSymptom } from './formSubject';
+import { findNotes } from './noteAnswer';
+import { NO_NOTE, OFF_TOPIC } from './smallTalk';
+
+const CLEAR_LEAD = 1.3;
+const ABOUT_TRAINING = /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|work out|working out)\b/;
+const NAMES_A_MOVE = /\b(?:how (?:do (?:i|you)|to) (?:do|perform)|teach me|show me how to do|form (?:tips )?(?:for|on)|technique for) (?:an? |the )?((?:[a-z]+ ?){1,4})/;
+
+function bestExercises(turn: Turn): Answer | undefined {
+  const { sentence, memory, situation } = turn;
+  const asks = /\b(best|good|top|which|what|effective)\b.*\b(exercises?|moves?|lifts?|stretch|stretches)\b|\bhow (do i|can i|to) (\w+ )?(train|work|target|grow|build|strengthen|stretch|loosen|get|improve|fix|hit)\b/.test(sentence.text);
+  const { focus, style, limits, preferredGear } = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
+  if (!asks || focus.length === 0 || /\b(fat|6 pack|visible)\b/.test(sentence.text)) return undefined;
+  const exercises = draftChoices({ ...chooserFor({ ...OPEN_BRIEF, focus, style, limits, preferredGear, count: 3 }, situation), seen: new Set() }, [], undefined).map(({ best }) => best);
+  const area = focus.map(name => AREAS[name].label.toLowerCase()).join(' and ');
+  const text = `Good choices for ${area} with your equipment:\n${bullets(exercises.map(exercise => `${exercise.name}: ${exercise.note}`))}\n\nDo them about twice a week. Ask me for a workout if you want sets and reps.`;
+  return exercises.length > 0 ? { text, exerciseIds: exercises.map(exercise => exercise.id) } : undefined;
+}
+
+export function isAboutTraining({ sentence }: Turn): boolean {
+  return ABOUT_TRAINING.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
+}
+
+/** A question that names no exercise of the library. */
+export async function questionAnswer(turn: Turn): Promise<Answer> {
+  const { sentence, message, model } = turn;
+  const hits = findNotes(sentence);
+  const unknown = NAMES_A_MOVE.exec(sentence.text)?.[1].trim() ?? (marksOf(sentence, 'gym').some(mark => mark.machine) && /\bhow\b/.test(sentence.text) ? 'that machine' : undefined);
+  if (unknown && (hits.at(0)?.shared ?? 0) < 3 && marksOf(sentence, 'section').length + marksOf(sentence, 'format').length === 0) {
+    return /^(it|that|this|them)\b(?! machine)/.test(unknown)
+      ? { text: 'Which exercise do you mean?' }
+      : { text: `I don’t have “${unknown}” in my exercise library, so I won’t guess at how it is done. It may go by another name: try searching the Library.` };
+  }
+  if (/\b(check|look at|watch|see|rate|review) my\b.*\b(form|video|technique)\b/.test(sentence.text)) {
+    return { text: 'I can’t see you, so I can’t check your form. Tell me the exercise and what you notice, and I’ll give you its cues and demo.' };
+  }
+  const best = bestExercises(turn);
+  if (best) return best;
+  const symptom = marksOf(sentence, 'body').length > 0 && (hits.at(0)?.shared ?? 0) < 3 ? subjectOfSymptom(sentence) : undefined;
+  if (symptom) return formAnswer([symptom], turn);
+  if (hits.length === 0 || (!isAboutTraining(turn) && hits[0].shared < 3)) return { text: isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC };
+
+  const close = hits.filter(hit => hit.score * CLEAR_LEAD > hits[0].score).slice(0, 3).map(hit => hit.entry);
+  const about = close.length > 1 ? await askOne(model, message, 'What is the question about?', close.map(note => note.about)) : undefined;
+  return { text: (close.find(note => note.about === about) ?? close[0]).text };
+}

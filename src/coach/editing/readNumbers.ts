@@ -1,0 +1,69 @@
+import { marksOf, outlineOf, type Sentence } from '../language/sentence';
+import { readMinutes } from '../reading/readBrief';
+import type { Edit, NumberChange, NumberField } from './edits';
+
+const UP = 'more|extra|another|additional|add|adding|increase|raise|bump|up|higher|longer|lengthen|extend|boost|tack on';
+const DOWN = 'fewer|less|shorter|shorten|lower|reduce|decrease|cut|drop|remove|take|trim|shave|knock|down|off|lose|minimal|quicker|faster|tighten';
+const STEPS: Record<NumberField, number> = { sets: 1, reps: 2, seconds: 10, restSec: 30 };
+const FIELD_WORDS: readonly (readonly [NumberField, RegExp])[] = [
+  ['restSec', /\b(rests?|resting|breaks?|recovery|downtime|between sets)\b/],
+  ['sets', /\b(sets?|rounds?|volume)\b/],
+  ['reps', /\breps?\b/],
+  ['seconds', /\bholds?\b/],
+];
+
+const says = (text: string, words: string): boolean => new RegExp(`\\b(${words})\\b`).test(text);
+
+/** +1, -1, or 0 when the words ask for neither. A complaint asks for the opposite: "too long", "not enough". */
+function directionOf(text: string): number {
+  if (/\btoo (long|many|much|high)\b|\bdont need (so|that|as) (much|many)\b/.test(text)) return -1;
+  if (/\btoo (short|few|little|low|quick)\b|\b(not|isnt|arent)( long)? enough\b/.test(text)) return 1;
+  if (says(text, 'more|extra|another|longer|add') && !says(text, 'less|fewer|shorter|no more')) return 1;
+  return says(text, DOWN) ? -1 : Number(says(text, UP));
+}
+
+const factorOf = (text: string): number | undefined => (says(text, 'double|2 times as') ? 2 : says(text, 'halve|half') ? 0.5 : undefined);
+const isRelative = (text: string): boolean => /\b(by|more|extra|another|additional|less|fewer|shorter|longer|off)\b(?! than)/.test(text.replace(/\d+ by \d+/, '')) || (/\b(add|remove|shave|tack on)\b/.test(text) && !/\bto \d/.test(text)) || /\b(drop|cut|lose|trim) \d+ (sets?|reps|minutes)\b/.test(text);
+
+/** Sets, reps, holds and rests: "rows 4x12", "one more set", "less rest", "halve the rests". */
+export function readNumberChanges(clause: Sentence): NumberChange[] {
+  const { text } = clause;
+  const direction = directionOf(text);
+  const named = FIELD_WORDS.find(([, pattern]) => pattern.test(text))?.[0];
+  const given = marksOf(clause, 'scheme').filter(mark => !/\b(instead of|rather than|not|from)$/.test(mark.before));
+  const bare = named && /\b(?:to|by|at) (\d+)(?: (minutes))?\b(?! x)/.exec(text);
+  const how = direction !== 0 && isRelative(text) && !/\bto \d+\b/.test(text) ? 'by' : 'to';
+  const change = (field: NumberField, value: number): NumberChange => ({ field, how, value: how === 'by' ? direction * value : value });
+
+  const fromSchemes = given.flatMap(({ scheme }) =>
+    (['sets', 'reps', 'seconds', 'restSec'] as const).flatMap(field => {
+      const value = scheme[field];
+      // "Rest on the rows to 90 seconds" parts the number from its word.
+      return value === undefined ? [] : change(field === 'seconds' && named === 'restSec' && given.every(mark => mark.scheme.restSec === undefined) ? 'restSec' : field, value);
+    }),
+  );
+  if (fromSchemes.length > 0) return fromSchemes;
+  const minutes = marksOf(clause, 'minutes').at(-1)?.minutes;
+  if (named === 'restSec' && minutes !== undefined && minutes <= 10) return [change('restSec', 60 * minutes)];
+  if (named && bare && !bare[2]) return [change(named, Number(bare[1]))];
+  if (!named || /\bEXERCISE\b.*\bfor\b.*\bEXERCISE\b/.test(outlineOf(clause))) return [];
+  if (named === 'restSec' && /\b(no|without|zero) (rests?|breaks?)\b/.test(text)) return [{ field: named, how: 'to', value: 0 }];
+  const factor = factorOf(text);
+  if (factor) return [{ field: named, how: 'times', value: factor }];
+  return direction === 0 ? [] : [{ field: named, how: 'by', value: direction * STEPS[named] }];
+}
+
+/** "Only got 20 now" is a new limit; "10 minutes shorter" is a difference. */
+export function readTimeEdit(clause: Sentence): Edit | undefined {
+  const { text } = clause;
+  const minutes = readMinutes(clause);
+  const direction = directionOf(text);
+  if (minutes !== undefined) {
+    const isDifference = direction !== 0 && isRelative(text) && !/\b(to|under|than|within|max|at most|or less)\b/.test(text.replace(/\bto (it|this|that|the|my)\b.*/, ''));
+    return { kind: 'time', how: isDifference ? 'by' : 'to', value: isDifference ? direction * minutes : minutes };
+  }
+  const factor = factorOf(text);
+  if (factor) return { kind: 'time', how: 'times', value: factor };
+  if (/\b(shorter|shorten|too long|quicker|faster|less time|short on time|running late|in a (hurry|rush)|(cut|trim) (\w+ ){0,3}(down|short)|condense|quick version|short version)\b/.test(text)) return { kind: 'time', how: 'times', value: 0.7 };
+  return /\b(longer|lengthen|extend|too short|more time)\b/.test(text.replace('no longer', '')) ? { kind: 'time', how: 'times', value: 1.3 } : undefined;
+}

@@ -1,0 +1,49 @@
+import type { Plan } from '@/training/records';
+import { findMeanings } from './marks';
+import { findPlanName } from './planNames';
+import { type Mark, type Role, withRoles } from './roles';
+import { wordsOf } from './words';
+
+/** A message, or a part of one, with everything in it that the coach knows. */
+export type Sentence = {
+  words: string[];
+  /** The words joined by spaces, for patterns. */
+  text: string;
+  marks: Mark[];
+};
+
+export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
+
+export function parseSentence(message: string, savedPlans: readonly Plan[] = []): Sentence {
+  const words = wordsOf(message);
+  const marks = withRoles(words, findMeanings(words, findPlanName(words, savedPlans)));
+  return { words, text: words.join(' '), marks };
+}
+
+export function marksOf<Kind extends Mark['kind']>(sentence: Sentence, kind: Kind, ...roles: Role[]): MarkOf<Kind>[] {
+  return sentence.marks.filter((mark): mark is MarkOf<Kind> => mark.kind === kind && (roles.length === 0 || roles.includes(mark.role)));
+}
+
+export function sliceSentence({ words, marks }: Sentence, start: number, end: number): Sentence {
+  const kept = words.slice(start, end);
+  return {
+    words: kept,
+    text: kept.join(' '),
+    marks: marks.filter(mark => mark.start >= start && mark.end <= end).map(mark => ({ ...mark, start: mark.start - start, end: mark.end - start })),
+  };
+}
+
+/** The text with each mark replaced by its kind in capitals, so that patterns can speak of "swap EXERCISE for GEAR". */
+export function outlineOf({ words, marks }: Sentence): string {
+  return words
+    .flatMap((word, index) => {
+      const mark = marks.find(({ start, end }) => start <= index && index < end);
+      if (!mark) return word;
+      return mark.start === index ? mark.kind.toUpperCase() : [];
+    })
+    .join(' ');
+}
+
+export function wordsOfMark({ words }: Sentence, mark: Mark): string {
+  return words.slice(mark.start, mark.end).join(' ');
+}

@@ -1,0 +1,72 @@
+import { foldText, spellOut } from '@/catalog/nameTokens';
+import { SHORTHAND } from '../vocabulary/shorthand';
+import { correctSpelling } from './spelling';
+
+const UNITS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${UNITS.slice(1, 10).join('|')}))?|(${UNITS.slice(2).join('|')}))\\b`, 'g');
+
+type Rewrite = readonly [RegExp, string];
+
+const NOTATION: readonly Rewrite[] = [
+  [/\bw\/o\b/g, ' without '],
+  [/\bw\//g, ' with '],
+  [/[&+]/g, ' and '],
+  [/(\d)\s*[×*]\s*(?=\d)/g, '$1 x '],
+  [/(\d),(\d{3})\b/g, '$1$2'],
+  [/(\d),(\d\d?)(?=\s*(h|kg|lb|min))/g, '$1.$2'],
+  [/(\d)\s*[-–—]\s*(?=\d)/g, '$1 to '],
+  [/\b1\/2\b|1⁄2/g, ' half '],
+  [/\b(\d):(\d\d) ?(?=h)/g, '$1 hours $2 '],
+  [/\b(\d)0s\b(?! (rest|break|on|off|hold|work|between|each|per))(?<=(my|her|his|late|early|mid) \d0s)/g, '$15 years old'],
+  [/#(?=\d)/g, ' number '],
+  [/\b(\d+)(st|nd|rd|th)\b/g, ' number $1 '],
+  [/(\d)([a-z])/g, '$1 $2'],
+  [/([a-z])(\d)/g, '$1 $2'],
+  [/(?<!\d)\.|\.(?!\d)|[!;\r\n]/g, ' . '],
+  [/[,:()]|\s[-–—]+\s|[–—]/g, ' , '],
+  [/\?/g, ' ? '],
+  [/([a-z])\1{2,}/g, '$1$1'],
+];
+
+/** "One" is mostly a pronoun ("the second one"), so it becomes a digit only before a unit. */
+const IDIOMS: readonly Rewrite[] = [
+  [/\bone (?=(more |extra |less |fewer )?(hours|minutes|sets?|reps?|rounds?|exercise|move|day|week)\b)/g, '1 '],
+  [/\b(an? |1 )?hours and (a )?half\b|\b(one|1) (and )?(a )?half hours\b/g, '90 minutes'],
+  [/\b(an? |1 )?hours and (a )?quarter\b/g, '75 minutes'],
+  [/\b3 quarters? (of )?(an )?hours\b/g, '45 minutes'],
+  [/\b(a )?quarter (of )?(an )?hours\b/g, '15 minutes'],
+  [/\b(a )?half (of )?(an? )?hours\b/g, '30 minutes'],
+  [/\b(a )?minutes and (a )?half\b/g, '90 seconds'],
+  [/\bhalf a minutes\b/g, '30 seconds'],
+  [/\b(a )?couple (of )?(?=hours|minutes|more|sets|exercises|moves)/g, '2 '],
+  [/\b(a )?few minutes\b/g, '5 minutes'],
+  [/\b(an?|the|a full|a whole|a good|a solid) hours\b|(?<!\d |\d ish )\bhours(?= long)/g, '1 hours'],
+  [/\ba minutes\b/g, '1 minutes'],
+  [/\btwice\b/g, '2 times'],
+  [/\bdo not\b/g, 'dont'],
+  [/\bcan not\b/g, 'cant'],
+  [/\bi am\b/g, 'im'],
+  [/\b(that|it|what) is\b/g, '$1s'],
+  [/\bwork out\b(?<=(a|my|minutes|body|leg|quick|the|this) work out)/g, 'workout'],
+];
+
+const rewrite = (text: string, rules: readonly Rewrite[]): string =>
+  rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+
+function digitsFor(_: string, tens?: string, units?: string, small?: string): string {
+  if (small) return String(UNITS.indexOf(small));
+  return String(20 + 10 * TENS.indexOf(tens ?? '') + (units ? UNITS.indexOf(units) : 0));
+}
+
+const expand = (word: string): string => SHORTHAND.get(word) ?? word;
+
+/**
+ * A message as the reader sees it: folded, spelled one way, numbers in digits, units in the plural,
+ * and only `,` `.` and `?` left as words of their own.
+ */
+export function wordsOf(message: string): string[] {
+  const pieces = rewrite(foldText(message), NOTATION).match(/\d+(\.\d+)?|[a-z]+|[,.?@]/g) ?? [];
+  const spelled = pieces.map(piece => SHORTHAND.get(piece) ?? expand(correctSpelling(piece))).join(' ');
+  return spellOut(rewrite(spelled.replace(NUMBER_WORD, digitsFor), IDIOMS).split(' '));
+}

@@ -1,0 +1,10 @@
+/** Fixed text, or a list of texts of which the model writes one. The first of a list is code's own choice. */
+export type Template = readonly (string | readonly string[])[];
+
+/** GBNF strings take JSON's escapes. Only the catalog's and the coach's own words ever reach a grammar. */
+const literal = (text: string): string => JSON.stringify(text);
+
+export function grammarFor(template: Template): string {
+  const parts = template.map(part => (typeof part === 'string' ? literal(part) : `(${part.map(literal).join(' | ')})`));
+  return `root ::= ${parts.join(' ')}\n`;
+}

@@ -1,0 +1,121 @@
+import type { Exercise } from '@/catalog/exercise';
+import type { Pattern } from '@/catalog/tags';
+import { type Bounds, clamp, PLAN_LIMITS } from '@/training/limits';
+import type { PlanItem } from '@/training/records';
+import type { Brief, Goal, Scheme } from '../brief';
+import { levelOf } from './ranking';
+
+export type Dose = Pick<PlanItem, 'sets' | 'targetReps' | 'targetSeconds' | 'restSec'>;
+
+/** A plan item while the coach is working on it, with the room that fitting it to a time may use. */
+export type Row = Dose & {
+  exercise: Exercise;
+  room: { sets: Bounds; restSec: Bounds; targetSeconds?: Bounds };
+  /** Asked for by name, or a warm-up or cool-down: dropped only when nothing else is left. */
+  isKept?: boolean;
+  note?: string;
+  /** Its place in the finished plan that it came from, if it did. */
+  source?: number;
+};
+
+const COMPOUND: readonly Pattern[] = ['olympicLift', 'squat', 'hinge', 'lunge', 'bridge', 'chestPress', 'inclinePress', 'dip', 'row', 'verticalPull', 'overheadPress', 'tricepsPress'];
+/** Small or postural muscles, which are not trained with heavy fives whatever the goal. */
+const LIGHT: readonly Pattern[] = ['calfRaise', 'lateralRaise', 'rearDelt', 'rotatorCuff', 'scapular', 'hipAbduction', 'hipAdduction', 'kickback', 'forearm', 'legExtension'];
+
+export const isCompound = (exercise: Exercise): boolean => COMPOUND.includes(exercise.pattern);
+export const isLoaded = (exercise: Exercise): boolean => exercise.equipment.includes('freeWeights') || exercise.implement === 'smith';
+
+/** Sets, reps, rest, and the least and most rest. */
+type Prescription = readonly [sets: number, reps: number, restSec: number, leastRest: number, mostRest: number];
+
+const LIFTS: Record<Goal, { main: Prescription; accessory: Prescription }> = {
+  general: { main: [3, 10, 90, 60, 120], accessory: [3, 12, 60, 30, 75] },
+  strength: { main: [4, 5, 180, 120, 240], accessory: [3, 8, 120, 90, 120] },
+  size: { main: [3, 8, 120, 75, 150], accessory: [3, 12, 60, 45, 90] },
+  endurance: { main: [3, 15, 45, 30, 60], accessory: [3, 15, 45, 30, 60] },
+  fatLoss: { main: [3, 12, 45, 30, 60], accessory: [3, 12, 45, 30, 45] },
+  conditioning: { main: [3, 12, 30, 15, 45], accessory: [3, 12, 30, 15, 45] },
+};
+
+export const between = (min: number, max: number): Bounds => ({ min, max });
+export const exactly = (value: number): Bounds => between(value, value);
+
+function liftRow(exercise: Exercise, brief: Brief): Omit<Row, 'exercise'> {
+  const isNovice = levelOf(brief) === 1;
+  const goal = isNovice && (brief.goal === 'strength' || brief.goal === 'size') ? 'general' : brief.goal;
+  const isMain = isCompound(exercise) && isLoaded(exercise);
+  const [sets, reps, restSec, leastRest, mostRest] = LIFTS[goal][isMain ? 'main' : 'accessory'];
+  const isLight = LIGHT.includes(exercise.pattern) || exercise.category === 'core';
+  const isHard = !isLoaded(exercise) && exercise.implement !== 'band' && (exercise.level === 3 || ['verticalPull', 'dip', 'overheadPress'].includes(exercise.pattern) && exercise.level > 1);
+  const isFromFloor = exercise.implement === 'barbell' && exercise.pattern === 'hinge' && exercise.category === 'back';
+
+  let target = isLight ? Math.max(reps, exercise.pattern === 'calfRaise' ? 15 : 12) : reps;
+  if (isNovice && goal !== 'endurance') target = Math.min(target, isLight ? 12 : 10);
+  if (isHard || exercise.pattern === 'olympicLift' || (isFromFloor && goal !== 'endurance')) target = Math.min(target, 6);
+  if (exercise.isOneSided) target = 2 * Math.min(target, goal === 'endurance' ? 12 : isLight && !isNovice && exercise.category !== 'core' ? 10 : 8);
+
+  const rest = isLight ? between(Math.min(leastRest, 30), Math.min(mostRest, 60)) : between(leastRest, mostRest);
+  const mostSets = isNovice ? 3 : isMain && goal === 'strength' ? 5 : 4;
+  const hold = (isNovice ? 20 : 30) * (exercise.isOneSided ? 2 : 1);
+  return {
+    sets: isNovice ? 2 : Math.min(mostSets, sets + (brief.effort === 'hard' && isCompound(exercise) ? 1 : 0)),
+    ...(exercise.isTimed ? { targetSeconds: hold } : { targetReps: target }),
+    restSec: clamp(isLight ? Math.min(restSec, 45) : restSec, rest),
+    room: { sets: between(2, mostSets), restSec: rest, targetSeconds: exercise.isTimed ? between(hold, hold + (exercise.isOneSided ? 20 : 15)) : undefined },
+  };
+}
+
+function cardioRow(exercise: Exercise, brief: Brief): Omit<Row, 'exercise'> {
+  if (exercise.pattern === 'steadyCardio') {
+    return { sets: 1, targetSeconds: 600, restSec: 0, room: { sets: exactly(1), restSec: exactly(0), targetSeconds: between(60, 10_800) } };
+  }
+  if (brief.format === 'tabata') return { sets: 8, targetSeconds: 20, restSec: 10, room: { sets: between(4, 8), restSec: exactly(10) } };
+  const isTaxing = exercise.pattern === 'jump' || exercise.pattern === 'olympicLift';
+  if (isTaxing && brief.goal !== 'conditioning') return { sets: 3, targetSeconds: 20, restSec: 90, room: { sets: between(2, 5), restSec: between(60, 120) } };
+  const isNovice = levelOf(brief) === 1;
+  return {
+    sets: 3,
+    targetSeconds: isNovice ? 30 : 40,
+    restSec: isNovice ? 30 : 20,
+    room: { sets: between(2, isNovice ? 3 : 5), restSec: between(15, isNovice ? 45 : 30), targetSeconds: between(30, exercise.impact === 'high' ? 45 : 60) },
+  };
+}
+
+function mobilityRow(exercise: Exercise, isBrief: boolean): Omit<Row, 'exercise'> {
+  const sides = exercise.isOneSided ? 2 : 1;
+  const sets = isBrief ? 1 : 2;
+  const room = { sets: between(1, sets + 1), restSec: between(10, 15) };
+  if (!exercise.isTimed) return { sets, targetReps: exercise.isOneSided ? 12 : 10, restSec: 10, room };
+  const hold = exercise.pattern === 'stretch' ? 30 * sides : 40;
+  return { sets, targetSeconds: hold, restSec: 10, room: { ...room, targetSeconds: between(hold, Math.max(60, 45 * sides)) } };
+}
+
+/** One easy set, for a warm-up or a cool-down. */
+export function easyRow(exercise: Exercise): Row {
+  const row = exercise.isCardio ? { sets: 1, targetSeconds: 60, restSec: 10, room: { sets: between(1, 2), restSec: exactly(10) } } : mobilityRow(exercise, true);
+  return { exercise, ...row };
+}
+
+/** The row with the trainee's own numbers, which fitting then leaves alone. */
+export function withScheme(row: Row, { sets, reps, seconds, restSec, eachSide }: Scheme): Row {
+  const sides = eachSide && row.exercise.isOneSided ? 2 : 1;
+  const next = { ...row, room: { ...row.room } };
+  if (sets !== undefined) next.room.sets = exactly((next.sets = clamp(sets, PLAN_LIMITS.sets)));
+  if (restSec !== undefined) next.room.restSec = exactly((next.restSec = clamp(restSec, PLAN_LIMITS.restSec)));
+  // The exercise decides between reps and seconds.
+  if (reps !== undefined && !row.exercise.isTimed) next.targetReps = clamp(reps * sides, PLAN_LIMITS.reps);
+  if (seconds !== undefined && row.exercise.isTimed) next.room.targetSeconds = exactly((next.targetSeconds = clamp(seconds * sides, PLAN_LIMITS.seconds)));
+  return next;
+}
+
+/** What a trainer would prescribe for this exercise, goal and level. */
+export function rowFor(exercise: Exercise, brief: Brief): Row {
+  if (brief.style === 'warmUp') return easyRow(exercise);
+  if (exercise.category === 'mobility') return { exercise, ...mobilityRow(exercise, false) };
+  return { exercise, ...(exercise.isCardio ? cardioRow(exercise, brief) : liftRow(exercise, brief)) };
+}
+
+/** The longest that the row can take. */
+export function fullest(row: Row): Dose {
+  return { ...row, sets: row.room.sets.max, restSec: row.room.restSec.max, targetSeconds: row.room.targetSeconds?.max ?? row.targetSeconds };
+}

@@ -1,0 +1,63 @@
+import type { Brief, Focus } from '../brief';
+import { marksOf, type Sentence } from '../language/sentence';
+import { unique } from '../lists';
+import type { Answer, Turn } from '../turn';
+import type { Split } from '../vocabulary/concepts';
+import { paragraph, paragraphs } from '../words';
+import { planName } from './describe';
+import { newPlan } from './newPlan';
+
+const MOST_DAYS = 7;
+const WEEKDAYS = /\b(mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|day|sday|nesday|rsday|urday)?s?\b/g;
+
+type Day = Partial<Brief> & { focus: Focus[] };
+
+const lifts = (...names: string[]): Day => ({ focus: [], goal: 'strength', wanted: names.map(name => ({ name, scheme: { sets: name === 'deadlift' ? 1 : 5, reps: 5 } })) });
+const areas = (...days: Focus[][]): Day[] => days.map(focus => ({ focus }));
+
+const SPLITS: Record<Exclude<Split, 'week'>, { name: string; days: Day[] }> = {
+  pushPullLegs: { name: 'PPL', days: areas(['push'], ['pull'], ['legs']) },
+  upperLower: { name: 'Upper/Lower', days: areas(['upperBody'], ['legs']) },
+  bodyPart: { name: 'Split', days: areas(['chest'], ['back'], ['legs'], ['shoulders'], ['arms']) },
+  fiveByFive: { name: '5×5', days: [lifts('squat', 'bench press', 'row'), lifts('squat', 'overhead press', 'deadlift')] },
+};
+
+export type Programme = { name: string; days: Day[]; isApproximate: boolean };
+
+function dayCount(sentence: Sentence): number | undefined {
+  const weekdays = unique([...sentence.text.matchAll(WEEKDAYS)].map(match => match[1])).length;
+  return marksOf(sentence, 'days', 'wanted').at(0)?.days ?? (weekdays > 1 ? weekdays : undefined);
+}
+
+/** Several workouts, when the request names a split or a number of days. */
+export function readProgramme(sentence: Sentence, brief: Brief): Programme | undefined {
+  const split = marksOf(sentence, 'split', 'wanted').at(0);
+  const asked = dayCount(sentence);
+  if (!split && (asked ?? 0) < 2) return undefined;
+  const days = Math.min(MOST_DAYS, asked ?? (split && split.split !== 'week' ? SPLITS[split.split].days.length : 3));
+  const isOwnAreas = brief.focus.length > 0 || brief.style !== 'training' || brief.goal === 'conditioning';
+  const byCount = days <= 3 || brief.limits.level === 1 ? undefined : SPLITS[days === 4 ? 'upperLower' : days === 5 ? 'bodyPart' : 'pushPullLegs'];
+  const own = { name: 'Week', days: brief.focus.length === days ? brief.focus.map(focus => ({ focus: [focus] })) : [{ focus: isOwnAreas ? brief.focus : (['fullBody'] as Focus[]) }] };
+  const chosen = split && split.split !== 'week' ? SPLITS[split.split] : isOwnAreas ? own : (byCount ?? own);
+  return { name: chosen.name, days: Array.from({ length: days }, (_, index) => chosen.days[index % chosen.days.length]), isApproximate: split?.approximate ?? false };
+}
+
+/** A card a day. The time limit is for each day. */
+export async function newProgramme({ name, days, isApproximate }: Programme, brief: Brief, turn: Turn, programmeId: string): Promise<Answer[]> {
+  const answers: Answer[] = [];
+  for (const [index, day] of days.entries()) {
+    const stale = answers.flatMap(answer => answer.card?.items.map(item => item.exerciseId) ?? []);
+    const { text, card } = await newPlan({ ...brief, ...day, wanted: day.wanted ?? (index === 0 ? brief.wanted : []) }, turn, { stale });
+    const title = `Day ${index + 1}`;
+    const opening = paragraph(
+      `Here are ${days.length} workouts, one card a day. Leave about two days before you train the same muscles again, and add a rep or a little weight once every set feels solid.`,
+      isApproximate && 'This is my approximation of that program, not the program itself.',
+    );
+    const dayText = `${title}. ${index === 0 ? text : text.split('\n\n')[0]}`.replace(/\. Here is your \w+:/, ':');
+    answers.push({
+      text: index === 0 ? paragraphs(opening, dayText) : dayText,
+      card: card && { ...card, name: `${name} ${title}: ${planName({ ...card.brief, goal: 'general' }).replace(/Leg Workout$/, 'Legs').replace(/ Workout$/, '')}`, facts: { ...card.facts, programmeId } },
+    });
+  }
+  return answers;
+}

@@ -1,0 +1,80 @@
+import { formAnswer, howTo } from './answers/formAnswer';
+import { unknownNameOf } from './answers/formSubject';
+import { historyAnswer } from './answers/historyAnswer';
+import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
+import { OFF_TOPIC } from './answers/smallTalk';
+import { type Brief, OPEN_BRIEF } from './brief';
+import { adjust } from './editing/adjust';
+import { limitsFor, type Subject } from './editing/subject';
+import { undo } from './editing/undo';
+import { marksOf } from './language/sentence';
+import { without } from './lists';
+import { limitChips } from './planning/describe';
+import { newPlan } from './planning/newPlan';
+import { newProgramme, readProgramme } from './planning/programme';
+import { suggestFocus } from './planning/settle';
+import type { Intent } from './reading/intent';
+import { readBrief } from './reading/readBrief';
+import { readLimits } from './reading/readLimits';
+import type { Answer, Turn } from './turn';
+import { listed, paragraph, paragraphs } from './words';
+
+async function plan(turn: Turn, newId: () => string): Promise<Answer[]> {
+  const { sentence, memory, situation } = turn;
+  const brief = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
+  const programme = readProgramme(sentence, brief);
+  if (programme) return newProgramme(programme, brief, turn, newId());
+  const offersChoice = brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
+  const settled = offersChoice ? suggestFocus(brief, situation, brief.focus) : { brief };
+  return [await newPlan(settled.brief, turn, { reason: settled.reason })];
+}
+
+/** The card's own request, with whatever this message says laid over it. */
+async function replan(subject: Subject, turn: Turn): Promise<Answer> {
+  const said = readBrief(turn.sentence, readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'));
+  const fields = Object.entries(said).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]));
+  const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
+  const brief: Brief = { ...subject.brief, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
+  const answer = await newPlan(brief, turn, { stale: subject.plan.items.map(item => item.exerciseId) });
+  return { ...answer, card: answer.card && { ...answer.card, undoesTo: subject.reference } };
+}
+
+function remember({ sentence, memory }: Turn): Answer {
+  const [before, after] = [memory.today, readLimits(sentence, memory.today, 'today')].map(limitChips);
+  const quote = (chips: string[]): string => listed(chips.map(chip => `“${chip}”`));
+  const [added, lifted] = [without(after, before), without(before, after)];
+  const isSore = sentence.marks.some(mark => mark.role === 'hurting');
+  return {
+    text: paragraph(
+      added.length > 0 && `Noted: ${quote(added)}. I’ll plan around that; tell me when it changes.`,
+      lifted.length > 0 && `I’ve lifted ${quote(lifted)}.`,
+      added.length + lifted.length === 0 && 'Noted.',
+      isSore && 'If pain is sharp or lasts more than a week or two, see a doctor or physiotherapist.',
+      'What would you like to train?',
+    ),
+  };
+}
+
+async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Promise<Answer> {
+  const unknown = marksOf(turn.sentence, 'exercise').map(mark => unknownNameOf(mark, turn.sentence)).find(Boolean);
+  if (!unknown || /\b(instead|alternatives?|substitutes?|replace)\b/.test(turn.sentence.text)) return formAnswer(intent.exercises, turn);
+  const nearest = howTo(intent.exercises[0]);
+  return { ...nearest, text: paragraphs(`I don’t have “${unknown}” in my library. The nearest name that I do have is below, but it may be a different move.`, nearest.text) };
+}
+
+/** The messages that answer a turn. */
+export async function respond(intent: Intent, turn: Turn, newId: () => string): Promise<Answer[]> {
+  switch (intent.kind) {
+    case 'say': return [{ text: intent.text }];
+    case 'plan': return plan(turn, newId);
+    case 'replan': return [await replan(intent.subject, turn)];
+    case 'edit': return [adjust(intent.subject, intent.reading, turn)];
+    case 'undo': return [undo(turn)];
+    case 'whichPlan': return [{ text: `Which plan do you mean: ${listed(intent.plans.map(({ name }) => name), 'or')}?`, isQuestion: true }];
+    case 'form': return [await form(intent, turn)];
+    case 'history': return [historyAnswer(turn.sentence, intent.exercises, turn.situation)];
+    case 'question': return [await questionAnswer(turn)];
+    case 'remember': return [remember(turn)];
+    case 'unclear': return [isAboutTraining(turn) ? await questionAnswer(turn) : { text: OFF_TOPIC }];
+  }
+}
