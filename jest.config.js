@@ -1,14 +1,16 @@
-const transform = { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] };
+// The project has no Babel configuration file, so the preset is named here.
+const compile = options => ({ '\\.[jt]sx?$': ['babel-jest', { ...options, presets: ['babel-preset-expo'] }] });
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' };
 
 /** Component tests run once for each phone, with that platform's files and mocks. */
 function phone(platform) {
-  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: compile(transform['\\.[jt]sx?$'][1]),
+resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/src/shell/testing/nativeModules.js'],
     moduleNameMapper: {
       ...aliases,
@@ -29,8 +31,8 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tools,plugins}/**/*.test.ts'],
-      transform,
-      moduleNameMapper: aliases,
+      transform: compile(),
+moduleNameMapper: aliases,
     },
     phone('ios'),
     phone('android'),

@@ -1,31 +1,31 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter's pattern */
 import { test as base, expect } from '@playwright/test';
 import { createScriptedEngine } from '@/engines/scripted';
 import { startHost } from '../../tools/preview/host';
 
-export const BUILD_FOLDER = process.env.WEB_BUILD ?? 'dist';
+const BUILD_FOLDER = process.env.WEB_BUILD ?? 'dist';
+const MODEL_CARD = { name: 'Scripted', source: 'Tests', licenceName: 'None', licenceText: '' };
 
 export const test = base.extend({
-  /** The stand-in model's behaviour. A test may set `reply` at any time: a scripted reply, or a function of the request. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  hasModel: [true, { option: true }],
+
+  /** What the stand-in model answers. A test may set `reply` at any time: a scripted reply, or a function of the request. */
   model: async ({}, use) => use({ reply: '' }),
 
-  /** A reason here makes the model unavailable. */
-  unavailable: [undefined, { option: true }],
-
-  /** Each test has a host of its own, and so an origin with empty storage. */
-  baseURL: async ({ model, unavailable }, use) => {
+  engine: async ({ model, hasModel }, use) => {
     const script = request => (typeof model.reply === 'function' ? model.reply(request) : model.reply);
-    const host = await startHost({
-      port: 0,
-      folder: BUILD_FOLDER,
-      engine: createScriptedEngine(script, { unavailable }),
-    });
+    await use(hasModel ? createScriptedEngine(script) : undefined);
+  },
+
+  /** Each test has a host of its own. */
+  baseURL: async ({ engine }, use) => {
+    const described = engine && { ...engine, describeModel: async () => MODEL_CARD };
+    const host = await startHost({ port: 0, folder: BUILD_FOLDER, engine: described });
     await use(host.url);
     await host.close();
   },
 
-  /** Console errors that a test brings about on purpose. It pushes patterns here. */
-  // eslint-disable-next-line no-empty-pattern
+  /** Patterns of the console errors that a test brings about on purpose. */
   expectedErrors: async ({}, use) => use([]),
 
   /** Blocks every outside request, and fails the test on one, or on a console error. */

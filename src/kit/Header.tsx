@@ -41,7 +41,7 @@ export function StackHeader({ title, caption, action, modal, onLeave }: StackHea
         <IconButton icon="back" label={labels.back} onPress={leave} />
       )}
       <View className={`flex-1 ${modal ? 'items-center' : ''}`}>
-        <Text variant="heading" role="heading" aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="heading" role="heading" aria-level={1} numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {caption ? (

@@ -12,7 +12,7 @@ export function Input({ label, className = '', ...rest }: InputProps): ReactElem
       aria-label={label}
       placeholderTextColor={faint}
       cursorColor={ember}
-      className={`min-h-11 min-w-0 text-strong web:outline-none ${className}`}
+      className={`min-h-11 min-w-0 text-strong web:resize-none web:outline-none ${className}`}
       {...rest}
     />
   );

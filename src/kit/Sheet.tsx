@@ -12,6 +12,7 @@ import { IconButton } from './Button';
 import { useKitLabels } from './labels';
 import { useOverlay } from './overlays';
 import { Text } from './Text';
+import { textRoom } from './textRoom';
 import { useColor } from './theme';
 
 type SheetProps = {
@@ -68,8 +69,8 @@ export function Sheet({ open, onClose, title, caption, children }: SheetProps): 
           className="w-full max-w-180 gap-4 self-center px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
-          <View className="flex-row items-center gap-3">
-            <View className="flex-1">
+          <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-3">
+            <View style={textRoom(130)}>
               <Text variant="title" role="heading" aria-level={1}>
                 {shown.title}
               </Text>

@@ -47,7 +47,7 @@ export function DialogHost(): ReactElement | null {
   const isPair = choices.length === 1;
   const width = isPair ? 'max-w-full grow' : '';
   return (
-    <View className="absolute inset-0 items-center justify-center px-6 py-16">
+    <View className="absolute inset-0 items-center justify-center px-6 py-14">
       <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-scrim" onPress={() => answer()} />
       <View
         role="alertdialog"

@@ -24,4 +24,4 @@ export { Text } from './Text';
 export { FONTS, GUTTER, MOTION_MS, useColor, type Tone } from './theme';
 export { showToast } from './toast';
 export { useKitFonts } from './useKitFonts';
-export { textRoom } from './textRoom';
+export { textRoom, textScale } from './textRoom';

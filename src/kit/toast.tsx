@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { textRoom } from './textRoom';
 
 type ToastOptions = { detail?: string; isError?: boolean; action?: { label: string; onPress: () => void } };
 
@@ -21,10 +22,10 @@ function ToastSlab({ message, detail, isError, action }: ToastOptions & { messag
     <View className="w-full max-w-120 px-5">
       <View
         role="status"
-        className="min-h-14 flex-row items-center gap-3 rounded-card bg-slab py-2 pr-2 pl-4 shadow-float"
+        className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-card bg-slab py-2 pr-2 pl-4 shadow-float"
       >
         <Icon name={isError ? 'alert' : 'check'} tone="onSlabEmber" />
-        <View className="flex-1 py-1 pr-2">
+        <View className="py-1 pr-2" style={textRoom(100)}>
           <Text variant="label" tone="onSlab">
             {message}
           </Text>

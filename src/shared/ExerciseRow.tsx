@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { findExercise } from '@/catalog/catalog';
-import { Icon, Tap, Text, type IconName } from '@/kit';
+import { Icon, Tap, Text, textRoom, type IconName } from '@/kit';
 import { t } from '@/wording';
 import { equipmentText, exerciseName } from './exerciseText';
 import { Thumbnail } from './Thumbnail';
@@ -30,11 +30,11 @@ export function ExerciseRow(props: ExerciseRowProps): ReactElement {
   const caption =
     props.caption ??
     (exercise && `${t(`exercise.category.${exercise.category}`)} · ${equipmentText(exercise.equipment)}`);
-  const layout = `flex-1 flex-row gap-3 py-2 ${children ? 'items-start' : 'items-center'}`;
+  const layout = `flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-2 ${children ? 'items-start' : 'items-center'}`;
   const content = (
     <>
       <Thumbnail exerciseId={exerciseId} />
-      <View className="flex-1 gap-0.5 self-center">
+      <View className="gap-0.5 self-center" style={textRoom(100)}>
         <Text variant="bodyBold">{name}</Text>
         {children ?? (caption ? <Text variant="caption">{caption}</Text> : null)}
       </View>

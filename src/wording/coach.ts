@@ -21,7 +21,7 @@ export const coach = {
     form: 'My knees cave in when I squat',
   },
   input: 'Message the coach',
-  placeholder: 'Ask for a workout or advice',
+  placeholder: 'Ask the coach',
   send: 'Send',
   stop: 'Stop',
   length: '{{length, number}} / {{max, number}}',

@@ -1,11 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { confirm, IconButton, PageFrame, TabHeader } from '@/kit';
+import { PageFrame, PageScroll, TabHeader } from '@/kit';
 import { exerciseName } from '@/shared/exerciseText';
 import type { TabRoutes } from '@/shell/routes';
 import { useChat } from '@/state/chat';
-import { clearChat, prepareCoach, useEngineStatus } from '@/state/coach';
+import { prepareCoach, useEngineStatus } from '@/state/coach';
 import { useSettings } from '@/state/settings';
 import { t } from '@/wording';
 import { ask, askOrDraft } from './ask';
@@ -13,17 +13,14 @@ import { Composer } from './parts/Composer';
 import { Preparing, Unavailable } from './parts/EngineNotices';
 import { Intro } from './parts/Intro';
 import { Thread } from './parts/Thread';
-
-async function confirmAndClear(): Promise<void> {
-  const question = { title: t('coach.clearTitle'), message: t('coach.clearMessage') };
-  if (await confirm({ ...question, confirmLabel: t('coach.clearConfirm'), danger: true })) clearChat();
-}
+import { ThreadHeader } from './parts/ThreadHeader';
 
 export function CoachScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Coach'>): ReactElement {
   const chat = useChat();
   const settings = useSettings();
   const status = useEngineStatus();
   const isReady = status.phase === 'ready';
+  const waking = status.phase === 'loading' ? t('coach.waking') : undefined;
   const askAbout = route.params?.askAbout;
 
   // Also on becoming ready, since a model that was released in the background has forgotten its prompt.
@@ -40,18 +37,17 @@ export function CoachScreen({ route, navigation }: BottomTabScreenProps<TabRoute
 
   return (
     <PageFrame inTabs>
-      <View className="px-5 pb-2">
-        <TabHeader
-          title={t('coach.title')}
-          caption={t(status.phase === 'loading' ? 'coach.waking' : 'coach.private')}
-          action={
-            chat.length > 0 && (
-              <IconButton kind="raised" icon="delete" label={t('coach.clear')} onPress={confirmAndClear} />
-            )
-          }
-        />
-      </View>
-      {chat.length > 0 ? <Thread chat={chat} /> : <Intro onAsk={ask} />}
+      {chat.length > 0 ? (
+        <>
+          <ThreadHeader caption={waking} />
+          <Thread chat={chat} />
+        </>
+      ) : (
+        <PageScroll>
+          <TabHeader title={t('coach.title')} caption={waking ?? t('coach.private')} />
+          <Intro onAsk={ask} />
+        </PageScroll>
+      )}
       <View className="gap-2 px-4 pt-2 pb-3">
         {status.phase === 'preparing' && <Preparing progress={status.progress} />}
         {status.phase === 'unavailable' ? <Unavailable reason={status.reason} /> : <Composer />}

@@ -37,7 +37,4 @@ jest.doMock('expo-video', () => {
   };
 });
 
-jest.doMock('@/engines/open', () => {
-  const engine = require('@/engines/scripted').createScriptedEngine(['']);
-  return { openEngine: () => engine };
-});
+jest.doMock('@/engines/open', () => ({ openEngine: () => require('./model').engine }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, IconTile, PageScroll, Section, Tap, Text } from '@/kit';
+import { Icon, IconTile, Section, Tap, Text } from '@/kit';
 import { equipmentText } from '@/shared/exerciseText';
 import { useCanSend } from '@/state/coach';
 import { useSettings } from '@/state/settings';
@@ -18,8 +18,8 @@ export function Intro({ onAsk }: { onAsk: (text: string) => void }): ReactElemen
   const canSend = useCanSend();
   const equipment = equipmentText(useSettings().equipment);
   return (
-    <PageScroll>
-      <View className="mt-3 rounded-hero bg-slab px-6 pt-7 pb-2">
+    <>
+      <View className="rounded-hero bg-slab px-6 pt-7 pb-2">
         <Text variant="figure" tone="onSlab" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
           {t('coach.intro.title')}
         </Text>
@@ -55,6 +55,6 @@ export function Intro({ onAsk }: { onAsk: (text: string) => void }): ReactElemen
           </Tap>
         ))}
       </Section>
-    </PageScroll>
+    </>
   );
 }

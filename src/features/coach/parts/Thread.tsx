@@ -27,6 +27,7 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
 
   return (
     <View
+      testID="thread"
       className="flex-1"
       // The tallest so far, so that the keyboard coming and going does not move the thread.
       onLayout={({ nativeEvent: { layout } }) => setViewHeight(tallest => Math.max(tallest, layout.height))}
@@ -34,7 +35,7 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
       {viewHeight > 0 && (
         <FlashList
           ref={list}
-          testID="thread"
+
           data={turns}
           CellRendererComponent={ListCell}
           extraData={viewHeight}
@@ -42,7 +43,7 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
           initialScrollIndex={Math.min(openedAt, latest)}
           keyboardShouldPersistTaps="handled"
           renderItem={({ item: turn, index }) => (
-            <View className="px-4 pt-2 pb-4" style={{ minHeight: index === latest ? viewHeight : 0 }}>
+            <View className="px-4 py-3" style={{ minHeight: index === latest ? viewHeight : 0 }}>
               <TurnView key={turn.id} turn={turn} isLatest={index === latest} onSwap={setSwapTarget} />
             </View>
           )}

@@ -18,7 +18,7 @@ export function TurnView({ turn, isLatest, onSwap }: TurnViewProps): ReactElemen
   const isPending = useIsGenerating() && isLatest;
   const canSend = useCanSend();
   return (
-    <View className="gap-3">
+    <View testID={isLatest ? 'latest-turn' : undefined} className="gap-3">
       {request && <RequestBubble text={request.text} />}
       {replies.map(reply =>
         reply.planDraft ? (

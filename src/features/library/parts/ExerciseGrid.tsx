@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Exercise } from '@/catalog/exercise';
-import { Button, EmptyState, GUTTER, ListCell } from '@/kit';
+import { Button, EmptyState, GUTTER, ListCell, textScale } from '@/kit';
 import { t } from '@/wording';
 import type { Browser } from '../useBrowser';
 import { ExerciseTile, TILE_MARGIN } from './ExerciseTile';
@@ -21,10 +21,10 @@ const NARROWEST_TILE = 150;
 const WIDEST_GRID = 720;
 
 export function ExerciseGrid({ browser, onPress, header, picked }: ExerciseGridProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const columns = Math.max(
     1,
-    Math.floor(Math.min(width, WIDEST_GRID) / (NARROWEST_TILE * Math.sqrt(fontScale))),
+    Math.floor(Math.min(width, WIDEST_GRID) / (NARROWEST_TILE * Math.sqrt(textScale()))),
   );
   const list = useRef<FlashListRef<Exercise>>(null);
   useScrollToTop(list);

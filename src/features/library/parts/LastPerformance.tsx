@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Exercise } from '@/catalog/exercise';
 import { Card, Fact, Section, Text } from '@/kit';
-import { setText } from '@/shared/logText';
+import { dayText, setText } from '@/shared/logText';
 import { useLastPerformance } from '@/state/history';
 import { useSettings } from '@/state/settings';
 import { t } from '@/wording';
@@ -15,7 +14,7 @@ export function LastPerformance({ exercise }: { exercise: Exercise }): ReactElem
   return (
     <Section title={t('library.detail.last')}>
       <Card className="gap-2">
-        <Text variant="bodyBold">{format(performance.startedAt, 'EEE d MMM yyyy')}</Text>
+        <Text variant="bodyBold">{dayText(performance.startedAt)}</Text>
         <View className="flex-row flex-wrap gap-1.5">
           {performance.sets.map((set, index) => (
             <Fact key={index} label={setText(set, unit)} />
