@@ -37,8 +37,8 @@ const JOINED: readonly (readonly [RegExp, string])[] = [
   [/\b(dumb|bar|kettle) (bells?)\b/g, '$1$2'],
   [/\bdead (lift\w*)/g, 'dead$1'],
   [/\bbody weight\b/g, 'bodyweight'],
-  [/\bpull (down|over)(s?)\b/g, 'pull$1$2'],
-  [/\bpush (downs?)\b/g, 'push$1'],
+  [/\bpull (down|over)(s?)\b(?! (to|by|a|under)\b)/g, 'pull$1$2'],
+  [/\bpush (downs?)\b(?! (to|by|a|under|on|through)\b)/g, 'push$1'],
   [/\bresistance (bands?)\b/g, '$1'],
 ];
 

@@ -61,7 +61,7 @@ export const briefSchema = z.object({
   /** Minutes, or 0 for none. Left out, the length of the workout decides. */
   warmUp: z.number().optional(),
   coolDown: z.number().optional(),
-  format: z.enum(['circuit', 'superset', 'tabata', 'emom', 'amrap']).optional(),
+  format: z.enum(['circuit', 'superset', 'tabata', 'emom', 'amrap', 'yoga']).optional(),
   limits: limitsSchema,
 });
 export type Brief = z.infer<typeof briefSchema>;

@@ -38,3 +38,7 @@ export function lazy<Value>(build: () => Value): () => Value {
   let built: Value | undefined;
   return () => (built ??= build());
 }
+
+export function inGroupsOf<Value>(size: number, values: readonly Value[]): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) => values.slice(index * size, (index + 1) * size));
+}

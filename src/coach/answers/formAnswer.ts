@@ -76,9 +76,10 @@ function symptomIn(sentence: Sentence): string {
 const CLEAR_LEAD = 1.5;
 
 /** Words decide when they clearly can. Otherwise the model picks among the faults that the catalog lists. */
-async function faultsAsked(exercise: Exercise, turn: Turn): Promise<Fault[]> {
+async function faultsAsked(exercise: Exercise, describesTrouble: boolean, turn: Turn): Promise<Fault[]> {
   const faults = faultsOf(exercise);
   const hits = searchOver(faults, fault => [fault.sign, ...fault.words])(symptomIn(turn.sentence));
+  if (hits.length === 0 && !describesTrouble) return [];
   if (hits.length === 1 || (hits.length > 1 && hits[0].score >= CLEAR_LEAD * hits[1].score)) return [hits[0].entry];
   const options = hits.length > 0 ? hits.slice(0, 3).map(hit => hit.entry) : faults;
   const sign = await askOne(turn.model, turn.message, 'Which problem is this?', options.map(fault => fault.sign));
@@ -89,8 +90,12 @@ type Asked = { asks: RegExp; answer: (exercise: Exercise, turn: Turn) => Answer 
 
 const FACTS: readonly Asked[] = [
   { asks: /\b(instead|alternatives?|substitut\w+|replace\w*|swap|in place of|similar to|sub for|other than|what else)\b/, answer: (exercise, turn) => otherVersions(exercise, 'instead', turn) },
-  { asks: /\b(easier|regress\w*|too (hard|difficult|weak)|(cant|unable to|couldnt) (even |quite |yet )?(do|manage|get|hold|complete)(?! (my|the|deep|low|down|depth|enough|it in)\b)|not strong enough|work (my way )?up to|build up to|(get|do) my first|beginner|modif\w+|scale)\b/, answer: (exercise, turn) => otherVersions(exercise, 'easier', turn) },
+  { asks: /\b(easier|regress\w*|too (hard|difficult|weak)|(cant|unable to|couldnt) (even |quite |yet )?(do|manage|get|hold|complete)(?! (my|the|deep|low|down|depth|enough|it in)\b)|not strong enough|work (my way )?up to|build up to|(get|do) my first|get better at|beginner|wall or knees|modif\w+|scale)\b/, answer: (exercise, turn) => otherVersions(exercise, 'easier', turn) },
   { asks: /\b(harder|too easy|progress\w*|more (difficult|challenging|advanced)|next step|level up|gotten easy|got easy)\b/, answer: (exercise, turn) => otherVersions(exercise, 'harder', turn) },
+  {
+    asks: /\bknees?\b.*\b(past|over|beyond|in front of) (my |the |your )?toes\b/,
+    answer: exercise => linking(`It is fine for your knees to pass your toes in ${exercise.name}, as long as your heel stays down, each knee points the same way as its toes, and it does not hurt.`, exercise),
+  },
   { asks: /\b(breath\w*|inhale|exhale)\b/, answer: exercise => linking(`${exercise.name}: ${familyOf(exercise).breathing}`, exercise) },
   {
     asks: /\b((what|which) (\w+ )?(muscles?|body parts?|parts?)|muscles? (worked|used|does|do)|(what|whats) (do|does|are|is)? ?.*\b(work|works|working|target|targets|hit|train|good for|for)( \?)?$|(where|what) (should|do|am) i (supposed to |meant to |be )?feel\w*|(supposed|meant) to feel|benefits?|point of|^(do|does|is|are) .*\b(work|target|hit|train|build|good for)\b)/,
@@ -128,7 +133,8 @@ export async function formAnswer([exercise, other]: readonly Exercise[], turn: T
   const isOpen = !hurts && !DESCRIBES_TROUBLE.test(symptom) && marksOf(sentence, 'body').length === 0;
   if (isOpen && (ASKS_HOW.test(text) || /^how (do|to)\b/.test(text) || symptom.replace(/[^a-z]/g, '').length < 8)) return howTo(exercise);
 
-  const faults = await faultsAsked(exercise, turn);
+  const faults = await faultsAsked(exercise, !isOpen, turn);
+  if (faults.length === 0) return howTo(exercise);
   const body = faults.length === 1 ? `${exercise.name}: ${faults[0].fix}` : `On ${exercise.name}, check these:\n${bullets(faults.map(faultText))}`;
-  return linking(paragraphs(paragraph(body, faults.length === 1 && !faults[0].fix.includes(exercise.note) && `Main cue: ${exercise.note}`), hurts && PAIN_ADVICE), exercise);
+  return linking(paragraphs(paragraph(body, faults.length === 1 && !faults[0].fix.includes(exercise.note) && `Main cue: ${exercise.note}`), /\bfeel/.test(text) && `Where to feel it: ${familyOf(exercise).feel}`, hurts && PAIN_ADVICE), exercise);
 }

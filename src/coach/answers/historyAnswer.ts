@@ -90,7 +90,7 @@ function aboutWorkouts(sentence: Sentence, period: Period | undefined, situation
   const sessions = take(log.sessions(), (session, taken) => (span ? new Date(session.startedAt) >= span.from : taken < RECENT_SESSIONS)).filter(session => (!span || new Date(session.startedAt) < span.to) && trains(session));
   const kind = focus ? `${AREAS[focus].label.toLowerCase()} ` : '';
   if (sessions.length === 0) return `I have no ${kind}workout logged ${span?.label ?? 'recently'}. Your last workout was ${when(latest, now)}.`;
-  if (!span || (sessions.length === 1 && !isCount)) return `Your ${span ? '' : 'last '}${kind}workout was ${workoutText(sessions[0], situation)}`;
+  if (!span || (sessions.length === 1 && !isCount)) return `${span ? '' : `Your last ${kind}workout: `}${workoutText(sessions[0], situation)}`;
   const volume = sessions.reduce((sum, session) => sum + volumeKg(session.entries, id => findExercise(id)?.category), 0);
   const total = `You finished ${counted(sessions.length, `${kind}workout`)} ${span.label}${volume > 0 ? `, with ${Math.round(shownWeight(volume, settings.unit))} ${settings.unit} of volume` : ''}.`;
   return isCount ? total : [total, ...sessions.slice(0, 3).map(session => workoutText(session, situation))].join('\n\n');

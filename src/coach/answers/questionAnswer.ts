@@ -1,10 +1,11 @@
 import { OPEN_BRIEF } from '../brief';
-import { marksOf } from '../language/sentence';
+import { marksOf, wordsOfMark } from '../language/sentence';
 import { askOne } from '../model/askOne';
 import { AREAS } from '../planning/areas';
 import { draftChoices } from '../planning/blueprint';
 import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
+import { UNSURE_OF_SYMPTOM } from '../safety/wording';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets } from '../words';
 import { formAnswer } from './formAnswer';
@@ -13,7 +14,9 @@ import { findNotes } from './noteAnswer';
 import { NO_NOTE, OFF_TOPIC } from './smallTalk';
 
 const CLEAR_LEAD = 1.3;
-const ABOUT_TRAINING = /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|work out|working out)\b/;
+const ABOUT_TRAINING = /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|progress|work out|working out)\b/;
+/** The net under the red flags: a symptom that no rule knows still gets sent to a doctor. */
+const FEELS_UNWELL = /\b(i|im|ive|my|me)\b.*\b(pain\w*|hurts?|hurting|aches?|sick|unwell|ill|nause\w+|vomit\w*|threw up|throw\w* up|blood|bleed\w*|bruis\w+|lump|shak\w+|trembl\w+|headaches?|heart|breath\w*|vision|weird|strange|funny|injur\w+|worried|scared)\b/;
 const NAMES_A_MOVE = /\b(?:how (?:do (?:i|you)|to) (?:do|perform)|teach me|show me how to do|form (?:tips )?(?:for|on)|technique for) (?:an? |the )?((?:[a-z]+ ?){1,4})/;
 
 function bestExercises(turn: Turn): Answer | undefined {
@@ -28,16 +31,17 @@ function bestExercises(turn: Turn): Answer | undefined {
 }
 
 export function isAboutTraining({ sentence }: Turn): boolean {
-  return ABOUT_TRAINING.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
+  return ABOUT_TRAINING.test(sentence.text) || FEELS_UNWELL.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
 }
 
 /** A question that names no exercise of the library. */
 export async function questionAnswer(turn: Turn): Promise<Answer> {
   const { sentence, message, model } = turn;
   const hits = findNotes(sentence);
-  const unknown = NAMES_A_MOVE.exec(sentence.text)?.[1].trim() ?? (marksOf(sentence, 'gym').some(mark => mark.machine) && /\bhow\b/.test(sentence.text) ? 'that machine' : undefined);
+  const machine = marksOf(sentence, 'gym').find(mark => mark.machine);
+  const unknown = NAMES_A_MOVE.exec(sentence.text)?.[1].trim() ?? (machine && /\b(how|form|tips)\b/.test(sentence.text) ? wordsOfMark(sentence, machine) : undefined);
   if (unknown && (hits.at(0)?.shared ?? 0) < 3 && marksOf(sentence, 'section').length + marksOf(sentence, 'format').length === 0) {
-    return /^(it|that|this|them)\b(?! machine)/.test(unknown)
+    return /^(it|that|this|them)\b/.test(unknown)
       ? { text: 'Which exercise do you mean?' }
       : { text: `I don’t have “${unknown}” in my exercise library, so I won’t guess at how it is done. It may go by another name: try searching the Library.` };
   }
@@ -48,6 +52,7 @@ export async function questionAnswer(turn: Turn): Promise<Answer> {
   if (best) return best;
   const symptom = marksOf(sentence, 'body').length > 0 && (hits.at(0)?.shared ?? 0) < 3 ? subjectOfSymptom(sentence) : undefined;
   if (symptom) return formAnswer([symptom], turn);
+  if (FEELS_UNWELL.test(sentence.text) && (hits.at(0)?.shared ?? 0) < 3) return { text: UNSURE_OF_SYMPTOM };
   if (hits.length === 0 || (!isAboutTraining(turn) && hits[0].shared < 3)) return { text: isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC };
 
   const close = hits.filter(hit => hit.score * CLEAR_LEAD > hits[0].score).slice(0, 3).map(hit => hit.entry);

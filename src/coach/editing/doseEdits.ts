@@ -45,7 +45,7 @@ export function setNumbers(draft: Draft, { target, changes, eachSide }: EditOf<'
 
 export function setMinutes(draft: Draft, edit: Pick<EditOf<'time'>, 'how' | 'value'>): Draft {
   const before = estimateSeconds(draft.rows) / 60;
-  const minutes = clamp(applied(before, edit), { min: 1, max: LONGEST_WORKOUT_MINUTES });
+  const minutes = clamp(applied(edit.how === 'by' ? (draft.chooser.brief.minutes ?? before) : before, edit), { min: 1, max: LONGEST_WORKOUT_MINUTES });
   const brief = { ...draft.chooser.brief, minutes, count: undefined };
   let next: Draft = { ...draft, chooser: { ...draft.chooser, brief }, rows: loosened(draft.rows, brief) };
   // Longer first means more exercises, up to what a session of that length usually has.

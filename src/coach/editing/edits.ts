@@ -3,7 +3,7 @@ import type { Mention } from '../language/mentions';
 import type { Section } from '../planning/sections';
 
 /** Rows of the plan as it was shown, by position, and the words for them when none was found. */
-export type Target = { rows: number[]; label: string };
+export type Target = { rows: number[]; label: string; mention?: Mention };
 
 /** What should come in: a named move, something for an area, a version for some gear, or simply something else. */
 export type Wish = { mention?: Mention; focus?: Focus; gear?: Gear[]; way?: 'easier' | 'harder' };

@@ -15,6 +15,8 @@ import type { Edit, Place, Target, Wish } from './edits';
 
 type EditOf<Kind extends Edit['kind']> = Extract<Edit, { kind: Kind }>;
 
+const NEAR_ENOUGH = 40;
+
 export const remarked = (draft: Draft, remark: string | undefined): Draft => (remark ? { ...draft, remarks: [...draft.remarks, remark] } : draft);
 
 export const rowsAt = ({ rows }: Draft, target: Target): Row[] => rows.filter(row => row.source !== undefined && target.rows.includes(row.source));
@@ -48,9 +50,9 @@ export function swap(draft: Draft, { target, wish, scheme }: EditOf<'swap'>): Dr
     const granted = wish.mention && index === 0 ? grant(wish.mention, narrowedTo(current.chooser, wish.gear), present) : undefined;
     if (granted && !granted.given) return remarked(current, grantSentence(granted, equipment)?.replace('left it out', `kept ${row.exercise.name}`));
     if (wish.mention && index > 0) return current;
-    // "Swap the lunges" is not answered by another lunge of the same family.
-    const isFresh = (exercise: Exercise): boolean => Boolean(wish.gear ?? wish.way) || exercise.familyId !== row.exercise.familyId;
-    const incoming = granted?.given ?? bestFirst(alternativesTo(row, current, wish).slice(0, 12), exercise => Number(isFresh(exercise))).at(0);
+    // "Swap the lunges" is not answered by another lunge.
+    const isFresh = (exercise: Exercise): boolean => Boolean(wish.gear ?? wish.way) || (exercise.familyId !== row.exercise.familyId && !target.mention?.matches.includes(exercise));
+    const incoming = granted?.given ?? bestFirst(alternativesTo(row, current, wish).slice(0, NEAR_ENOUGH), exercise => Number(isFresh(exercise))).at(0);
     if (!incoming) return remarked(current, `I have nothing to put in place of ${row.exercise.name} with your equipment and limits.`);
     if (present.includes(incoming)) return remarked(current, `${incoming.name} is already in this plan, so I kept ${row.exercise.name}.`);
     const rows = current.rows.map(other => (other === row ? withScheme(replaced(row, incoming, current), scheme) : other));

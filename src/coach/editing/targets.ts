@@ -1,4 +1,5 @@
 import type { Exercise } from '@/catalog/exercise';
+import { singular } from '@/catalog/nameTokens';
 import { closeMatches, type Mention, tokensOf } from '../language/mentions';
 import type { Mark } from '../language/roles';
 import { type Sentence, wordsOfMark } from '../language/sentence';
@@ -11,7 +12,7 @@ import type { Target } from './edits';
 const placesOf = (rows: readonly Row[], fits: (exercise: Exercise, row: Row) => boolean): number[] => rows.flatMap((row, index) => (fits(row.exercise, row) ? index : []));
 
 /** The rows that a name points at: the very exercise, else its kind, else anything that shares the word. */
-export function rowsNamed(mention: Mention, rows: readonly Row[], wantsAll = false): number[] {
+export function rowsNamed(mention: Mention, rows: readonly Row[], scope: 'one' | 'kind' | 'all' = 'one'): number[] {
   const close = closeMatches(mention);
   const [likeliest] = mention.matches;
   const lastWord = mention.name.split(' ').at(-1) ?? '';
@@ -22,8 +23,7 @@ export function rowsNamed(mention: Mention, rows: readonly Row[], wantsAll = fal
     exercise => exercise.familyId === likeliest.familyId,
     exercise => exercise.pattern === likeliest.pattern && tokensOf(exercise).includes(lastWord),
   ];
-  const isLoose = !mention.exact || !mention.name.includes(' ');
-  const tried = wantsAll ? widening.slice(2) : widening.slice(isLoose && lastWord === 'press' && !mention.exact ? 2 : 0);
+  const tried = widening.slice(scope === 'all' || mention.name === 'press' ? 2 : scope === 'kind' ? 1 : 0);
   return tried.map(fits => placesOf(rows, fits)).find(places => places.length > 0) ?? [];
 }
 
@@ -32,7 +32,7 @@ export function targetOf(mark: Mark, clause: Sentence, rows: readonly Row[]): Ta
   const label = wordsOfMark(clause, mark);
   switch (mark.kind) {
     case 'exercise':
-      return { label, rows: rowsNamed(mark.mention, rows, /\b(all|both|any|every|no|hate|dont)\b/.test(mark.before)) };
+      return { label, mention: mark.mention, rows: rowsNamed(mark.mention, rows, /\b(all|both|any|every|no|hate|dont)\b/.test(mark.before) ? 'all' : singular(label) !== label && !label.includes(' ') ? 'kind' : 'one') };
     case 'position': {
       return { label: `exercise at that place`, rows: mark.rows.map(row => (row < 0 ? rows.length + row : row)).filter(row => row >= 0 && row < rows.length) };
     }

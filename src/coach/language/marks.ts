@@ -13,6 +13,22 @@ const LONGEST_PHRASE = 7;
 const BENCH_BEFORE = /\b(a|no|without( the| my)?|(have|got|need|use|using|own)( the| my| any)?|(dumbbell|barbell|band|kettlebell|weight|rack|smith|machine|mat)s?( ,| and| or| plus)+( the)?) $/;
 const BENCH_AFTER = /^ ((is|are|was|s|all) )*(taken|busy|broken|broke|occupied|in use|unavailable|not available|available|free|being used)\b|^ (,|and|or) (a )?(dumbbell|band|kettlebell|rack)s?( [,.]| only| $)/;
 
+/** A run is the workout in "30 minute run", its purpose in "legs for running", and neither in "I only walk". */
+const OUTDOOR_CARDIO = new Map(Object.entries({ run: 'running', running: 'running', jog: 'running', jogging: 'running', walk: 'walking', walking: 'walking', ride: 'cycling', 'bike ride': 'cycling', cycling: 'cycling' }));
+const PURPOSE_BEFORE = /\b((for|before|after|pre|post|of|during|from)( (a|the|my|i|going|go|for|long|morning|todays))*|my|(improve|better|faster|help)( at| with)?)$/;
+const NEITHER_BEFORE = /\b(i|only|barely|hardly|been|im|to|even|ever|you|it|that|workouts|sessions|days|weeks|times)$/;
+
+function outdoorCardio(name: string, before: string, after: string): Meaning | undefined {
+  if (/^(warm ?up|cool ?down|stretch)/.test(after) || (PURPOSE_BEFORE.test(before) && !/\b(minutes (of|for)|go for a|instead of|form for|tips for)$/.test(before))) return { kind: 'purpose', focus: ['legs', 'core'] };
+  const mention = (NEITHER_BEFORE.test(before) && !/\b(want|how|like) to$/.test(before)) || /^(late|low|out|me|you|through|down)\b/.test(after) ? undefined : mentionOf(name);
+  return mention && { kind: 'exercise', mention };
+}
+
+/** Words that only look like a name: "heels lift" is a thing that happens, and "legs are dead" is no deadlift. */
+function isEverydayUse(phrase: readonly string[]): boolean {
+  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(phrase.join(' '));
+}
+
 function meaningOf(words: readonly string[], start: number, end: number): Meaning | undefined {
   const phrase = words.slice(start, end);
   const tokens = phrase.map(singular).join(' ');
@@ -20,9 +36,12 @@ function meaningOf(words: readonly string[], start: number, end: number): Meanin
     const isFurniture = BENCH_BEFORE.test(`${words.slice(0, start).join(' ')} `) || BENCH_AFTER.test(` ${words.slice(end).join(' ')} `) || phrase[0] === 'benches';
     if (isFurniture) return { kind: 'gear', gear: ['bench'] };
   }
+  const outdoors = OUTDOOR_CARDIO.get(tokens);
+  if (outdoors) return outdoorCardio(outdoors, words.slice(0, start).join(' '), words.slice(end).join(' '));
+  if (tokens === 'new' && [words[start - 1], words[end]].every(word => /^[,.]?$/.test(word ?? ''))) return { kind: 'level', level: 1 };
   const concept = conceptOf(phrase.join(' '), tokens);
   if (concept) return concept;
-  const mention = mentionOf(tokens);
+  const mention = isEverydayUse(phrase) ? undefined : mentionOf(tokens);
   return mention && { kind: 'exercise', mention };
 }
 

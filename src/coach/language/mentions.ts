@@ -17,7 +17,7 @@ type Naming = { exercise: Exercise; tokens: string[]; isOwnName: boolean };
 
 /** Words that name a movement when they stand alone. */
 const MOVEMENT_NOUNS = new Set('press raise fly extension curl row squat lunge bridge crunch twist swing thrust carry kickback pulldown pushdown pullover dip shrug plank deadlift burpee snatch hinge crawl jack'.split(' '));
-const JOINING_WORDS = new Set('the a to and with of on in at for over up out down'.split(' '));
+const JOINING_WORDS = new Set('the a to and with of on in at for over up out down no not without all good easy last first my more'.split(' '));
 
 const index = lazy(() => {
   const exact = new Map<string, Exercise>();

@@ -25,12 +25,12 @@ function isEverydayName(tokens: readonly string[]): boolean {
 }
 
 /** The run of words at `start` that names this plan, in whole or in part. */
-function lengthNaming(plan: Plan, words: readonly string[], start: number): number {
+function lengthNaming(plan: Plan, message: string, words: readonly string[], start: number): number {
   const name = tokensOf(plan);
   const before = words.slice(Math.max(0, start - 2), start).join(' ');
   const asksForChange = CHANGE.test(words.join(' '));
   if (name.length > 0 && name.every((token, index) => token === singular(words[start + index] ?? ''))) {
-    const isMeant = !isEverydayName(name) || OWNED.test(before) || (asksForChange && (start === 0 || POINTED_AT.test(before)));
+    const isMeant = !isEverydayName(name) || (/ \p{Lu}/u.test(plan.name) && message.includes(plan.name)) || OWNED.test(before) || (asksForChange && (start === 0 || POINTED_AT.test(before)));
     // "My back" is a body part even when a plan is called Back.
     return isMeant && (name.length > 1 || !isEverydayName(name) || PLAN_NOUNS.has(words[start + 1])) ? name.length : 0;
   }
@@ -41,9 +41,9 @@ function lengthNaming(plan: Plan, words: readonly string[], start: number): numb
 }
 
 /** The first place where the message names a saved plan. Several plans there mean that the name is ambiguous. */
-export function findPlanName(words: readonly string[], plans: readonly Plan[]): Found<Meaning>[] {
+export function findPlanName(message: string, words: readonly string[], plans: readonly Plan[]): Found<Meaning>[] {
   for (let start = 0; start < words.length; start++) {
-    const named = plans.map(plan => ({ plan, length: lengthNaming(plan, words, start) })).filter(({ length }) => length > 0);
+    const named = plans.map(plan => ({ plan, length: lengthNaming(plan, message, words, start) })).filter(({ length }) => length > 0);
     if (named.length === 0) continue;
     const whole = named.filter(({ plan }) => tokensOf(plan).every((token, index) => token === singular(words[start + index] ?? '')));
     const length = Math.max(...(whole.length > 0 ? whole : named).map(entry => entry.length));

@@ -50,7 +50,7 @@ const RULES: readonly Rule[] = [
   [`(first|last|final) (\\d)(?: ${ROW}s?)?(?! (?:weeks?|months?|days?|workouts|sessions|sets|reps|times))`, ([end, many]) => rows(...range(Number(many), end === 'first' ? 0 : -Number(many)))],
   [`${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`, ([value]) => ({ kind: 'count', count: Math.round(Number(value)) })],
   ['(\\d\\d?)(?= (?:[a-z]+ ){1,3}(?:exercises|moves|movements|lifts|stretches|drills))(?! (?:weeks?|months?|years?|days?|kg|lb)\\b)', ([value]) => ({ kind: 'count', count: Number(value) })],
-  [`(?:${ROW} )?number (\\d\\d?)${NOT_A_ROW}(?: ${ROW})?|(?:exercise|move|item|position|spot) (\\d\\d?)`, groups => rows(Number(groups.find(Boolean)) - 1)],
+  [`(?:${ROW} )?number (\\d\\d?)${NOT_A_ROW}(?: ${ROW})?|(?:exercise|move|item|position|spot|number)s? (\\d\\d?)|(?<=(?:exercise|move|item|number)s? \\d(?: , \\d)* (?:and|,) )(\\d)`, groups => rows(Number(groups.find(Boolean)) - 1)],
   [`(?<=(?:the|that) )${ORDINAL}${NOT_A_ROW}(?: ${ROW})?|${ORDINAL} ${ROW}(?! in the morning)|(?<=(?:${ORDINALS.join('|')}) (?:one )?(?:and|with) )${ORDINAL}`, groups => rows(ORDINALS.indexOf(groups.find(Boolean) ?? ''))],
   [`(?<=(?:the|that) )(?:last|final)${NOT_A_ROW}(?: ${ROW})?|(?:last|final|bottom) ${ROW}`, () => rows(-1)],
   ['(?:the )?(?:opener|top one)', () => rows(0)],

@@ -34,7 +34,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   { role: 'stiff', before: leading(`(?:tight|stiff|tense|knotted|locked up|(?:tightness|stiffness|tension|knots?) in)${OWNER}`), after: trailing('tight|stiff|tense|knotted|locked up|tightness|stiffness|tension') },
   {
     role: 'elsewhen',
-    before: leading(`(?:(?:(?:i|ive|just|already|yesterday|earlier) )+(?:did|done|trained|hit|worked|smashed|hammered|ran|finished)|^(?:did|trained|smashed|hammered|ran|finished)|yesterday was|after yesterdays|from yesterdays|sore from)(?: for)?${OWNER}`),
+    before: leading(`(?:(?:(?:i|ive|just|already|yesterday|earlier) )+(?:did|done|trained|hit|worked|smashed|hammered|ran|finished)|^(?:did|trained|smashed|hammered|ran|finished)|yesterday was|after yesterdays|from yesterdays|(?:sore|tired|dead|stiff|aching|wrecked|fried) (?:from|after)(?: yesterdays)?)(?: for)?${OWNER}`),
     after: new RegExp(`^(?:(?:day|session|workout|was|were|is|are|done|out|hard) )*(?:${WHEN})(?: |$)`),
   },
   { role: 'occasion', before: leading(`(?:before|after|pre|post|ahead of|prior to|following)(?: (?:i|go|going|for|play|playing|long|big|heavy|morning|todays))*${OWNER}(?: long| big| morning)?`) },

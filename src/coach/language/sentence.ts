@@ -16,7 +16,7 @@ export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 
 export function parseSentence(message: string, savedPlans: readonly Plan[] = []): Sentence {
   const words = wordsOf(message);
-  const marks = withRoles(words, findMeanings(words, findPlanName(words, savedPlans)));
+  const marks = withRoles(words, findMeanings(words, findPlanName(message, words, savedPlans)));
   return { words, text: words.join(' '), marks };
 }
 

@@ -1,31 +1,32 @@
 import type { Exercise } from '@/catalog/exercise';
-import type { Muscle } from '@/catalog/tags';
+import type { Muscle, Pattern } from '@/catalog/tags';
 import { estimateSeconds } from '@/training/estimate';
 import type { Brief, Focus } from '../brief';
-import { bestFirst, interleave, overlaps, unique } from '../lists';
+import { bestFirst, inGroupsOf, interleave, overlaps, unique } from '../lists';
 import { AREAS, fitsSlot, type Slot } from './areas';
 import { fullest, type Row, rowFor, withScheme } from './dose';
 import { FULL_ENOUGH } from './fit';
-import { type Chooser, levelOf, meritOf, poolFor, sameness } from './ranking';
+import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
 export const MOST_ROWS = 16;
+const MOST_TRAINING_ROWS = 12;
 const MOST_CHOICES = 3;
 /** The model is offered only what ranks this close to the best, so that any choice of its makes a sound plan. */
 const CLOSE_ENOUGH = 2.5;
 
-type Opening = { accepts: (exercise: Exercise) => boolean; muscles: readonly Muscle[]; isSpare?: boolean };
+type Opening = { accepts: (exercise: Exercise) => boolean; muscles: readonly Muscle[]; firstChoice?: Pattern; isSpare?: boolean };
 
 function trainingOpenings(focus: Focus): Opening[] {
   const { categories, muscles, slots } = AREAS[focus];
-  const opening = (slot: Slot): Opening => ({ accepts: exercise => categories.includes(exercise.category) && fitsSlot(exercise, slot), muscles });
+  const opening = (slot: Slot): Opening => ({ accepts: exercise => categories.includes(exercise.category) && fitsSlot(exercise, slot), muscles, firstChoice: slot.patterns[0] });
   return Array.from({ length: Math.ceil(MOST_ROWS / slots.length) + 1 }, () => slots.map(opening)).flat();
 }
 
 /** Takes the muscles in turn, so that stretches and drills cover the whole area. */
 function looseningOpenings(muscles: readonly Muscle[], brief: Brief): Opening[] {
   const patterns: Slot['patterns'] = brief.style === 'warmUp' ? ['dynamicMobility'] : ['stretch', 'dynamicMobility', 'release'];
-  const around = (wanted: readonly Muscle[], isSpare?: boolean): Opening => ({ accepts: exercise => fitsSlot(exercise, { patterns, muscles: wanted }), muscles: wanted, isSpare });
-  const raisesPulse: Opening = { accepts: exercise => exercise.pattern === 'cardioDrill' && exercise.impact !== 'high' && exercise.level === 1, muscles };
+  const around = (wanted: readonly Muscle[], isSpare?: boolean): Opening => ({ accepts: exercise => fitsSlot(exercise, { patterns, muscles: wanted }), muscles: wanted, firstChoice: patterns[0], isSpare });
+  const raisesPulse: Opening = { accepts: exercise => exercise.pattern === 'cardioDrill' && exercise.impact !== 'high' && exercise.position === 'standing' && exercise.level === 1, muscles };
   const nearby: Opening = { accepts: exercise => patterns.includes(exercise.pattern) && overlaps(exercise.secondaryMuscles, muscles), muscles, isSpare: true };
   return [
     ...(brief.style === 'warmUp' ? [raisesPulse] : []),
@@ -35,17 +36,18 @@ function looseningOpenings(muscles: readonly Muscle[], brief: Brief): Opening[] 
   ];
 }
 
+const isWide = (area: Focus): boolean => ['fullBody', 'upperBody', 'push', 'pull'].includes(area);
+
 function openingsFor(brief: Brief): Opening[] {
   const { focus } = brief;
   if (brief.style !== 'training') return looseningOpenings(unique(interleave(focus.map(area => AREAS[area].muscles))), brief);
-  const lists = focus.map(trainingOpenings);
-  // Beside a whole-body workout, cardio is a finisher, not half of it.
-  const spaced = lists.map((list, index) => (focus[index] === 'cardio' && focus.includes('fullBody') && brief.goal !== 'conditioning' ? list.flatMap(opening => [{ accepts: () => false, muscles: [] }, opening]) : list));
+  // A wide area takes two places for each one of a narrow area beside it.
+  const turns = focus.map(area => inGroupsOf(isWide(area) && brief.goal !== 'conditioning' ? 2 : 1, trainingOpenings(area)));
   const spare = focus.map((area): Opening => {
     const { categories, muscles } = AREAS[area];
     return { accepts: exercise => categories.includes(exercise.category) && overlaps(exercise.primaryMuscles, muscles) && !['jump', 'olympicLift', 'steadyCardio'].includes(exercise.pattern), muscles, isSpare: true };
   });
-  return [...interleave(spaced), ...interleave(spare.map(opening => Array<Opening>(MOST_ROWS).fill(opening)))];
+  return [...interleave(turns).flat(), ...interleave(spare.map(opening => Array<Opening>(MOST_ROWS).fill(opening)))];
 }
 
 /** The fewest exercises that still cover what was asked. */
@@ -53,17 +55,17 @@ export function fewestRows({ focus, count, minutes = 30, goal }: Brief): number 
   if (count !== undefined) return count;
   if (focus.length === 1 && focus[0] === 'steadyCardio') return 1;
   const forTime = minutes <= 4 ? 1 : minutes <= 7 ? 2 : minutes <= 14 || (goal === 'strength' && minutes < 45) ? 3 : minutes <= 25 || goal === 'strength' ? 4 : 5;
-  const forAreas = focus.reduce((sum, area) => sum + (['fullBody', 'upperBody', 'push', 'pull'].includes(area) ? 3 : 1), 0);
+  const forAreas = focus.reduce((sum, area) => sum + (isWide(area) ? 3 : 1), 0);
   return Math.max(forTime, Math.min(forAreas, Math.ceil(minutes / 2)));
 }
 
 function hasEnough(rows: readonly Row[], brief: Brief, budgetSec: number | undefined): boolean {
-  if (rows.length >= MOST_ROWS) return true;
-  if (brief.count !== undefined) return rows.length >= brief.count;
+  if (brief.count !== undefined) return rows.length >= Math.min(brief.count, MOST_ROWS);
   const isLoosening = brief.style !== 'training';
+  if (rows.length >= (isLoosening ? MOST_ROWS : MOST_TRAINING_ROWS)) return true;
   if (budgetSec === undefined) {
     const isSmallArea = brief.focus.length === 1 && AREAS[brief.focus[0]].slots.length <= 3 && brief.focus[0] !== 'cardio';
-    const usual = isLoosening ? 6 : isSmallArea ? 4 : brief.goal === 'strength' || levelOf(brief) === 1 || AREAS[brief.focus[0]].categories.length + brief.focus.length <= 2 ? 5 : 6;
+    const usual = isLoosening ? 6 : isSmallArea ? 4 : brief.goal === 'strength' || (brief.focus.length === 1 && !isWide(brief.focus[0]) && !['legs', 'cardio'].includes(brief.focus[0])) ? 5 : 6;
     return rows.length >= Math.max(brief.focus[0] === 'steadyCardio' ? 1 : usual, brief.focus.length);
   }
   if (rows.length < fewestRows(brief)) return false;
@@ -87,7 +89,7 @@ export function draftChoices(chooser: Chooser, present: readonly Row[], budgetSe
   const ranked: Exercise[][] = [];
 
   const tryOpenings = (mostOfAFamily: number): void => {
-    for (const { accepts, muscles, isSpare } of openingsFor(brief)) {
+    for (const { accepts, muscles, firstChoice, isSpare } of openingsFor(brief)) {
       if (hasEnough(rows, brief, budgetSec)) return;
       const alreadyThere = isSpare ? -1 : unplaced.findIndex(accepts);
       if (alreadyThere >= 0) {
@@ -96,7 +98,7 @@ export function draftChoices(chooser: Chooser, present: readonly Row[], budgetSe
       }
       const chosen = rows.map(row => row.exercise);
       const hasRoom = (exercise: Exercise): boolean => chosen.filter(other => other.familyId === exercise.familyId).length < mostOfAFamily;
-      const score = (exercise: Exercise): number => (merit.get(exercise) ?? 0) - sameness(exercise, chosen) + (muscles.includes(exercise.primaryMuscles[0]) ? 1.5 : 0) + (brief.style === 'stretch' && exercise.pattern === 'stretch' ? 2 : 0);
+      const score = (exercise: Exercise): number => (merit.get(exercise) ?? 0) - sameness(exercise, chosen) + (muscles.includes(exercise.primaryMuscles[0]) ? 1.5 : 0) + (exercise.pattern === firstChoice ? (exercise.isCardio && brief.preferredGear.length > 0 ? 0 : 3) : 0);
       const candidates = bestFirst(pool.filter(exercise => accepts(exercise) && !chosen.includes(exercise) && hasRoom(exercise) && (exercise.staple > 1 || isSpare)), score);
       if (candidates.length === 0) continue;
       ranked.push(candidates.filter(exercise => score(exercise) >= score(candidates[0]) - CLOSE_ENOUGH));

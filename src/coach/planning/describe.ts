@@ -41,15 +41,17 @@ export function understoodChips(brief: Brief): string[] {
 
 const titled = (text: string): string => text.replace(/\b[a-z]/g, letter => letter.toUpperCase());
 
+const asAdjective = (areas: string): string => areas.replace(/\b(Leg|Shoulder|Arm|Glute|Quad|Hamstring|Hip|Lat|Trap|Delt|Forearm|Oblique|Thigh)s$/, '$1');
+
 export function planName({ focus, style, goal, limits, effort }: Brief): string {
   const areas = without(focus, ['mobility']).map(area => titled(AREAS[area].label));
   const subject = areas.length > 3 ? 'Full Body' : areas.join(areas.length > 2 ? ', ' : ' & ');
-  if (style !== 'training') return `${subject || 'Full Body'} ${style === 'warmUp' ? 'Warm-Up' : 'Stretch'}`;
+  if (style !== 'training') return `${asAdjective(subject) || 'Full Body'} ${style === 'warmUp' ? 'Warm-Up' : 'Stretch'}`;
   const [joint] = limits.joints;
   const friendly = joint && `${titled(JOINT_NAMES[joint].replace(/^lower |s$/g, ''))}-Friendly`;
   const lead = friendly ?? (effort === 'gentle' ? 'Gentle' : limits.level === 1 ? 'Beginner' : '');
   const tail = { general: lead ? '' : 'Workout', strength: 'Strength', size: 'Builder', endurance: 'Endurance', fatLoss: 'Circuit', conditioning: 'Intervals' }[goal];
-  return [lead, subject === 'Legs' && tail ? 'Leg' : subject, tail].filter(Boolean).join(' ');
+  return [lead, tail ? asAdjective(subject) : subject, tail].filter(Boolean).join(' ');
 }
 
 const SPARING: Record<Joint, string> = {
@@ -109,6 +111,7 @@ export function shortfallSentence(items: readonly Dose[], { minutes, count }: Br
 const FORMATS: Record<NonNullable<Brief['format']>, string> = {
   circuit: 'For a circuit, do one set of each move in turn, rest, and go round again.',
   superset: 'To superset it, pair each move with the next and rest only after both.',
+  yoga: 'These are yoga poses and stretches to hold one by one, not a guided class.',
   tabata: 'Tabata timing is 20 seconds on and 10 off.',
   emom: 'The card holds sets and rests, so for an EMOM start each set on the minute and rest for what is left of it.',
   amrap: 'The card holds sets and rests, so for an AMRAP go round the list at a steady pace until your time is up.',

@@ -2,8 +2,8 @@ import type { Exercise } from '@/catalog/exercise';
 import type { Pattern } from '@/catalog/tags';
 import { type Bounds, clamp, PLAN_LIMITS } from '@/training/limits';
 import type { PlanItem } from '@/training/records';
-import type { Brief, Goal, Scheme } from '../brief';
-import { levelOf } from './ranking';
+import type { Brief, Goal, Level, Scheme } from '../brief';
+import { overlaps } from '../lists';
 
 export type Dose = Pick<PlanItem, 'sets' | 'targetReps' | 'targetSeconds' | 'restSec'>;
 
@@ -25,11 +25,16 @@ const LIGHT: readonly Pattern[] = ['calfRaise', 'lateralRaise', 'rearDelt', 'rot
 export const isCompound = (exercise: Exercise): boolean => COMPOUND.includes(exercise.pattern);
 export const isLoaded = (exercise: Exercise): boolean => exercise.equipment.includes('freeWeights') || exercise.implement === 'smith';
 
+export function levelOf({ limits, effort }: Brief): Level {
+  if (effort === 'gentle' || overlaps(limits.conditions, ['older', 'pregnancy', 'hipReplacement'])) return 1;
+  return limits.level ?? 2;
+}
+
 /** Sets, reps, rest, and the least and most rest. */
 type Prescription = readonly [sets: number, reps: number, restSec: number, leastRest: number, mostRest: number];
 
 const LIFTS: Record<Goal, { main: Prescription; accessory: Prescription }> = {
-  general: { main: [3, 10, 90, 60, 120], accessory: [3, 12, 60, 30, 75] },
+  general: { main: [3, 10, 90, 75, 120], accessory: [3, 12, 60, 30, 75] },
   strength: { main: [4, 5, 180, 120, 240], accessory: [3, 8, 120, 90, 120] },
   size: { main: [3, 8, 120, 75, 150], accessory: [3, 12, 60, 45, 90] },
   endurance: { main: [3, 15, 45, 30, 60], accessory: [3, 15, 45, 30, 60] },
@@ -52,15 +57,16 @@ function liftRow(exercise: Exercise, brief: Brief): Omit<Row, 'exercise'> {
   let target = isLight ? Math.max(reps, exercise.pattern === 'calfRaise' ? 15 : 12) : reps;
   if (isNovice && goal !== 'endurance') target = Math.min(target, isLight ? 12 : 10);
   if (isHard || exercise.pattern === 'olympicLift' || (isFromFloor && goal !== 'endurance')) target = Math.min(target, 6);
+  if (!isLoaded(exercise) && isCompound(exercise) && exercise.level === 2 && goal !== 'endurance') target = Math.min(target, 10);
   if (exercise.isOneSided) target = 2 * Math.min(target, goal === 'endurance' ? 12 : isLight && !isNovice && exercise.category !== 'core' ? 10 : 8);
 
-  const rest = isLight ? between(Math.min(leastRest, 30), Math.min(mostRest, 60)) : between(leastRest, mostRest);
+  const rest = isLight ? between(Math.min(leastRest, 30), Math.min(mostRest, 60)) : between(isFromFloor ? Math.min(mostRest, 120) : leastRest, mostRest);
   const mostSets = isNovice ? 3 : isMain && goal === 'strength' ? 5 : 4;
   const hold = (isNovice ? 20 : 30) * (exercise.isOneSided ? 2 : 1);
   return {
     sets: isNovice ? 2 : Math.min(mostSets, sets + (brief.effort === 'hard' && isCompound(exercise) ? 1 : 0)),
     ...(exercise.isTimed ? { targetSeconds: hold } : { targetReps: target }),
-    restSec: clamp(isLight ? Math.min(restSec, 45) : restSec, rest),
+    restSec: clamp(isLight ? 45 : isFromFloor ? Math.max(restSec, 120) : restSec, rest),
     room: { sets: between(2, mostSets), restSec: rest, targetSeconds: exercise.isTimed ? between(hold, hold + (exercise.isOneSided ? 20 : 15)) : undefined },
   };
 }

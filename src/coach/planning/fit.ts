@@ -78,9 +78,10 @@ export function trimToLimit<Item extends Dose>(items: readonly Item[], limitMinu
 export function shorten(rows: Row[], limitMinutes: number, fewest: number): Row[] {
   const limitSec = limitMinutes * 60;
   const cut = (from: Row[], ...adjustments: Adjustment[]): Row[] => adjustments.reduce((result, adjustment) => spread(result, adjustment, -1, limitSec), from);
-  const eased = cut(rows, { field: 'sets', until: 3 }, { field: 'targetSeconds' }, { field: 'restSec' });
-  const fewer = dropAccessories(eased, limitSec, Math.max(fewest, Math.ceil(rows.length * 0.7)));
-  const leaner = cut(dropAccessories(cut(fewer, { field: 'sets' }), limitSec, fewest), { field: 'restSec', until: 30, beyondRoom: true }, { field: 'sets', until: 1, beyondRoom: true });
+  // A big cut costs exercises before it costs rest, or every lift would be rushed.
+  const fewer = dropAccessories(cut(rows, { field: 'sets', until: 3 }), limitSec * OVERRUN_ALLOWANCE, fewest);
+  const eased = cut(fewer, { field: 'targetSeconds' }, { field: 'restSec' }, { field: 'sets' });
+  const leaner = cut(dropAccessories(eased, limitSec, fewest), { field: 'restSec', until: 30, beyondRoom: true }, { field: 'sets', until: 1, beyondRoom: true });
   return trimToLimit(dropAccessories(leaner, limitSec * OVERRUN_ALLOWANCE, 1), limitMinutes);
 }
 

@@ -9,7 +9,7 @@ import { counted, listed, paragraph, paragraphs, EQUIPMENT_NAMES } from '../word
 import { AREAS, belongsTo } from './areas';
 import { draftChoices, fewestRows, MOST_ROWS } from './blueprint';
 import { formatSentence, grantSentence, guidance, limitSentences, planName, shortfallSentence, understoodChips } from './describe';
-import { type Row, rowFor, withScheme } from './dose';
+import { isCompound, type Row, rowFor, withScheme } from './dose';
 import { obstacleTo } from './eligibility';
 import { fitToMinutes } from './fit';
 import { itemsOf } from './items';
@@ -47,8 +47,11 @@ function withSections(working: readonly Row[], chooser: Chooser): Row[] {
   return [...warmUp, ...working, ...coolDown];
 }
 
-const ordered = <Item>(items: readonly Item[], brief: Brief, exerciseOf: (item: Item) => Exercise): Item[] =>
-  brief.style === 'warmUp' ? [...items].sort((a, b) => Number(exerciseOf(b).isCardio) - Number(exerciseOf(a).isCardio)) : inTrainingOrder(items, exerciseOf);
+/** The big lifts that were asked for lead, in the trainee's order; a warm-up starts by raising the pulse. */
+function ordered(places: readonly Exercise[][], named: readonly Row[], brief: Brief): Exercise[][] {
+  const leads = ([best]: Exercise[]): boolean => (brief.style === 'warmUp' ? best.isCardio : isCompound(best) && named.some(row => row.exercise === best));
+  return [...places.filter(leads), ...inTrainingOrder(places.filter(place => !leads(place)), ([best]) => best)];
+}
 
 function workingSeconds(brief: Brief): number | undefined {
   return brief.minutes && 60 * (brief.minutes - sectionMinutes(brief, 'warmUp') - sectionMinutes(brief, 'coolDown'));
@@ -113,7 +116,7 @@ export async function newPlan(asked: Brief, turn: Turn, { reason, stale = [] }: 
   }
 
   const isAllowed = (exercise: Exercise): boolean => named.some(row => row.exercise === exercise) || (!obstacleTo(exercise, equipment, brief.limits) && !brief.skipped.some(focus => belongsTo(exercise, focus)));
-  const output = await choosePlan(turn.model, turn.message, isWholeList ? places : ordered(places, brief, ([best]) => best), text => {
+  const output = await choosePlan(turn.model, turn.message, isWholeList ? places : ordered(places, named, brief), text => {
     const soFar = new Set(namesSoFar(text).flatMap(name => matchName(name, equipment) ?? []).filter(isAllowed));
     const rows = [...soFar].map(exercise => named.find(row => row.exercise === exercise) ?? withScheme(rowFor(exercise, brief), brief.scheme));
     turn.report({ understood, items: itemsOf(rows, situation) });

@@ -14,7 +14,8 @@ export function stageOf(exercise: Exercise): number {
   if (exercise.category === 'arms') return exercise.pattern === 'forearm' ? 6 : isCompound(exercise) ? 4.5 : 5;
   if (exercise.pattern === 'calfRaise') return 6;
   if (!isCompound(exercise)) return 4;
-  return exercise.implement === 'barbell' && exercise.pattern !== 'bridge' ? 1 : 2;
+  if (exercise.implement !== 'barbell' || exercise.pattern === 'bridge') return 2;
+  return exercise.pattern === 'squat' || (exercise.pattern === 'hinge' && exercise.category === 'back') ? 0.5 : 1;
 }
 
 export function inTrainingOrder<Item>(items: readonly Item[], exerciseOf: (item: Item) => Exercise): Item[] {

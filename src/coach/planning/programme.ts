@@ -37,7 +37,7 @@ export function readProgramme(sentence: Sentence, brief: Brief): Programme | und
   const days = Math.min(MOST_DAYS, asked ?? (split && split.split !== 'week' ? SPLITS[split.split].days.length : 3));
   const isOwnAreas = brief.focus.length > 0 || brief.style !== 'training' || brief.goal === 'conditioning';
   const byCount = days <= 3 || brief.limits.level === 1 ? undefined : SPLITS[days === 4 ? 'upperLower' : days === 5 ? 'bodyPart' : 'pushPullLegs'];
-  const own = { name: 'Week', days: brief.focus.length === days ? brief.focus.map(focus => ({ focus: [focus] })) : [{ focus: isOwnAreas ? brief.focus : (['fullBody'] as Focus[]) }] };
+  const own = { name: `${days}-Day Plan`, days: brief.focus.length === days ? brief.focus.map(focus => ({ focus: [focus] })) : [{ focus: isOwnAreas ? brief.focus : (['fullBody'] as Focus[]) }] };
   const chosen = split && split.split !== 'week' ? SPLITS[split.split] : isOwnAreas ? own : (byCount ?? own);
   return { name: chosen.name, days: Array.from({ length: days }, (_, index) => chosen.days[index % chosen.days.length]), isApproximate: split?.approximate ?? false };
 }
@@ -56,7 +56,7 @@ export async function newProgramme({ name, days, isApproximate }: Programme, bri
     const dayText = `${title}. ${index === 0 ? text : text.split('\n\n')[0]}`.replace(/\. Here is your \w+:/, ':');
     answers.push({
       text: index === 0 ? paragraphs(opening, dayText) : dayText,
-      card: card && { ...card, name: `${name} ${title}: ${planName({ ...card.brief, goal: 'general' }).replace(/Leg Workout$/, 'Legs').replace(/ Workout$/, '')}`, facts: { ...card.facts, programmeId } },
+      card: card && { ...card, name: `${name}, ${title}: ${planName({ ...card.brief, goal: 'general' }).replace(/(Leg|Shoulder|Arm|Glute) Workout$/, '$1s').replace(/ Workout$/, '')}`, facts: { ...card.facts, programmeId } },
     });
   }
   return answers;

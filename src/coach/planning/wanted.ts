@@ -3,7 +3,8 @@ import type { Exercise } from '@/catalog/exercise';
 import { closeMatches, type Mention } from '../language/mentions';
 import { bestFirst, overlaps } from '../lists';
 import { type Obstacle, obstacleTo, obstacleToNamed } from './eligibility';
-import { type Chooser, levelOf, meritOf, poolFor, sameness } from './ranking';
+import { isCompound, levelOf } from './dose';
+import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
 /** How well one exercise does another's job. Zero or less is not at all. */
 export function likeness(candidate: Exercise, original: Exercise): number {
@@ -14,8 +15,9 @@ export function likeness(candidate: Exercise, original: Exercise): number {
   if (original.category === 'arms' && !sharesMuscle) return 0;
   return (
     (candidate.pattern === original.pattern ? 9 : 0) +
-    (candidate.primaryMuscles[0] === original.primaryMuscles[0] ? 5 : 0) +
-    (sharesMuscle ? 3 : 0) +
+    (original.isCardio ? (candidate.position === original.position ? 4 : 0) : candidate.primaryMuscles[0] === original.primaryMuscles[0] ? 5 : 0) +
+    (sharesMuscle ? (original.isCardio ? 1 : 3) : 0) +
+    (isCompound(original) && isCompound(candidate) ? 3 : 0) +
     (isSameKind ? 6 : 0) +
     (original.substitutes.includes(candidate.id) ? 2 : 0)
   );

@@ -87,7 +87,7 @@ const aboutTheCard: Rule = reading => {
   }
   const isNewRequest = (cues.startsAfresh && !/^(add|include|swap|replace|remove|drop)\b/.test(sentence.text)) || (!cues.changes && (cues.namesArea || cues.asksForWorkout) && !namesRow && !/\b(also|too|as well|some|it|this)\b/.test(sentence.text)) || (cues.namesArea && cues.describesWorkout && isOtherArea && !/\b(it|this|that)\b/.test(sentence.text));
   if (isNewRequest) return undefined;
-  const isAboutAMove = namesMove && !cues.changes && !cues.isBareList && !edits.some(edit => edit.kind === 'numbers' || edit.kind === 'move') && !marksOf(sentence, 'exercise', 'refused', 'hurting').length && !/\b(want|like|need|also|please|can (i|we))\b/.test(sentence.text);
+  const isAboutAMove = namesMove && !cues.changes && !cues.isBareList && !edits.some(edit => edit.kind === 'numbers' || edit.kind === 'move' || (edit.kind === 'swap' && edit.wish.gear)) && !marksOf(sentence, 'exercise', 'refused', 'hurting').length && !/\b(want|like|need|also|please|can (i|we))\b/.test(sentence.text);
   const isCurrent = cues.changes || reading.situation.now.getTime() - Date.parse(card.plan.updatedAt) < CARD_STAYS_CURRENT_MS;
   return !isAboutAMove && isCurrent && (edits.length > 0 || changesLimits(reading) || marksOf(sentence, 'exercise', 'refused').length > 0) && intent;
 };
@@ -100,7 +100,7 @@ const aboutAMove: Rule = reading => {
   const isList = cues.isBareList && sentence.marks.length > 1;
   const addsToArea = !cues.asksToKnow && !cues.aboutForm && marksOf(sentence, 'body', 'wanted').some(mark => mark.focus && mark.start <= 2 && !/\bmy\b/.test(mark.before)) && marksOf(sentence, 'exercise').every(mark => mark.role === 'refused' || /\b(with|include|including|add|plus|must have|and)\b|^$/.test(mark.before));
   const isDislike = !cues.asksToKnow && !cues.aboutForm && marksOf(sentence, 'exercise').every(mark => mark.role === 'refused' && !/\b(cant|unable|struggl\w+|feel|instead)\b/.test(mark.before)) && marksOf(sentence, 'exercise').length > 0;
-  const isGeneral = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|six pack|6 pack|lose weight)\b/.test(sentence.text) && findNotes(sentence).length > 0;
+  const isGeneral = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|6 pack|lose weight|doms|sore (\w+ ){0,3}(after|later|next day)|still sore)\b/.test(sentence.text) && findNotes(sentence).length > 0;
   if (isGeneral && cues.asksToKnow) return { kind: 'question' };
   return !isRequest && !isList && !addsToArea && !isDislike && { kind: 'form', exercises };
 };
@@ -116,7 +116,7 @@ const aQuestion: Rule = reading => {
 const aSymptom: Rule = ({ cues, sentence, situation }) => {
   if (cues.asksForWorkout || cues.describesWorkout || cues.isBareList) return undefined;
   const discussed = lastDiscussed(situation.chat);
-  if (discussed && /\b(when i do|doing|during|feel (it|them)|easier|harder|alternative|on (those|these|that))\b/.test(sentence.text)) return { kind: 'form', exercises: [discussed] };
+  if (discussed && /\b(when i do|doing|during|cant do|too hard|too easy|feel (it|them)|easier|harder|alternative|on (those|these|that))\b/.test(sentence.text)) return { kind: 'form', exercises: [discussed] };
   const isSore = sentence.marks.some(mark => mark.role === 'hurting' || mark.role === 'stiff' || mark.role === 'fine' || mark.role === 'refused');
   const exercise = !isSore && marksOf(sentence, 'body').length > 0 && !marksOf(sentence, 'goal').length ? subjectOfSymptom(sentence) : undefined;
   return exercise && { kind: 'form', exercises: [discussed ?? exercise] };
@@ -131,7 +131,7 @@ const aWorkout: Rule = reading => {
   const leavesOut = marksOf(sentence, 'body', 'refused', 'stiff').some(mark => mark.focus);
   const isFragment = sentence.marks.length > 0 && !/\b(i|im|ive|my)\b/.test(sentence.text) && sentence.marks.some(mark => mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind));
   if (cues.asksForWorkout || cues.describesWorkout || describes || leavesOut || isFragment) return { kind: 'plan' };
-  return changesLimits(reading) && { kind: 'remember' };
+  return (changesLimits(reading) || marksOf(sentence, 'body', 'fine').length > 0) && { kind: 'remember' };
 };
 
 const RULES: readonly Rule[] = [aboutTheLog, aboutSavedPlan, aboutTheCard, aboutAMove, aQuestion, aSymptom, aWorkout];

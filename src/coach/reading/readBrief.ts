@@ -64,12 +64,15 @@ function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[]; stre
   const marks = marksOf(sentence, 'body');
   const areasOf = (mark: MarkOf<'body'>): Focus[] => (mark.focus ? [mark.focus] : (AROUND_JOINT[mark.joint ?? 'knee'] ?? []));
   const isTrained = (mark: MarkOf<'body'>): boolean => mark.role === 'wanted' && (mark.focus ? !troubledJoint(mark, sentence) : /\b(strengthen\w*|stronger|rehab|prehab|mobility|stretch\w*)\b/.test(sentence.text) && marks.every(other => !other.focus || other.focus === 'mobility'));
-  const wanted = marks.filter(isTrained).flatMap(areasOf);
+  // "Not just abs" and "don't skip legs" ask for the whole body, where the rest is left open.
+  const isReminder = (mark: Mark): boolean => /\b(not (just|only)|(dont|never|no|without) (skip|forget|neglect)\w*)\b/.test(mark.before);
+  const wanted = unique(marks.filter(isTrained).flatMap(mark => (isReminder(mark) && (/^not/.test(mark.before) || marks.some(other => other.focus === 'fullBody')) ? (['fullBody'] as Focus[]) : areasOf(mark))));
+  const rolls = marksOf(sentence, 'gear', 'wanted').some(mark => mark.gear.join() === 'roller') && !stretchesAreAddedOn(sentence);
   const trained = without(wanted, ['mobility']);
   const ailing = marks.filter(mark => mark.role === 'stiff' || mark.role === 'hurting');
   const purposes = marksOf(sentence, 'purpose', 'wanted', 'occasion', 'elsewhen');
   const isForRelief = ailing.some(mark => mark.role === 'stiff' || /\b(for|help|relieve|ease|fix)\b/.test(mark.before));
-  const stretches = (wanted.includes('mobility') && !stretchesAreAddedOn(sentence)) || (trained.length === 0 && (isForRelief || purposes.some(mark => mark.stretch)));
+  const stretches = rolls || (wanted.includes('mobility') && !stretchesAreAddedOn(sentence)) || (trained.length === 0 && (isForRelief || purposes.some(mark => mark.stretch)));
 
   const relieved = stretches || asksToStretch(sentence) ? [...ailing, ...marks.filter(mark => mark.role === 'occasion' || (mark.role === 'elsewhen' && trained.length === 0))].flatMap(areasOf) : [];
   const named = unique([...trained, ...relieved]);
@@ -102,7 +105,7 @@ function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
 
 export function readGoal(sentence: Sentence): Goal | undefined {
   const goals = marksOf(sentence, 'goal', 'wanted').map(mark => mark.goal);
-  return GOAL_ORDER.find(goal => goals.includes(goal));
+  return GOAL_ORDER.find(goal => goals.includes(goal)) ?? (/\b(burn|lose|drop) (\S+ ){0,2}(calories|kg|lb)\b/.test(sentence.text) ? 'fatLoss' : undefined);
 }
 
 function readEffort(sentence: Sentence): Brief['effort'] {
@@ -143,7 +146,7 @@ export function readBrief(sentence: Sentence, limits: Limits): Brief {
     count: marksOf(sentence, 'count').at(-1)?.count,
     warmUp: style === 'training' ? readSection(sentence, 'warmUp') : 0,
     coolDown: style === 'training' ? (readSection(sentence, 'coolDown') ?? (stretchesAfter ? 2 * SECTION_MINUTES : undefined)) : 0,
-    format,
+    format: format ?? (style === 'stretch' && /\byoga\b(?! mat)/.test(sentence.text) ? 'yoga' : undefined),
     limits,
   };
 }

@@ -45,7 +45,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('power', 'plyo, plyometric, explosive, explosiveness, explosive power, jump higher, vertical jump, jump training, athleticism, athletic, agility'),
   area('cardio', 'cardio, cardiovascular, aerobic, heart rate, heart pumping, heart going, heart racing, blood pumping, blood flowing, sweat, sweaty, sweating, stamina, out of breath'),
   area('steadyCardio', 'steady state, steady cardio, liss, zone 2'),
-  area('mobility', 'mobility, stretch, stretching, stretchy, flexibility, flexible, yoga, loosen, loosen up, loosening, limber, limber up, unwind, wind down, winding down, relax, relaxing, relaxation, range of motion, mobilize, mobilise, foam rolling, touch my toes, the splits, open up, active recovery, recovery day, recovery session, recovery workout, recovery routine, recovery flow, flow, destress, de stress, calm down, calming, bendy, restorative'),
+  area('mobility', 'mobility, stretch, stretching, stretchy, flexibility, flexible, yoga, loosen, loosen up, loosening, limber, limber up, unwind, wind down, winding down, relax, relaxing, relaxation, range of motion, mobilize, mobilise, touch my toes, the splits, open up, active recovery, recovery day, recovery session, recovery workout, recovery routine, recovery flow, flow, destress, de stress, calm down, calming, bendy, restorative'),
 
   joint('knee', 'knee, kneecap, knee cap, patella'),
   joint('wrist', 'wrist, hand pain'),
@@ -59,7 +59,7 @@ export const BODY_WORDS: readonly Entry[] = [
   complaint('ankle', 'plantar fasciitis, shin splints'),
   complaint('neck', 'whiplash, crick'),
 
-  purpose(['legs', 'core'], 'runner, running, run, jog, jogging, marathon, half marathon, 5 k, 10 k, hiking, hike, hiker, ski, skiing, snowboarding, cyclist, cycling, bike ride, ride, soccer, football, rugby, hockey, skating, stairs, walk, walking'),
+  purpose(['legs', 'core'], 'runner, marathon, half marathon, 5 k, 10 k, hiking, hike, hiker, ski, skiing, snowboarding, cyclist, soccer, football, rugby, hockey, skating, stairs'),
   purpose(['power', 'legs'], 'basketball, volleyball, dunk, sprinter, sprinting'),
   purpose(['core', 'shoulders', 'hips'], 'golf, golfer, tennis, padel, pickleball, baseball, cricket, badminton'),
   purpose(['pull', 'core'], 'climbing, climber, bouldering, swimming, swimmer, swim, surfing, kayaking, paddling'),
