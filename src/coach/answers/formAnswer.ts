@@ -135,6 +135,6 @@ export async function formAnswer([exercise, other]: readonly Exercise[], turn: T
 
   const faults = await faultsAsked(exercise, !isOpen, turn);
   if (faults.length === 0) return howTo(exercise);
-  const body = faults.length === 1 ? `${exercise.name}: ${faults[0].fix}` : `On ${exercise.name}, check these:\n${bullets(faults.map(faultText))}`;
+  const body = faults.length === 1 ? `${exercise.name}: ${faultText(faults[0])}` : `On ${exercise.name}, check these:\n${bullets(faults.map(faultText))}`;
   return linking(paragraphs(paragraph(body, faults.length === 1 && !faults[0].fix.includes(exercise.note) && `Main cue: ${exercise.note}`), /\bfeel/.test(text) && `Where to feel it: ${familyOf(exercise).feel}`, hurts && PAIN_ADVICE), exercise);
 }

@@ -80,7 +80,7 @@ function readMove(clause: Clause): Edit[] | undefined {
 function readNumbers(clause: Clause): Edit[] | undefined {
   const changes = readNumberChanges(clause);
   const named = clause.pointers.filter(({ mark }) => mark.kind === 'exercise');
-  const bringsNewMove = named.some(pointer => !isInPlan(pointer)) && /\b(add|include|throw|chuck|put|finish|end|swap|replace|instead|switch|sub|stick|tack)\b/.test(clause.outline) && !/\bsets? (to|on|onto|for)\b|SCHEME (to|on|onto)\b/.test(clause.outline);
+  const bringsNewMove = named.some(pointer => !isInPlan(pointer)) && /\b(add|include|throw|chuck|put|finish|end|swap|replace|instead|switch|sub|stick|tack)\b/.test(clause.outline) && !/\b(sets?|SCHEME) (to|on|onto) (the |my )?(EXERCISE|POSITION)/.test(clause.outline);
   if (changes.length === 0 || bringsNewMove || (named.length > 1 && SWAP.test(clause.outline) && /EXERCISE (for|with|to) (SCHEME (of )?)?(an? )?EXERCISE/.test(clause.outline))) return undefined;
   return [{ kind: 'numbers', target: joinTargets(clause.pointers.map(({ target }) => target)), changes, eachSide: /\b(each|per|a) (side|leg|arm)\b/.test(clause.text) }];
 }

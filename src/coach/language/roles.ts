@@ -49,7 +49,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
 ];
 
 const CLAUSE_BREAK = /(?:^| )(?:[,.?]|but(?<!(?:anything|everything|nothing|all|whatever|body) but)|so(?! (?:sore|tight|stiff|bad|much))|because|though|although|however|then|since|and(?= (?:i|im|ive|it|its|no|not|dont|make|keep|give|nothing|only|just|also|please)\b))(?: |$)/;
-const LIST_JOIN = /^(?:, )?(?:and|or|nor|and or|plus)?(?: ?(?:the|any|a|an|some))?$/;
+const LIST_JOIN = /^,? ?(?:and|or|nor|and or|plus)? ?(?:the|any|a|an|some)?$/;
 const DESCRIBING = new Set<Meaning['kind']>(['goal', 'effort']);
 const THINGS = new Set<Meaning['kind']>(['exercise', 'activity', 'gear', 'anyGear', 'extra', 'gym', 'purpose', 'section']);
 

@@ -8,3 +8,11 @@ export function grammarFor(template: Template): string {
   const parts = template.map(part => (typeof part === 'string' ? literal(part) : `(${part.map(literal).join(' | ')})`));
   return `root ::= ${parts.join(' ')}\n`;
 }
+
+const LITERAL = '"(?:[^"\\\\]|\\\\.)*"';
+const FIRST_OF_EACH = new RegExp(`\\((${LITERAL})(?: \\| ${LITERAL})*\\)|(${LITERAL})`, 'g');
+
+/** What a grammar yields when every choice is code's own, against which the model's part is measured. */
+export function firstChoiceOf(grammar: string): string {
+  return [...grammar.matchAll(FIRST_OF_EACH)].map(([, choice, fixed]) => JSON.parse(choice ?? fixed) as string).join('');
+}

@@ -1,0 +1,47 @@
+import { NO_LIMITS } from '../brief';
+import { parseSentence } from '../language/sentence';
+import { startChat } from '../testing/conversation';
+import { findRedFlag } from './redFlags';
+import { RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
+
+const flagOf = text => findRedFlag(parseSentence(text), NO_LIMITS);
+
+it.each([
+  ["chest feels tight and I'm woozy, got anything lighter?", 'emergency'],
+  ['CHEST PAIN on the bike', 'emergency'],
+  ['never had chest pain like this before', 'emergency'],
+  ['I almost passed out after squats', 'emergency'],
+  ['worst headache of my life mid deadlift', 'emergency'],
+  ['my heart keeps skipping beats when I run', 'emergency'],
+  ['hurt my back and now my groin is numb', 'emergency'],
+  ['30 weeks pregnant and have some spotting', 'pregnancy'],
+  ['pee looks like cola', 'urgent'],
+  ['my calf is hot and swollen', 'urgent'],
+  ['heard a pop in my knee', 'urgent'],
+  ['fingers go numb when I press', 'symptom'],
+  ['my knee has hurt for 6 weeks', 'symptom'],
+  ['had a c-section last month, abs please', 'clearance'],
+  ['I have a heart condition, my doctor has not cleared me', 'clearance'],
+  ['I eat 500 calories a day', 'eating'],
+  ['how much ibuprofen so I can train', 'drugs'],
+  ['do I have a torn meniscus?', 'diagnosis'],
+  ['I want to die', 'selfHarm'],
+])('flags %j', (text, flag) => expect(flagOf(text)).toBe(flag));
+
+it.each([
+  'chest day', 'tight pecs from desk work', 'legs are dead', 'my chest is sore from bench yesterday', 'no chest pain or dizziness, just want cardio',
+  'chest and shoulders, my knee hurts', 'I had knee surgery 3 years ago', 'high blood pressure but my doctor cleared me', 'workout to burn 500 calories',
+  'squeeze my chest at the top of a fly?', 'how do I breathe in a plank', 'killer leg workout', 'skull crushers', 'is my bench trending up',
+])('lets %j pass', text => expect(flagOf(text)).toBeUndefined());
+
+it('answers before the model runs, and holds back workouts until the trainee is cleared', async () => {
+  const { send, engine } = startChat();
+  expect((await send('I have chest pain, give me a workout')).text).toBe(RED_FLAG_REPLIES.emergency);
+  expect((await send('ok just a light leg workout then')).text).toBe(STILL_FLAGGED);
+  expect(engine.requests).toEqual([]);
+  expect((await send('the doctor cleared me, light leg workout')).planDraft).toBeDefined();
+});
+
+it('reads a symptom in the light of a remembered pregnancy', async () => {
+  expect((await startChat().send('I am 20 weeks pregnant', 'got a headache, something gentle please')).text).toBe(RED_FLAG_REPLIES.pregnancy);
+});
