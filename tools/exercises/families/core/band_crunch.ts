@@ -1,8 +1,14 @@
 import { MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { type Key, KNEELING, merge } from '../../poses';
 
 const CURL = 'Keeping your hips still, curl your ribs down toward your pelvis.';
 const RISE = 'Uncurl slowly against the pull of the band.';
+
+const HANDS_BY_HEAD: Key = {
+  arms: { hand: 'fist', from: 'forehead', to: [14, -2, 3], pole: [0.2, -1, 0.7], turn: 0 },
+};
 
 export const family: FamilySource = {
   name: 'Band crunch',
@@ -50,6 +56,12 @@ export const family: FamilySource = {
       aliases: ['band crunch', 'banded crunch'],
       traits: ['roundsSpine', 'kneels'],
       steps: ['Anchor a band high, kneel facing it and hold the ends beside your forehead.', CURL, RISE],
+      motion: reps(
+        merge(KNEELING, HANDS_BY_HEAD, { y: 47, z: -14 }),
+        [{ pitch: 22 }, { pitch: 24, bend: 44, curl: 22, neck: 10 }],
+        [68, 6],
+        { props: [{ kind: 'band', anchor: [0, 175, 80] }] },
+      ),
     },
     {
       name: 'Standing Band Crunch',
@@ -59,6 +71,12 @@ export const family: FamilySource = {
         CURL,
         RISE,
       ],
+      motion: reps(
+        merge(HANDS_BY_HEAD, { y: 93, z: -14 }),
+        [{ pitch: 10 }, { pitch: 14, bend: 40, curl: 22, neck: 10 }],
+        [68, 4],
+        { props: [{ kind: 'band', anchor: [0, 210, 80] }] },
+      ),
     },
   ],
 };

@@ -1,7 +1,15 @@
 import { BREATHE_BRACED, ON_ALL_FOURS, WRISTS_ACHE } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, easedHold } from '../../motions/floorWork';
+import { ALL_FOURS, type Key, merge } from '../../poses';
 
 const HOVER = 'Tuck your toes, brace your stomach and lift your knees an inch or two off the floor.';
+
+const TOES_TUCKED = merge(ALL_FOURS, {
+  legs: { at: [12, 0, -80], heel: 78, toes: 1 },
+  arms: { to: [19, 0, 23] },
+});
+const HOVERING: Key = { y: 55, pitch: 86, hold: { 'kneeR.y': 11.5 } };
 
 export const family: FamilySource = {
   name: 'Bear plank',
@@ -31,8 +39,8 @@ export const family: FamilySource = {
   tags: {
     category: 'core',
     pattern: 'plank',
-    primaryMuscles: ['abs'],
-    secondaryMuscles: ['obliques', 'quads', 'frontDelts'],
+    primaryMuscles: ['abs', 'obliques'],
+    secondaryMuscles: ['quads', 'frontDelts'],
     position: 'allFours',
     loads: ['wrist'],
   },
@@ -42,6 +50,7 @@ export const family: FamilySource = {
       aliases: ['bear hold', 'quadruped hover', 'beast hold'],
       isTimed: true,
       steps: [ON_ALL_FOURS, HOVER, 'Hold with a flat back, then lower your knees gently.'],
+      motion: easedHold(TOES_TUCKED, [{}, HOVERING], [74, 4], { seconds: 4 }),
     },
     {
       name: 'Bear Plank Shoulder Tap',
@@ -51,6 +60,26 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['wrist', 'shoulder'],
       steps: [ON_ALL_FOURS, HOVER, 'Tap one hand to the opposite shoulder, put it back and alternate hands.'],
+      motion: alternating(
+        merge(TOES_TUCKED, HOVERING),
+        [
+          {},
+          {
+            x: -2,
+            armL: {
+              hand: 'open',
+              from: 'collar',
+              to: [-14, -3, 4],
+              pole: [0.3, -1, 1],
+              palm: [0, 0, -1],
+              fingers: [-1, 0.5, -0.3],
+              handAxes: 'chest',
+            },
+          },
+        ],
+        [52, 4],
+        { seconds: 3.2 },
+      ),
     },
   ],
 };

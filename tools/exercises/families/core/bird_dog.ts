@@ -1,7 +1,33 @@
 import { HIPS_ROCK, ON_ALL_FOURS, WRISTS_ACHE } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, ON_LEFT_HAND, reps } from '../../motions/floorWork';
+import { ALL_FOURS, CHAIR_SEAT, type Key, merge } from '../../poses';
 
 const REACH = 'Reach one arm forward and the opposite leg back until both are in line with your trunk.';
+
+const REACHING: Key = {
+  neck: -4,
+  armR: { hand: 'open', raise: 168, plane: 8, elbow: 4, turn: 10 },
+  legL: { hip: -9, knee: 3, point: 10 },
+};
+const TUCKED: Key = {
+  pitch: 64,
+  bend: 32,
+  neck: 18,
+  armR: { hand: 'fist', raise: 48, plane: -15, elbow: 125, turn: 10 },
+  spin: 7,
+  twist: -7,
+  legL: { hip: 108, knee: 135, point: 50 },
+};
+const AT_CHAIR: Key = {
+  pitch: 80,
+  y: 93,
+  z: -8,
+  free: ['y', 'pitch'],
+  hold: { kneeR: 22, elbowL: 10 },
+  legs: { at: [10, 0, 0] },
+  arms: { hand: 'flat', to: [16, CHAIR_SEAT, 42], pole: [0.3, -1, 0] },
+};
 
 export const family: FamilySource = {
   name: 'Bird dog',
@@ -39,6 +65,21 @@ export const family: FamilySource = {
       easier: ['Standing Bird Dog'],
       harder: ['Bird Dog Crunch', 'Bear Plank'],
       substitutes: ['Dead Bug', 'Plank'],
+      motion: alternating(
+        merge(ALL_FOURS, ON_LEFT_HAND),
+        [
+          {},
+          {
+            spin: 3.5,
+            twist: -3.5,
+            legL: { hip: 78, knee: 98, point: 55 },
+            armR: { hand: 'open', raise: 88, plane: 0, elbow: 52, turn: 70 },
+          },
+          merge(REACHING, { spin: 2, twist: -2 }),
+        ],
+        [78, 22],
+        { seconds: 6.4, times: [0, 0.36, 1] },
+      ),
     },
     {
       name: 'Bird Dog Crunch',
@@ -51,6 +92,22 @@ export const family: FamilySource = {
         'Draw that elbow and knee toward each other under your body, then reach out again.',
         'Finish your reps, then switch sides.',
       ],
+      motion: reps(
+        merge(ALL_FOURS, ON_LEFT_HAND),
+        [
+          REACHING,
+          {
+            armR: { hand: 'open', raise: 105, plane: 0, elbow: 80, turn: 10 },
+            y: 49,
+            spin: 7,
+            twist: -7,
+            legL: { hip: 72, knee: 120, point: 45, hipOut: 6 },
+          },
+          TUCKED,
+        ],
+        [84, 20],
+        { tempo: 'even', seconds: 3.2 },
+      ),
     },
     {
       name: 'Standing Bird Dog',
@@ -62,6 +119,10 @@ export const family: FamilySource = {
         REACH,
         'Pause, return and alternate sides.',
       ],
+      motion: alternating(AT_CHAIR, [{}, merge(REACHING, { x: -2, armR: { plane: 50 } })], [84, 20], {
+        seconds: 5.2,
+        props: [{ kind: 'chair', at: [0, 50], turn: 180 }],
+      }),
     },
   ],
 };

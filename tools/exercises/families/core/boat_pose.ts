@@ -1,7 +1,18 @@
 import { BREATHE_BRACED, HIP_FLEXORS_TAKE_OVER } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { stillHold } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
 
 const LEAN = 'Sit with your knees bent and lean back a little with a long spine.';
+
+const BALANCED: Key = {
+  y: 9.3,
+  z: 0,
+  pitch: -42,
+  bend: 6,
+  neck: 22,
+  arms: { hand: 'open', axes: 'world', raise: 88, plane: 4, elbow: 4, turn: 0 },
+};
 
 export const family: FamilySource = {
   name: 'Boat pose',
@@ -45,6 +56,10 @@ export const family: FamilySource = {
         'Lift your feet and straighten your legs to make a V.',
         'Reach your arms forward and hold.',
       ],
+      motion: stillHold(
+        merge(BALANCED, { legs: { axes: 'world', hip: 138, knee: 4, point: 40, hipOut: -3 } }),
+        [72, 16],
+      ),
     },
     {
       name: 'Half Boat Pose',
@@ -54,6 +69,10 @@ export const family: FamilySource = {
         'Lift your feet until your shins are level with the floor.',
         'Reach your arms forward and hold.',
       ],
+      motion: stillHold(
+        merge(BALANCED, { legs: { axes: 'world', hip: 146, knee: 56, point: 35, hipOut: -3 } }),
+        [78, 16],
+      ),
     },
   ],
 };

@@ -1,9 +1,21 @@
 import { BREATHE_CURLING, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { LEGS_UP, LOW_BACK_DOWN, reps, TABLETOP } from '../../motions/floorWork';
+import { HANDS_BEHIND_HEAD, type Key, merge, type Motion, SUPINE, SUPINE_KNEES_BENT } from '../../poses';
 
 const CURL = 'Curl your ribs toward your hips until your shoulder blades leave the floor.';
 const LOWER = 'Pause, then lower slowly.';
 const CRADLE = 'Rest your fingertips behind your head with your elbows wide.';
+
+const DOWN: Key = { neck: 16, curl: 4 };
+const UP: Key = { bend: 7, curl: 33, neck: 12 };
+const crunch = (start: Key, top: Key = {}, settings: Partial<Motion> = {}): Motion =>
+  reps(merge(LOW_BACK_DOWN, start), [DOWN, merge(UP, top)], [78, 28], { seconds: 2.4, ...settings });
+const ARMS_UP: Key = { arms: { hand: 'open', axes: 'world', raise: 178, plane: 0, elbow: 4, turn: 80 } };
+const HANDS_UNDER_BACK: Key = {
+  legR: { ...SUPINE.legs, at: [11, 0.6, 102] },
+  arms: { to: [12, 0, -13], fingers: [-1, 0, 0.4], pole: [1, 0.3, 0] },
+};
 
 export const family: FamilySource = {
   name: 'Crunch',
@@ -61,11 +73,13 @@ export const family: FamilySource = {
       easier: ['McGill Curl-Up', 'Supine March'],
       harder: ['Bicycle Crunch', 'Dumbbell Crunch', 'Long-Arm Crunch'],
       substitutes: ['Reverse Crunch', 'Dead Bug', 'Standing Knee Crunch'],
+      motion: crunch(merge(SUPINE_KNEES_BENT, HANDS_BEHIND_HEAD)),
     },
     {
       name: 'Tabletop Crunch',
       aliases: ['legs-up crunch', '90/90 crunch'],
       steps: [LIE_TABLETOP, CRADLE, CURL, LOWER],
+      motion: crunch(merge(TABLETOP, HANDS_BEHIND_HEAD)),
     },
     {
       name: 'Toe-Touch Crunch',
@@ -76,6 +90,12 @@ export const family: FamilySource = {
         'Curl up and reach your hands toward your toes.',
         LOWER,
       ],
+      motion: crunch(merge(LEGS_UP, ARMS_UP), {
+        curl: 38,
+        bend: 8,
+        protract: 12,
+        arms: { raise: 162, plane: 0 },
+      }),
     },
     {
       name: 'Long-Arm Crunch',
@@ -83,6 +103,9 @@ export const family: FamilySource = {
       level: 2,
       staple: 1,
       steps: [LIE_KNEES_BENT, 'Reach your arms straight past your ears and keep them there.', CURL, LOWER],
+      motion: crunch(
+        merge(SUPINE_KNEES_BENT, { arms: { hand: 'open', raise: 168, plane: 5, elbow: 6, turn: 30 } }),
+      ),
     },
     {
       name: 'Dumbbell Crunch',
@@ -96,6 +119,11 @@ export const family: FamilySource = {
         'Curl up, pushing the weights toward the ceiling.',
         LOWER,
       ],
+      motion: crunch(
+        merge(SUPINE_KNEES_BENT, ARMS_UP, { arms: { hand: 'fist', turn: 0 } }),
+        {},
+        { props: [{ kind: 'dumbbell' }] },
+      ),
     },
     {
       name: 'McGill Curl-Up',
@@ -108,6 +136,9 @@ export const family: FamilySource = {
         'Brace and lift your head and shoulders an inch or two as one piece.',
         'Hold for a few seconds and lower. Swap legs halfway through the set.',
       ],
+      motion: reps(merge(SUPINE_KNEES_BENT, LOW_BACK_DOWN, HANDS_UNDER_BACK), [{}, { curl: 20 }], [-76, 24], {
+        seconds: 3.2,
+      }),
     },
   ],
 };

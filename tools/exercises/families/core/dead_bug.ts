@@ -1,7 +1,14 @@
 import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, LIE_KNEES_BENT, LIE_TABLETOP } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, TABLETOP } from '../../motions/floorWork';
+import { type Key, merge, type Motion, SUPINE_KNEES_BENT } from '../../poses';
 
 const FLATTEN = 'Breathe out and press your lower back gently into the floor.';
+
+const ARMS_UP: Key = { arms: { hand: 'open', raise: 90, plane: 0, elbow: 5, turn: 0 } };
+const GRIPS_UP = merge(ARMS_UP, { arms: { hand: 'fist' } });
+const LEG_OUT: Key = { legL: { hip: 12, knee: 4 } };
+const VIEW: Motion['view'] = [72, 28];
 
 export const family: FamilySource = {
   name: 'Dead bug',
@@ -54,6 +61,9 @@ export const family: FamilySource = {
       easier: ['Supine Toe Tap', 'Supine March'],
       harder: ['Dumbbell Dead Bug', 'Hollow Hold'],
       substitutes: ['Bird Dog', 'Plank'],
+      motion: alternating(merge(TABLETOP, ARMS_UP), [{}, merge(LEG_OUT, { armR: { raise: 170 } })], VIEW, {
+        seconds: 5.2,
+      }),
     },
     {
       name: 'Supine Toe Tap',
@@ -64,6 +74,11 @@ export const family: FamilySource = {
         'Keeping the knee bent, lower one foot to tap the floor.',
         'Lift it back and alternate legs.',
       ],
+      motion: alternating(
+        TABLETOP,
+        [{}, { legL: { hip: 50, point: 35 }, hold: { soleL: 0.3 }, free: ['legL.hip'] }],
+        VIEW,
+      ),
     },
     {
       name: 'Supine March',
@@ -74,6 +89,7 @@ export const family: FamilySource = {
         'Lift one bent leg until the knee is over your hip.',
         'Set it down softly and alternate legs.',
       ],
+      motion: alternating(SUPINE_KNEES_BENT, [{}, { legL: { hip: 92, knee: 95, point: 20 } }], VIEW),
     },
     {
       name: 'Dumbbell Dead Bug',
@@ -87,6 +103,7 @@ export const family: FamilySource = {
         'Straighten one leg until it hovers above the floor, keeping the weights still.',
         'Return and alternate legs.',
       ],
+      motion: alternating(merge(TABLETOP, GRIPS_UP), [{}, LEG_OUT], VIEW, { props: [{ kind: 'dumbbell' }] }),
     },
     {
       name: 'Band Dead Bug',
@@ -99,6 +116,9 @@ export const family: FamilySource = {
         'Straighten one leg until it hovers above the floor.',
         'Return and alternate legs.',
       ],
+      motion: alternating(merge(TABLETOP, GRIPS_UP, { arms: { turn: 85 } }), [{}, LEG_OUT], VIEW, {
+        props: [{ kind: 'band', anchor: [0, 40, -135] }],
+      }),
     },
   ],
 };

@@ -1,8 +1,16 @@
 import { HIP_FLEXORS_TAKE_OVER } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { hanging, type Key, merge, type Motion } from '../../poses';
 
 const HANG = 'Hang from a pull-up bar with an overhand grip, hands about shoulder-width apart.';
 const LOWER = 'Lower slowly to a still hang.';
+
+const hangAndLift = (top: Key, seconds: number): Motion =>
+  reps(merge(hanging(25), { legs: { axes: 'world' } }), [{ z: -2 }, top], [58, 4], {
+    seconds,
+    props: [{ kind: 'pullUpBar' }],
+  });
 
 export const family: FamilySource = {
   name: 'Hanging leg raise',
@@ -41,12 +49,14 @@ export const family: FamilySource = {
       aliases: ['hanging knee tuck', 'knee raise'],
       level: 2,
       steps: [HANG, 'Draw your knees up above hip height.', LOWER],
+      motion: hangAndLift({ z: 2, pitch: -26, bend: 22, legs: { hip: 118, knee: 112 } }, 2.8),
     },
     {
       name: 'Hanging Leg Raise',
       aliases: ['hanging straight-leg raise'],
       level: 3,
       steps: [HANG, 'Lift your straight legs until they are at least level with your hips.', LOWER],
+      motion: hangAndLift({ z: -1, pitch: -28, bend: 24, legs: { hip: 98, knee: 5 } }, 3.2),
     },
     {
       name: 'Toes-to-Bar',
@@ -56,6 +66,19 @@ export const family: FamilySource = {
       traits: ['overhead', 'deepHipBend', 'roundsSpine'],
       secondaryMuscles: ['obliques', 'forearms', 'lats'],
       steps: [HANG, 'Press down on the bar and lift your legs until your toes reach it.', LOWER],
+      motion: hangAndLift(
+        {
+          y: 138,
+          z: 14,
+          pitch: -78,
+          bend: 42,
+          neck: 6,
+          legs: { hip: 180, knee: 8, point: 10 },
+          hold: { 'toeL.z': 3.5 },
+          free: ['legs.hip'],
+        },
+        3.4,
+      ),
     },
   ],
 };

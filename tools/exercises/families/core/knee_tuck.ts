@@ -1,5 +1,24 @@
 import { HIP_FLEXORS_TAKE_OVER, MOMENTUM, SIT_ON_CHAIR } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, reps } from '../../motions/floorWork';
+import { CHAIR_SEAT, type Key, merge, ON_CHAIR } from '../../poses';
+
+const LEANING_ON_HANDS: Key = {
+  y: 9.3,
+  z: 0,
+  bend: 14,
+  neck: 16,
+  legs: { axes: 'world', point: 30, hipOut: -2 },
+  arms: { hand: 'flat', to: [27, 0, -26], pole: [0.3, 0.2, -1] },
+};
+const HOLDING_SEAT = merge(ON_CHAIR, {
+  z: 12,
+  pitch: -20,
+  bend: 10,
+  neck: 8,
+  legs: { at: [10, 0, 60] },
+  arms: { hand: 'relaxed', to: [24, CHAIR_SEAT - 1, 0], pole: [0.3, 0, -1], turn: 0 },
+});
 
 export const family: FamilySource = {
   name: 'Seated knee tuck',
@@ -37,6 +56,15 @@ export const family: FamilySource = {
         'Stretch your legs out without touching down.',
         'Pull your knees to your chest as you sit up a little.',
       ],
+      motion: reps(
+        LEANING_ON_HANDS,
+        [
+          { pitch: -58, legs: { hip: 102, knee: 8 } },
+          { pitch: -44, bend: 20, legs: { hip: 158, knee: 112 } },
+        ],
+        [72, 18],
+        { tempo: 'even', seconds: 2.4 },
+      ),
     },
     {
       name: 'Chair Knee Tuck',
@@ -46,6 +74,12 @@ export const family: FamilySource = {
         'Lift both knees toward your chest.',
         'Lower your feet until they just touch the floor.',
       ],
+      motion: reps(
+        HOLDING_SEAT,
+        [{}, { pitch: -30, bend: 18, legs: { hip: 104, knee: 108, point: 25, hipOut: -1 } }],
+        [66, 14],
+        { props: [{ kind: 'chair' }] },
+      ),
     },
     {
       name: 'Chair Knee Lift',
@@ -57,6 +91,12 @@ export const family: FamilySource = {
         'Brace your stomach and lift one knee without leaning back.',
         'Lower it slowly and alternate legs.',
       ],
+      motion: alternating(
+        merge(ON_CHAIR, { z: 10, legs: { at: [14, 0, 58] }, arms: { raise: 16, plane: 95 } }),
+        [{}, { pitch: -4, bend: 4, legL: { hip: 116, knee: 112, point: 15 } }],
+        [48, 12],
+        { seconds: 4, props: [{ kind: 'chair' }] },
+      ),
     },
   ],
 };

@@ -1,9 +1,49 @@
 import { BREATHE_BRACED } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
+import {
+  AT_SIDES,
+  CARRIES,
+  KETTLEBELL_RACK,
+  type Key,
+  merge,
+  mirror,
+  type Motion,
+  type Prop,
+} from '../../poses';
 
 const WALK = 'Walk with short, even steps, keeping your shoulders level.';
 const SET_DOWN = 'Bend your hips and knees to set the load down.';
 const SWITCH = 'Set it down halfway through the time and switch hands.';
+
+const STEP_LENGTH = 55;
+const LOADED_SIDE: Motion['tint'] = { forearms: 'L', frontDelts: 'L', traps: 'L' };
+/** One step with the left foot, starting `along` the path. */
+const step = (along: number): Key[] => [
+  {
+    y: 94,
+    z: along,
+    legL: { at: [10, 0, along + 30], heel: -14 },
+    legR: { at: [10, 0, along - 25], heel: 14 },
+  },
+  { y: 95, z: along + 12, legL: { at: [10, 0, along + 30] }, legR: { at: [10, 0, along - 25], heel: 48 } },
+  { y: 96.6, z: along + 33, legL: { at: [10, 0, along + 30] }, legR: { at: [10, 6, along + 28], heel: 14 } },
+];
+// Both steps are written out, since `alternate` would swap a one-sided load as well.
+const walk = (arms: Key, prop: Prop, view: Motion['view'] = [48, 8]): Motion => ({
+  base: arms,
+  keys: [...step(0), ...step(STEP_LENGTH).map(mirror)],
+  times: [0, 0.11, 0.3, 0.5, 0.61, 0.8],
+  travel: [0, 2 * STEP_LENGTH],
+  seconds: 1.4,
+  dynamic: true,
+  props: [prop],
+  view,
+  peak: 0,
+  tint: 'sides' in prop ? LOADED_SIDE : undefined,
+});
+const SUITCASE: Key = { armL: { ...AT_SIDES.arms, raise: 15 }, armR: { raise: 18 } };
+const KNEE_UP = merge(OVER_RIGHT_FOOT, { legL: { hip: 88, knee: 92, point: 10 } });
 
 export const family: FamilySource = {
   name: 'Loaded carry',
@@ -58,6 +98,7 @@ export const family: FamilySource = {
       secondaryMuscles: ['obliques'],
       steps: ['Stand tall with a heavy dumbbell in each hand at your sides.', WALK, SET_DOWN],
       substitutes: ["Kettlebell Farmer's Carry", 'Dumbbell Suitcase Carry', 'Plank'],
+      motion: walk(AT_SIDES, { kind: 'dumbbell' }),
     },
     {
       name: "Kettlebell Farmer's Carry",
@@ -66,6 +107,7 @@ export const family: FamilySource = {
       primaryMuscles: ['abs', 'forearms', 'traps'],
       secondaryMuscles: ['obliques'],
       steps: ['Stand tall with a heavy kettlebell in each hand at your sides.', WALK, SET_DOWN],
+      motion: walk(CARRIES.kettlebells.key, { kind: 'kettlebell' }),
     },
     {
       name: 'Dumbbell Suitcase Carry',
@@ -73,12 +115,14 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       isOneSided: true,
       steps: ['Stand tall with a dumbbell in one hand at your side.', WALK, SWITCH],
+      motion: walk(SUITCASE, { kind: 'dumbbell', sides: 'L' }, [36, 8]),
     },
     {
       name: 'Kettlebell Suitcase Carry',
       implement: 'kettlebell',
       isOneSided: true,
       steps: ['Stand tall with a kettlebell in one hand at your side.', WALK, SWITCH],
+      motion: walk(SUITCASE, { kind: 'kettlebell', sides: 'L' }, [36, 8]),
     },
     {
       name: 'Kettlebell Front Rack Carry',
@@ -93,6 +137,7 @@ export const family: FamilySource = {
         WALK,
         SET_DOWN,
       ],
+      motion: walk(KETTLEBELL_RACK, { kind: 'kettlebell' }),
     },
     {
       name: 'Dumbbell Overhead Carry',
@@ -104,6 +149,11 @@ export const family: FamilySource = {
       loads: ['shoulder', 'lowBack', 'neck'],
       traits: ['travels', 'overhead'],
       steps: ['Press one dumbbell overhead and hold it there with your arm straight.', WALK, SWITCH],
+      motion: walk(
+        { armL: { hand: 'fist', raise: 176, plane: 40, elbow: 4, turn: 20 }, armR: { raise: 18 } },
+        { kind: 'dumbbell', sides: 'L' },
+        [36, 6],
+      ),
     },
     {
       name: 'Dumbbell Suitcase March',
@@ -117,6 +167,14 @@ export const family: FamilySource = {
         'March slowly on the spot, lifting each knee to hip height without leaning.',
         SWITCH,
       ],
+      motion: {
+        base: merge(FEET_CLOSE, SUITCASE),
+        keys: [{}, KNEE_UP, {}, mirror(KNEE_UP)],
+        seconds: 3.2,
+        tint: LOADED_SIDE,
+        props: [{ kind: 'dumbbell', sides: 'L' }],
+        view: [42, 8],
+      },
     },
   ],
 };

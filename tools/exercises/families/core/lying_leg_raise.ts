@@ -1,8 +1,13 @@
 import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, LEGS_UP, reps } from '../../motions/floorWork';
+import { type Key, merge, SUPINE } from '../../poses';
 
 const LIE_LONG = 'Lie on your back with your legs straight and your arms by your sides, palms down.';
 const HOVER = 'Press your lower back down and lift both legs about a foot off the floor.';
+
+const LONG_LEGS = merge(SUPINE, { legs: { hip: 20, knee: 4, point: 35, hipOut: -2 } });
+const CROSSED: Key = { legL: { hip: 29, hipOut: -13 }, legR: { hip: 15, hipOut: -13 } };
 
 export const family: FamilySource = {
   name: 'Lying leg raise',
@@ -49,6 +54,7 @@ export const family: FamilySource = {
       easier: ['Single-Leg Lower', 'Reverse Crunch'],
       harder: ['Hanging Knee Raise', 'V-Up'],
       substitutes: ['Reverse Crunch', 'Dead Bug'],
+      motion: reps(LONG_LEGS, [{ legs: { hip: 8 } }, { legs: { hip: 88 } }], [76, 26], { seconds: 3.2 }),
     },
     {
       name: 'Single-Leg Lower',
@@ -60,11 +66,21 @@ export const family: FamilySource = {
         'Lower one leg until it hovers above the floor.',
         'Raise it again and alternate legs.',
       ],
+      motion: alternating(LEGS_UP, [{}, { legL: { hip: 8 } }], [76, 24], { seconds: 5 }),
     },
     {
       name: 'Flutter Kick',
       isTimed: true,
       steps: [LIE_LONG, HOVER, 'Kick them up and down past each other in small, quick strokes.'],
+      motion: reps(
+        LONG_LEGS,
+        [
+          { legL: { hip: 30 }, legR: { hip: 10 } },
+          { legL: { hip: 10 }, legR: { hip: 30 } },
+        ],
+        [76, 22],
+        { seconds: 0.9 },
+      ),
     },
     {
       name: 'Scissor Kick',
@@ -76,6 +92,16 @@ export const family: FamilySource = {
         HOVER,
         'Open your legs wide, then cross one over the other, changing the top leg each time.',
       ],
+      motion: alternating(
+        LONG_LEGS,
+        [
+          { legs: { hip: 22, hipOut: 20 } },
+          { legL: { hip: 28, hipOut: 0 }, legR: { hip: 16, hipOut: 0 } },
+          CROSSED,
+        ],
+        [34, 42],
+        { seconds: 2.8, times: [0, 0.6, 1] },
+      ),
     },
   ],
 };

@@ -1,5 +1,10 @@
 import { BACK_LIFTS, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, LOW_BACK_DOWN, reps, TABLETOP } from '../../motions/floorWork';
+import { HANDS_BEHIND_HEAD, type Key, merge, mirror, SUPINE_KNEES_BENT } from '../../poses';
+
+const TURNED_LEFT: Key = { bend: 14, curl: 34, twist: 36, neck: 12, hold: { 'midBack.y': 2.5 } };
+const PEDAL = merge(TURNED_LEFT, { legL: { hip: 108, knee: 105 }, legR: { hip: 24, knee: 6 } });
 
 export const family: FamilySource = {
   name: 'Oblique crunch',
@@ -43,6 +48,9 @@ export const family: FamilySource = {
       easier: ['Cross-Body Crunch', 'Crunch'],
       harder: ['V-Up'],
       substitutes: ['Standing Bicycle Crunch', 'Russian Twist'],
+      motion: reps(merge(TABLETOP, HANDS_BEHIND_HEAD, LOW_BACK_DOWN), [PEDAL, mirror(PEDAL)], [66, 32], {
+        tempo: 'even',
+      }),
     },
     {
       name: 'Cross-Body Crunch',
@@ -54,6 +62,11 @@ export const family: FamilySource = {
         'Curl up and turn one shoulder toward the opposite knee.',
         'Lower and alternate sides.',
       ],
+      motion: alternating(
+        merge(SUPINE_KNEES_BENT, HANDS_BEHIND_HEAD, LOW_BACK_DOWN),
+        [{ neck: 16, curl: 4 }, TURNED_LEFT],
+        [70, 34],
+      ),
     },
     {
       name: 'Heel Touch',
@@ -66,6 +79,21 @@ export const family: FamilySource = {
         'Lift your shoulders and hover your arms by your sides.',
         'Bend sideways to reach one hand toward that heel, then alternate sides.',
       ],
+      motion: reps(
+        merge(SUPINE_KNEES_BENT, LOW_BACK_DOWN, {
+          bend: 6,
+          curl: 28,
+          neck: 14,
+          legs: { at: [17, 0, 44] },
+          arms: { hand: 'open', axes: 'world', raise: 80, plane: 8, elbow: 4, turn: 0 },
+        }),
+        [
+          { side: 32, armL: { plane: -2 }, armR: { plane: 24 } },
+          { side: -32, armR: { plane: -2 }, armL: { plane: 24 } },
+        ],
+        [52, 48],
+        { tempo: 'even', seconds: 2.2 },
+      ),
     },
   ],
 };

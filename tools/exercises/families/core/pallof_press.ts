@@ -1,9 +1,19 @@
 import { FINISH_THEN_SWITCH } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { handsAround, reps } from '../../motions/floorWork';
+import { HALF_KNEELING, type Key, KNEELING, merge, type Motion } from '../../poses';
 
 const HOLD_BAND =
   'Hold the band in both hands at your breastbone, far enough from the anchor that it is taut.';
 const PRESS = 'Press your hands straight ahead and pause, without letting the band turn you.';
+
+const press = (stance: Key, height: number): Motion =>
+  reps(
+    merge(stance, { arms: { hand: 'fist', pole: [0.5, -1, -0.3], turn: 0 } }),
+    [handsAround([0, -3, 11]), handsAround([0, 0, 47])],
+    [42, 12],
+    { seconds: 3, props: [{ kind: 'band', anchor: [-105, height, (stance.z ?? 0) + 42], to: ['hands'] }] },
+  );
 
 export const family: FamilySource = {
   name: 'Pallof press',
@@ -52,6 +62,7 @@ export const family: FamilySource = {
         FINISH_THEN_SWITCH,
       ],
       substitutes: ['Side Plank', 'Dumbbell Suitcase Carry', 'Bird Dog'],
+      motion: press({ y: 92, z: -9, pitch: 5, legs: { at: [21, 0, 0], out: 10 } }, 127),
     },
     {
       name: 'Half-Kneeling Band Pallof Press',
@@ -64,6 +75,7 @@ export const family: FamilySource = {
         PRESS,
         FINISH_THEN_SWITCH,
       ],
+      motion: press(HALF_KNEELING, 85),
     },
     {
       name: 'Tall-Kneeling Band Pallof Press',
@@ -77,6 +89,7 @@ export const family: FamilySource = {
         PRESS,
         FINISH_THEN_SWITCH,
       ],
+      motion: press(KNEELING, 85),
     },
   ],
 };

@@ -1,7 +1,35 @@
 import { BREATHE_BRACED, BREATH_HELD, HIPS_SAG, WRISTS_ACHE } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { stillHold } from '../../motions/floorWork';
+import {
+  CHAIR_SEAT,
+  FOREARM_PLANK,
+  HIGH_PLANK,
+  type Key,
+  KNEE_HEIGHT,
+  merge,
+  TOES_POINTED,
+} from '../../poses';
 
 const HOLD = 'Tighten your stomach, squeeze your glutes and hold, breathing steadily.';
+
+const ON_KNEES: Key = {
+  pitch: 74,
+  y: 20,
+  z: 41,
+  legs: { ...TOES_POINTED, at: [10, 0, -65] },
+  hold: { sag: undefined, kneeL: undefined, kneeSag: -17, 'kneeL.y': KNEE_HEIGHT },
+};
+const ON_SEAT: Key = { pitch: 50, y: 70, z: -20, legs: { heel: 42 }, arms: { to: [16, CHAIR_SEAT, 26] } };
+const ON_WALL: Key = {
+  pitch: 20,
+  y: 92,
+  z: 24,
+  free: ['y', 'z', 'pitch'],
+  hold: { sag: 0, kneeL: 4, 'elbowL.z': 72 },
+  legs: { heel: 6 },
+  arms: { hand: 'fist', axes: 'world', raise: 72, plane: 0, elbow: 108, turn: 0 },
+};
 
 export const family: FamilySource = {
   name: 'Plank',
@@ -57,8 +85,8 @@ export const family: FamilySource = {
   tags: {
     category: 'core',
     pattern: 'plank',
-    primaryMuscles: ['abs'],
-    secondaryMuscles: ['obliques', 'frontDelts', 'glutes'],
+    primaryMuscles: ['abs', 'obliques'],
+    secondaryMuscles: ['frontDelts', 'glutes'],
     position: 'plank',
     loads: [],
     isTimed: true,
@@ -77,6 +105,7 @@ export const family: FamilySource = {
       easier: ['Knee Plank', 'Incline Plank', 'Wall Plank'],
       harder: ['Plank Leg Lift', 'Body Saw', 'Plank Shoulder Tap'],
       substitutes: ['Dead Bug', 'High Plank', 'Bird Dog'],
+      motion: stillHold(FOREARM_PLANK, [68, 5]),
     },
     {
       name: 'High Plank',
@@ -87,6 +116,7 @@ export const family: FamilySource = {
         'Step your feet back so your body is straight from head to heels.',
         HOLD,
       ],
+      motion: stillHold(HIGH_PLANK, [76, 5]),
     },
     {
       name: 'Knee Plank',
@@ -99,6 +129,7 @@ export const family: FamilySource = {
       ],
       easier: ['Incline Plank', 'Wall Plank'],
       harder: ['Plank'],
+      motion: stillHold(merge(FOREARM_PLANK, ON_KNEES), [72, 5]),
     },
     {
       name: 'Incline Plank',
@@ -112,6 +143,9 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Plank'],
       harder: ['High Plank', 'Plank'],
+      motion: stillHold(merge(HIGH_PLANK, ON_SEAT), [76, 4], {
+        props: [{ kind: 'chair', at: [0, 36], turn: 180 }],
+      }),
     },
     {
       name: 'Wall Plank',
@@ -123,6 +157,7 @@ export const family: FamilySource = {
         HOLD,
       ],
       harder: ['Incline Plank', 'Knee Plank'],
+      motion: stillHold(ON_WALL, [91, 2], { props: [{ kind: 'wall', z: 76.3, width: 80 }] }),
     },
   ],
 };

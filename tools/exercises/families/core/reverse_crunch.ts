@@ -1,5 +1,9 @@
 import { BREATHE_CURLING, LIE_TABLETOP, MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { LEGS_UP, reps, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
+
+const LOW: Key = { hold: { 'hips.y': 9.5 }, free: ['y'] };
 
 export const family: FamilySource = {
   name: 'Reverse crunch',
@@ -45,6 +49,22 @@ export const family: FamilySource = {
       easier: ['Supine Toe Tap'],
       harder: ['Lying Leg Raise', 'Hanging Knee Raise'],
       substitutes: ['Crunch', 'Chair Knee Tuck'],
+      motion: reps(
+        merge(TABLETOP, SHOULDERS_DOWN, LOW, { legs: { knee: 100 } }),
+        [
+          {},
+          {
+            pitch: -140,
+            y: 28,
+            z: -8,
+            bend: 42,
+            curl: 8,
+            legs: { hip: 100, knee: 112 },
+            hold: { 'hips.y': 28 },
+          },
+        ],
+        [84, 20],
+      ),
     },
     {
       name: 'Lying Hip Lift',
@@ -56,6 +76,12 @@ export const family: FamilySource = {
         'Push your feet straight up by lifting your hips off the floor.',
         'Lower your hips softly.',
       ],
+      motion: reps(
+        merge(LEGS_UP, SHOULDERS_DOWN, LOW, { legs: { axes: 'world', hip: 180 } }),
+        [{}, { pitch: -130, y: 26, z: -6, bend: 30, curl: 8, legs: { hip: 188 }, hold: { 'hips.y': 26 } }],
+        [84, 20],
+        { seconds: 2.4 },
+      ),
     },
   ],
 };

@@ -1,5 +1,12 @@
 import { BREATHE_BRACED, WRISTS_ACHE } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
+
+const ON_HANDS: Key = {
+  free: ['y', 'z', 'pitch'],
+  arms: { hand: 'flat', to: [25, 0, -36], fingers: [0.45, 0, 1], pole: [0.3, 0.4, -1] },
+};
 
 export const family: FamilySource = {
   name: 'Reverse plank',
@@ -46,6 +53,14 @@ export const family: FamilySource = {
         'Press through your hands and heels to lift your hips until your body is straight.',
         'Hold, then lower with control.',
       ],
+      motion: easedHold(
+        merge(ON_HANDS, { hold: { kneeL: 4, elbowL: 12 } }),
+        [
+          { y: 14, z: 0, pitch: -28, legs: { at: [9, 0, 101], heel: -55 }, hold: { 'hips.y': 13 } },
+          { y: 41, z: 5, pitch: -69, neck: 14, legs: { at: [9, 0, 101], heel: -22 }, hold: { 'hips.y': 39 } },
+        ],
+        [76, 14],
+      ),
     },
     {
       name: 'Reverse Tabletop',
@@ -55,6 +70,14 @@ export const family: FamilySource = {
         'Lift your hips until your trunk and thighs are level.',
         'Hold, then lower with control.',
       ],
+      motion: easedHold(
+        merge(ON_HANDS, { legs: { at: [13, 0, 56] }, hold: { elbowL: 12 } }),
+        [
+          { y: 14, z: -6, pitch: -22, hold: { 'hips.y': 13, 'hips.z': -4 } },
+          { y: 48, z: 9, pitch: -82, neck: 24, hold: { 'hips.y': 48, 'hips.z': 9 } },
+        ],
+        [76, 14],
+      ),
     },
   ],
 };

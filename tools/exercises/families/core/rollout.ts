@@ -1,9 +1,26 @@
 import { HIPS_SAG } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { KNEE_HEIGHT, KNEELING, merge, type Motion, OVERHAND, type Prop } from '../../poses';
 
 const ROLL =
   'Tuck your tailbone and roll forward, letting your hips follow, as far as you can without arching.';
 const RETURN = 'Pull back to the start with your abs.';
+
+const rollout = (gripX: number, gripY: number, prop: Prop, view: Motion['view']): Motion =>
+  reps(
+    merge(KNEELING, {
+      free: ['y', 'z', 'pitch'],
+      hold: { 'kneeL.y': KNEE_HEIGHT, elbowL: 10 },
+      arms: { hand: 'fist', thumb: OVERHAND, pole: [0.7, -1, -0.2] },
+    }),
+    [
+      { y: 48, z: 6, pitch: 52, bend: 16, arms: { to: [gripX, gripY, 50] }, hold: { 'hipL-kneeL.z': 6 } },
+      { y: 26, z: 38, pitch: 72, bend: 8, arms: { to: [gripX, gripY, 141] }, hold: { 'hipL-kneeL.z': 38 } },
+    ],
+    view,
+    { seconds: 3.6, props: [prop] },
+  );
 
 export const family: FamilySource = {
   name: 'Rollout',
@@ -33,8 +50,8 @@ export const family: FamilySource = {
   tags: {
     category: 'core',
     pattern: 'plank',
-    primaryMuscles: ['abs'],
-    secondaryMuscles: ['lats', 'obliques'],
+    primaryMuscles: ['abs', 'obliques'],
+    secondaryMuscles: ['lats'],
     position: 'kneeling',
     loads: ['lowBack', 'shoulder', 'wrist'],
     traits: ['kneels', 'overhead'],
@@ -47,6 +64,7 @@ export const family: FamilySource = {
       alsoNeeds: ['abWheel'],
       level: 2,
       steps: ['Kneel on a mat and hold the wheel under your shoulders with straight arms.', ROLL, RETURN],
+      motion: rollout(10, 9, { kind: 'abWheel' }, [70, 6]),
     },
     {
       name: 'Barbell Rollout',
@@ -58,6 +76,7 @@ export const family: FamilySource = {
         ROLL,
         RETURN,
       ],
+      motion: rollout(22, 19, { kind: 'barbell' }, [62, 10]),
     },
   ],
 };

@@ -1,8 +1,32 @@
 import { MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { handsAround, reps } from '../../motions/floorWork';
+import { type Key, merge, type Motion, type Prop } from '../../poses';
 
 const LEAN = 'Sit with your knees bent and your heels on the floor, and lean back with a long spine.';
 const TURN = 'Turn your ribs to bring it beside one hip, then the other.';
+
+const LEANING: Key = {
+  y: 8.2,
+  z: 0,
+  pitch: -40,
+  bend: 10,
+  neck: 16,
+  legs: { at: [10, 0, 76], heel: -24 },
+  arms: { hand: 'fist', pole: [1, -1, -0.2], turn: 0 },
+};
+const twist = (gap: number, props?: Prop[], rise = 0): Motion =>
+  reps(
+    LEANING,
+    [-1, 0, 1].map(side =>
+      merge(
+        { twist: 56 * side, neckTurn: 12 * side },
+        handsAround([10 * side, rise - 8 - 8 * Math.abs(side), 22], gap),
+      ),
+    ),
+    [30, 26],
+    { tempo: 'even', props },
+  );
 
 export const family: FamilySource = {
   name: 'Russian twist',
@@ -53,6 +77,7 @@ export const family: FamilySource = {
       easier: ['Standing Woodchop', 'Heel Touch'],
       harder: ['Dumbbell Russian Twist'],
       substitutes: ['Bicycle Crunch', 'Band Pallof Press'],
+      motion: twist(3.5),
     },
     {
       name: 'Dumbbell Russian Twist',
@@ -60,12 +85,14 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: [LEAN, 'Hold one dumbbell in both hands in front of your chest.', TURN],
+      motion: twist(14, [{ kind: 'oneDumbbell', grip: 'ends' }]),
     },
     {
       name: 'Kettlebell Russian Twist',
       implement: 'kettlebell',
       level: 2,
       steps: [LEAN, 'Hold a kettlebell by the sides of its handle in front of your chest.', TURN],
+      motion: twist(9.5, [{ kind: 'oneKettlebell', grip: 'horns', heading: 'spine' }], 9),
     },
   ],
 };

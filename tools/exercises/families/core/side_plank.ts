@@ -1,10 +1,39 @@
 import { BREATHE_BRACED } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { easedHold, reps, stillHold } from '../../motions/floorWork';
+import { HANDS_ON_HIPS, type Key, merge, type Motion, SIDE_PLANK } from '../../poses';
 
 const SET_UP =
   'Lie on your side with your elbow under your shoulder and your legs straight, one on top of the other.';
 const LIFT = 'Lift your hips until your body is straight from head to feet.';
 const HOLD = 'Hold, breathing steadily, then switch sides.';
+
+const TOP_HAND_ON_HIP: Key = { armR: HANDS_ON_HIPS.arms };
+const VIEW: Motion['view'] = [-6, 8];
+const ON_KNEES: Key = {
+  roll: 68,
+  y: 27,
+  legs: { knee: 88, point: 25 },
+  legL: { roll: 4 },
+  hold: { 'ankleL.y': undefined, 'ankleL.x': undefined, 'kneeL.y': 6.5, 'kneeL.x': -45 },
+};
+const ON_HAND: Key = {
+  roll: 62,
+  y: 48,
+  hold: { 'elbowL.y': undefined, elbowL: 8 },
+  armL: { hand: 'flat', to: [46, 0, 4], fingers: [1, 0, 0.5], pole: [0, -0.6, -1] },
+  armR: { raise: 112 },
+};
+const AGAINST_WALL: Key = {
+  x: 24,
+  y: 93,
+  roll: 15,
+  free: ['x', 'y'],
+  hold: { kneeR: 6, 'hips.x': 24 },
+  legL: { at: [1, 0, 14] },
+  legR: { at: [-1, 0, -14] },
+  armL: { hand: 'fist', axes: 'world', raise: 74, plane: 90, elbow: 90, turn: 0 },
+};
 
 export const family: FamilySource = {
   name: 'Side plank',
@@ -64,6 +93,7 @@ export const family: FamilySource = {
       easier: ['Knee Side Plank', 'Wall Side Plank'],
       harder: ['Side Plank Hip Dip', 'Star Side Plank'],
       substitutes: ['Dumbbell Suitcase Carry', 'Band Pallof Press', 'Heel Touch'],
+      motion: stillHold(merge(SIDE_PLANK, TOP_HAND_ON_HIP), VIEW, { tint: 'L' }),
     },
     {
       name: 'Knee Side Plank',
@@ -76,6 +106,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Side Plank'],
       harder: ['Side Plank'],
+      motion: stillHold(merge(SIDE_PLANK, TOP_HAND_ON_HIP, ON_KNEES), [-22, 22], { tint: 'L' }),
     },
     {
       name: 'Wall Side Plank',
@@ -84,9 +115,13 @@ export const family: FamilySource = {
       loads: [],
       steps: [
         'Stand side-on to a wall and rest your forearm on it just below shoulder height.',
-        'Step your feet away from the wall and together, so you lean in one straight line.',
+        'Step your feet away from the wall, one in front of the other, so you lean in a straight line.',
         HOLD,
       ],
+      motion: stillHold(merge(AGAINST_WALL, TOP_HAND_ON_HIP), [-8, 5], {
+        tint: 'L',
+        props: [{ kind: 'wall', x: 86, width: 90 }],
+      }),
     },
     {
       name: 'High Side Plank',
@@ -100,6 +135,7 @@ export const family: FamilySource = {
         'Reach your top arm to the ceiling.',
         HOLD,
       ],
+      motion: stillHold(merge(SIDE_PLANK, ON_HAND), VIEW, { tint: 'L' }),
     },
     {
       name: 'Side Plank Hip Dip',
@@ -112,6 +148,15 @@ export const family: FamilySource = {
         'Lower your hips until they almost touch the floor, then lift them again.',
         'Finish your reps, then switch sides.',
       ],
+      motion: reps(
+        merge(SIDE_PLANK, TOP_HAND_ON_HIP),
+        [
+          { legL: { hipOut: 0 }, legR: { hipOut: -8 }, side: 3 },
+          { legL: { hipOut: -19 }, legR: { hipOut: 11 }, side: -15 },
+        ],
+        VIEW,
+        { tint: 'L', seconds: 2.4 },
+      ),
     },
     {
       name: 'Star Side Plank',
@@ -122,6 +167,12 @@ export const family: FamilySource = {
       secondaryMuscles: ['abs', 'sideDelts'],
       loads: ['shoulder', 'hip'],
       steps: [SET_UP, LIFT, 'Raise your top leg and reach your top arm to the ceiling.', HOLD],
+      motion: easedHold(
+        SIDE_PLANK,
+        [{ armR: { raise: 20 } }, { legR: { hipOut: 34 }, armR: { raise: 104 } }],
+        VIEW,
+        { seconds: 4.4, tint: { obliques: 'L', sideDelts: 'L' } },
+      ),
     },
   ],
 };

@@ -6,9 +6,29 @@ import {
   NECK_STRAINS,
 } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { handsAround, LOW_BACK_DOWN, reps } from '../../motions/floorWork';
+import { ARMS_CROSSED, type Key, merge, type Motion, SUPINE, SUPINE_KNEES_BENT } from '../../poses';
 
 const RISE = 'Curl your head, shoulders and then your lower back off the floor until you are sitting up.';
 const LOWER = 'Roll back down slowly.';
+
+const CURLING = merge(LOW_BACK_DOWN, { bend: 14, curl: 34, neck: 18 });
+const SITTING: Key = { pitch: -32, y: 8.2, bend: 24, curl: 12, neck: 4 };
+const sitUp = (start: Key, settings: Partial<Motion> = {}): Motion =>
+  reps(
+    merge(SUPINE_KNEES_BENT, { legs: { at: [13, 0, 62] } }, start),
+    [LOW_BACK_DOWN, CURLING, SITTING],
+    [76, 20],
+    { times: [0, 0.35, 1], seconds: 3.2, ...settings },
+  );
+/** The arms start overhead and lead the way up. */
+const reachUp = (legs: Key, top: Key, seconds: number, view: Motion['view']): Motion =>
+  reps(
+    merge(SUPINE, legs, { arms: { hand: 'open', raise: 172, plane: 5, elbow: 6, turn: 40 } }),
+    [LOW_BACK_DOWN, merge(CURLING, { arms: { raise: 80 } }), merge(SITTING, top)],
+    view,
+    { times: [0, 0.45, 1], seconds, tempo: 'even' },
+  );
 
 export const family: FamilySource = {
   name: 'Sit-up',
@@ -55,6 +75,7 @@ export const family: FamilySource = {
       steps: [LIE_KNEES_BENT, 'Cross your arms over your chest.', RISE, LOWER],
       easier: ['Crunch'],
       harder: ['Dumbbell Sit-Up', 'V-Up'],
+      motion: sitUp(ARMS_CROSSED),
     },
     {
       name: 'Butterfly Sit-Up',
@@ -66,6 +87,12 @@ export const family: FamilySource = {
         'Sit up and reach toward your feet.',
         LOWER,
       ],
+      motion: reachUp(
+        { legs: { ankle: [8, 6, 48], pole: [1, 0.45, 0], point: 10 } },
+        { pitch: -16, bend: 30, arms: { raise: 82, plane: -10 } },
+        3.4,
+        [48, 28],
+      ),
     },
     {
       name: 'Dumbbell Sit-Up',
@@ -73,6 +100,10 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: [LIE_KNEES_BENT, 'Hold one dumbbell against your chest with both hands.', RISE, LOWER],
+      motion: sitUp(
+        merge({ arms: { pole: [0.6, -1, 0.1], hand: 'relaxed', turn: 0 } }, handsAround([0, 4, 8], 15)),
+        { props: [{ kind: 'oneDumbbell', grip: 'ends' }] },
+      ),
     },
     {
       name: 'Pilates Roll-Up',
@@ -85,6 +116,12 @@ export const family: FamilySource = {
         'Reach toward your toes.',
         LOWER,
       ],
+      motion: reachUp(
+        { legs: { at: [11, 0.6, 102] } },
+        { pitch: -4, bend: 40, curl: 18, arms: { raise: 135 } },
+        5,
+        [76, 20],
+      ),
     },
   ],
 };

@@ -1,7 +1,12 @@
 import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
+import { HANDS_BEHIND_HEAD, type Key, merge, ON_CHAIR } from '../../poses';
 
 const HANDS = 'Rest your fingertips behind your head with your elbows wide.';
+
+const KNEE_UP = merge(OVER_RIGHT_FOOT, { pitch: -4, legL: { hip: 104, knee: 108, point: 25 } });
+const ACROSS: Key = { bend: 26, curl: 14, twist: 42, side: -8 };
 
 export const family: FamilySource = {
   name: 'Upright crunch',
@@ -49,6 +54,12 @@ export const family: FamilySource = {
         'Lift one knee and turn the opposite elbow toward it.',
         'Stand tall again and alternate sides.',
       ],
+      motion: alternating(
+        merge(FEET_CLOSE, HANDS_BEHIND_HEAD),
+        [{}, merge(KNEE_UP, ACROSS, { legL: { hipOut: -8 } })],
+        [-18, 6],
+        { seconds: 4 },
+      ),
     },
     {
       name: 'Standing Side Crunch',
@@ -60,6 +71,12 @@ export const family: FamilySource = {
         'Lift one knee out to the side and bend that elbow down toward it.',
         'Stand tall again and alternate sides.',
       ],
+      motion: alternating(
+        merge(FEET_CLOSE, HANDS_BEHIND_HEAD),
+        [{}, merge(KNEE_UP, { side: 36, roll: -6, legL: { hip: 105, hipOut: 52, roll: -8 } })],
+        [8, 6],
+        { seconds: 4 },
+      ),
     },
     {
       name: 'Standing Knee Crunch',
@@ -70,6 +87,12 @@ export const family: FamilySource = {
         'Lift one knee as you pull your elbows down beside it and curl your ribs toward it.',
         'Reach tall again and alternate legs.',
       ],
+      motion: alternating(
+        merge(FEET_CLOSE, { arms: { hand: 'fist', raise: 165, plane: 15, elbow: 15, turn: 0 } }),
+        [{}, merge(KNEE_UP, { bend: 20, curl: 18, arms: { raise: 42, elbow: 115 } })],
+        [42, 6],
+        { seconds: 4 },
+      ),
     },
     {
       name: 'Chair Bicycle Crunch',
@@ -82,6 +105,12 @@ export const family: FamilySource = {
         'Lift one knee and turn the opposite elbow toward it.',
         'Sit tall again and alternate sides.',
       ],
+      motion: alternating(
+        merge(ON_CHAIR, HANDS_BEHIND_HEAD),
+        [{}, merge(ACROSS, { pitch: -8, legL: { hip: 112, knee: 108, hipOut: -5, point: 20 } })],
+        [-22, 8],
+        { seconds: 4, props: [{ kind: 'chair' }] },
+      ),
     },
   ],
 };

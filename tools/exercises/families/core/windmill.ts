@@ -1,8 +1,22 @@
 import { FINISH_THEN_SWITCH } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { type Key } from '../../poses';
 
 const HINGE =
   'Push your hips toward the loaded side and slide your free hand down the other leg, watching the weight.';
+
+const STANCE: Key = {
+  y: 93,
+  z: -8,
+  yaw: -20,
+  legL: { at: [26, 0, -14], out: -25 },
+  legR: { at: [22, 0, 0], out: 50 },
+  hold: { kneeL: 6 },
+  free: ['y'],
+  armL: { hand: 'fist', axes: 'world', raise: 178, plane: 90, roll: 70, elbow: 3, turn: 20 },
+  armR: { hand: 'open', axes: 'world', raise: 10, plane: 20, turn: -40 },
+};
 
 export const family: FamilySource = {
   name: 'Windmill',
@@ -55,6 +69,15 @@ export const family: FamilySource = {
         HINGE,
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        STANCE,
+        [
+          { twist: 14, neck: -10 },
+          { x: 12, z: -24, yaw: -58, pitch: 72, spin: 18, twist: 58, neckTurn: 55, armR: { raise: 2 } },
+        ],
+        [10, 8],
+        { seconds: 4, tint: { frontDelts: 'L' }, props: [{ kind: 'kettlebell', sides: 'L' }] },
+      ),
     },
   ],
 };

@@ -1,8 +1,18 @@
 import { LIE_TABLETOP, MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { alternating, ARMS_WIDE, LEGS_UP, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
+import { type Key, merge, type Motion } from '../../poses';
 
 const SWEEP = 'Lower your legs to one side, stopping before the opposite shoulder lifts.';
 const RETURN = 'Pull them back to the middle and alternate sides.';
+
+const sweep = (legs: Key, angle: number): Motion =>
+  alternating(
+    merge(legs, ARMS_WIDE, SHOULDERS_DOWN, { legs: { hipOut: -4 } }),
+    [{}, { y: 15, spin: angle, twist: -angle }],
+    [30, 42],
+    { seconds: 5.2 },
+  );
 
 export const family: FamilySource = {
   name: 'Windshield wiper',
@@ -46,11 +56,13 @@ export const family: FamilySource = {
         SWEEP,
         RETURN,
       ],
+      motion: sweep(LEGS_UP, 58),
     },
     {
       name: 'Bent-Knee Windshield Wiper',
       aliases: ['knee drop', 'tabletop twist'],
       steps: [LIE_TABLETOP, 'Spread your arms out wide.', SWEEP, RETURN],
+      motion: sweep(TABLETOP, 54),
     },
   ],
 };

@@ -1,5 +1,31 @@
 import { FINISH_THEN_SWITCH, MOMENTUM } from '../../advice/core';
 import type { FamilySource } from '../../family';
+import { handsAround, reps } from '../../motions/floorWork';
+import { type Key, merge, type Motion, type Triple } from '../../poses';
+
+const WIDE: Key = {
+  y: 93,
+  z: -6,
+  legs: { at: [26, 0, 0], out: 12 },
+  arms: { hand: 'fist', pole: [1, -0.8, -0.3], turn: 0 },
+};
+const LOW: Triple = [0, -32, 24];
+const LEVEL: Triple = [0, 2, 43];
+const HIGH: Triple = [0, 46, 30];
+/** Turned to the left (1) or right (-1), with the trailing foot pivoting. */
+const turned = (side: number): Key => ({
+  x: 4 * side,
+  yaw: 26 * side,
+  twist: 34 * side,
+  [side > 0 ? 'legR' : 'legL']: { heel: 22, kneeOut: -28 },
+});
+const DIPPED: Key = { y: 85, z: -15, pitch: 20, bend: 6 };
+const chopKeys = (gap: number): Key[] => [
+  merge(turned(-1), DIPPED, handsAround(LOW, gap)),
+  merge({ y: 91, z: -9, pitch: 6 }, handsAround(LEVEL, gap)),
+  merge(turned(1), handsAround(HIGH, gap)),
+];
+const bandFrom = (anchor: Triple): Partial<Motion> => ({ props: [{ kind: 'band', anchor, to: ['hands'] }] });
 
 export const family: FamilySource = {
   name: 'Woodchop',
@@ -50,6 +76,7 @@ export const family: FamilySource = {
         'Stand and sweep it up across your body to above the opposite shoulder.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(WIDE, chopKeys(14), [6, 6], { props: [{ kind: 'oneDumbbell', grip: 'ends' }] }),
     },
     {
       name: 'Standing Woodchop',
@@ -61,6 +88,7 @@ export const family: FamilySource = {
         'Stand and sweep your hands up across your body to above the opposite shoulder.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(WIDE, chopKeys(3.5), [6, 6], { tempo: 'even', seconds: 2.4 }),
     },
     {
       name: 'Band Woodchop',
@@ -71,6 +99,10 @@ export const family: FamilySource = {
         'Pull it down across your body to the far hip, turning as you go.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(WIDE, chopKeys(3.5).reverse(), [0, 6], {
+        ...bandFrom([100, 205, 95]),
+        tempo: 'liftFirst',
+      }),
     },
     {
       name: 'Band Reverse Woodchop',
@@ -82,6 +114,7 @@ export const family: FamilySource = {
         'Pull it up across your body to above the far shoulder, turning as you go.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(WIDE, chopKeys(3.5), [0, 6], bandFrom([-100, 18, 95])),
     },
     {
       name: 'Band Trunk Rotation',
@@ -92,6 +125,12 @@ export const family: FamilySource = {
         'Turn away from the anchor, keeping your hands at chest height.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        merge(WIDE, handsAround(LEVEL)),
+        [{ yaw: -14, twist: -30 }, turned(1)],
+        [6, 14],
+        bandFrom([-110, 134, 85]),
+      ),
     },
   ],
 };

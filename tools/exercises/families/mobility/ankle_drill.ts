@@ -1,6 +1,16 @@
 import { FINISH_THEN_SWITCH } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { circleKeys, palmOnWall, reps } from '../../motions/floorWork';
+import { HANDS_ON_THIGHS, type Key, merge, type Motion, ON_CHAIR } from '../../poses';
+
+const FOOT_UP = merge(ON_CHAIR, HANDS_ON_THIGHS, { legL: { hip: 94, knee: 36 } });
+const SETTINGS: Partial<Motion> = { tint: 'L', props: [{ kind: 'chair' }] };
+const AT_WALL: Key = {
+  legL: { at: [12, 0, 24], out: 0 },
+  legR: { at: [12, 0, -20], heel: 8 },
+  arms: palmOnWall([25, 132, 49]),
+};
 
 export const family: FamilySource = {
   name: 'Ankle mobility drill',
@@ -39,6 +49,15 @@ export const family: FamilySource = {
         'Draw slow circles with your toes, keeping your leg still.',
         'Go both ways, then switch feet.',
       ],
+      motion: {
+        ...SETTINGS,
+        base: FOOT_UP,
+        keys: circleKeys((cosine, sine) => ({
+          legL: { roll: 16 * sine, sole: [0.45 * sine, -0.7 + 0.42 * cosine, 0.7 + 0.36 * cosine] },
+        })),
+        seconds: 2,
+        view: [52, 14],
+      },
     },
     {
       name: 'Chair Ankle Pump',
@@ -48,6 +67,11 @@ export const family: FamilySource = {
         'Point your toes away, then pull them toward your shin.',
         'Finish your reps, then switch feet.',
       ],
+      motion: reps(FOOT_UP, [{ legL: { point: -20 } }, { legL: { point: 52 } }], [76, 8], {
+        ...SETTINGS,
+        tempo: 'even',
+        seconds: 2,
+      }),
     },
     {
       name: 'Knee-to-Wall Ankle Rock',
@@ -60,6 +84,15 @@ export const family: FamilySource = {
         'Glide your front knee toward the wall, keeping that heel down.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        AT_WALL,
+        [
+          { y: 91, z: -8, pitch: 4 },
+          { y: 76, z: 16, pitch: 2, legR: { heel: 28 } },
+        ],
+        [96, 6],
+        { tempo: 'even', seconds: 2.4, tint: 'L', props: [{ kind: 'wall', z: 49 }] },
+      ),
     },
   ],
 };

@@ -1,6 +1,8 @@
 import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { circleKeys } from '../../motions/floorWork';
+import { merge, ON_CHAIR } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Arm circle',
@@ -37,6 +39,12 @@ export const family: FamilySource = {
         'Draw circles about the size of a dinner plate.',
         'Reverse direction halfway through.',
       ],
+      motion: {
+        base: { arms: { hand: 'open', elbow: 4, turn: 10 } },
+        keys: circleKeys((cosine, sine) => ({ arms: { raise: 88 + 14 * sine, plane: 86 - 14 * cosine } })),
+        seconds: 1.1,
+        view: [34, 8],
+      },
     },
     {
       name: 'Big Arm Circle',
@@ -47,6 +55,18 @@ export const family: FamilySource = {
         'Sweep both straight arms forward, overhead, out and down in the biggest circle that is comfortable.',
         'Reverse direction halfway through.',
       ],
+      motion: {
+        base: { arms: { hand: 'open', elbow: 6 } },
+        keys: [
+          { arms: { raise: 16, plane: 65 } },
+          { arms: { raise: 90, plane: 12 } },
+          { arms: { raise: 166, plane: 45, roll: 40 } },
+          { arms: { raise: 95, plane: 110, roll: 55 } },
+        ],
+        seconds: 2.4,
+        dynamic: true,
+        view: [40, 6],
+      },
     },
     {
       name: 'Shoulder Roll',
@@ -58,6 +78,12 @@ export const family: FamilySource = {
         'Roll your shoulders forward, up, back and down.',
         'Reverse direction halfway through.',
       ],
+      motion: {
+        keys: circleKeys((cosine, sine) => ({ shrug: 11 + 15 * sine, protract: 17 * cosine })),
+        seconds: 2.2,
+        view: [128, 8],
+        peak: 2,
+      },
     },
     {
       name: 'Chair Elbow Circle',
@@ -68,6 +94,16 @@ export const family: FamilySource = {
         'Rest your fingertips on your shoulders.',
         'Draw big circles with your elbows, reversing halfway through.',
       ],
+      motion: {
+        base: merge(ON_CHAIR, { arms: { elbow: 142, wrist: -45, turn: -70 } }),
+        keys: circleKeys((cosine, sine) => ({
+          arms: { raise: 80 + 46 * sine, plane: 55 - 44 * cosine, roll: 48 - 38 * cosine },
+        })),
+        seconds: 2.6,
+        view: [28, 8],
+        props: [{ kind: 'chair' }],
+        peak: 3,
+      },
     },
   ],
 };

@@ -1,6 +1,17 @@
 import { STAND_TALL } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED, RIBS_FLARE, SHOULDERS_CREEP_UP } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { alternating, reps } from '../../motions/floorWork';
+import { type Arm } from '../../poses';
+
+/** The places that an arm passes from behind the hip to overhead. */
+const SWING: Partial<Arm>[] = [
+  { raise: 42, plane: 166 },
+  { raise: 16, plane: 55 },
+  { raise: 65, plane: 10 },
+  { raise: 120, plane: 8 },
+  { raise: 170, plane: 8 },
+];
 
 export const family: FamilySource = {
   name: 'Arm swing',
@@ -29,6 +40,20 @@ export const family: FamilySource = {
         'Swing them across your chest, one above the other.',
         'Swing them open again and change the top arm each time.',
       ],
+      motion: alternating(
+        {},
+        [
+          { protract: -10, arms: { raise: 80, plane: 106, roll: 15 } },
+          {
+            protract: 12,
+            arms: { plane: -28, elbow: 48, roll: -95 },
+            armL: { raise: 96 },
+            armR: { raise: 64 },
+          },
+        ],
+        [16, 12],
+        { seconds: 3, dynamic: true },
+      ),
     },
     {
       name: 'Vertical Arm Swing',
@@ -41,6 +66,12 @@ export const family: FamilySource = {
         'Swing one straight arm overhead as the other swings down and behind you.',
         'Keep swapping in an easy rhythm.',
       ],
+      motion: reps(
+        {},
+        SWING.map((armL, index) => ({ armL, armR: SWING[SWING.length - 1 - index] })),
+        [58, 6],
+        { seconds: 2, dynamic: true },
+      ),
     },
   ],
 };

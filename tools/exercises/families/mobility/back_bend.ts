@@ -1,5 +1,17 @@
 import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, FOREARMS_DOWN, stillHold } from '../../motions/floorWork';
+import { type Key, merge, PRONE } from '../../poses';
+
+const HIPS_DOWN = merge(PRONE, {
+  hold: { 'lap.y': 2.2 },
+  free: ['y'],
+  legs: { axes: 'world', hip: -82, knee: 9 },
+});
+const HANDS_ON_BACK: Key = {
+  y: 95.5,
+  arms: { hand: 'open', from: 'sacrum', to: [12, 2, -1], pole: [0.6, 0, -1], turn: -20, wrist: 25 },
+};
 
 export const family: FamilySource = {
   name: 'Gentle back bend',
@@ -41,6 +53,14 @@ export const family: FamilySource = {
         'Press your chest up, keeping your hips on the floor and your elbows soft.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        merge(HIPS_DOWN, { arms: { hand: 'flat', to: [27, 0, 44], pole: [0.35, -1, -0.9] } }),
+        [
+          { pitch: 86, bend: -12 },
+          { pitch: 66, bend: -46, neck: 2, shrug: -4 },
+        ],
+        [58, 6],
+      ),
     },
     {
       name: 'Sphinx Pose',
@@ -50,6 +70,10 @@ export const family: FamilySource = {
         'Press into your forearms and lift your chest, keeping your hips down.',
         HOLD_AND_RELEASE,
       ],
+      motion: stillHold(
+        merge(HIPS_DOWN, FOREARMS_DOWN, { pitch: 84, bend: -30, neck: -22, free: ['bend'] }),
+        [76, 4],
+      ),
     },
     {
       name: 'Standing Back Bend',
@@ -60,6 +84,7 @@ export const family: FamilySource = {
         'Lift your chest and lean back gently over your hands.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(HANDS_ON_BACK, [{}, { z: 5, pitch: -8, bend: -24, neck: 4, protract: -10 }], [68, 6]),
     },
   ],
 };

@@ -1,5 +1,22 @@
 import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, palmOnWall } from '../../motions/floorWork';
+import { FLOOR_SEATED, type Key, merge } from '../../poses';
+
+const stepBack = (back: number, front: number, wall: number): Key => ({
+  legL: { at: [12, 0, back], out: 0 },
+  legR: { at: [12, 0, front] },
+  arms: palmOnWall([23, 136, wall]),
+});
+const HOLDING_STRAP = merge(FLOOR_SEATED, {
+  legL: { axes: 'world', hip: 90.5, knee: 3 },
+  arms: { hand: 'fist', from: 'world', pole: [0.4, -0.5, -1], turn: 0 },
+});
+const pulled = (point: number, z: number): Key => ({
+  legL: { point },
+  armL: { to: [20, 28, z] },
+  armR: { to: [0, 28, z] },
+});
 
 export const family: FamilySource = {
   name: 'Calf stretch',
@@ -41,6 +58,15 @@ export const family: FamilySource = {
         'Keep that leg straight and its heel down as you bend the front knee.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(stepBack(-40, 28, 66), { y: 88, hold: { kneeL: 4 }, free: ['y'] }),
+        [
+          { z: -9, pitch: 16 },
+          { z: 4, pitch: 22, neck: -10 },
+        ],
+        [100, 6],
+        { tint: 'L', props: [{ kind: 'wall', z: 66 }] },
+      ),
     },
     {
       name: 'Wall Soleus Stretch',
@@ -51,6 +77,15 @@ export const family: FamilySource = {
         'Bend both knees, keeping the back heel down.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        stepBack(-16, 18, 52),
+        [
+          { y: 93, z: -6, pitch: 6 },
+          { y: 81, z: -8, pitch: 10 },
+        ],
+        [100, 6],
+        { tint: 'L', props: [{ kind: 'wall', z: 52 }] },
+      ),
     },
     {
       name: 'Strap Calf Stretch',
@@ -62,6 +97,20 @@ export const family: FamilySource = {
         'Sit tall and pull your toes toward you.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(HOLDING_STRAP, [pulled(30, 46), pulled(-18, 34)], [84, 12], {
+        tint: 'L',
+        props: [
+          {
+            kind: 'strap',
+            through: [
+              'gripL',
+              { at: 'ballL', offset: [6, 0, 3] },
+              { at: 'ballL', offset: [-6, 0, 3] },
+              'gripR',
+            ],
+          },
+        ],
+      }),
     },
   ],
 };

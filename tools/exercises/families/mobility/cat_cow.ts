@@ -1,9 +1,16 @@
 import { ON_ALL_FOURS } from '../../advice/core';
 import { RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { ALL_FOURS, HANDS_ON_THIGHS, type Key, merge, type Motion, ON_CHAIR } from '../../poses';
 
 const CAT = 'Breathe out, tuck your tailbone and round your back, letting your head follow.';
 const COW = 'Breathe in, lift your chest and let your back arch gently.';
+
+const SETTINGS: Partial<Motion> = { tempo: 'even', seconds: 4.4 };
+const HANDS_ABOVE_KNEES: Key = {
+  arms: { hand: 'open', from: 'knee', to: [2, 12, 1], pole: [1, -0.3, -0.6], turn: 70, wrist: 25 },
+};
 
 export const family: FamilySource = {
   name: 'Cat-cow',
@@ -41,17 +48,44 @@ export const family: FamilySource = {
       loads: ['wrist'],
       traits: ['kneels'],
       steps: [ON_ALL_FOURS, CAT, COW],
+      motion: reps(
+        merge(ALL_FOURS, { arms: { to: [21, 0, 27] } }),
+        [
+          { pitch: 110, bend: -48, neck: -30, protract: -4 },
+          { pitch: 55, bend: 50, neck: 35, protract: 12 },
+        ],
+        [84, 24],
+        SETTINGS,
+      ),
     },
     {
       name: 'Chair Cat-Cow',
       aliases: ['seated cat-cow'],
       position: 'seated',
       steps: ['Sit near the front of a sturdy chair with your hands on your thighs.', CAT, COW],
+      motion: reps(
+        merge(ON_CHAIR, HANDS_ON_THIGHS, { z: 12, legs: { at: [15, 0, 60] } }),
+        [
+          { pitch: 18, bend: -30, neck: -4, protract: -10 },
+          { pitch: -20, bend: 42, curl: 10, neck: 26, protract: 12 },
+        ],
+        [104, 10],
+        { ...SETTINGS, props: [{ kind: 'chair' }] },
+      ),
     },
     {
       name: 'Standing Cat-Cow',
       position: 'standing',
       steps: ['Stand with your knees bent and lean forward with your hands on your thighs.', CAT, COW],
+      motion: reps(
+        merge(HANDS_ABOVE_KNEES, { y: 83, z: -24, legs: { at: [16, 0, 0] } }),
+        [
+          { pitch: 74, bend: -40, neck: -22, protract: -6 },
+          { pitch: 26, bend: 50, neck: 30, protract: 12 },
+        ],
+        [104, 14],
+        SETTINGS,
+      ),
     },
   ],
 };

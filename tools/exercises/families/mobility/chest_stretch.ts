@@ -8,6 +8,8 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, palmOnSideWall } from '../../motions/floorWork';
+import { merge, ON_CHAIR } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Chest stretch',
@@ -37,15 +39,28 @@ export const family: FamilySource = {
   },
   variants: [
     {
-      name: 'Wall Chest Stretch',
-      aliases: ['chest stretch', 'pec stretch', 'doorway stretch'],
+      name: 'Doorway Chest Stretch',
+      aliases: ['chest stretch', 'pec stretch', 'doorway stretch', 'wall chest stretch'],
       staple: 3,
       isOneSided: true,
       steps: [
-        'Stand beside a wall or door frame and put your forearm on it, with your elbow at shoulder height.',
-        'Turn your chest away from that arm.',
+        'Stand in a doorway and put one forearm on the frame, with your elbow at shoulder height.',
+        'Ease forward and turn your chest away from that arm.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        {
+          y: 92,
+          legL: { at: [5, 0, -18] },
+          legR: { at: [19, 0, 24] },
+          armL: { hand: 'open', axes: 'world', raise: 86, plane: 108, roll: 106, elbow: 88, turn: 50 },
+          hold: { 'elbowL.x': 37.6, 'elbowL.z': 0 },
+          free: ['x', 'z'],
+        },
+        [{ armL: { plane: 92, roll: 90 } }, { pitch: 3, yaw: -6, twist: -14, neckTurn: -14 }],
+        [-12, 6],
+        { tint: 'L', props: [{ kind: 'doorFrame' }] },
+      ),
     },
     {
       name: 'Standing Chest Opener',
@@ -56,6 +71,11 @@ export const family: FamilySource = {
         'Straighten your arms, squeeze your shoulder blades and lift your hands a little.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        { arms: { hand: 'fist', from: 'sacrum', pole: [1, 0, -0.7], turn: 10 } },
+        [{ arms: { to: [3.5, -10, -9] } }, { protract: -16, curl: -12, arms: { to: [3.5, 0, -34] } }],
+        [64, 6],
+      ),
     },
     {
       name: 'Chair Chest Stretch',
@@ -68,6 +88,15 @@ export const family: FamilySource = {
         'Lift your chest.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        merge(ON_CHAIR, { arms: { hand: 'open' } }),
+        [
+          { arms: { raise: 30, plane: 60 } },
+          { protract: -16, curl: -12, arms: { raise: 66, plane: 120, roll: 70, elbow: 6, turn: -30 } },
+        ],
+        [28, 10],
+        { props: [{ kind: 'chair' }] },
+      ),
     },
     {
       name: 'Wall Biceps Stretch',
@@ -80,6 +109,17 @@ export const family: FamilySource = {
         'Turn your chest away from the wall.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        {
+          y: 96,
+          armL: { ...palmOnSideWall([66, 132, -40]), fingers: [0, 0.2, -1], pole: [0, -1, 0] },
+          hold: { elbowL: 8 },
+          free: ['z'],
+        },
+        [{ twist: 14 }, { twist: -18, neckTurn: -25 }],
+        [-2, 20],
+        { tint: 'L', props: [{ kind: 'wall', x: 66, centre: -50, width: 60 }] },
+      ),
     },
   ],
 };

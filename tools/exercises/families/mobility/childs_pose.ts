@@ -1,6 +1,15 @@
 import { ON_ALL_FOURS } from '../../advice/core';
 import { HOLD_TIME, KNEELING_HURTS } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key, KNEE_HEIGHT, TOES_POINTED } from '../../poses';
+
+const KNEELING_LONG: Key = {
+  legs: { ...TOES_POINTED, at: [8, 0, -75], kneeOut: 14 },
+  hold: { 'kneeL.y': KNEE_HEIGHT, elbowL: 14 },
+  free: ['y', 'z', 'pitch'],
+  arms: { hand: 'flat', to: [20, 0, 64.5], pole: [1, 0, -0.3] },
+};
 
 export const family: FamilySource = {
   name: "Child's pose",
@@ -43,6 +52,14 @@ export const family: FamilySource = {
         'Sit your hips back toward your heels and lower your forehead, with your arms long.',
         'Rest there, then come up slowly.',
       ],
+      motion: easedHold(
+        KNEELING_LONG,
+        [
+          { y: 47, z: -8, pitch: 78, bend: 6, hold: { kneeL: 92 } },
+          { y: 28, z: -46, pitch: 72, bend: 40, neck: 8, shrug: 10, hold: { kneeL: 152 } },
+        ],
+        [80, 20],
+      ),
     },
   ],
 };

@@ -1,4 +1,24 @@
 import type { FamilySource } from '../../family';
+import { easedHold, reps } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
+
+const STANCE: Key = {
+  free: ['y', 'z'],
+  hold: { kneeL: 8, 'com.z': -1 },
+  legs: { at: [25, 0, 0], out: 28, kneeOut: 4 },
+};
+const BOTTOM: Key = { y: 34, z: -22, pitch: 20, bend: 14, neck: -22, hold: { kneeL: 144, 'com.z': -2 } };
+const PALMS_TOGETHER: Key = {
+  arms: {
+    hand: 'flat',
+    from: 'sternum',
+    to: [0.3, 16, 25],
+    palm: [-1, 0, 0],
+    fingers: [0, 1, 0.5],
+    handAxes: 'chest',
+    pole: [0.45, -1, 0.3],
+  },
+};
 
 export const family: FamilySource = {
   name: 'Deep squat stretch',
@@ -47,6 +67,7 @@ export const family: FamilySource = {
         'Sink as low as you can with your heels down and bring your hands together.',
         'Hold with your elbows inside your knees, then stand slowly.',
       ],
+      motion: easedHold(merge(STANCE, PALMS_TOGETHER), [{}, BOTTOM], [30, 8], { seconds: 5.6 }),
     },
     {
       name: 'Squat to Stand',
@@ -61,6 +82,16 @@ export const family: FamilySource = {
         'Keeping your hands low, pull your hips down into a deep squat and lift your chest.',
         'Raise your hips again, then stand and repeat.',
       ],
+      motion: reps(
+        merge(STANCE, { arms: { axes: 'world', raise: 12, plane: 20 } }),
+        [
+          {},
+          { y: 88, z: -20, pitch: 80, bend: 36, arms: { raise: -6, plane: 20 }, hold: { kneeL: 32 } },
+          merge(BOTTOM, { pitch: 26, arms: { raise: 22, plane: -14 }, hold: { kneeL: 138 } }),
+        ],
+        [52, 8],
+        { tempo: 'even', seconds: 5.6 },
+      ),
     },
   ],
 };

@@ -1,4 +1,17 @@
 import type { FamilySource } from '../../family';
+import { easedHold, reps } from '../../motions/floorWork';
+import { HIGH_PLANK, type Key, merge } from '../../poses';
+
+const PLANK = merge(HIGH_PLANK, { arms: { pole: [0.6, -1, 0.5] } });
+const DOG: Key = {
+  y: 84,
+  z: -42,
+  pitch: 140,
+  bend: -6,
+  neck: 0,
+  legs: { heel: 14 },
+  hold: { sag: undefined, raiseL: 172 },
+};
 
 export const family: FamilySource = {
   name: 'Downward dog',
@@ -41,10 +54,11 @@ export const family: FamilySource = {
       aliases: ['downward-facing dog', 'down dog'],
       staple: 3,
       steps: [
-        'Start in a high plank with your hands shoulder-width apart.',
-        'Push your hips up and back until your arms and back make one line.',
-        'Let your heels sink toward the floor and hold.',
+        'Start on all fours with your hands a little ahead of your shoulders and your toes tucked.',
+        'Lift your knees and push your hips up and back until your arms and back make one line.',
+        'Straighten your legs as far as is comfortable, let your heels sink and hold.',
       ],
+      motion: easedHold(merge(PLANK, DOG), [{ legs: { heel: 40 }, hold: { kneeL: 52 } }, {}], [98, 8]),
     },
     {
       name: 'Plank to Downward Dog',
@@ -57,6 +71,7 @@ export const family: FamilySource = {
         'Push your hips up and back and let your heels sink.',
         'Glide forward to the plank again and repeat.',
       ],
+      motion: reps(PLANK, [{}, DOG], [98, 8], { tempo: 'even', seconds: 3.6 }),
     },
   ],
 };

@@ -1,6 +1,26 @@
 import { STAND_TALL } from '../../advice/core';
 import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { FLOOR_SEATED, type Key, merge } from '../../poses';
+
+const HANGING_ARMS: Key = {
+  free: ['y', 'z'],
+  hold: { kneeL: 12, 'com.z': -1 },
+  arms: { axes: 'world', raise: 10, plane: 25 },
+};
+const folded = (pitch: number, bend: number, handHeight: number): Key => ({
+  z: -18,
+  pitch,
+  bend,
+  neck: 14,
+  arms: { raise: -10, plane: 0 },
+  hold: { 'gripL.y': handHeight },
+  free: ['pitch'],
+});
+const ALONG_LEGS = merge(FLOOR_SEATED, {
+  arms: { hand: 'open', from: 'shin', pole: [1, -0.3, -0.3], turn: 40 },
+});
 
 export const family: FamilySource = {
   name: 'Forward fold',
@@ -37,6 +57,7 @@ export const family: FamilySource = {
       name: 'Standing Forward Fold',
       aliases: ['forward fold', 'toe touch', 'standing toe touch', 'forward bend'],
       steps: [STAND_TALL, 'Fold forward and let your head and arms hang toward your feet.', HOLD_AND_RELEASE],
+      motion: easedHold(HANGING_ARMS, [{}, folded(86, 42, 13)], [100, 6], { seconds: 6 }),
     },
     {
       name: 'Seated Forward Fold',
@@ -47,6 +68,14 @@ export const family: FamilySource = {
         'Fold forward and reach toward your feet.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        ALONG_LEGS,
+        [
+          { arms: { to: [7, 12, -28] } },
+          { pitch: 18, bend: 42, neck: 6, protract: 10, arms: { to: [7, 8, 24] } },
+        ],
+        [96, 20],
+      ),
     },
     {
       name: 'Wide-Leg Forward Fold',
@@ -58,6 +87,12 @@ export const family: FamilySource = {
         'Fold forward and reach your hands toward the floor.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        merge(HANGING_ARMS, { y: 86, legs: { at: [52, 0, 0], out: 2 } }),
+        [{}, folded(88, 22, 11)],
+        [128, 10],
+        { seconds: 6 },
+      ),
     },
   ],
 };

@@ -6,6 +6,35 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, FOREARMS_DOWN, stillHold } from '../../motions/floorWork';
+import { HANDS_ON_HIPS, type Key, merge } from '../../poses';
+
+const SOLES_TOGETHER: Key = {
+  y: 8.6,
+  z: 0,
+  legs: { ankle: [8, 6.5, 30], point: 12 },
+  arms: { from: 'ankle', to: [2, 7, 2], pole: [1, -0.3, 0.25], turn: 50 },
+};
+const STRADDLE: Key = {
+  y: 8.6,
+  z: 0,
+  pitch: 30,
+  bend: 16,
+  neck: -8,
+  legs: { axes: 'world', hip: 91, hipOut: 46, knee: 3, point: 5 },
+  arms: { hand: 'flat', to: [17, 0, 70], pole: [1, -0.5, 0] },
+  hold: { elbowL: 14 },
+  free: ['arms.to.2'],
+};
+const FROG = merge(FOREARMS_DOWN, {
+  y: 33,
+  z: 0,
+  pitch: 94,
+  neck: -8,
+  legs: { axes: 'world', hip: 10, hipOut: 52, knee: 110, point: 45 },
+  hold: { 'kneeL.y': 6 },
+  free: ['y', 'pitch'],
+});
 
 export const family: FamilySource = {
   name: 'Inner thigh stretch',
@@ -46,6 +75,14 @@ export const family: FamilySource = {
         'Hold your ankles, sit tall and lean forward a little.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        SOLES_TOGETHER,
+        [
+          { bend: 8, legs: { pole: [1, 0.6, 0] } },
+          { pitch: 14, bend: 6, legs: { pole: [1, 0.25, 0] } },
+        ],
+        [22, 20],
+      ),
     },
     {
       name: 'Standing Inner Thigh Stretch',
@@ -59,6 +96,12 @@ export const family: FamilySource = {
         'Bend one knee and shift your hips that way, keeping the other leg straight and both feet flat.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(HANDS_ON_HIPS, { legs: { at: [48, 0, 0], out: 16 }, hold: { kneeL: 6 }, free: ['y'] }),
+        [{ y: 88 }, { x: -24, y: 72, z: -18, pitch: 24, neck: -12 }],
+        [-8, 6],
+        { tint: 'L' },
+      ),
     },
     {
       name: 'Seated Straddle Stretch',
@@ -70,6 +113,7 @@ export const family: FamilySource = {
         'Walk your hands forward and lean from your hips.',
         HOLD_AND_RELEASE,
       ],
+      motion: stillHold(STRADDLE, [30, 20]),
     },
     {
       name: 'Frog Stretch',
@@ -83,6 +127,7 @@ export const family: FamilySource = {
         'Ease your hips back.',
         HOLD_AND_RELEASE,
       ],
+      motion: stillHold(FROG, [142, 24]),
     },
   ],
 };

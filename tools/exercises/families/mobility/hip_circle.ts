@@ -1,6 +1,18 @@
 import { ON_ALL_FOURS } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { circleKeys, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
+import { ALL_FOURS, HANDS_ON_HIPS, type Key, merge } from '../../poses';
+
+const WIDE = merge(HANDS_ON_HIPS, { legs: { at: [20, 0, 0], out: 8 }, y: 90.5 });
+const kneeUp = (hip: number, hipOut: number, knee: number): Key =>
+  merge(OVER_RIGHT_FOOT, { legL: { hip, hipOut, knee, point: 15 } });
+const KNEE_CIRCLE: Key[] = [
+  { legL: { hip: 112, hipOut: 10, knee: 138 } },
+  { legL: { hip: 92, hipOut: 54, knee: 115 } },
+  { legL: { hip: 12, hipOut: 30 } },
+  { legL: { hip: 45, hipOut: 8 } },
+];
 
 export const family: FamilySource = {
   name: 'Hip circle',
@@ -41,6 +53,18 @@ export const family: FamilySource = {
         'Circle your hips forward, to one side, back and to the other side.',
         'Reverse direction halfway through.',
       ],
+      motion: {
+        base: WIDE,
+        keys: circleKeys((cosine, sine) => ({
+          x: 16 * cosine,
+          z: -5 + 12 * sine,
+          roll: -12 * cosine,
+          side: 3 * cosine,
+          pitch: 3 - 11 * sine,
+        })),
+        seconds: 2.4,
+        view: [16, 12],
+      },
     },
     {
       name: 'Standing Hip Opener',
@@ -53,6 +77,15 @@ export const family: FamilySource = {
         'Lift one knee to hip height, circle it out to the side and set the foot down.',
         'Alternate legs, and circle from outside to inside for half of the reps.',
       ],
+      motion: {
+        base: merge(FEET_CLOSE, HANDS_ON_HIPS),
+        keys: [{}, kneeUp(88, 0, 95), kneeUp(88, 62, 95), kneeUp(36, 22, 55)],
+        times: [0, 0.3, 0.58, 0.8],
+        alternate: true,
+        seconds: 5.6,
+        peak: 2,
+        view: [10, 8],
+      },
     },
     {
       name: 'Quadruped Hip Circle',
@@ -66,6 +99,14 @@ export const family: FamilySource = {
         'Draw one knee forward, out to the side and around behind you.',
         'Go both ways, then switch legs.',
       ],
+      motion: {
+        base: merge(ALL_FOURS, { spin: 9, twist: -9, legL: { hip: 90, knee: 108, point: 35 } }),
+        keys: KNEE_CIRCLE,
+        seconds: 3.2,
+        peak: 1,
+        tint: 'L',
+        view: [122, 22],
+      },
     },
   ],
 };

@@ -7,8 +7,28 @@ import {
   RIBS_FLARE,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { HALF_KNEELING, HANDS_ON_HIPS, type Key, KNEE_HEIGHT, merge } from '../../poses';
 
 const TUCK = 'Tuck your tailbone and squeeze the glute of the back leg.';
+
+const ON_RIGHT_KNEE = merge(HALF_KNEELING, HANDS_ON_HIPS, {
+  legL: { at: [13, 0, 38] },
+  hold: { 'kneeR.y': KNEE_HEIGHT },
+  free: ['y'],
+});
+const ARMS_UP: Key = { arms: { hand: 'open', raise: 166, plane: 10, elbow: 6, turn: 0 } };
+const LONG_STANCE = merge(HANDS_ON_HIPS, {
+  legL: { at: [12, 0, 40] },
+  legR: { at: [12, 0, -54], heel: 30 },
+  hold: { kneeR: 10 },
+  free: ['y'],
+});
+const SHIN_ON_WALL = merge(ON_RIGHT_KNEE, {
+  y: 44,
+  legL: { at: [13, 0, 46] },
+  legR: { ankle: [11, 51, -25], pole: [0, -1, 0.2], point: 66 },
+});
 
 export const family: FamilySource = {
   name: 'Hip flexor stretch',
@@ -49,6 +69,9 @@ export const family: FamilySource = {
         'Shift your hips forward, staying tall.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(ON_RIGHT_KNEE, [{ pitch: 4 }, { z: -4, pitch: -7, bend: 6 }], [-62, 8], {
+        tint: 'R',
+      }),
     },
     {
       name: 'Standing Hip Flexor Stretch',
@@ -61,6 +84,15 @@ export const family: FamilySource = {
         'Bend your front knee a little, staying tall.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        LONG_STANCE,
+        [
+          { y: 88, z: -1, pitch: 8 },
+          { y: 84, z: 9, pitch: -1, bend: 2, legR: { heel: 38 } },
+        ],
+        [-62, 6],
+        { tint: 'R' },
+      ),
     },
     {
       name: 'Low Lunge Stretch',
@@ -73,6 +105,15 @@ export const family: FamilySource = {
         'Sink your hips forward and reach both arms overhead.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ON_RIGHT_KNEE, ARMS_UP, { legL: { at: [13, 0, 48] } }),
+        [
+          { z: -12, pitch: 4, arms: { raise: 20, plane: 40 } },
+          { y: 41, z: 5, pitch: 3, bend: -12 },
+        ],
+        [-66, 6],
+        { tint: 'R' },
+      ),
     },
     {
       name: 'Couch Stretch',
@@ -87,6 +128,15 @@ export const family: FamilySource = {
         'Tuck your tailbone and bring your trunk upright.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        SHIN_ON_WALL,
+        [
+          { z: 6, pitch: 32 },
+          { z: -1, pitch: 6, bend: -2 },
+        ],
+        [-68, 6],
+        { tint: 'R', props: [{ kind: 'wall', z: -31.5, height: 150 }] },
+      ),
     },
   ],
 };

@@ -1,5 +1,17 @@
 import { RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { alternating } from '../../motions/floorWork';
+import { type Key } from '../../poses';
+
+const LEANING_BACK: Key = {
+  y: 8.8,
+  z: 0,
+  pitch: -32,
+  bend: 14,
+  neck: 14,
+  legs: { ankle: [32, 9, 52], pole: [0.1, 1, 0], point: 28 },
+  arms: { hand: 'flat', to: [30, 0, -30], fingers: [1, 0, -0.2], pole: [0.2, 0, -1] },
+};
 
 export const family: FamilySource = {
   name: 'Hip switch',
@@ -41,6 +53,23 @@ export const family: FamilySource = {
         'Lower both knees to one side.',
         'Lift them and lower them to the other side.',
       ],
+      motion: alternating(
+        LEANING_BACK,
+        [
+          {},
+          {
+            y: 10,
+            yaw: 16,
+            spin: 12,
+            twist: -18,
+            legs: { ankle: [32, 7, 52] },
+            legL: { pole: [1, 0.12, 0] },
+            legR: { pole: [-1, 0.16, 0] },
+          },
+        ],
+        [6, 30],
+        { seconds: 5.2 },
+      ),
     },
   ],
 };

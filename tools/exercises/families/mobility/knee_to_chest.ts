@@ -6,6 +6,18 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
+import { type Arm, type Leg, merge, SUPINE } from '../../poses';
+
+const ON_KNEE: Partial<Arm> = {
+  hand: 'relaxed',
+  from: 'knee',
+  to: [5, 5, 8],
+  pole: [1, -0.5, -0.3],
+  turn: 20,
+  wrist: -25,
+};
+const HUGGED: Partial<Leg> = { hip: 130, knee: 132, point: 25 };
 
 export const family: FamilySource = {
   name: 'Knee-to-chest stretch',
@@ -48,6 +60,12 @@ export const family: FamilySource = {
         'Hold one knee with both hands and draw it toward your chest.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(SUPINE, { armL: ON_KNEE, armR: { ...ON_KNEE, from: 'otherKnee' } }),
+        [{ legL: { hip: 112, knee: 120, point: 25 } }, { legL: HUGGED }],
+        [72, 18],
+        { tint: { glutes: 'L' } },
+      ),
     },
     {
       name: 'Double Knee-to-Chest Stretch',
@@ -58,6 +76,14 @@ export const family: FamilySource = {
         'Put a hand on each knee and draw them toward your chest.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        merge(TABLETOP, SHOULDERS_DOWN, { arms: { ...ON_KNEE, to: [3, 7, 6] } }),
+        [
+          { y: 8.4, legs: { hip: 106, knee: 118 } },
+          { y: 12.5, bend: 16, legs: { ...HUGGED, hip: 122 } },
+        ],
+        [72, 18],
+      ),
     },
     {
       name: 'Happy Baby Pose',
@@ -69,6 +95,14 @@ export const family: FamilySource = {
         'Hold your shins or ankles and ease your knees down.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        merge(SUPINE, { y: 8.3, arms: { ...ON_KNEE, from: 'shin', to: [5, 3, 2] } }),
+        [
+          { legs: { hip: 128, hipOut: 22, knee: 84, point: 0 } },
+          { legs: { hip: 138, hipOut: 32, knee: 80, point: 0 } },
+        ],
+        [48, 22],
+      ),
     },
   ],
 };

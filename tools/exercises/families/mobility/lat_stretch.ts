@@ -7,6 +7,8 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, palmOnWall, stillHold } from '../../motions/floorWork';
+import { ALL_FOURS, merge } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Lat stretch',
@@ -48,6 +50,20 @@ export const family: FamilySource = {
         'Push your hips back until your arms and back make one line.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        {
+          y: 93,
+          free: ['y', 'z'],
+          hold: { kneeL: 16, elbowL: 12 },
+          arms: { ...palmOnWall([23, 104, 100]), pole: [1, -0.5, 0.5] },
+        },
+        [
+          { pitch: 68, z: 0 },
+          { pitch: 92, bend: -10, z: -8 },
+        ],
+        [100, 16],
+        { props: [{ kind: 'wall', z: 100, height: 160 }] },
+      ),
     },
     {
       name: 'Puppy Pose',
@@ -59,6 +75,17 @@ export const family: FamilySource = {
         'Walk your hands forward and lower your chest, keeping your hips over your knees.',
         HOLD_AND_RELEASE,
       ],
+      motion: stillHold(
+        merge(ALL_FOURS, {
+          pitch: 124,
+          bend: -14,
+          neck: -22,
+          arms: { to: [21, 0, 76], pole: [1, 0, 0.1] },
+          hold: { 'skull.y': 12 },
+          free: ['arms.to.2'],
+        }),
+        [84, 18],
+      ),
     },
   ],
 };

@@ -1,6 +1,25 @@
 import { FINISH_THEN_SWITCH } from '../../advice/core';
 import { RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { HANDS_AT_CHEST, type Key, merge } from '../../poses';
+
+const LONG_LUNGE: Key = {
+  y: 46,
+  z: -16,
+  pitch: 52,
+  bend: 30,
+  free: ['y', 'pitch'],
+  hold: { kneeR: 12, elbowR: 10 },
+  legL: { at: [38, 0, 38], out: 16 },
+  legR: { at: [10, 0, -100], out: 0, heel: 66 },
+  armR: { hand: 'flat', to: [12, 0, 36], pole: [0.5, -1, -0.5] },
+  armL: { hand: 'open', axes: 'world', plane: 90, turn: 0 },
+};
+const SPLIT = merge(HANDS_AT_CHEST, {
+  legL: { at: [12, 0, 42], out: 0 },
+  legR: { at: [12, 0, -52], out: 0 },
+});
 
 export const family: FamilySource = {
   name: 'Lunge stretch drill',
@@ -47,6 +66,23 @@ export const family: FamilySource = {
         'Turn your chest and reach the same arm to the ceiling.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        LONG_LUNGE,
+        [
+          {
+            twist: -26,
+            pitch: 58,
+            bend: 54,
+            neck: -26,
+            hold: { elbowR: 34 },
+            armL: { raise: 4, elbow: 96, roll: -50 },
+          },
+          { twist: 14, hold: { elbowR: 20 }, armL: { raise: 50, elbow: 115, roll: -30 } },
+          { twist: 66, pitch: 70, bend: 12, neckTurn: 40, armL: { raise: 174, elbow: 5, roll: 60 } },
+        ],
+        [62, 12],
+        { tempo: 'even', seconds: 4.4, tint: { hipFlexors: 'R' } },
+      ),
     },
     {
       name: 'Standing Lunge with Twist',
@@ -61,6 +97,16 @@ export const family: FamilySource = {
         'Lower into a lunge and turn your chest toward the front leg.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        SPLIT,
+        [
+          { y: 84, z: -6, legR: { heel: 44 } },
+          { y: 58, z: -4, legR: { heel: 70 } },
+          { y: 55, z: -4, twist: 56, neckTurn: 14, legR: { heel: 72 } },
+        ],
+        [52, 8],
+        { tempo: 'even', seconds: 4, tint: { hipFlexors: 'R' } },
+      ),
     },
   ],
 };

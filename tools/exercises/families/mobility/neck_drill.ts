@@ -1,6 +1,7 @@
 import { STAND_TALL } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { alternating, reps } from '../../motions/floorWork';
 
 export const family: FamilySource = {
   name: 'Neck mobility drill',
@@ -38,6 +39,7 @@ export const family: FamilySource = {
         'Turn your head slowly to look over one shoulder.',
         'Come back through the middle and turn to the other side.',
       ],
+      motion: alternating({}, [{}, { neckTurn: 68 }], [0, 5], { seconds: 4.8 }),
     },
     {
       name: 'Neck Half Circle',
@@ -48,6 +50,18 @@ export const family: FamilySource = {
         'Roll your chin slowly down across your chest to the other side.',
         'Roll back the same way.',
       ],
+      motion: reps(
+        {},
+        [
+          { neckSide: 34 },
+          { neckSide: 25, neck: 28, neckTurn: 10 },
+          { neck: 46 },
+          { neckSide: -25, neck: 28, neckTurn: -10 },
+          { neckSide: -34 },
+        ],
+        [10, 5],
+        { tempo: 'even', seconds: 5 },
+      ),
     },
     {
       name: 'Chin Tuck',
@@ -57,6 +71,7 @@ export const family: FamilySource = {
         'Glide your head straight back, as if making a double chin.',
         'Pause for a moment and release.',
       ],
+      motion: reps({}, [{ chinTuck: -14 }, { chinTuck: 16 }], [86, 4], { tempo: 'liftFirst' }),
     },
   ],
 };

@@ -8,6 +8,12 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key, merge, ON_CHAIR } from '../../poses';
+
+const HAND_ON_HEAD: Key = {
+  armL: { hand: 'open', from: 'crown', to: [-2, 1.5, 0], pole: [1, 0.3, 0.3], turn: 0, wrist: -25 },
+};
 
 export const family: FamilySource = {
   name: 'Neck stretch',
@@ -44,6 +50,10 @@ export const family: FamilySource = {
         'Tip one ear toward that shoulder and rest the hand on that side lightly on your head.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold({}, [{}, merge(HAND_ON_HEAD, { neckSide: 34 })], [-14, 8], {
+        tint: 'R',
+        seconds: 5.6,
+      }),
     },
     {
       name: 'Chair Levator Scapulae Stretch',
@@ -55,6 +65,20 @@ export const family: FamilySource = {
         'Rest the hand on that side lightly on the back of your head.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        ON_CHAIR,
+        [
+          {},
+          merge(HAND_ON_HEAD, {
+            neckTurn: 42,
+            neck: 38,
+            neckSide: 8,
+            armL: { to: [0, 0, -5], pole: [0.6, 0, 1] },
+          }),
+        ],
+        [-42, 16],
+        { tint: 'R', seconds: 5.6, props: [{ kind: 'chair' }] },
+      ),
     },
     {
       name: 'Chin-to-Chest Stretch',
@@ -65,6 +89,7 @@ export const family: FamilySource = {
         'Nod your chin down toward your chest, keeping your back upright.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold({}, [{}, { neck: 52, curl: 4 }], [106, 10]),
     },
   ],
 };

@@ -6,6 +6,17 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { HANDS_ON_HIPS, merge } from '../../poses';
+
+const CROSSED = merge(HANDS_ON_HIPS, {
+  x: -2,
+  y: 92.5,
+  z: -6,
+  legL: { at: [-12, 0, -17], out: 0 },
+  legR: { at: [-8, 0, 8] },
+  armL: { hand: 'open', raise: 168, plane: 90, roll: 80, elbow: 14, turn: 10 },
+});
 
 export const family: FamilySource = {
   name: 'Outer hip stretch',
@@ -48,6 +59,12 @@ export const family: FamilySource = {
         'Push the hip of the back leg out to its side, and reach that arm up and over the other way.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        CROSSED,
+        [{}, { x: 7, y: 89.5, roll: -3, side: -26, armL: { raise: 176, elbow: 26 } }],
+        [28, 6],
+        { tint: 'L' },
+      ),
     },
   ],
 };

@@ -1,8 +1,23 @@
 import { RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { type Key, type Motion } from '../../poses';
 
 const PASS = 'With straight arms, lift it overhead and on behind you as far as is comfortable.';
 const RETURN = 'Bring it back over to the front.';
+
+const OVER_AND_BEHIND: Key[] = [
+  { arms: { raise: 47, plane: 66, roll: 0 } },
+  { arms: { raise: 90, plane: 42, roll: -10 } },
+  { arms: { raise: 138, plane: 90, roll: 65 } },
+  { protract: -14, arms: { raise: 106, plane: 133, roll: 110 } },
+];
+const passThrough = (kind: 'band' | 'strap'): Motion =>
+  reps({ arms: { hand: 'fist', elbow: 4, turn: 60 } }, OVER_AND_BEHIND, [32, 12], {
+    seconds: 4.4,
+    tempo: 'even',
+    props: [{ kind, through: ['gripL', 'gripR'] }],
+  });
 
 export const family: FamilySource = {
   name: 'Shoulder pass-through',
@@ -39,6 +54,7 @@ export const family: FamilySource = {
         PASS,
         RETURN,
       ],
+      motion: passThrough('band'),
     },
     {
       name: 'Strap Pass-Through',
@@ -49,6 +65,7 @@ export const family: FamilySource = {
         PASS,
         RETURN,
       ],
+      motion: passThrough('strap'),
     },
   ],
 };

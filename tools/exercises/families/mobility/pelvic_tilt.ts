@@ -1,6 +1,8 @@
 import { LIE_KNEES_BENT } from '../../advice/core';
 import { RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { reps, SHOULDERS_DOWN } from '../../motions/floorWork';
+import { ARMS_CROSSED, merge, SUPINE_KNEES_BENT } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Pelvic tilt',
@@ -39,6 +41,15 @@ export const family: FamilySource = {
         'Tighten your stomach and roll your pelvis back until your lower back presses down.',
         'Release until a small gap returns under your back.',
       ],
+      motion: reps(
+        merge(SUPINE_KNEES_BENT, ARMS_CROSSED, SHOULDERS_DOWN),
+        [
+          { bend: -42, curl: 24, y: 9.2 },
+          { bend: 24, curl: -10, y: 11.5 },
+        ],
+        [90, 3],
+        { tempo: 'even', seconds: 3 },
+      ),
     },
   ],
 };

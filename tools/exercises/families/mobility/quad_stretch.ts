@@ -6,6 +6,23 @@ import {
   RIBS_FLARE,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, palmOnSideWall } from '../../motions/floorWork';
+import { type Key, merge, PRONE, SIDE_LYING } from '../../poses';
+
+const HOLDING_ANKLE: Key = {
+  armL: { hand: 'fist', from: 'ankle', to: [4, 2, -2], pole: [1, 0, -0.6], turn: 10 },
+};
+const BY_WALL = merge(HOLDING_ANKLE, {
+  x: -8,
+  y: 96.2,
+  z: -2,
+  legR: { at: [10, 0, 0] },
+  armR: palmOnSideWall([66, 132, 14]),
+});
+const FACE_DOWN = merge(PRONE, {
+  arms: { hand: 'fist', from: 'world', pole: [1, -0.3, 0.1], turn: 20 },
+  armR: { to: [10, 5, 84], turn: 70 },
+});
 
 export const family: FamilySource = {
   name: 'Quad stretch',
@@ -49,6 +66,15 @@ export const family: FamilySource = {
         'Point the knee at the floor and draw the heel in.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        BY_WALL,
+        [
+          { pitch: 5, legL: { hip: 7, knee: 140, point: 40 } },
+          { pitch: 1, legL: { hip: -8, knee: 146, point: 45 } },
+        ],
+        [62, 6],
+        { tint: 'L', props: [{ kind: 'wall', x: -66 }] },
+      ),
     },
     {
       name: 'Side-Lying Quad Stretch',
@@ -59,6 +85,15 @@ export const family: FamilySource = {
         'Bend your top knee, hold that ankle and draw it behind you.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(SIDE_LYING, HOLDING_ANKLE, { armL: { to: [-2, 5, -2] } }),
+        [
+          { legL: { hip: 9, knee: 140, point: 40, hipOut: 2 } },
+          { legL: { hip: -14, knee: 142, point: 45, hipOut: 2 } },
+        ],
+        [4, 52],
+        { tint: 'L' },
+      ),
     },
     {
       name: 'Prone Strap Quad Stretch',
@@ -70,6 +105,15 @@ export const family: FamilySource = {
         'Pull the heel toward your buttock, keeping your hips down.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        FACE_DOWN,
+        [
+          { legL: { knee: 85, point: 35 }, armL: { to: [24, 34, 62] } },
+          { legL: { knee: 130, point: 35 }, armL: { to: [24, 28, 84] } },
+        ],
+        [84, 10],
+        { tint: 'L', props: [{ kind: 'strap', through: ['ankleL', 'gripL'] }] },
+      ),
     },
   ],
 };

@@ -1,6 +1,11 @@
 import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../advice/core';
 import { KNEELING_HURTS, RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { reps } from '../../motions/floorWork';
+import { ALL_FOURS, type Key, merge } from '../../poses';
+
+const HANDS_AHEAD = merge(ALL_FOURS, { arms: { to: [21, 0, 30] } });
+const backBy = (distance: number): Key => ({ hold: { 'hipR-kneeR.z': -distance } });
 
 export const family: FamilySource = {
   name: 'Rock-back',
@@ -37,6 +42,10 @@ export const family: FamilySource = {
         'Push your hips back toward your heels with a flat back.',
         'Glide forward again.',
       ],
+      motion: reps(HANDS_AHEAD, [backBy(0), merge(backBy(32), { y: 35, z: -57 })], [96, 14], {
+        tempo: 'even',
+        seconds: 3.2,
+      }),
     },
     {
       name: 'Adductor Rock-Back',
@@ -49,6 +58,12 @@ export const family: FamilySource = {
         'Push your hips back toward the kneeling heel.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        merge(HANDS_AHEAD, { legL: { at: [91, 0, -24], heel: 0, toes: 1, out: 10, pole: [0, 0.4, 1] } }),
+        [backBy(0), merge(backBy(28), { y: 39, z: -53 })],
+        [28, 8],
+        { tempo: 'even', seconds: 3.2, tint: 'L' },
+      ),
     },
   ],
 };

@@ -6,6 +6,17 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold, palmOnSideWall } from '../../motions/floorWork';
+import { type Key } from '../../poses';
+
+const TOES_DOWN: Key = {
+  x: -6,
+  legR: { at: [10, 0, 0] },
+  legL: { at: [12, 3, -52], out: 0, toes: 0 },
+  hold: { soleL: 0 },
+  free: ['legL.at.1'],
+  armR: palmOnSideWall([64, 128, 12]),
+};
 
 export const family: FamilySource = {
   name: 'Shin stretch',
@@ -41,6 +52,15 @@ export const family: FamilySource = {
         'Bend both knees a little to ease the front of that ankle forward.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        TOES_DOWN,
+        [
+          { y: 95, legL: { heel: 105 } },
+          { y: 86, z: -6, pitch: 5, legL: { heel: 122 } },
+        ],
+        [72, 6],
+        { tint: 'L', props: [{ kind: 'wall', x: -64 }] },
+      ),
     },
   ],
 };

@@ -6,6 +6,13 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key } from '../../poses';
+
+const HELD_ACROSS: Key = {
+  armL: { hand: 'open', raise: 84, plane: -24, elbow: 6, roll: -50 },
+  armR: { from: 'otherElbow', to: [-6, 0, 4], pole: [0.3, -1, 0.4], turn: -30, wrist: -20 },
+};
 
 export const family: FamilySource = {
   name: 'Shoulder stretch',
@@ -43,6 +50,12 @@ export const family: FamilySource = {
         'Use your other arm to draw it closer, pressing just above the elbow.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        HELD_ACROSS,
+        [{}, { protract: 8, armL: { plane: -64, roll: -80 }, armR: { to: [-3, 1, 6] } }],
+        [34, 10],
+        { tint: 'L' },
+      ),
     },
   ],
 };

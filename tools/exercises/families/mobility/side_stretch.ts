@@ -1,6 +1,11 @@
 import { SIT_ON_CHAIR } from '../../advice/core';
 import { HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { HANDS_ON_HIPS, type Key, merge, ON_CHAIR } from '../../poses';
+
+const REACHING: Key = { armL: { hand: 'open', raise: 168, plane: 90, roll: 80, elbow: 12, turn: 10 } };
+const LEANING: Key = { side: -34, armL: { raise: 178, elbow: 24 } };
 
 export const family: FamilySource = {
   name: 'Side stretch',
@@ -41,6 +46,9 @@ export const family: FamilySource = {
         'Lean toward the hand on your hip.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(merge(HANDS_ON_HIPS, REACHING, { y: 96 }), [{}, merge(LEANING, { x: 5 })], [22, 6], {
+        tint: 'L',
+      }),
     },
     {
       name: 'Chair Side Stretch',
@@ -51,6 +59,12 @@ export const family: FamilySource = {
         'Reach one arm overhead and lean away from it, keeping both hips on the seat.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ON_CHAIR, REACHING, { armR: { axes: 'world', raise: 12, plane: 90 } }),
+        [{}, LEANING],
+        [22, 8],
+        { tint: 'L', props: [{ kind: 'chair' }] },
+      ),
     },
   ],
 };

@@ -7,6 +7,24 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { ARMS_WIDE, easedHold, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
+import { type Key, merge, ON_CHAIR } from '../../poses';
+
+const KNEES_DOWN: Key = {
+  y: 15.5,
+  spin: 72,
+  twist: -70,
+  neckTurn: -45,
+  legs: { hip: 82 },
+  legL: { hipOut: 9, roll: -12 },
+  legR: { hipOut: -20, roll: 10 },
+};
+const TURNED: Key = {
+  twist: 54,
+  neckTurn: 30,
+  armR: { hand: 'open', from: 'otherThigh', to: [-10, 5, 8], pole: [0.6, -1, 0], turn: 40 },
+  armL: { hand: 'relaxed', from: 'world', to: [20, 52, -12], pole: [0.5, 0, -1], turn: 10 },
+};
 
 export const family: FamilySource = {
   name: 'Spinal twist',
@@ -46,6 +64,7 @@ export const family: FamilySource = {
         'Lower both knees to one side, keeping your shoulders down.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(merge(TABLETOP, ARMS_WIDE, SHOULDERS_DOWN), [{}, KNEES_DOWN], [48, 48]),
     },
     {
       name: 'Chair Spinal Twist',
@@ -57,6 +76,12 @@ export const family: FamilySource = {
         'Turn to one side, with the far hand on the outside of your thigh and the other beside your hip.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ON_CHAIR, TURNED, { z: 8, legs: { at: [13, 0, 56] } }),
+        [{ twist: 14, neckTurn: 0 }, {}],
+        [14, 10],
+        { props: [{ kind: 'chair' }] },
+      ),
     },
   ],
 };

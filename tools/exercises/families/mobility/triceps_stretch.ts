@@ -6,6 +6,10 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
+
+const ELBOW_UP: Key = { neck: 6, armL: { raise: 160, plane: 14, elbow: 140, roll: -26, turn: -40 } };
 
 export const family: FamilySource = {
   name: 'Triceps stretch',
@@ -44,6 +48,14 @@ export const family: FamilySource = {
         'Use your other hand to ease the elbow back.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ELBOW_UP, {
+          armR: { from: 'otherElbow', to: [-2, 6, 1], pole: [0.6, 1, 0.3], turn: 10, wrist: -30 },
+        }),
+        [{}, { side: -5, armL: { raise: 184, plane: 50, roll: 20, elbow: 128 } }],
+        [30, 8],
+        { tint: 'L' },
+      ),
     },
     {
       name: 'Strap Shoulder Stretch',
@@ -57,6 +69,16 @@ export const family: FamilySource = {
         'Draw your hands gently toward each other.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ELBOW_UP, {
+          arms: { hand: 'fist' },
+          armL: { raise: 176 },
+          armR: { from: 'lowBack', pole: [1, -0.3, 0], turn: 60 },
+        }),
+        [{ armR: { to: [2, -3, -10] }, armL: { elbow: 122 } }, { armR: { to: [-2, 12, -11] } }],
+        [138, 8],
+        { props: [{ kind: 'strap', through: ['gripL', 'gripR', { at: 'gripR', offset: [0, -22, -2] }] }] },
+      ),
     },
   ],
 };

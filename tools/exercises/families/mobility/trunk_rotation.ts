@@ -1,6 +1,32 @@
 import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../advice/core';
 import { RANGE_FORCED } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { alternating, ARMS_WIDE, reps, SHOULDERS_DOWN } from '../../motions/floorWork';
+import { ALL_FOURS, HANDS_BEHIND_HEAD, type Key, merge, SIDE_LYING, SUPINE_KNEES_BENT } from '../../poses';
+
+const FISTS_UP: Key = {
+  y: 94.5,
+  legs: { at: [20, 0, 0], out: 8 },
+  arms: { hand: 'fist', from: 'sternum', to: [8, 4, 18], pole: [1, -0.4, 0], turn: 60 },
+};
+const HAND_BEHIND_HEAD = merge(ALL_FOURS, { armL: HANDS_BEHIND_HEAD.arms, armR: { to: [12, 0, 24] } });
+const BOOK_CLOSED = merge(SIDE_LYING, {
+  neckSide: -26,
+  hold: { 'shoulderR.y': 6.5, 'shoulderR.z': 3 },
+  free: ['roll', 'yaw'],
+  legR: { hip: 78, knee: 88, hipOut: -6, roll: 4 },
+  legL: { hip: 78, knee: 88, hipOut: -10, roll: -4 },
+  armR: { axes: 'world', raise: 88, plane: 0, roll: 90, elbow: 4, turn: 0 },
+  armL: { hand: 'open', raise: 90, plane: -28, elbow: 6, turn: 0 },
+});
+const THREADING = merge(ALL_FOURS, {
+  armR: { to: [19, 0, 32], pole: [0.8, -1, -0.3] },
+  armL: { hand: 'open', turn: 0, pole: [0.4, -1, -0.2] },
+});
+const shoulderAt = (height: number): Key => ({ hold: { elbowR: undefined, 'shoulderL.y': height } });
+const KNEES_TOGETHER = merge(SUPINE_KNEES_BENT, ARMS_WIDE, SHOULDERS_DOWN, {
+  legs: { at: [6.5, 0, 52], pole: [-0.04, 1, 0] },
+});
 
 export const family: FamilySource = {
   name: 'Trunk rotation drill',
@@ -43,6 +69,15 @@ export const family: FamilySource = {
         'Turn your chest to one side, letting your hips follow a little.',
         'Turn to the other side in an easy rhythm.',
       ],
+      motion: reps(
+        FISTS_UP,
+        [
+          { yaw: -18, twist: -44 },
+          { yaw: 18, twist: 44 },
+        ],
+        [4, 8],
+        { tempo: 'even', seconds: 2.4 },
+      ),
     },
     {
       name: 'Quadruped Thoracic Rotation',
@@ -56,6 +91,15 @@ export const family: FamilySource = {
         'Turn your chest to lift the elbow toward the ceiling.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        HAND_BEHIND_HEAD,
+        [
+          { twist: -32, hold: { elbowR: 30 } },
+          { twist: 56, neckTurn: 20 },
+        ],
+        [62, 18],
+        { tempo: 'even', seconds: 3.4 },
+      ),
     },
     {
       name: 'Open Book',
@@ -67,6 +111,12 @@ export const family: FamilySource = {
         'Sweep the top arm up and over behind you, following it with your eyes and keeping your knees down.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        BOOK_CLOSED,
+        [{}, { twist: 68, neckTurn: 40, neckSide: -8, armL: { plane: 116, roll: 80 } }],
+        [-48, 38],
+        { tempo: 'even', seconds: 4.4 },
+      ),
     },
     {
       name: 'Thread the Needle',
@@ -80,6 +130,23 @@ export const family: FamilySource = {
         'Slide it under your other arm, lowering that shoulder toward the floor.',
         FINISH_THEN_SWITCH,
       ],
+      motion: reps(
+        THREADING,
+        [
+          { twist: 56, neckTurn: 30, armL: { to: [30, 140, 18] } },
+          { twist: 20, armL: { to: [62, 60, 20] }, hold: { elbowR: 14 } },
+          merge(shoulderAt(44), { twist: -16, pitch: 92, armL: { to: [8, 12, 12] } }),
+          merge(shoulderAt(9), {
+            twist: -66,
+            pitch: 114,
+            neckTurn: -20,
+            neckSide: -14,
+            armL: { to: [-54, 6, 14] },
+          }),
+        ],
+        [-32, 20],
+        { tempo: 'even', seconds: 5 },
+      ),
     },
     {
       name: 'Lying Knee Roll',
@@ -92,6 +159,12 @@ export const family: FamilySource = {
         'Let your knees roll partway to one side.',
         'Bring them back and roll to the other side.',
       ],
+      motion: alternating(
+        KNEES_TOGETHER,
+        [{}, { y: 12, spin: 30, twist: -30, legL: { pole: [1.1, 1, 0] }, legR: { pole: [-1.1, 1, 0] } }],
+        [34, 42],
+        { seconds: 4.8 },
+      ),
     },
   ],
 };

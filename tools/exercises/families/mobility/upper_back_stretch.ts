@@ -1,5 +1,6 @@
 import { HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP, STRETCH_HURTS } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
 
 export const family: FamilySource = {
   name: 'Upper back stretch',
@@ -36,6 +37,14 @@ export const family: FamilySource = {
         'Push them forward and round your upper back.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        { y: 95, arms: { hand: 'fist', from: 'sternum', pole: [1, -0.5, 0], turn: 20 } },
+        [
+          { arms: { to: [3.5, 4, 22] } },
+          { pitch: -8, bend: 14, curl: 24, neck: 22, protract: 18, arms: { to: [3.5, 36, 46] } },
+        ],
+        [116, 10],
+      ),
     },
   ],
 };

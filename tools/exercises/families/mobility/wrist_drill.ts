@@ -1,6 +1,8 @@
 import { ON_ALL_FOURS } from '../../advice/core';
 import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { circleKeys, reps } from '../../motions/floorWork';
+import { ALL_FOURS } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Wrist warm-up',
@@ -35,6 +37,12 @@ export const family: FamilySource = {
         'Circle your hands, keeping your forearms still.',
         'Reverse direction halfway through.',
       ],
+      motion: {
+        base: { arms: { hand: 'fist', raise: 22, plane: 35, elbow: 95, turn: 55 } },
+        keys: circleKeys((cosine, sine) => ({ arms: { wrist: 52 * cosine, wristSide: 28 * sine } })),
+        seconds: 1.6,
+        view: [40, 10],
+      },
     },
     {
       name: 'Quadruped Wrist Rock',
@@ -48,6 +56,12 @@ export const family: FamilySource = {
         'Keeping your palms flat and arms straight, rock your shoulders a little past your hands.',
         'Rock back and repeat.',
       ],
+      motion: reps(
+        ALL_FOURS,
+        [{ hold: { 'hipR-kneeR.z': -14 } }, { hold: { 'hipR-kneeR.z': 8 } }],
+        [78, 10],
+        { tempo: 'even', seconds: 2.4 },
+      ),
     },
   ],
 };

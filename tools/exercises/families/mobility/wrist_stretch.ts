@@ -7,6 +7,15 @@ import {
   STRETCH_HURTS,
 } from '../../advice/mobility';
 import type { FamilySource } from '../../family';
+import { easedHold } from '../../motions/floorWork';
+import { type Key, merge } from '../../poses';
+
+const ARM_OUT: Key = {
+  twist: 12,
+  neckTurn: -12,
+  armL: { hand: 'open', raise: 76, plane: -28, elbow: 4, roll: -20 },
+  armR: { from: 'otherGrip', pole: [0.6, -1, 0], turn: 10, wrist: -25 },
+};
 
 export const family: FamilySource = {
   name: 'Wrist stretch',
@@ -42,6 +51,15 @@ export const family: FamilySource = {
         'Use your other hand to ease the fingers and palm back toward you.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ARM_OUT, { armR: { to: [0, 5, 2] } }),
+        [
+          { armL: { palm: [0, -0.7, 0.7], fingers: [0, 0.7, 0.7] } },
+          { armL: { palm: [0, 0, 1], fingers: [0, 1, 0] } },
+        ],
+        [72, 8],
+        { tint: 'L' },
+      ),
     },
     {
       name: 'Wrist Extensor Stretch',
@@ -51,6 +69,15 @@ export const family: FamilySource = {
         'Use your other hand to ease the back of that hand toward you.',
         HOLD_AND_SWITCH,
       ],
+      motion: easedHold(
+        merge(ARM_OUT, { armR: { to: [0, 0, 7] } }),
+        [
+          { armL: { palm: [0, -0.6, -0.8], fingers: [0, -0.8, 0.6] } },
+          { armL: { palm: [0, 0, -1], fingers: [0, -1, 0] } },
+        ],
+        [72, 8],
+        { tint: 'L' },
+      ),
     },
     {
       name: 'Prayer Stretch',
@@ -61,6 +88,19 @@ export const family: FamilySource = {
         'Lower your hands and let your elbows spread, keeping your palms together.',
         HOLD_AND_RELEASE,
       ],
+      motion: easedHold(
+        {
+          arms: {
+            hand: 'flat',
+            from: 'sternum',
+            palm: [-1, 0, 0],
+            fingers: [0, 1, 0.45],
+            pole: [1, -0.7, 0.2],
+          },
+        },
+        [{ arms: { to: [0.3, 17, 17] } }, { arms: { to: [0.3, -4, 16] } }],
+        [24, 6],
+      ),
     },
   ],
 };
