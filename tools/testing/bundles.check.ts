@@ -4,7 +4,7 @@ import { it } from 'node:test';
 import { exportBundles } from '../phone/exportBundles';
 
 const NOT_FOR_PHONES =
-  /src\/engines\/(node|browser|scripted|hostProtocol)\.ts|\.web\.tsx?$|\/testing\/|^\/?tools\/|node-llama-cpp|react-native-web\//;
+  /src\/engines\/(node|browser|scripted|hostProtocol)\.ts|^\/?src\/.*(\.web\.tsx?$|\/testing\/)|^\/?tools\/|node-llama-cpp|react-native-web\//;
 
 it('both phone bundles compile, with llama.rn and no other engine', () => {
   for (const { platform, sourceMap } of exportBundles()) {

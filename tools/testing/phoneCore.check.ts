@@ -1,12 +1,19 @@
 // Runs the phone's engine on llama.rn's C++ completion core, which @fugood/llama.node shares.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { findExercise } from '@/catalog/catalog';
+import { createCoach } from '@/coach/coach';
 import { createPhoneEngine } from '@/engines/phone';
 import { CONTEXT_SIZE } from '@/engines/runtime';
 import { describeEngineContract } from '@/engines/testing/contract';
 import { fakePhone } from '@/engines/testing/fakePhone';
+import { DEFAULT_SETTINGS } from '@/training/records';
+import { converse } from '../coach/conversation';
 import { TEST_MODEL } from '../models/manifest';
 import { cacheFolder, obtainModel } from '../models/obtain';
 import { run } from '../project';
@@ -58,4 +65,18 @@ async function openEngine() {
 describeEngineContract("phone (on llama.rn's C++ core)", {
   open: async () => ({ engine: await openEngine() }),
   reusesPrompts: true,
+});
+
+it("makes a plan on llama.rn's C++ core", async context => {
+  const engine = await openEngine();
+  context.after(engine.release);
+  const coach = createCoach({ engine, now: () => new Date(), newId: randomUUID });
+  await coach.prepare(DEFAULT_SETTINGS);
+  const data = { settings: DEFAULT_SETTINGS, plans: [], sessions: [], chat: [] };
+  const [{ status, plan, outputTokens }] = await converse(coach, data, ['30-minute leg day, easy on knees']);
+
+  assert.equal(status, 'done');
+  assert.ok(outputTokens > 20, 'the model wrote the plan');
+  assert.ok(plan.items.length >= 3 && plan.removed === 0 && plan.estimatedMinutes <= 33);
+  for (const { exerciseId } of plan.items) assert.equal(findExercise(exerciseId).category, 'legs');
 });
