@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { CHAIR, STANDING } from '../../motions/armWork';
+import { anchoredPress, wrapAroundPress } from '../../motions/uprightChest';
 import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 
 const STEP_OUT =
@@ -53,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Seated Band Chest Press', 'Wall Push-Up'],
       harder: ['One-Arm Band Chest Press', 'Band Push-Up'],
       substitutes: ['Band Floor Press', 'Push-Up', 'Dumbbell Floor Press', 'Dumbbell Bench Press'],
+      motion: anchoredPress('level'),
     },
     {
       name: 'Seated Band Chest Press',
@@ -64,6 +67,7 @@ export const family: FamilySource = {
         PRESS,
         RETURN,
       ],
+      motion: wrapAroundPress(CHAIR),
     },
     {
       name: 'Wrap-Around Band Chest Press',
@@ -74,6 +78,7 @@ export const family: FamilySource = {
         PRESS,
         RETURN,
       ],
+      motion: wrapAroundPress(STANDING),
     },
     {
       name: 'One-Arm Band Chest Press',
@@ -86,6 +91,7 @@ export const family: FamilySource = {
         'Press straight ahead without letting your body turn.',
         'Return slowly. Finish your reps, then change arms.',
       ],
+      motion: anchoredPress('level', ['L']),
     },
     {
       name: 'Standing Band Incline Press',
@@ -103,6 +109,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Band Chest Press'],
       substitutes: ['Incline Dumbbell Bench Press', 'Decline Push-Up', 'Low-to-High Band Fly'],
+      motion: anchoredPress('incline'),
     },
     {
       name: 'Standing Band Decline Press',
@@ -113,6 +120,7 @@ export const family: FamilySource = {
         'Press forward and down until your hands are at waist height.',
         RETURN,
       ],
+      motion: anchoredPress('decline'),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { alternating, oneArm } from '../../motions/armWork';
+import { HAND_ON_STOMACH, lyingPress } from '../../motions/lyingPress';
 import { BENCH_FAULTS, BENCH_SAFETY, LIFTING_HIPS, PRESS_BREATHING } from '../../phrases/pressing';
 
 const LIE_UNDER_BAR =
@@ -97,6 +99,7 @@ export const family: FamilySource = {
         'Push-Up',
         'Standing Band Chest Press',
       ],
+      motion: lyingPress('flat', 'barbell'),
     },
     {
       name: 'Dumbbell Bench Press',
@@ -125,6 +128,7 @@ export const family: FamilySource = {
         'Smith Machine Bench Press',
         'Standing Band Chest Press',
       ],
+      motion: lyingPress('flat', 'dumbbells'),
     },
     {
       name: 'Smith Machine Bench Press',
@@ -141,6 +145,7 @@ export const family: FamilySource = {
       easier: ['Smith Machine Incline Push-Up', 'Smith Machine Floor Press'],
       harder: ['Barbell Bench Press'],
       substitutes: ['Barbell Bench Press', 'Dumbbell Bench Press', 'Push-Up'],
+      motion: lyingPress('flat', 'smith'),
     },
     {
       name: 'Neutral-Grip Dumbbell Bench Press',
@@ -154,6 +159,7 @@ export const family: FamilySource = {
         'Lower them beside your lower chest with your elbows close to your ribs, only as deep as feels smooth.',
         PRESS_PAIR,
       ],
+      motion: lyingPress('flat', 'neutralDumbbells'),
     },
     {
       name: 'One-Arm Dumbbell Bench Press',
@@ -168,6 +174,7 @@ export const family: FamilySource = {
         'Lower it to the side of your chest without letting your body twist.',
         'Press it back up. Finish your reps, then change arms.',
       ],
+      motion: oneArm(lyingPress('flat', 'dumbbells'), HAND_ON_STOMACH),
     },
     {
       name: 'Alternating Dumbbell Bench Press',
@@ -182,6 +189,7 @@ export const family: FamilySource = {
         'Lower one to the side of your chest while the other stays up.',
         'Press it back up, then repeat with the other arm.',
       ],
+      motion: alternating(lyingPress('flat', 'dumbbells')),
     },
     {
       name: 'Wide-Grip Barbell Bench Press',
@@ -197,6 +205,7 @@ export const family: FamilySource = {
         'Lower it slowly to the middle of your chest.',
         PRESS_BAR,
       ],
+      motion: lyingPress('flat', 'wideBarbell'),
     },
     {
       name: 'Reverse-Grip Barbell Bench Press',
@@ -211,6 +220,7 @@ export const family: FamilySource = {
         'Lower it to just below your chest with your elbows tucked.',
         PRESS_BAR,
       ],
+      motion: lyingPress('flat', 'underhandBarbell'),
     },
     {
       name: 'Barbell Larsen Press',
@@ -227,6 +237,7 @@ export const family: FamilySource = {
         'Lower the bar to your lower chest.',
         PRESS_BAR,
       ],
+      motion: lyingPress('legsUp', 'barbell'),
     },
     {
       name: 'Kettlebell Bench Press',
@@ -239,6 +250,7 @@ export const family: FamilySource = {
         'Lower them beside your chest with straight wrists.',
         PRESS_PAIR,
       ],
+      motion: lyingPress('flat', 'kettlebells'),
     },
     {
       name: 'Band Bench Press',
@@ -251,6 +263,7 @@ export const family: FamilySource = {
         'Press up until your arms are straight over your shoulders.',
         'Lower slowly against the pull of the band.',
       ],
+      motion: lyingPress('flat', 'benchBand'),
     },
   ],
 };

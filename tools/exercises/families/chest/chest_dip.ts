@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { chestDip } from '../../motions/chestPushUp';
 import { CHECK_BAND, PUSH_UP_BREATHING, SHRUGGING } from '../../phrases/pressing';
 
 const LOWER = 'Lean your chest forward and bend your elbows until your upper arms are about level.';
@@ -60,6 +61,7 @@ export const family: FamilySource = {
       ],
       easier: ['Band-Assisted Chest Dip', 'Push-Up'],
       substitutes: ['Push-Up', 'Decline Dumbbell Bench Press', 'Standing Band Decline Press'],
+      motion: chestDip(),
     },
     {
       name: 'Band-Assisted Chest Dip',
@@ -72,6 +74,7 @@ export const family: FamilySource = {
         PRESS,
       ],
       harder: ['Chest Dip'],
+      motion: chestDip(true),
     },
   ],
 };

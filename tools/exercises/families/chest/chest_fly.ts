@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { KETTLEBELLS } from '../../motions/armWork';
+import { lyingFly } from '../../motions/lyingPress';
 
 const HOLD = 'Hold the weights over your chest with your palms facing and your elbows slightly bent.';
 const OPEN = 'Open your arms in a wide arc until your elbows are level with your body.';
@@ -66,6 +68,7 @@ export const family: FamilySource = {
       easier: ['Dumbbell Floor Fly'],
       harder: ['Incline Dumbbell Fly'],
       substitutes: ['Dumbbell Floor Fly', 'Standing Band Chest Fly', 'Dumbbell Squeeze Press'],
+      motion: lyingFly('flat'),
     },
     {
       name: 'Incline Dumbbell Fly',
@@ -74,6 +77,7 @@ export const family: FamilySource = {
       position: 'reclined',
       level: 2,
       steps: ['Lie back on a bench set to about 30 degrees.', HOLD, OPEN, CLOSE],
+      motion: lyingFly('incline'),
     },
     {
       name: 'Decline Dumbbell Fly',
@@ -82,6 +86,7 @@ export const family: FamilySource = {
       level: 2,
       staple: 1,
       steps: ['Hook your legs into a decline bench and lie back.', HOLD, OPEN, CLOSE],
+      motion: lyingFly('decline'),
     },
     {
       name: 'Dumbbell Floor Fly',
@@ -92,6 +97,7 @@ export const family: FamilySource = {
       easier: ['Standing Elbow Squeeze'],
       harder: ['Dumbbell Chest Fly'],
       substitutes: ['Dumbbell Chest Fly', 'Standing Band Chest Fly', 'Dumbbell Floor Squeeze Press'],
+      motion: lyingFly('floor'),
     },
     {
       name: 'Kettlebell Floor Fly',
@@ -105,6 +111,7 @@ export const family: FamilySource = {
         OPEN_TO_FLOOR,
         CLOSE,
       ],
+      motion: lyingFly('floor', KETTLEBELLS),
     },
   ],
 };

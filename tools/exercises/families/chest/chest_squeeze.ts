@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { CHAIR, STANDING } from '../../motions/armWork';
+import { elbowSqueeze, palmSqueeze } from '../../motions/uprightChest';
 import { SHRUGGING } from '../../phrases/pressing';
 
 const PALMS = 'Put your palms together in front of your breastbone with your elbows out.';
@@ -48,6 +50,7 @@ export const family: FamilySource = {
       isTimed: true,
       loads: ['wrist'],
       steps: ['Stand tall with your feet hip-width apart.', PALMS, HOLD],
+      motion: palmSqueeze(STANDING),
     },
     {
       name: 'Seated Isometric Chest Squeeze',
@@ -56,6 +59,7 @@ export const family: FamilySource = {
       position: 'seated',
       loads: ['wrist'],
       steps: ['Sit tall on a chair with your feet flat.', PALMS, HOLD],
+      motion: palmSqueeze(CHAIR),
     },
     {
       name: 'Standing Elbow Squeeze',
@@ -64,12 +68,14 @@ export const family: FamilySource = {
       steps: ['Stand tall with your feet hip-width apart.', ARMS_OPEN, CLOSE, OPEN],
       harder: ['Wall Push-Up', 'Standing Band Chest Fly'],
       substitutes: ['Standing Prayer Press', 'Standing Band Chest Fly', 'Dumbbell Floor Fly'],
+      motion: elbowSqueeze(STANDING),
     },
     {
       name: 'Seated Elbow Squeeze',
       aliases: ['chair chest fly', 'seated pec squeeze'],
       position: 'seated',
       steps: ['Sit tall on a chair with your feet flat.', ARMS_OPEN, CLOSE, OPEN],
+      motion: elbowSqueeze(CHAIR),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { lyingPress } from '../../motions/lyingPress';
 import { BENCH_FAULTS, BENCH_SAFETY, PRESS_BREATHING } from '../../phrases/pressing';
 
 const LIE_BACK = 'Hook your legs into a bench declined by 15 to 30 degrees and lie back.';
@@ -49,6 +50,7 @@ export const family: FamilySource = {
         'Lower it to the bottom of your chest.',
         'Press it back up over your shoulders.',
       ],
+      motion: lyingPress('decline', 'barbell'),
     },
     {
       name: 'Decline Dumbbell Bench Press',
@@ -61,6 +63,7 @@ export const family: FamilySource = {
         'Lower them to the sides of your lower chest.',
         'Press them back up until your arms are straight.',
       ],
+      motion: lyingPress('decline', 'dumbbells'),
     },
     {
       name: 'Decline Smith Machine Bench Press',
@@ -72,6 +75,7 @@ export const family: FamilySource = {
         'Lower it to the bottom of your chest.',
         'Press to straight arms, and hook the bar back on after the last rep.',
       ],
+      motion: lyingPress('decline', 'smith'),
     },
   ],
 };

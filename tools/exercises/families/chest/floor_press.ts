@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { oneArm } from '../../motions/armWork';
+import { ARM_ON_FLOOR, lyingPress } from '../../motions/lyingPress';
 import { BENT_WRISTS, CHECK_BAND, LOPSIDED_PRESS, PRESS_BREATHING } from '../../phrases/pressing';
 
 const LIE_DOWN = 'Lie on the floor with your knees bent and your feet flat.';
@@ -67,6 +69,7 @@ export const family: FamilySource = {
       easier: ['Dumbbell Floor Squeeze Press', 'Wall Push-Up'],
       harder: ['Dumbbell Bench Press', 'One-Arm Dumbbell Floor Press'],
       substitutes: ['Dumbbell Bench Press', 'Push-Up', 'Band Floor Press', 'One-Arm Kettlebell Floor Press'],
+      motion: lyingPress('floor', 'dumbbells'),
     },
     {
       name: 'Barbell Floor Press',
@@ -80,6 +83,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: lyingPress('floor', 'barbell'),
     },
     {
       name: 'One-Arm Dumbbell Floor Press',
@@ -92,6 +96,7 @@ export const family: FamilySource = {
         LOWER_ONE,
         PRESS_ONE,
       ],
+      motion: oneArm(lyingPress('floor', 'dumbbells'), ARM_ON_FLOOR),
     },
     {
       name: 'One-Arm Kettlebell Floor Press',
@@ -105,9 +110,10 @@ export const family: FamilySource = {
         LOWER_ONE,
         PRESS_ONE,
       ],
-      easier: ['Kettlebell Crush Floor Press'],
+      easier: ['Two-Hand Kettlebell Floor Press'],
       harder: ['Double Kettlebell Floor Press'],
       substitutes: ['Dumbbell Floor Press', 'Push-Up', 'Band Floor Press'],
+      motion: oneArm(lyingPress('floor', 'kettlebells'), ARM_ON_FLOOR),
     },
     {
       name: 'Double Kettlebell Floor Press',
@@ -120,6 +126,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: lyingPress('floor', 'kettlebells'),
     },
     {
       name: 'Band Floor Press',
@@ -131,6 +138,7 @@ export const family: FamilySource = {
         'Press up until your arms are straight.',
         LOWER,
       ],
+      motion: lyingPress('floor', 'floorBand'),
     },
     {
       name: 'Smith Machine Floor Press',
@@ -144,6 +152,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: lyingPress('floor', 'smith'),
     },
     {
       name: 'Dumbbell Glute Bridge Floor Press',
@@ -158,6 +167,7 @@ export const family: FamilySource = {
         LOWER,
         'Press back up, keeping your hips high.',
       ],
+      motion: lyingPress('bridge', 'dumbbells'),
     },
   ],
 };

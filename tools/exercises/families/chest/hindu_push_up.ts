@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { HINDU_PUSH_UP } from '../../motions/chestPushUp';
 import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -47,6 +48,7 @@ export const family: FamilySource = {
         'Keep your arms straight as you push your hips back up.',
       ],
       easier: ['Push-Up'],
+      motion: HINDU_PUSH_UP,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { oneArm } from '../../motions/armWork';
+import { HAND_ON_STOMACH, lyingPress } from '../../motions/lyingPress';
 import { BENCH_FAULTS, BENCH_SAFETY, LIFTING_HIPS, PRESS_BREATHING } from '../../phrases/pressing';
 
 const SET_BENCH =
@@ -66,6 +68,7 @@ export const family: FamilySource = {
         'Decline Push-Up',
         'Standing Band Incline Press',
       ],
+      motion: lyingPress('incline', 'barbell'),
     },
     {
       name: 'Incline Dumbbell Bench Press',
@@ -86,6 +89,7 @@ export const family: FamilySource = {
         'Standing Band Incline Press',
         'Decline Push-Up',
       ],
+      motion: lyingPress('incline', 'dumbbells'),
     },
     {
       name: 'Incline Smith Machine Bench Press',
@@ -105,6 +109,7 @@ export const family: FamilySource = {
         'Incline Barbell Bench Press',
         'Standing Band Incline Press',
       ],
+      motion: lyingPress('incline', 'smith'),
     },
     {
       name: 'Neutral-Grip Incline Dumbbell Bench Press',
@@ -116,6 +121,7 @@ export const family: FamilySource = {
         'Lower them beside your chest with your elbows close to your ribs.',
         PRESS_PAIR,
       ],
+      motion: lyingPress('incline', 'neutralDumbbells'),
     },
     {
       name: 'One-Arm Incline Dumbbell Bench Press',
@@ -130,6 +136,7 @@ export const family: FamilySource = {
         'Lower it to the side of your upper chest without twisting.',
         'Press it back up. Finish your reps, then change arms.',
       ],
+      motion: oneArm(lyingPress('incline', 'dumbbells'), HAND_ON_STOMACH),
     },
     {
       name: 'Incline Kettlebell Bench Press',
@@ -142,6 +149,7 @@ export const family: FamilySource = {
         LOWER_PAIR,
         PRESS_PAIR,
       ],
+      motion: lyingPress('incline', 'kettlebells'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { inclinePushUp, wallPushUp } from '../../motions/easedPushUp';
 import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
 
 const LINE = 'Walk your feet back until you make one line from head to heels.';
@@ -53,6 +54,7 @@ export const family: FamilySource = {
       easier: ['Countertop Incline Push-Up', 'Wall Push-Up'],
       harder: ['Push-Up'],
       substitutes: ['Knee Push-Up', 'Standing Band Chest Press', 'Dumbbell Floor Press'],
+      motion: inclinePushUp(45),
     },
     {
       name: 'Countertop Incline Push-Up',
@@ -71,6 +73,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Push-Up'],
       harder: ['Incline Push-Up', 'Knee Push-Up'],
+      motion: inclinePushUp(90),
     },
     {
       name: 'Wall Push-Up',
@@ -85,6 +88,7 @@ export const family: FamilySource = {
       easier: ['Standing Prayer Press'],
       harder: ['Countertop Incline Push-Up', 'Incline Push-Up', 'Knee Push-Up'],
       substitutes: ['Seated Band Chest Press', 'Standing Band Chest Press', 'Standing Prayer Press'],
+      motion: wallPushUp(),
     },
     {
       name: 'Wide Wall Push-Up',
@@ -98,6 +102,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Push-Up'],
       harder: ['Wide Knee Push-Up'],
+      motion: wallPushUp('wide'),
     },
     {
       name: 'One-Arm Wall Push-Up',
@@ -112,6 +117,7 @@ export const family: FamilySource = {
         'Push away. Finish your reps, then change arms.',
       ],
       easier: ['Wall Push-Up'],
+      motion: wallPushUp('one'),
     },
     {
       name: 'Smith Machine Incline Push-Up',
@@ -124,6 +130,7 @@ export const family: FamilySource = {
         PUSH,
       ],
       harder: ['Push-Up', 'Smith Machine Bench Press'],
+      motion: inclinePushUp(80, 'smith'),
     },
   ],
 };

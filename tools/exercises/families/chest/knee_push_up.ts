@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { BOX_PUSH_UP, kneePushUp } from '../../motions/easedPushUp';
 import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
 
 const LINE = 'Walk your knees back until you make one line from head to knees.';
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Box Push-Up', 'Countertop Incline Push-Up', 'Wall Push-Up'],
       harder: ['Push-Up'],
       substitutes: ['Incline Push-Up', 'Dumbbell Floor Press', 'Standing Band Chest Press'],
+      motion: kneePushUp(),
     },
     {
       name: 'Wide Knee Push-Up',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
       ],
       easier: ['Knee Push-Up'],
       harder: ['Wide Push-Up'],
+      motion: kneePushUp({ isWide: true }),
     },
     {
       name: 'Incline Knee Push-Up',
@@ -80,6 +83,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Push-Up'],
       harder: ['Knee Push-Up'],
+      motion: kneePushUp({ height: 25 }),
     },
     {
       name: 'Box Push-Up',
@@ -92,6 +96,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Push-Up'],
       harder: ['Knee Push-Up'],
+      motion: BOX_PUSH_UP,
     },
   ],
 };

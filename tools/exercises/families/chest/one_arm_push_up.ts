@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { ARCHER_PUSH_UP, ONE_ARM_PUSH_UP } from '../../motions/chestPushUp';
 import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -48,6 +49,7 @@ export const family: FamilySource = {
         'Push back up. Finish your reps, then change arms.',
       ],
       easier: ['Archer Push-Up', 'One-Arm Wall Push-Up'],
+      motion: ONE_ARM_PUSH_UP,
     },
     {
       name: 'Archer Push-Up',
@@ -60,6 +62,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wide Push-Up', 'Decline Push-Up'],
       harder: ['One-Arm Push-Up'],
+      motion: ARCHER_PUSH_UP,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { plyometricPushUp } from '../../motions/chestPushUp';
 import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 const LOWER = 'From a high plank, lower your chest toward the floor with your body straight.';
@@ -49,12 +50,14 @@ export const family: FamilySource = {
       steps: [LOWER, 'Drive up so hard that both hands leave the floor.', LAND],
       easier: ['Push-Up'],
       harder: ['Clap Push-Up'],
+      motion: plyometricPushUp(false),
     },
     {
       name: 'Clap Push-Up',
       aliases: ['clapping push-up', 'clap press-up'],
       steps: [LOWER, 'Drive off the floor and clap once under your chest.', LAND],
       easier: ['Plyometric Push-Up'],
+      motion: plyometricPushUp(true),
     },
   ],
 };

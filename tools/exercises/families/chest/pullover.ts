@@ -1,7 +1,8 @@
 import type { FamilySource } from '../../family';
+import { pullover } from '../../motions/lyingPress';
 
 const ON_BENCH = 'Lie along a flat bench with your head supported and your feet planted.';
-const CUP = 'Hold one dumbbell over your chest in both hands, with your elbows slightly bent.';
+const HOLD = 'Hold one dumbbell over your chest by its ends, with your elbows slightly bent.';
 const LOWER = 'Lower it in an arc behind your head until your upper arms are beside your ears.';
 const PULL = 'Pull it back over your chest along the same arc.';
 
@@ -57,10 +58,11 @@ export const family: FamilySource = {
       needsBench: true,
       level: 2,
       staple: 3,
-      steps: [ON_BENCH, CUP, LOWER, PULL],
+      steps: [ON_BENCH, HOLD, LOWER, PULL],
       easier: ['Dumbbell Floor Lat Pullover'],
       harder: ['Barbell Pullover'],
       substitutes: ['Dumbbell Floor Lat Pullover', 'Kettlebell Pullover'],
+      motion: pullover('dumbbell'),
     },
     {
       name: 'Barbell Pullover',
@@ -76,6 +78,7 @@ export const family: FamilySource = {
         LOWER,
         PULL,
       ],
+      motion: pullover('barbell'),
     },
     {
       name: 'Kettlebell Pullover',
@@ -89,6 +92,7 @@ export const family: FamilySource = {
         LOWER,
         PULL,
       ],
+      motion: pullover('kettlebell'),
     },
   ],
 };

@@ -1,4 +1,17 @@
 import type { FamilySource } from '../../family';
+import {
+  BAND_PUSH_UP,
+  DECLINE_PUSH_UP,
+  DUMBBELL_PUSH_UP,
+  HAND_RELEASE_PUSH_UP,
+  PSEUDO_PLANCHE_PUSH_UP,
+  pushUp,
+  SHOULDER_TAP_PUSH_UP,
+  SINGLE_LEG_PUSH_UP,
+  SPIDERMAN_PUSH_UP,
+  STAGGERED_PUSH_UP,
+  WIDE_PUSH_UP,
+} from '../../motions/chestPushUp';
 import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
 
 const PLANK = 'Start in a high plank with your hands a little wider than your shoulders.';
@@ -72,6 +85,7 @@ export const family: FamilySource = {
         'Standing Band Chest Press',
         'Barbell Bench Press',
       ],
+      motion: pushUp(),
     },
     {
       name: 'Wide Push-Up',
@@ -86,6 +100,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wide Knee Push-Up', 'Push-Up'],
       harder: ['Archer Push-Up'],
+      motion: WIDE_PUSH_UP,
     },
     {
       name: 'Decline Push-Up',
@@ -103,6 +118,7 @@ export const family: FamilySource = {
       easier: ['Push-Up'],
       harder: ['Archer Push-Up', 'Pseudo Planche Push-Up'],
       substitutes: ['Incline Dumbbell Bench Press', 'Standing Band Incline Press'],
+      motion: DECLINE_PUSH_UP,
     },
     {
       name: 'Staggered Push-Up',
@@ -115,6 +131,7 @@ export const family: FamilySource = {
         LOWER,
         'Push back up. Swap your hands halfway through the set.',
       ],
+      motion: STAGGERED_PUSH_UP,
     },
     {
       name: 'Single-Leg Push-Up',
@@ -127,6 +144,7 @@ export const family: FamilySource = {
         LOWER,
         'Push back up. Change legs halfway through the set.',
       ],
+      motion: SINGLE_LEG_PUSH_UP,
     },
     {
       name: 'Spiderman Push-Up',
@@ -141,6 +159,7 @@ export const family: FamilySource = {
         'Push up and put the foot back.',
         'Change sides with each rep.',
       ],
+      motion: SPIDERMAN_PUSH_UP,
     },
     {
       name: 'Shoulder-Tap Push-Up',
@@ -152,6 +171,7 @@ export const family: FamilySource = {
         'Push up, then tap one hand to the opposite shoulder without rocking your hips.',
         'Put the hand down, and tap with the other after the next rep.',
       ],
+      motion: SHOULDER_TAP_PUSH_UP,
     },
     {
       name: 'Hand-Release Push-Up',
@@ -162,6 +182,7 @@ export const family: FamilySource = {
         'Lift your hands off the floor for a moment.',
         'Plant them, brace and push up in one piece.',
       ],
+      motion: HAND_RELEASE_PUSH_UP,
     },
     {
       name: 'Pseudo Planche Push-Up',
@@ -177,6 +198,7 @@ export const family: FamilySource = {
         'Keep the lean as you lower with your elbows close.',
         PUSH,
       ],
+      motion: PSEUDO_PLANCHE_PUSH_UP,
     },
     {
       name: 'Band Push-Up',
@@ -189,6 +211,7 @@ export const family: FamilySource = {
         'Push up against the band until your arms are straight.',
       ],
       easier: ['Push-Up'],
+      motion: BAND_PUSH_UP,
     },
     {
       name: 'Dumbbell Push-Up',
@@ -201,6 +224,7 @@ export const family: FamilySource = {
         'Lower until your chest is level with your hands.',
         PUSH,
       ],
+      motion: DUMBBELL_PUSH_UP,
     },
   ],
 };

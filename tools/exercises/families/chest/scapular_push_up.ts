@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { SCAPULAR_PUSH_UP } from '../../motions/chestPushUp';
 import { SHRUGGING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -39,6 +40,7 @@ export const family: FamilySource = {
         'With straight arms, let your chest sink as your shoulder blades draw together.',
         'Push the floor away until your shoulder blades spread wide.',
       ],
+      motion: SCAPULAR_PUSH_UP,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { squeezePress } from '../../motions/lyingPress';
 import { PRESS_BREATHING, SHRUGGING } from '../../phrases/pressing';
 
 const HOLD_PAIR = 'Press two dumbbells against each other over your chest, palms facing.';
@@ -46,6 +47,7 @@ export const family: FamilySource = {
       position: 'benchSupine',
       needsBench: true,
       steps: ['Lie on a flat bench with your feet planted.', HOLD_PAIR, LOWER, PRESS],
+      motion: squeezePress('flat'),
     },
     {
       name: 'Incline Dumbbell Squeeze Press',
@@ -54,22 +56,25 @@ export const family: FamilySource = {
       position: 'reclined',
       needsBench: true,
       steps: ['Lie back on a bench set to 30 to 45 degrees.', HOLD_PAIR, LOWER, PRESS],
+      motion: squeezePress('incline'),
     },
     {
       name: 'Dumbbell Floor Squeeze Press',
       aliases: ['floor hex press', 'floor crush press'],
       steps: ['Lie on the floor with your knees bent.', HOLD_PAIR, LOWER, PRESS],
+      motion: squeezePress('floor'),
     },
     {
-      name: 'Kettlebell Crush Floor Press',
-      aliases: ['kettlebell crush press', 'two-hand kettlebell floor press'],
+      name: 'Two-Hand Kettlebell Floor Press',
+      aliases: ['kettlebell crush press', 'kettlebell squeeze press'],
       implement: 'kettlebell',
       steps: [
         'Lie on the floor with your knees bent.',
-        'Hold one light kettlebell over your chest, clamping the sides of the bell between your palms.',
+        'Hold one kettlebell over your chest by the sides of its handle, pushing your hands toward each other.',
         LOWER,
         PRESS,
       ],
+      motion: squeezePress('floor', 'kettlebell'),
     },
   ],
 };

@@ -1,8 +1,8 @@
 import type { FamilySource } from '../../family';
+import { bandFly, ONE_ARM_BAND_FLY, UPWARD_FLY } from '../../motions/uprightChest';
 import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 
-const STEP_OUT =
-  'Face away with an end in each hand and step into a staggered stance until the band is taut.';
+const STEP_OUT = 'Face away with one in each hand and step into a staggered stance until they are taut.';
 const RETURN = 'Let your arms open slowly along the same arc.';
 
 export const family: FamilySource = {
@@ -45,7 +45,7 @@ export const family: FamilySource = {
       aliases: ['band fly', 'band chest fly', 'resistance band fly', 'band crossover'],
       staple: 3,
       steps: [
-        'Anchor a band at chest height.',
+        'Anchor two bands at chest height, wide apart if you can.',
         STEP_OUT,
         'With your arms wide and elbows soft, sweep your hands together in front of your chest.',
         RETURN,
@@ -53,26 +53,29 @@ export const family: FamilySource = {
       easier: ['Standing Elbow Squeeze'],
       harder: ['One-Arm Band Chest Fly'],
       substitutes: ['Dumbbell Chest Fly', 'Dumbbell Floor Fly', 'Standing Elbow Squeeze'],
+      motion: bandFly('level'),
     },
     {
       name: 'Low-to-High Band Fly',
       aliases: ['incline band fly', 'low band fly'],
       steps: [
-        'Anchor a band near the floor.',
+        'Anchor two bands near the floor, wide apart if you can.',
         STEP_OUT,
         'From low and wide, sweep your hands up and together at upper-chest height.',
         RETURN,
       ],
+      motion: bandFly('rising'),
     },
     {
       name: 'High-to-Low Band Fly',
       aliases: ['decline band fly', 'high band fly'],
       steps: [
-        'Anchor a band above head height.',
+        'Anchor two bands above head height, wide apart if you can.',
         STEP_OUT,
         'From wide at shoulder height, sweep your hands down and together in front of your waist.',
         RETURN,
       ],
+      motion: bandFly('falling'),
     },
     {
       name: 'One-Arm Band Chest Fly',
@@ -84,6 +87,7 @@ export const family: FamilySource = {
         'Sweep your hand to the middle of your chest without turning.',
         'Return slowly. Finish your reps, then change sides.',
       ],
+      motion: ONE_ARM_BAND_FLY,
     },
     {
       name: 'Standing Dumbbell Upward Fly',
@@ -96,6 +100,7 @@ export const family: FamilySource = {
         'With soft elbows, scoop them up and in until they nearly meet at chest height.',
         'Lower them slowly along the same arc.',
       ],
+      motion: UPWARD_FLY,
     },
   ],
 };

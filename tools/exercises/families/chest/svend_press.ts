@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { svendPress } from '../../motions/uprightChest';
 import { LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 
 const REACH = 'Keep squeezing as you push your hands straight out at chest height.';
@@ -44,12 +45,14 @@ export const family: FamilySource = {
         REACH,
         RETURN,
       ],
+      motion: svendPress('plate'),
     },
     {
       name: 'Standing Dumbbell Svend Press',
       aliases: ['standing dumbbell chest press', 'dumbbell press-out'],
       implement: 'dumbbell',
       steps: ['Stand tall and clasp one light dumbbell upright in both hands at your chest.', REACH, RETURN],
+      motion: svendPress('dumbbell'),
     },
     {
       name: 'Standing Prayer Press',
@@ -59,6 +62,7 @@ export const family: FamilySource = {
         REACH,
         RETURN,
       ],
+      motion: svendPress('none'),
     },
   ],
 };

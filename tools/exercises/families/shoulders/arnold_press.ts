@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { arnoldPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, OVERHEAD_PINCH, PRESS_BREATHING } from '../../phrases/pressing';
 
 const PRESS_STEPS = [
@@ -45,12 +46,14 @@ export const family: FamilySource = {
       aliases: ['arnold press', 'dumbbell arnold press', 'arnie press'],
       needsBench: true,
       steps: ['Sit on a bench with the backrest nearly upright and your feet flat.', ...PRESS_STEPS],
+      motion: arnoldPress('bench'),
     },
     {
       name: 'Standing Dumbbell Arnold Press',
       aliases: ['standing arnold press'],
       position: 'standing',
       steps: ['Stand with your feet hip-width apart and your stomach braced.', ...PRESS_STEPS],
+      motion: arnoldPress('standing'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { BEHIND_NECK_PRESS } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESS_BREATHING } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -44,6 +45,7 @@ export const family: FamilySource = {
         'Press it straight back up.',
       ],
       easier: ['Barbell Overhead Press'],
+      motion: BEHIND_NECK_PRESS,
     },
   ],
 };

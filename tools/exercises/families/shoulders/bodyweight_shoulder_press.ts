@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { shoulderPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, OVERHEAD_PINCH } from '../../phrases/pressing';
 
 const START = 'Make loose fists beside your shoulders, with your elbows bent and palms forward.';
@@ -40,6 +41,7 @@ export const family: FamilySource = {
       aliases: ['air shoulder press', 'bodyweight shoulder press', 'no-weight shoulder press'],
       steps: ['Stand tall with your feet hip-width apart.', START, PRESS, LOWER],
       harder: ['Band Overhead Press', 'Incline Pike Push-Up'],
+      motion: shoulderPress('standing', 'none'),
     },
     {
       name: 'Seated Bodyweight Shoulder Press',
@@ -47,6 +49,7 @@ export const family: FamilySource = {
       position: 'seated',
       steps: ['Sit tall on a chair with your feet flat.', START, PRESS, LOWER],
       harder: ['Seated Band Shoulder Press', 'Chair Dumbbell Shoulder Press'],
+      motion: shoulderPress('chair', 'none'),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { DUMBBELLS, oneArm } from '../../motions/armWork';
+import { raisedRotation } from '../../motions/rearShoulder';
 import { CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 import { TURN_HURTS } from '../../phrases/rotatorCuff';
 
@@ -49,6 +51,7 @@ export const family: FamilySource = {
         TURN,
         RETURN,
       ],
+      motion: raisedRotation(DUMBBELLS),
     },
     {
       name: 'Band 90-90 External Rotation',
@@ -61,6 +64,7 @@ export const family: FamilySource = {
         'Turn your forearm up until it points at the ceiling.',
         'Return slowly. Finish your reps, then change sides.',
       ],
+      motion: oneArm(raisedRotation({ kind: 'band', anchor: [45, 135, 115] })),
     },
     {
       name: 'Standing Goalpost Rotation',
@@ -71,6 +75,7 @@ export const family: FamilySource = {
         TURN,
         RETURN,
       ],
+      motion: raisedRotation(),
     },
   ],
 };

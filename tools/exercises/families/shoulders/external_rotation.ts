@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  BAND_EXTERNAL_ROTATION,
+  OPEN_HAND_EXTERNAL_ROTATION,
+  SIDE_LYING_EXTERNAL_ROTATION,
+  TWO_ARM_EXTERNAL_ROTATION,
+} from '../../motions/rearShoulder';
+import { WALL_EXTERNAL_ROTATION } from '../../motions/shoulderRaise';
 import { CHECK_BAND, SHRUGGING } from '../../phrases/pressing';
 import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
 
@@ -53,6 +60,7 @@ export const family: FamilySource = {
         'Two-Arm Band External Rotation',
         'Standing Shoulder External Rotation',
       ],
+      motion: BAND_EXTERNAL_ROTATION,
     },
     {
       name: 'Two-Arm Band External Rotation',
@@ -63,6 +71,7 @@ export const family: FamilySource = {
         'Turn both forearms outward to stretch the band.',
         'Return slowly.',
       ],
+      motion: TWO_ARM_EXTERNAL_ROTATION,
     },
     {
       name: 'Side-Lying Dumbbell External Rotation',
@@ -80,6 +89,7 @@ export const family: FamilySource = {
       easier: ['Standing Shoulder External Rotation'],
       harder: ['Dumbbell Cuban Rotation'],
       substitutes: ['Band External Rotation', 'Wall Isometric External Rotation'],
+      motion: SIDE_LYING_EXTERNAL_ROTATION,
     },
     {
       name: 'Standing Shoulder External Rotation',
@@ -90,6 +100,7 @@ export const family: FamilySource = {
         'Squeeze for a second, then return.',
       ],
       harder: ['Two-Arm Band External Rotation', 'Band External Rotation'],
+      motion: OPEN_HAND_EXTERNAL_ROTATION,
     },
     {
       name: 'Wall Isometric External Rotation',
@@ -101,6 +112,7 @@ export const family: FamilySource = {
         'Put the back of that hand against the wall.',
         'Press outward gently and hold, then change sides.',
       ],
+      motion: WALL_EXTERNAL_ROTATION,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { facePull } from '../../motions/rearShoulder';
 import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 
 const PULL = 'Pull toward your face, spreading your hands until they are beside your ears.';
@@ -65,6 +66,7 @@ export const family: FamilySource = {
       easier: ['Band Pull-Apart'],
       harder: ['Dumbbell Face Pull'],
       substitutes: ['Band Pull-Apart', 'Dumbbell Reverse Fly', 'Dumbbell Face Pull'],
+      motion: facePull('standing'),
     },
     {
       name: 'Half-Kneeling Band Face Pull',
@@ -79,6 +81,7 @@ export const family: FamilySource = {
         PULL,
         RETURN,
       ],
+      motion: facePull('halfKneeling'),
     },
     {
       name: 'Dumbbell Face Pull',
@@ -91,6 +94,7 @@ export const family: FamilySource = {
         PULL,
         RETURN,
       ],
+      motion: facePull('bentOver'),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { alternating, BAND_UNDER_FEET, CHAIR, DUMBBELLS } from '../../motions/armWork';
+import { frontRaise, twoHandFrontRaise } from '../../motions/shoulderRaise';
 import { CHECK_BAND, LEANING_BACK, SHRUGGING, SWINGING } from '../../phrases/pressing';
 
 const RAISE = 'With soft elbows, lift your arms forward to shoulder height.';
@@ -49,6 +51,7 @@ export const family: FamilySource = {
         'Kettlebell Front Raise',
         'Standing Front Arm Raise',
       ],
+      motion: frontRaise(DUMBBELLS),
     },
     {
       name: 'Alternating Dumbbell Front Raise',
@@ -60,6 +63,7 @@ export const family: FamilySource = {
         'Lift one arm forward to shoulder height.',
         'Lower it slowly, then lift the other.',
       ],
+      motion: alternating(frontRaise(DUMBBELLS)),
     },
     {
       name: 'Seated Dumbbell Front Raise',
@@ -71,6 +75,7 @@ export const family: FamilySource = {
         'Keeping your thumbs up, lift your arms forward to shoulder height.',
         LOWER,
       ],
+      motion: frontRaise(DUMBBELLS, 'in', CHAIR),
     },
     {
       name: 'Barbell Front Raise',
@@ -84,12 +89,14 @@ export const family: FamilySource = {
         RAISE,
         LOWER,
       ],
+      motion: twoHandFrontRaise('barbell'),
     },
     {
       name: 'Plate Front Raise',
       aliases: ['plate raise', 'front plate raise'],
       implement: 'plate',
       steps: ['Stand holding a plate by its sides in front of your hips.', RAISE, LOWER],
+      motion: twoHandFrontRaise('plate'),
     },
     {
       name: 'Kettlebell Front Raise',
@@ -100,6 +107,7 @@ export const family: FamilySource = {
         RAISE,
         LOWER,
       ],
+      motion: twoHandFrontRaise('kettlebell'),
     },
     {
       name: 'Band Front Raise',
@@ -113,6 +121,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Front Arm Raise'],
       substitutes: ['Dumbbell Front Raise', 'Standing Front Arm Raise'],
+      motion: frontRaise(BAND_UNDER_FEET),
     },
     {
       name: 'Standing Front Arm Raise',
@@ -124,6 +133,7 @@ export const family: FamilySource = {
         'Pause for a second, then lower them slowly.',
       ],
       harder: ['Band Front Raise', 'Dumbbell Front Raise'],
+      motion: frontRaise(undefined, 'in'),
     },
   ],
 };

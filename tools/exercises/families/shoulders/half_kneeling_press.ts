@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { oneArm } from '../../motions/armWork';
+import { shoulderPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, OVERHEAD_PINCH, PRESS_BREATHING } from '../../phrases/pressing';
 
 const KNEEL = 'Kneel on one knee with the other foot flat in front.';
@@ -48,6 +50,7 @@ export const family: FamilySource = {
       aliases: ['half-kneeling press', 'kneeling shoulder press'],
       implement: 'dumbbell',
       steps: [KNEEL, 'Hold a dumbbell at the shoulder on the kneeling side, palm facing in.', PRESS, LOWER],
+      motion: oneArm(shoulderPress('halfKneeling', 'neutralDumbbells')),
     },
     {
       name: 'Half-Kneeling Kettlebell Press',
@@ -59,6 +62,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: oneArm(shoulderPress('halfKneeling', 'kettlebells')),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { halo } from '../../motions/shoulderRaise';
 import { LEANING_BACK } from '../../phrases/pressing';
 
 const CIRCLE_STEPS = [
@@ -51,13 +52,14 @@ export const family: FamilySource = {
         'Stand holding a light kettlebell upside down by the sides of its handle, in front of your chin.',
         ...CIRCLE_STEPS,
       ],
+      motion: halo('kettlebell'),
     },
     {
-      name: 'Plate Halo',
-      aliases: ['weight plate halo'],
-      implement: 'plate',
-      staple: 1,
-      steps: ['Stand holding a light plate by its sides in front of your chin.', ...CIRCLE_STEPS],
+      name: 'Dumbbell Halo',
+      aliases: ['db halo'],
+      implement: 'dumbbell',
+      steps: ['Stand holding a light dumbbell by its ends in front of your chin.', ...CIRCLE_STEPS],
+      motion: halo('dumbbell'),
     },
   ],
 };

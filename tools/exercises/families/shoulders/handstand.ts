@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { HANDSTAND_HOLD, HANDSTAND_PUSH_UP } from '../../motions/invertedPress';
 import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 const KICK_UP =
@@ -57,6 +58,7 @@ export const family: FamilySource = {
       ],
       easier: ['Pike Push-Up'],
       harder: ['Wall Handstand Push-Up'],
+      motion: HANDSTAND_HOLD,
     },
     {
       name: 'Wall Handstand Push-Up',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
         'Press back up to straight arms.',
       ],
       easier: ['Feet-Elevated Pike Push-Up', 'Wall Handstand Hold'],
+      motion: HANDSTAND_PUSH_UP,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { BAND_INTERNAL_ROTATION } from '../../motions/rearShoulder';
 import { CHECK_BAND } from '../../phrases/pressing';
 import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
 
@@ -14,8 +15,8 @@ export const family: FamilySource = {
   tags: {
     category: 'shoulders',
     pattern: 'rotatorCuff',
-    primaryMuscles: ['rotatorCuff'],
-    secondaryMuscles: ['chest', 'frontDelts'],
+    primaryMuscles: ['rotatorCuff', 'frontDelts'],
+    secondaryMuscles: ['chest'],
     position: 'standing',
     loads: [],
     isOneSided: true,
@@ -31,6 +32,7 @@ export const family: FamilySource = {
         'Turn your forearm in across your stomach.',
         'Return slowly. Finish your reps, then change sides.',
       ],
+      motion: BAND_INTERNAL_ROTATION,
     },
   ],
 };

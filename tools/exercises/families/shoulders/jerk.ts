@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { oneArm } from '../../motions/armWork';
+import { pushJerk, SPLIT_JERK } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESSING_FORWARD } from '../../phrases/pressing';
 
 const RACK = 'Stand with the bar at the front of your shoulders and your hands just outside them.';
@@ -52,6 +54,7 @@ export const family: FamilySource = {
       ],
       easier: ['Barbell Push Press'],
       harder: ['Barbell Split Jerk'],
+      motion: pushJerk('barbell'),
     },
     {
       name: 'Barbell Split Jerk',
@@ -65,6 +68,7 @@ export const family: FamilySource = {
         'Step your front foot in, then your back foot, and lower the bar.',
       ],
       easier: ['Barbell Push Jerk'],
+      motion: SPLIT_JERK,
     },
     {
       name: 'One-Arm Kettlebell Jerk',
@@ -78,6 +82,7 @@ export const family: FamilySource = {
         'Stand tall and lower it. Finish your reps, then change arms.',
       ],
       easier: ['One-Arm Kettlebell Push Press'],
+      motion: oneArm(pushJerk('kettlebells')),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { landminePress } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESS_BREATHING, SHRUGGING } from '../../phrases/pressing';
 
 const PRESS = 'Press up and forward until your arm is straight.';
@@ -48,6 +49,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: landminePress('standing'),
     },
     {
       name: 'Half-Kneeling Landmine Press',
@@ -61,6 +63,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: landminePress('halfKneeling'),
     },
   ],
 };

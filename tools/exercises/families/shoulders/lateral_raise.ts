@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BENT_ARM_LATERAL_RAISE, lateralRaise, LEANING_LATERAL_RAISE } from '../../motions/shoulderRaise';
 import { BAND_SNAPS_BACK, CHECK_BAND, SHRUGGING, SWINGING } from '../../phrases/pressing';
 
 const RAISE = 'With soft elbows, lift your arms out to the sides until they are level with your shoulders.';
@@ -81,6 +83,7 @@ export const family: FamilySource = {
         'One-Arm Kettlebell Lateral Raise',
         'Standing Side Arm Raise',
       ],
+      motion: lateralRaise(DUMBBELLS),
     },
     {
       name: 'Seated Dumbbell Lateral Raise',
@@ -88,6 +91,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       position: 'seated',
       steps: ['Sit tall on a chair or bench with a dumbbell hanging at each side.', RAISE, LOWER],
+      motion: lateralRaise(DUMBBELLS, CHAIR),
     },
     {
       name: 'One-Arm Dumbbell Lateral Raise',
@@ -95,6 +99,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       isOneSided: true,
       steps: ['Stand with a dumbbell at one side and your free hand on your hip.', RAISE_ONE, LOWER_ONE],
+      motion: oneArm(lateralRaise(DUMBBELLS)),
     },
     {
       name: 'Leaning Dumbbell Lateral Raise',
@@ -109,6 +114,7 @@ export const family: FamilySource = {
         RAISE_ONE,
         LOWER_ONE,
       ],
+      motion: LEANING_LATERAL_RAISE,
     },
     {
       name: 'Bent-Arm Dumbbell Lateral Raise',
@@ -119,6 +125,7 @@ export const family: FamilySource = {
         'Lift your elbows out to shoulder height, keeping the right angle.',
         LOWER,
       ],
+      motion: BENT_ARM_LATERAL_RAISE,
     },
     {
       name: 'One-Arm Kettlebell Lateral Raise',
@@ -131,6 +138,7 @@ export const family: FamilySource = {
         RAISE_ONE,
         LOWER_ONE,
       ],
+      motion: oneArm(lateralRaise(KETTLEBELLS)),
     },
     {
       name: 'Band Lateral Raise',
@@ -141,6 +149,7 @@ export const family: FamilySource = {
       easier: ['Standing Side Arm Raise'],
       harder: ['Dumbbell Lateral Raise'],
       substitutes: ['Dumbbell Lateral Raise', 'Band Scaption', 'Standing Side Arm Raise'],
+      motion: lateralRaise(BAND_UNDER_FEET),
     },
     {
       name: 'Seated Band Lateral Raise',
@@ -148,6 +157,7 @@ export const family: FamilySource = {
       implement: 'band',
       position: 'seated',
       steps: ['Sit tall on a chair with a band under your feet and an end in each hand.', RAISE, LOWER],
+      motion: lateralRaise(BAND_UNDER_FEET, CHAIR),
     },
     {
       name: 'Standing Side Arm Raise',
@@ -161,6 +171,7 @@ export const family: FamilySource = {
       ],
       harder: ['Band Lateral Raise', 'Dumbbell Lateral Raise', 'Standing T Arm Hold'],
       substitutes: ['Standing Scaption Raise', 'Band Lateral Raise', 'Dumbbell Lateral Raise'],
+      motion: lateralRaise(),
     },
     {
       name: 'Seated Side Arm Raise',
@@ -172,6 +183,7 @@ export const family: FamilySource = {
         RAISE,
         'Pause for a second, then lower them slowly.',
       ],
+      motion: lateralRaise(undefined, CHAIR),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { alternating, oneArm } from '../../motions/armWork';
+import { shoulderPress, smithShoulderPress } from '../../motions/shoulderPress';
 import {
   BENT_WRISTS,
   CHECK_BAND,
@@ -114,6 +116,7 @@ export const family: FamilySource = {
         'Band Overhead Press',
         'Pike Push-Up',
       ],
+      motion: shoulderPress('standing', 'barbell'),
     },
     {
       name: 'Standing Dumbbell Shoulder Press',
@@ -141,6 +144,7 @@ export const family: FamilySource = {
         'One-Arm Kettlebell Overhead Press',
         'Pike Push-Up',
       ],
+      motion: shoulderPress('standing', 'dumbbells'),
     },
     {
       name: 'Neutral-Grip Dumbbell Shoulder Press',
@@ -152,6 +156,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: shoulderPress('standing', 'neutralDumbbells'),
     },
     {
       name: 'One-Arm Dumbbell Shoulder Press',
@@ -164,6 +169,7 @@ export const family: FamilySource = {
         PRESS_ONE,
         LOWER_ONE,
       ],
+      motion: oneArm(shoulderPress('standing', 'dumbbells')),
     },
     {
       name: 'Alternating Dumbbell Shoulder Press',
@@ -176,6 +182,7 @@ export const family: FamilySource = {
         'Press one overhead while the other waits at your shoulder.',
         'Lower it, then press the other.',
       ],
+      motion: alternating(shoulderPress('standing', 'dumbbells')),
     },
     {
       name: 'One-Arm Kettlebell Overhead Press',
@@ -202,6 +209,7 @@ export const family: FamilySource = {
         'Standing Dumbbell Shoulder Press',
         'Band Overhead Press',
       ],
+      motion: oneArm(shoulderPress('standing', 'kettlebells')),
     },
     {
       name: 'Double Kettlebell Overhead Press',
@@ -214,6 +222,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: shoulderPress('standing', 'kettlebells'),
     },
     {
       name: 'Two-Hand Kettlebell Overhead Press',
@@ -225,6 +234,7 @@ export const family: FamilySource = {
         'Press it past your face until your arms are straight overhead.',
         'Lower it to your chest under control.',
       ],
+      motion: shoulderPress('standing', 'oneKettlebell'),
     },
     {
       name: 'Kettlebell Bottoms-Up Press',
@@ -242,6 +252,7 @@ export const family: FamilySource = {
         PRESS_ONE,
         LOWER_ONE,
       ],
+      motion: oneArm(shoulderPress('standing', 'bottomsUp')),
     },
     {
       name: 'Band Overhead Press',
@@ -257,6 +268,7 @@ export const family: FamilySource = {
       easier: ['Seated Band Shoulder Press', 'Standing Bodyweight Shoulder Press'],
       harder: ['Standing Dumbbell Shoulder Press'],
       substitutes: ['Standing Dumbbell Shoulder Press', 'Pike Push-Up', 'One-Arm Kettlebell Overhead Press'],
+      motion: shoulderPress('standing', 'band'),
     },
     {
       name: 'Standing Smith Machine Overhead Press',
@@ -269,6 +281,7 @@ export const family: FamilySource = {
         'Pull your chin back and press until your arms are straight.',
         'Lower to chin height, and hook the bar back on after the last rep.',
       ],
+      motion: smithShoulderPress('standing'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { pikePushUp } from '../../motions/invertedPress';
 import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
 
 const LOWER = 'Bend your elbows and lower the top of your head toward the floor, just ahead of your hands.';
@@ -59,6 +60,7 @@ export const family: FamilySource = {
       easier: ['Incline Pike Push-Up', 'Standing Bodyweight Shoulder Press'],
       harder: ['Feet-Elevated Pike Push-Up', 'Wall Handstand Push-Up'],
       substitutes: ['Standing Dumbbell Shoulder Press', 'Band Overhead Press', 'Decline Push-Up'],
+      motion: pikePushUp('floor'),
     },
     {
       name: 'Incline Pike Push-Up',
@@ -72,6 +74,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Bodyweight Shoulder Press', 'Wall Push-Up'],
       harder: ['Pike Push-Up'],
+      motion: pikePushUp('handsRaised'),
     },
     {
       name: 'Feet-Elevated Pike Push-Up',
@@ -85,6 +88,7 @@ export const family: FamilySource = {
       ],
       easier: ['Pike Push-Up'],
       harder: ['Wall Handstand Push-Up'],
+      motion: pikePushUp('feetRaised'),
     },
   ],
 };

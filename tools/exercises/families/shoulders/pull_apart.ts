@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { CHAIR } from '../../motions/armWork';
+import { DIAGONAL_PULL_APART, OVERHEAD_PULL_APART, pullApart } from '../../motions/rearShoulder';
 import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
 
 const PULL = 'With long arms, pull your hands apart until the band reaches your chest.';
@@ -46,12 +48,14 @@ export const family: FamilySource = {
       easier: ['Bodyweight Reverse Fly'],
       harder: ['Band Face Pull', 'Diagonal Band Pull-Apart'],
       substitutes: ['Band Face Pull', 'Dumbbell Reverse Fly', 'Bodyweight Reverse Fly'],
+      motion: pullApart(),
     },
     {
       name: 'Seated Band Pull-Apart',
       aliases: ['chair pull-apart'],
       position: 'seated',
       steps: ['Sit tall on a chair, holding a band out in front at chest height.', PULL, RETURN],
+      motion: pullApart(CHAIR),
     },
     {
       name: 'Diagonal Band Pull-Apart',
@@ -63,6 +67,7 @@ export const family: FamilySource = {
         'Pull one hand up and out and the other down and out, until the band crosses your chest.',
         'Return slowly, then pull along the other diagonal.',
       ],
+      motion: DIAGONAL_PULL_APART,
     },
     {
       name: 'Overhead Band Pull-Apart',
@@ -75,6 +80,7 @@ export const family: FamilySource = {
         'Pull your long arms out and down until the band reaches your upper chest.',
         RETURN,
       ],
+      motion: OVERHEAD_PULL_APART,
     },
   ],
 };

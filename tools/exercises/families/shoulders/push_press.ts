@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { oneArm } from '../../motions/armWork';
+import { pushPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESSING_FORWARD } from '../../phrases/pressing';
 
 const DIP = 'Dip a few inches by bending your knees, keeping your chest upright.';
@@ -61,12 +63,14 @@ export const family: FamilySource = {
       ],
       easier: ['Barbell Overhead Press', 'Dumbbell Push Press'],
       harder: ['Barbell Push Jerk'],
+      motion: pushPress('barbell'),
     },
     {
       name: 'Dumbbell Push Press',
       aliases: ['db push press'],
       implement: 'dumbbell',
       steps: ['Stand with a dumbbell at each shoulder, palms facing each other.', DIP, DRIVE, LOWER],
+      motion: pushPress('neutralDumbbells'),
     },
     {
       name: 'One-Arm Kettlebell Push Press',
@@ -79,6 +83,7 @@ export const family: FamilySource = {
         DRIVE,
         'Lower to your shoulder. Finish your reps, then change arms.',
       ],
+      motion: oneArm(pushPress('kettlebells')),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { rearDeltRow } from '../../motions/rearShoulder';
 import { SHRUGGING } from '../../phrases/pressing';
 
 const HINGE = 'Push your hips back and lean until your flat back is nearly level with the floor.';
@@ -45,6 +46,7 @@ export const family: FamilySource = {
       aliases: ['rear delt row'],
       implement: 'dumbbell',
       steps: ['Hold a dumbbell in each hand, palms facing your legs.', HINGE, PULL, LOWER],
+      motion: rearDeltRow('dumbbells'),
     },
     {
       name: 'Barbell Rear Delt Row',
@@ -52,6 +54,7 @@ export const family: FamilySource = {
       implement: 'barbell',
       staple: 1,
       steps: ['Hold a light bar with a wide overhand grip.', HINGE, PULL, LOWER],
+      motion: rearDeltRow('barbell'),
     },
     {
       name: 'Smith Machine Rear Delt Row',
@@ -63,6 +66,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: rearDeltRow('smith'),
     },
   ],
 };

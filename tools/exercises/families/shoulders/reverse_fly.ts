@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { BAND_UNDER_FEET, DUMBBELLS, KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BAND_REVERSE_FLY, HAND_BRACED_ON_THIGH, reverseFly } from '../../motions/rearShoulder';
 import { CHECK_BAND, SHRUGGING, SWINGING } from '../../phrases/pressing';
 
 const HINGE = 'Push your hips back and lean until your flat back is nearly level with the floor.';
@@ -81,6 +83,7 @@ export const family: FamilySource = {
         'Chest-Supported Dumbbell Reverse Fly',
         'Bodyweight Reverse Fly',
       ],
+      motion: reverseFly(DUMBBELLS),
     },
     {
       name: 'Seated Dumbbell Reverse Fly',
@@ -95,6 +98,7 @@ export const family: FamilySource = {
         OPEN,
         LOWER,
       ],
+      motion: reverseFly(DUMBBELLS, 'seated'),
     },
     {
       name: 'Chest-Supported Dumbbell Reverse Fly',
@@ -109,6 +113,7 @@ export const family: FamilySource = {
         OPEN,
         LOWER,
       ],
+      motion: reverseFly(DUMBBELLS, 'chestSupported'),
     },
     {
       name: 'One-Arm Kettlebell Reverse Fly',
@@ -122,6 +127,7 @@ export const family: FamilySource = {
         'With a soft elbow, sweep it out to shoulder level without twisting.',
         'Lower slowly. Finish your reps, then change sides.',
       ],
+      motion: oneArm(reverseFly(KETTLEBELLS), HAND_BRACED_ON_THIGH),
     },
     {
       name: 'Standing Band Reverse Fly',
@@ -134,12 +140,14 @@ export const family: FamilySource = {
         'With soft elbows, sweep your arms out into a T.',
         'Return slowly.',
       ],
+      motion: BAND_REVERSE_FLY,
     },
     {
       name: 'Bent-Over Band Reverse Fly',
       aliases: ['bent-over band rear delt raise'],
       implement: 'band',
       steps: ['Stand on the middle of a light band with an end in each hand.', HINGE, OPEN, LOWER],
+      motion: reverseFly(BAND_UNDER_FEET),
     },
     {
       name: 'Bodyweight Reverse Fly',
@@ -153,6 +161,7 @@ export const family: FamilySource = {
       ],
       harder: ['Band Pull-Apart', 'Dumbbell Reverse Fly'],
       substitutes: ['Band Pull-Apart', 'Dumbbell Reverse Fly'],
+      motion: reverseFly(),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { BAND_UNDER_FEET, DUMBBELLS } from '../../motions/armWork';
+import { scaption } from '../../motions/shoulderRaise';
 import { CHECK_BAND, SHRUGGING, SWINGING } from '../../phrases/pressing';
 
 const RAISE = 'With your thumbs up, lift your arms in a wide V to shoulder height.';
@@ -38,17 +40,20 @@ export const family: FamilySource = {
       aliases: ['scaption', 'full can raise', 'dumbbell v raise', 'scapular plane raise'],
       implement: 'dumbbell',
       steps: ['Stand with a very light dumbbell at each side.', RAISE, LOWER],
+      motion: scaption(DUMBBELLS),
     },
     {
       name: 'Band Scaption',
       aliases: ['band full can raise'],
       implement: 'band',
       steps: ['Stand on the middle of a light band with an end in each hand.', RAISE, LOWER],
+      motion: scaption(BAND_UNDER_FEET),
     },
     {
       name: 'Standing Scaption Raise',
       aliases: ['bodyweight scaption', 'thumbs-up arm raise'],
       steps: ['Stand tall with your arms at your sides.', RAISE, LOWER],
+      motion: scaption(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { shoulderPress, smithShoulderPress } from '../../motions/shoulderPress';
 import {
   BENT_WRISTS,
   CHECK_BAND,
@@ -69,6 +70,7 @@ export const family: FamilySource = {
         'Seated Barbell Shoulder Press',
         'Band Overhead Press',
       ],
+      motion: shoulderPress('bench', 'dumbbells'),
     },
     {
       name: 'Seated Barbell Shoulder Press',
@@ -83,6 +85,7 @@ export const family: FamilySource = {
         'Lower it in front of your face to just below your chin.',
         PRESS,
       ],
+      motion: shoulderPress('bench', 'barbell'),
     },
     {
       name: 'Seated Smith Machine Shoulder Press',
@@ -103,6 +106,7 @@ export const family: FamilySource = {
         'Standing Smith Machine Overhead Press',
         'Barbell Overhead Press',
       ],
+      motion: smithShoulderPress('bench'),
     },
     {
       name: 'Chair Dumbbell Shoulder Press',
@@ -114,6 +118,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: shoulderPress('chair', 'neutralDumbbells'),
     },
     {
       name: 'Seated Band Shoulder Press',
@@ -125,6 +130,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: shoulderPress('chair', 'seatBand'),
     },
   ],
 };

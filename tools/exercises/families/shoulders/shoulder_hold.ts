@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { T_ARM_HOLD, WALL_LATERAL_PRESS } from '../../motions/shoulderRaise';
 import { SHRUGGING } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -41,6 +42,7 @@ export const family: FamilySource = {
         'Reach through your fingertips.',
         'Hold still, with your shoulders away from your ears.',
       ],
+      motion: T_ARM_HOLD,
     },
     {
       name: 'Wall Isometric Lateral Raise',
@@ -52,6 +54,7 @@ export const family: FamilySource = {
         'Lift your nearer arm until the back of your hand meets the wall.',
         'Press into it at about half effort and hold, then change sides.',
       ],
+      motion: WALL_LATERAL_PRESS,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { uprightRow } from '../../motions/shoulderRaise';
 import { CHECK_BAND, SWINGING } from '../../phrases/pressing';
 
 const PULL = 'Lead with your elbows and pull up close to your body, to about mid-chest.';
@@ -56,13 +57,19 @@ export const family: FamilySource = {
       aliases: ['upright row', 'bb upright row'],
       implement: 'barbell',
       level: 2,
-      steps: ['Stand with a bar at your thighs, hands overhand and shoulder-width apart.', PULL, LOWER],
+      steps: [
+        'Stand with a bar at your thighs, hands overhand and just outside your shoulders.',
+        PULL,
+        LOWER,
+      ],
+      motion: uprightRow('barbell'),
     },
     {
       name: 'Dumbbell Upright Row',
       aliases: ['db upright row'],
       implement: 'dumbbell',
       steps: ['Stand with dumbbells in front of your thighs, palms facing you.', PULL, LOWER],
+      motion: uprightRow('dumbbells'),
     },
     {
       name: 'Kettlebell Upright Row',
@@ -73,6 +80,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: uprightRow('kettlebell'),
     },
     {
       name: 'Band Upright Row',
@@ -83,13 +91,19 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: uprightRow('band'),
     },
     {
       name: 'Smith Machine Upright Row',
       aliases: ['smith upright row'],
       implement: 'smith',
       level: 2,
-      steps: ['Set the bar at thigh height, take a shoulder-width overhand grip and unhook it.', PULL, LOWER],
+      steps: [
+        'Set the bar at thigh height, grip it overhand just outside your shoulders and unhook it.',
+        PULL,
+        LOWER,
+      ],
+      motion: uprightRow('smith'),
     },
   ],
 };

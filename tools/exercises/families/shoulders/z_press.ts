@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { shoulderPress } from '../../motions/shoulderPress';
 import { OVERHEAD_PINCH, PRESS_BREATHING, PRESSING_FORWARD } from '../../phrases/pressing';
 
 const SIT = 'Sit tall on the floor with your legs straight and a little apart.';
@@ -51,6 +52,7 @@ export const family: FamilySource = {
         PRESS,
         LOWER,
       ],
+      motion: shoulderPress('floor', 'barbell'),
     },
     {
       name: 'Dumbbell Z Press',
@@ -58,6 +60,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: [SIT, 'Hold a dumbbell beside each shoulder.', PRESS, LOWER],
+      motion: shoulderPress('floor', 'dumbbells'),
     },
   ],
 };
