@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { boxSquat, lowBarSquat, smithSquat, squat } from '../../motions/legs/squats';
 import {
   BAR_HURTS_NECK,
   BAR_ON_BACK,
@@ -109,6 +110,7 @@ export const family: FamilySource = {
         'Band Squat',
         'Bodyweight Squat',
       ],
+      motion: squat('barbell', { lean: 38 }),
     },
     {
       name: 'Barbell Low-Bar Squat',
@@ -124,6 +126,7 @@ export const family: FamilySource = {
         'Push your hips back and lean forward as you squat until your thighs are level.',
         'Drive your hips and chest up together to stand.',
       ],
+      motion: lowBarSquat,
     },
     {
       name: 'Barbell Box Squat',
@@ -136,6 +139,7 @@ export const family: FamilySource = {
         SIT_TO_BOX,
         SQUAT_UP,
       ],
+      motion: boxSquat('barbell'),
     },
     {
       name: 'Smith Machine Squat',
@@ -153,6 +157,7 @@ export const family: FamilySource = {
       easier: ['Goblet Squat', 'Smith Machine Box Squat'],
       harder: ['Barbell Back Squat', 'Smith Machine Front Squat'],
       substitutes: ['Barbell Back Squat', 'Goblet Squat', 'Dumbbell Squat'],
+      motion: smithSquat,
     },
     {
       name: 'Smith Machine Box Squat',
@@ -163,6 +168,7 @@ export const family: FamilySource = {
       staple: 1,
       note: 'Sit back softly, stay tight and stand without rocking.',
       steps: ['Place a bench just behind where you will stand.', SMITH_BAR_ON_BACK, SIT_TO_BOX, SQUAT_UP],
+      motion: boxSquat('smith'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { lateralBandWalk, monsterWalk } from '../../motions/legs/hips';
 import { LOOP_ABOVE_KNEES, LOOP_AT_ANKLES } from '../../wording/legs';
 
 const CROUCH = 'Stand hip-width apart and sink into a shallow squat.';
@@ -53,6 +54,7 @@ export const family: FamilySource = {
       easier: ['Standing Side Leg Raise'],
       harder: ['Band Monster Walk'],
       substitutes: ['Band Standing Hip Abduction', 'Band Clamshell', 'Side-Lying Leg Raise'],
+      motion: lateralBandWalk,
     },
     {
       name: 'Band Monster Walk',
@@ -63,6 +65,7 @@ export const family: FamilySource = {
         'Walk forward in short, wide steps, keeping the band taut.',
         'Walk backward the same way.',
       ],
+      motion: monsterWalk,
     },
   ],
 };

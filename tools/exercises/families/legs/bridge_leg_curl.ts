@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { ballLegCurl, hamstringWalkout, slidingLegCurl } from '../../motions/legs/bridges';
 
 export const family: FamilySource = {
   name: 'Bridge leg curl',
@@ -49,6 +50,7 @@ export const family: FamilySource = {
       easier: ['Hamstring Walkout', 'Feet-Elevated Glute Bridge'],
       harder: ['Nordic Hamstring Curl'],
       substitutes: ['Stability Ball Leg Curl', 'Band Lying Leg Curl', 'Hamstring Walkout'],
+      motion: slidingLegCurl,
     },
     {
       name: 'Hamstring Walkout',
@@ -58,6 +60,7 @@ export const family: FamilySource = {
         'Walk your heels away in small steps until your legs are nearly straight.',
         'Walk them back in without letting your hips touch down.',
       ],
+      motion: hamstringWalkout(),
     },
     {
       name: 'Stability Ball Leg Curl',
@@ -69,6 +72,7 @@ export const family: FamilySource = {
         'Bend your knees to roll the ball toward you, lifting your hips with it.',
         'Roll it back out slowly.',
       ],
+      motion: ballLegCurl,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bulgarianSplitSquat } from '../../motions/legs/lunges';
 import {
   BAR_ON_BACK,
   DUMBBELLS_AT_SIDES,
@@ -82,18 +83,21 @@ export const family: FamilySource = {
       easier: ['Split Squat', 'Reverse Lunge'],
       harder: ['Dumbbell Bulgarian Split Squat', 'Skater Squat'],
       substitutes: ['Dumbbell Bulgarian Split Squat', 'Reverse Lunge', 'Step-Up'],
+      motion: bulgarianSplitSquat('none'),
     },
     {
       name: 'Dumbbell Bulgarian Split Squat',
       aliases: ['db bulgarian split squat', 'weighted bulgarian split squat'],
       implement: 'dumbbell',
       steps: [DUMBBELLS_AT_SIDES, FOOT_ON_CHAIR, LOWER, RISE, SWITCH_SIDES],
+      motion: bulgarianSplitSquat('dumbbells'),
     },
     {
       name: 'Kettlebell Bulgarian Split Squat',
       aliases: ['goblet bulgarian split squat'],
       implement: 'kettlebell',
       steps: [KETTLEBELL_AT_CHEST, FOOT_ON_CHAIR, LOWER, RISE, SWITCH_SIDES],
+      motion: bulgarianSplitSquat('kettlebellGoblet'),
     },
     {
       name: 'Barbell Bulgarian Split Squat',
@@ -103,6 +107,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, FOOT_ON_BENCH, LOWER, RISE, SWITCH_SIDES],
+      motion: bulgarianSplitSquat('barbell'),
     },
     {
       name: 'Smith Machine Bulgarian Split Squat',
@@ -112,6 +117,7 @@ export const family: FamilySource = {
       traits: ['deepHipBend'],
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [SMITH_BAR_ON_BACK, FOOT_ON_BENCH, LOWER, RISE, SWITCH_SIDES],
+      motion: bulgarianSplitSquat('smith'),
     },
   ],
 };

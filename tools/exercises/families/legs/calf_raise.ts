@@ -1,5 +1,15 @@
 import type { FamilySource } from '../../family';
 import {
+  bandCalfRaise,
+  calfRaise,
+  chairCalfRaise,
+  donkeyCalfRaise,
+  dumbbellOneLegCalfRaise,
+  oneLegCalfRaise,
+  smithCalfRaise,
+  stepCalfRaise,
+} from '../../motions/legs/calves';
+import {
   ANKLES_ROLL,
   BAR_ON_BACK,
   BEHIND_CHAIR,
@@ -69,12 +79,14 @@ export const family: FamilySource = {
       easier: ['Chair-Supported Calf Raise', 'Seated Calf Raise'],
       harder: ['Single-Leg Calf Raise', 'Step Calf Raise', 'Dumbbell Calf Raise'],
       substitutes: ['Dumbbell Calf Raise', 'Smith Machine Calf Raise', 'Seated Calf Raise'],
+      motion: calfRaise('hips'),
     },
     {
       name: 'Chair-Supported Calf Raise',
       aliases: ['supported calf raise', 'supported heel raise'],
       loads: [],
       steps: [BEHIND_CHAIR, RISE, LOWER],
+      motion: chairCalfRaise,
     },
     {
       name: 'Single-Leg Calf Raise',
@@ -82,6 +94,7 @@ export const family: FamilySource = {
       isOneSided: true,
       level: 2,
       steps: ['Face a wall with your hands on it and lift one foot behind you.', RISE_ON_ONE, SWITCH_SIDES],
+      motion: oneLegCalfRaise,
     },
     {
       name: 'Step Calf Raise',
@@ -91,6 +104,7 @@ export const family: FamilySource = {
         RISE,
         SINK,
       ],
+      motion: stepCalfRaise,
     },
     {
       name: 'Donkey Calf Raise',
@@ -101,6 +115,7 @@ export const family: FamilySource = {
         RISE,
         LOWER,
       ],
+      motion: donkeyCalfRaise,
     },
     {
       name: 'Dumbbell Calf Raise',
@@ -111,6 +126,7 @@ export const family: FamilySource = {
       easier: ['Standing Calf Raise'],
       harder: ['Dumbbell Single-Leg Calf Raise'],
       substitutes: ['Smith Machine Calf Raise', 'Single-Leg Calf Raise', 'Kettlebell Calf Raise'],
+      motion: calfRaise('dumbbells'),
     },
     {
       name: 'Dumbbell Single-Leg Calf Raise',
@@ -123,12 +139,14 @@ export const family: FamilySource = {
         RISE_ON_ONE,
         SWITCH_SIDES,
       ],
+      motion: dumbbellOneLegCalfRaise,
     },
     {
       name: 'Kettlebell Calf Raise',
       aliases: ['kb calf raise'],
       implement: 'kettlebell',
       steps: [KETTLEBELL_AT_CHEST, RISE, LOWER],
+      motion: calfRaise('kettlebellGoblet'),
     },
     {
       name: 'Barbell Calf Raise',
@@ -137,6 +155,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, RISE, LOWER],
+      motion: calfRaise('barbell'),
     },
     {
       name: 'Smith Machine Calf Raise',
@@ -152,6 +171,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Calf Raise'],
       substitutes: ['Dumbbell Calf Raise', 'Barbell Calf Raise', 'Single-Leg Calf Raise'],
+      motion: smithCalfRaise,
     },
     {
       name: 'Band Calf Raise',
@@ -162,6 +182,7 @@ export const family: FamilySource = {
         RISE,
         LOWER,
       ],
+      motion: bandCalfRaise,
     },
   ],
 };

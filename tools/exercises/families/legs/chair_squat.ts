@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { chairSquat, sitToStand } from '../../motions/legs/squats';
 import { KNEES_CAVE } from '../../wording/legs';
 
 const FRONT_OF_SEAT =
@@ -58,6 +59,7 @@ export const family: FamilySource = {
       easier: ['Assisted Chair Sit-to-Stand', 'Chair-Supported Mini Squat'],
       harder: ['Chair Squat', 'Bodyweight Squat'],
       substitutes: ['Chair-Supported Mini Squat', 'Seated Leg Extension'],
+      motion: sitToStand('crossed'),
     },
     {
       name: 'Assisted Chair Sit-to-Stand',
@@ -69,6 +71,7 @@ export const family: FamilySource = {
         SIT_SLOWLY,
       ],
       harder: ['Chair Sit-to-Stand'],
+      motion: sitToStand('onThighs'),
     },
     {
       name: 'Chair Squat',
@@ -83,6 +86,7 @@ export const family: FamilySource = {
       ],
       easier: ['Chair Sit-to-Stand'],
       harder: ['Bodyweight Squat'],
+      motion: chairSquat('loose'),
     },
     {
       name: 'Dumbbell Chair Squat',
@@ -96,6 +100,7 @@ export const family: FamilySource = {
         'Sit back until you just touch the seat.',
         'Without resting on it, push through your feet and stand.',
       ],
+      motion: chairSquat('goblet'),
     },
   ],
 };

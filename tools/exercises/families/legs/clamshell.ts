@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { clamshell } from '../../motions/legs/hips';
+import { THIGH_BAND, withProps } from '../../motions/legs/shared';
 import { LEG_SWINGS, LOOP_ABOVE_KNEES, SWITCH_SIDES } from '../../wording/legs';
 
 const ON_SIDE = 'Lie on your side with your head on your arm, your knees bent and your feet stacked.';
@@ -42,12 +44,14 @@ export const family: FamilySource = {
       steps: [ON_SIDE, OPEN, CLOSE, SWITCH_SIDES],
       harder: ['Band Clamshell', 'Side-Lying Leg Raise'],
       substitutes: ['Side-Lying Leg Raise', 'Fire Hydrant'],
+      motion: clamshell,
     },
     {
       name: 'Band Clamshell',
       aliases: ['banded clamshell', 'banded clam', 'mini-band clamshell'],
       implement: 'band',
       steps: [LOOP_ABOVE_KNEES, ON_SIDE, OPEN, CLOSE, SWITCH_SIDES],
+      motion: withProps(clamshell, THIGH_BAND),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { curtsyLunge } from '../../motions/legs/lunges';
 import { ALTERNATE_LEGS, BACK_KNEE_BANGS, HANDS_AT_CHEST } from '../../wording/legs';
 
 const CROSS_BEHIND = 'Step one foot back and across behind the other, and lower that knee toward the floor.';
@@ -45,12 +46,14 @@ export const family: FamilySource = {
       name: 'Curtsy Lunge',
       aliases: ['curtsey lunge', 'crossover lunge', 'curtsy squat'],
       steps: [HANDS_AT_CHEST, CROSS_BEHIND, RETURN, ALTERNATE_LEGS],
+      motion: curtsyLunge('none'),
     },
     {
       name: 'Dumbbell Curtsy Lunge',
       aliases: ['weighted curtsy lunge'],
       implement: 'dumbbell',
       steps: ['Stand tall holding one dumbbell upright at your chest.', CROSS_BEHIND, RETURN, ALTERNATE_LEGS],
+      motion: curtsyLunge('goblet'),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { donkeyKick, forearmDonkeyKick, straightDonkeyKick } from '../../motions/legs/hips';
+import { THIGH_BAND, withProps } from '../../motions/legs/shared';
 import {
   ALL_FOURS_ACHE,
   KICK_ARCHES_BACK,
@@ -53,12 +55,14 @@ export const family: FamilySource = {
       easier: ['Standing Glute Kickback'],
       harder: ['Band Donkey Kick', 'Single-Leg Glute Bridge'],
       substitutes: ['Standing Glute Kickback', 'Forearm Donkey Kick', 'Glute Bridge'],
+      motion: donkeyKick(),
     },
     {
       name: 'Forearm Donkey Kick',
       aliases: ['elbow donkey kick'],
       loads: [],
       steps: ['Rest on your forearms and knees, elbows under your shoulders.', KICK, RETURN, SWITCH_SIDES],
+      motion: forearmDonkeyKick,
     },
     {
       name: 'Straight-Leg Donkey Kick',
@@ -69,12 +73,14 @@ export const family: FamilySource = {
         'Lift it until it is in line with your trunk, then lower it slowly.',
         SWITCH_SIDES,
       ],
+      motion: straightDonkeyKick,
     },
     {
       name: 'Band Donkey Kick',
       aliases: ['banded donkey kick', 'mini-band donkey kick'],
       implement: 'band',
       steps: [LOOP_ABOVE_KNEES, ON_ALL_FOURS, KICK, RETURN, SWITCH_SIDES],
+      motion: withProps(donkeyKick(-76), THIGH_BAND),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { fireHydrant } from '../../motions/legs/hips';
+import { THIGH_BAND, withProps } from '../../motions/legs/shared';
 import { ALL_FOURS_ACHE, LEG_SWINGS, LOOP_ABOVE_KNEES, ON_ALL_FOURS, SWITCH_SIDES } from '../../wording/legs';
 
 const LIFT = 'Keeping the knee bent, lift one leg out to the side.';
@@ -40,12 +42,14 @@ export const family: FamilySource = {
       name: 'Fire Hydrant',
       aliases: ['hydrant', 'quadruped hip abduction', 'dirty dog'],
       steps: [ON_ALL_FOURS, LIFT, LOWER, SWITCH_SIDES],
+      motion: fireHydrant(),
     },
     {
       name: 'Band Fire Hydrant',
       aliases: ['banded fire hydrant'],
       implement: 'band',
       steps: [LOOP_ABOVE_KNEES, ON_ALL_FOURS, LIFT, LOWER, SWITCH_SIDES],
+      motion: withProps(fireHydrant(58), THIGH_BAND),
     },
   ],
 };

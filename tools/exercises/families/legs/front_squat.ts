@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { dumbbellFrontSquat, squat } from '../../motions/legs/squats';
 import { BUTT_WINK, HEELS_LIFT, KNEES_CAVE, SQUAT_DOWN, SQUAT_STANCE, SQUAT_UP } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -53,11 +54,11 @@ export const family: FamilySource = {
   variants: [
     {
       name: 'Barbell Front Squat',
-      aliases: ['front squat', 'clean-grip squat'],
+      aliases: ['front squat', 'cross-arm front squat', 'clean-grip front squat'],
       implement: 'barbell',
       note: 'Keep your elbows high and sit straight down.',
       steps: [
-        'Take the bar from a rack on the front of your shoulders, fingers under it and elbows high.',
+        'Take the bar from a rack on the front of your shoulders, elbows high, with your arms crossed over it or your fingertips under it.',
         SQUAT_STANCE,
         SQUAT_DOWN,
         'Drive your elbows up as you stand.',
@@ -65,6 +66,7 @@ export const family: FamilySource = {
       easier: ['Goblet Squat', 'Dumbbell Front Squat'],
       harder: ['Barbell Overhead Squat'],
       substitutes: ['Barbell Back Squat', 'Smith Machine Front Squat', 'Dumbbell Front Squat'],
+      motion: squat('frontRack', { lean: 22 }),
     },
     {
       name: 'Dumbbell Front Squat',
@@ -76,6 +78,7 @@ export const family: FamilySource = {
         SQUAT_DOWN,
         SQUAT_UP,
       ],
+      motion: dumbbellFrontSquat,
     },
     {
       name: 'Double Kettlebell Front Squat',
@@ -87,6 +90,7 @@ export const family: FamilySource = {
         SQUAT_DOWN,
         SQUAT_UP,
       ],
+      motion: squat('kettlebellRack', { lean: 24 }),
     },
     {
       name: 'Smith Machine Front Squat',
@@ -94,11 +98,12 @@ export const family: FamilySource = {
       implement: 'smith',
       note: 'Keep your elbows high and sit straight down.',
       steps: [
-        'Take the Smith bar on the front of your shoulders, fingers under it and elbows high, and unhook it.',
+        'Take the Smith bar on the front of your shoulders, unhook it, then cross your arms over it with your elbows high.',
         'Set your feet shoulder-width apart under the bar.',
         SQUAT_DOWN,
         'Drive your elbows up as you stand.',
       ],
+      motion: squat('smithFront', { lean: 20 }),
     },
     {
       name: 'Barbell Zercher Squat',
@@ -113,6 +118,7 @@ export const family: FamilySource = {
         'Squat with the bar close to your stomach until your thighs are about level.',
         SQUAT_UP,
       ],
+      motion: squat('zercher', { lean: 24, knee: 112 }),
     },
   ],
 };

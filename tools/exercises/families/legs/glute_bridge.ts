@@ -1,4 +1,12 @@
 import type { FamilySource } from '../../family';
+import {
+  bridgeMarch,
+  feetRaisedBridge,
+  frogPump,
+  gluteBridge,
+  oneLegBridge,
+} from '../../motions/legs/bridges';
+import { THIGH_BAND, held, withProps } from '../../motions/legs/shared';
 import { ALTERNATE_LEGS, SWITCH_SIDES } from '../../wording/legs';
 
 const LIE_DOWN = 'Lie on your back with your knees bent and your feet flat, hip-width apart.';
@@ -66,12 +74,14 @@ export const family: FamilySource = {
       steps: [LIE_DOWN, LIFT, LOWER],
       harder: ['Glute Bridge March', 'Single-Leg Glute Bridge', 'Dumbbell Glute Bridge'],
       substitutes: ['Bodyweight Hip Thrust', 'Standing Glute Kickback', 'Frog Pump'],
+      motion: gluteBridge(),
     },
     {
       name: 'Glute Bridge Hold',
       aliases: ['bridge hold', 'isometric glute bridge'],
       isTimed: true,
       steps: [LIE_DOWN, LIFT, 'Hold there with your glutes tight, then lower slowly.'],
+      motion: held(gluteBridge()),
     },
     {
       name: 'Single-Leg Glute Bridge',
@@ -90,6 +100,7 @@ export const family: FamilySource = {
       easier: ['Glute Bridge March', 'Glute Bridge'],
       harder: ['Single-Leg Hip Thrust'],
       substitutes: ['Dumbbell Glute Bridge', 'Feet-Elevated Glute Bridge'],
+      motion: oneLegBridge,
     },
     {
       name: 'Glute Bridge March',
@@ -103,6 +114,7 @@ export const family: FamilySource = {
         'Keeping your hips up, lift one knee above your hip and put the foot back down.',
         ALTERNATE_LEGS,
       ],
+      motion: bridgeMarch,
     },
     {
       name: 'Feet-Elevated Glute Bridge',
@@ -114,6 +126,7 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: feetRaisedBridge,
     },
     {
       name: 'Frog Pump',
@@ -125,6 +138,7 @@ export const family: FamilySource = {
         'Press the outer edges of your feet down and lift your hips.',
         LOWER,
       ],
+      motion: frogPump,
     },
     {
       name: 'Dumbbell Glute Bridge',
@@ -135,6 +149,7 @@ export const family: FamilySource = {
       easier: ['Glute Bridge'],
       harder: ['Dumbbell Hip Thrust'],
       substitutes: ['Kettlebell Glute Bridge', 'Barbell Glute Bridge', 'Single-Leg Glute Bridge'],
+      motion: gluteBridge('dumbbell'),
     },
     {
       name: 'Kettlebell Glute Bridge',
@@ -150,6 +165,7 @@ export const family: FamilySource = {
       easier: ['Glute Bridge'],
       harder: ['Single-Leg Glute Bridge'],
       substitutes: ['Dumbbell Glute Bridge', 'Mini-Band Glute Bridge'],
+      motion: gluteBridge('kettlebell'),
     },
     {
       name: 'Barbell Glute Bridge',
@@ -161,6 +177,7 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: gluteBridge('barbell'),
     },
     {
       name: 'Mini-Band Glute Bridge',
@@ -178,6 +195,7 @@ export const family: FamilySource = {
       easier: ['Glute Bridge'],
       harder: ['Band Hip Thrust'],
       substitutes: ['Glute Bridge', 'Dumbbell Glute Bridge'],
+      motion: withProps(gluteBridge(), THIGH_BAND),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { heelsRaisedSquat, squat } from '../../motions/legs/squats';
 import {
   BUTT_WINK,
   HEELS_LIFT,
@@ -84,6 +85,7 @@ export const family: FamilySource = {
         'Band Squat',
         'Bodyweight Squat',
       ],
+      motion: squat('goblet', { lean: 26 }),
     },
     {
       name: 'Kettlebell Goblet Squat',
@@ -94,6 +96,7 @@ export const family: FamilySource = {
       easier: ['Bodyweight Squat'],
       harder: ['Double Kettlebell Front Squat'],
       substitutes: ['Goblet Squat', 'Band Squat', 'Bodyweight Squat'],
+      motion: squat('kettlebellGoblet', { lean: 26 }),
     },
     {
       name: 'Heels-Elevated Goblet Squat',
@@ -108,6 +111,7 @@ export const family: FamilySource = {
         'Sit straight down, letting your knees travel well forward.',
         'Push through your feet and stand up tall.',
       ],
+      motion: heelsRaisedSquat,
     },
   ],
 };

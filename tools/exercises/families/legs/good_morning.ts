@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { goodMorning } from '../../motions/legs/hinges';
 import {
   BAR_HURTS_NECK,
   BAR_ON_BACK,
@@ -58,6 +59,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['lowBack', 'neck'],
       steps: [BAR_ON_BACK, 'Set your feet hip-width apart and brace.', BOW, STAND],
+      motion: goodMorning('barbell'),
     },
     {
       name: 'Bodyweight Good Morning',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
         BOW,
         STAND,
       ],
+      motion: goodMorning('prisoner'),
     },
     {
       name: 'Dumbbell Good Morning',
@@ -74,6 +77,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       staple: 1,
       steps: ['Stand with your feet hip-width apart, holding one dumbbell against your chest.', BOW, STAND],
+      motion: goodMorning('goblet'),
     },
     {
       name: 'Band Good Morning',
@@ -84,6 +88,7 @@ export const family: FamilySource = {
         BOW,
         STAND,
       ],
+      motion: goodMorning('band'),
     },
     {
       name: 'Smith Machine Good Morning',
@@ -93,6 +98,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['lowBack', 'neck'],
       steps: [SMITH_BAR_ON_BACK, 'Set your feet hip-width apart under the bar.', BOW, STAND],
+      motion: goodMorning('smith'),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { barbellHackSquat } from '../../motions/legs/hinges';
+import { smithHackSquat } from '../../motions/legs/squats';
 import { KNEES_CAVE, SMITH_BAR_ON_BACK, SQUAT_KNEES_ACHE } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -53,6 +55,7 @@ export const family: FamilySource = {
         'Slide straight down with an upright back until your thighs are level.',
         'Push through your feet to rise.',
       ],
+      motion: smithHackSquat,
     },
     {
       name: 'Barbell Hack Squat',
@@ -67,6 +70,7 @@ export const family: FamilySource = {
         'Stand up, keeping the bar close to the backs of your legs.',
         'Squat to lower it the same way.',
       ],
+      motion: barbellHackSquat,
     },
   ],
 };

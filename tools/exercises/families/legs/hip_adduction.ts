@@ -1,5 +1,6 @@
 import type { FamilySource } from '../../family';
-import { BEHIND_CHAIR, LEG_SWINGS, SWITCH_SIDES } from '../../wording/legs';
+import { bandAdduction, innerThighLift, standingAdduction } from '../../motions/legs/hips';
+import { LEG_SWINGS, SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
   name: 'Hip adduction',
@@ -46,16 +47,18 @@ export const family: FamilySource = {
       easier: ['Standing Hip Adduction'],
       harder: ['Band Standing Hip Adduction'],
       substitutes: ['Standing Hip Adduction', 'Sumo Squat'],
+      motion: innerThighLift,
     },
     {
       name: 'Standing Hip Adduction',
       aliases: ['standing inner thigh lift', 'standing leg crossover'],
       steps: [
-        BEHIND_CHAIR,
+        'Stand beside a sturdy chair with one hand on its back.',
         'Lift one straight leg a little out to the side.',
         'Sweep it across in front of your standing leg, then return slowly.',
         SWITCH_SIDES,
       ],
+      motion: standingAdduction,
     },
     {
       name: 'Band Standing Hip Adduction',
@@ -71,6 +74,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Hip Adduction'],
       substitutes: ['Side-Lying Inner Thigh Lift'],
+      motion: bandAdduction,
     },
   ],
 };

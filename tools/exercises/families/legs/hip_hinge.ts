@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { hipHinge, wallHipHinge } from '../../motions/legs/hinges';
 import { HINGE_BACK_ROUNDS, HINGE_BECOMES_SQUAT, LEANS_BACK_AT_TOP } from '../../wording/legs';
 
 const STAND = 'Squeeze your glutes and stand tall.';
@@ -43,6 +44,7 @@ export const family: FamilySource = {
       easier: ['Wall Hip Hinge'],
       harder: ['Bodyweight Good Morning', 'Single-Leg Romanian Deadlift', 'Dumbbell Romanian Deadlift'],
       substitutes: ['Glute Bridge', 'Wall Hip Hinge'],
+      motion: hipHinge(),
     },
     {
       name: 'Wall Hip Hinge',
@@ -53,6 +55,7 @@ export const family: FamilySource = {
         'Soften your knees and push your hips back until they touch the wall.',
         STAND,
       ],
+      motion: wallHipHinge,
     },
   ],
 };

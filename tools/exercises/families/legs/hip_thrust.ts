@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { hipThrust, oneLegHipThrust } from '../../motions/legs/bridges';
+import { THIGH_BAND, withProps } from '../../motions/legs/shared';
 import { KNEES_CAVE, SWITCH_SIDES } from '../../wording/legs';
 
 const AGAINST_BENCH =
@@ -93,6 +95,7 @@ export const family: FamilySource = {
         'Barbell Glute Bridge',
         'Single-Leg Hip Thrust',
       ],
+      motion: hipThrust('barbell'),
     },
     {
       name: 'Dumbbell Hip Thrust',
@@ -104,6 +107,7 @@ export const family: FamilySource = {
       easier: ['Bodyweight Hip Thrust', 'Dumbbell Glute Bridge'],
       harder: ['Barbell Hip Thrust'],
       substitutes: ['Barbell Hip Thrust', 'Dumbbell Glute Bridge', 'Band Hip Thrust'],
+      motion: hipThrust('dumbbell'),
     },
     {
       name: 'Smith Machine Hip Thrust',
@@ -122,6 +126,7 @@ export const family: FamilySource = {
       easier: ['Dumbbell Hip Thrust'],
       harder: ['Barbell Hip Thrust'],
       substitutes: ['Barbell Hip Thrust', 'Dumbbell Hip Thrust'],
+      motion: hipThrust('smith'),
     },
     {
       name: 'Bodyweight Hip Thrust',
@@ -129,6 +134,7 @@ export const family: FamilySource = {
       steps: [AGAINST_SEAT, 'Fold your arms across your chest.', DRIVE, LOWER],
       easier: ['Glute Bridge'],
       harder: ['Single-Leg Hip Thrust', 'Dumbbell Hip Thrust'],
+      motion: hipThrust('none'),
     },
     {
       name: 'Single-Leg Hip Thrust',
@@ -142,6 +148,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: oneLegHipThrust,
     },
     {
       name: 'Band Hip Thrust',
@@ -154,6 +161,7 @@ export const family: FamilySource = {
         'Press your knees out against the band and lift until your trunk and thighs are level.',
         LOWER,
       ],
+      motion: withProps(hipThrust('none'), THIGH_BAND),
     },
   ],
 };

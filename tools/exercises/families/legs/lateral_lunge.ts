@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { cossackSquat, lateralLunge } from '../../motions/legs/lunges';
 import { ALTERNATE_LEGS, HANDS_AT_CHEST, KETTLEBELL_AT_CHEST } from '../../wording/legs';
 
 const STEP_OUT = 'Take a wide step to one side and sit back over that foot, keeping the other leg straight.';
@@ -47,6 +48,7 @@ export const family: FamilySource = {
       name: 'Lateral Lunge',
       aliases: ['side lunge'],
       steps: [HANDS_AT_CHEST, STEP_OUT, PUSH_IN, ALTERNATE_LEGS],
+      motion: lateralLunge('none'),
     },
     {
       name: 'Dumbbell Lateral Lunge',
@@ -54,6 +56,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: ['Stand tall holding one dumbbell upright at your chest.', STEP_OUT, PUSH_IN, ALTERNATE_LEGS],
+      motion: lateralLunge('goblet'),
     },
     {
       name: 'Kettlebell Lateral Lunge',
@@ -61,6 +64,7 @@ export const family: FamilySource = {
       implement: 'kettlebell',
       level: 2,
       steps: [KETTLEBELL_AT_CHEST, STEP_OUT, PUSH_IN, ALTERNATE_LEGS],
+      motion: lateralLunge('kettlebellGoblet'),
     },
     {
       name: 'Cossack Squat',
@@ -72,6 +76,7 @@ export const family: FamilySource = {
         'Push back to the middle.',
         ALTERNATE_LEGS,
       ],
+      motion: cossackSquat,
     },
   ],
 };

@@ -1,4 +1,12 @@
 import type { FamilySource } from '../../family';
+import {
+  bandLyingLegCurl,
+  bandSeatedLegCurl,
+  dumbbellLegCurl,
+  proneLegCurl,
+  standingLegCurl,
+} from '../../motions/legs/knees';
+import { ANKLE_BAND, withProps } from '../../motions/legs/shared';
 import { BEHIND_CHAIR, LOOP_AT_ANKLES, SWITCH_SIDES } from '../../wording/legs';
 
 const CURL_ONE = 'Keeping your knees side by side, bend one knee and lift the heel toward your seat.';
@@ -58,6 +66,7 @@ export const family: FamilySource = {
       steps: [BEHIND_CHAIR, CURL_ONE, LOWER, SWITCH_SIDES],
       harder: ['Band Standing Leg Curl', 'Sliding Leg Curl'],
       substitutes: ['Prone Hamstring Curl', 'Glute Bridge'],
+      motion: standingLegCurl(),
     },
     {
       name: 'Prone Hamstring Curl',
@@ -70,6 +79,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: proneLegCurl,
     },
     {
       name: 'Band Lying Leg Curl',
@@ -85,6 +95,7 @@ export const family: FamilySource = {
       easier: ['Prone Hamstring Curl'],
       harder: ['Sliding Leg Curl'],
       substitutes: ['Dumbbell Lying Leg Curl', 'Band Seated Leg Curl', 'Sliding Leg Curl'],
+      motion: bandLyingLegCurl,
     },
     {
       name: 'Band Standing Leg Curl',
@@ -92,6 +103,7 @@ export const family: FamilySource = {
       implement: 'band',
       isOneSided: true,
       steps: [LOOP_AT_ANKLES, BEHIND_CHAIR, CURL_ONE, LOWER, SWITCH_SIDES],
+      motion: withProps(standingLegCurl(88), ANKLE_BAND),
     },
     {
       name: 'Band Seated Leg Curl',
@@ -104,6 +116,7 @@ export const family: FamilySource = {
         'Pull your heels back under your knees.',
         LOWER,
       ],
+      motion: bandSeatedLegCurl,
     },
     {
       name: 'Dumbbell Lying Leg Curl',
@@ -124,6 +137,7 @@ export const family: FamilySource = {
         'Hold the bench and bend your knees until your shins are nearly upright.',
         LOWER,
       ],
+      motion: dumbbellLegCurl,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bandLegExtension, dumbbellLegExtension, seatedLegExtension } from '../../motions/legs/knees';
 import { LEG_SWINGS, SIT_TALL, SWITCH_SIDES } from '../../wording/legs';
 
 const STRAIGHTEN = 'Straighten one knee until your leg is about level, toes up.';
@@ -42,6 +43,7 @@ export const family: FamilySource = {
       steps: [SIT_TALL, STRAIGHTEN, LOWER, SWITCH_SIDES],
       harder: ['Band Leg Extension', 'Chair Sit-to-Stand'],
       substitutes: ['Straight-Leg Raise', 'Seated Straight-Leg Raise'],
+      motion: seatedLegExtension,
     },
     {
       name: 'Band Leg Extension',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
       easier: ['Seated Leg Extension'],
       harder: ['Reverse Nordic Curl'],
       substitutes: ['Dumbbell Leg Extension', 'Seated Leg Extension'],
+      motion: bandLegExtension,
     },
     {
       name: 'Dumbbell Leg Extension',
@@ -71,6 +74,7 @@ export const family: FamilySource = {
         'Straighten both knees until your legs are nearly level.',
         LOWER,
       ],
+      motion: dumbbellLegExtension,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { forwardLunge } from '../../motions/legs/lunges';
 import {
   ALTERNATE_LEGS,
   BACK_KNEE_BANGS,
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Reverse Lunge', 'Split Squat'],
       harder: ['Walking Lunge', 'Dumbbell Lunge'],
       substitutes: ['Reverse Lunge', 'Step-Up', 'Split Squat'],
+      motion: forwardLunge('none'),
     },
     {
       name: 'Dumbbell Lunge',
@@ -61,6 +63,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: [DUMBBELLS_AT_SIDES, STEP_AND_LOWER, PUSH_BACK, ALTERNATE_LEGS],
+      motion: forwardLunge('dumbbells'),
     },
     {
       name: 'Barbell Lunge',
@@ -69,6 +72,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, STEP_AND_LOWER, PUSH_BACK, ALTERNATE_LEGS],
+      motion: forwardLunge('barbell'),
     },
   ],
 };

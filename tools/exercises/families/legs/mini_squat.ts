@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { miniSquat, wallMiniSquat } from '../../motions/legs/squats';
 import { BEHIND_CHAIR, KNEES_CAVE, SQUAT_KNEES_ACHE } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -50,6 +51,7 @@ export const family: FamilySource = {
         'Squeeze your glutes and stand up.',
       ],
       harder: ['Chair Sit-to-Stand', 'Chair Squat'],
+      motion: miniSquat,
     },
     {
       name: 'Wall Mini Squat',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         'Slide down until your knees are bent about halfway to a right angle.',
         'Press through your heels and slide back up.',
       ],
+      motion: wallMiniSquat,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { nordicCurl } from '../../motions/legs/knees';
 
 export const family: FamilySource = {
   name: 'Nordic curl',
@@ -54,6 +55,7 @@ export const family: FamilySource = {
         'Catch yourself on your hands.',
         'Push off lightly and pull yourself upright with your hamstrings.',
       ],
+      motion: nordicCurl,
     },
   ],
 };

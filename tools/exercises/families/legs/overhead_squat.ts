@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { overheadSquat } from '../../motions/legs/squats';
 import { HEELS_LIFT, KNEES_CAVE, SQUAT_STANCE } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -49,6 +50,7 @@ export const family: FamilySource = {
         'Squat until your thighs are level or lower, keeping the bar over the middle of your feet.',
         'Stand up with your arms still locked.',
       ],
+      motion: overheadSquat,
     },
   ],
 };

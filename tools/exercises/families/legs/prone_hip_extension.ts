@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { proneHipExtension } from '../../motions/legs/hips';
 import { KICK_ARCHES_BACK, LEG_SWINGS, SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -41,6 +42,7 @@ export const family: FamilySource = {
         'Pause, then lower it slowly.',
         SWITCH_SIDES,
       ],
+      motion: proneHipExtension,
     },
   ],
 };

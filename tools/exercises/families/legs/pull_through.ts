@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { pullThrough } from '../../motions/legs/hinges';
 import { HINGE_BACK_ROUNDS, HINGE_BECOMES_SQUAT } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -41,6 +42,7 @@ export const family: FamilySource = {
         'Push your hips back and let your hands pass between your thighs.',
         'Drive your hips forward and squeeze your glutes.',
       ],
+      motion: pullThrough,
     },
   ],
 };

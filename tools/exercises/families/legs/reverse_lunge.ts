@@ -1,5 +1,11 @@
 import type { FamilySource } from '../../family';
 import {
+  bandReverseLunge,
+  lungeToKneeDrive,
+  reverseLunge,
+  smithReverseLunge,
+} from '../../motions/legs/lunges';
+import {
   ALTERNATE_LEGS,
   BACK_KNEE_BANGS,
   BAR_ON_BACK,
@@ -64,6 +70,7 @@ export const family: FamilySource = {
       easier: ['Split Squat', 'Chair-Supported Split Squat'],
       harder: ['Walking Lunge', 'Bulgarian Split Squat', 'Dumbbell Reverse Lunge'],
       substitutes: ['Split Squat', 'Step-Up', 'Forward Lunge'],
+      motion: reverseLunge('none'),
     },
     {
       name: 'Reverse Lunge to Knee Drive',
@@ -76,6 +83,7 @@ export const family: FamilySource = {
         'Stand up on your front leg and lift the back knee to hip height in front of you.',
         SWITCH_SIDES,
       ],
+      motion: lungeToKneeDrive,
     },
     {
       name: 'Dumbbell Reverse Lunge',
@@ -86,6 +94,7 @@ export const family: FamilySource = {
       easier: ['Reverse Lunge', 'Dumbbell Split Squat'],
       harder: ['Dumbbell Walking Lunge', 'Dumbbell Bulgarian Split Squat'],
       substitutes: ['Kettlebell Reverse Lunge', 'Dumbbell Step-Up', 'Reverse Lunge'],
+      motion: reverseLunge('dumbbells'),
     },
     {
       name: 'Kettlebell Reverse Lunge',
@@ -96,6 +105,7 @@ export const family: FamilySource = {
       easier: ['Reverse Lunge', 'Kettlebell Split Squat'],
       harder: ['Kettlebell Bulgarian Split Squat'],
       substitutes: ['Dumbbell Reverse Lunge', 'Kettlebell Step-Up', 'Reverse Lunge'],
+      motion: reverseLunge('kettlebellGoblet'),
     },
     {
       name: 'Barbell Reverse Lunge',
@@ -104,6 +114,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, STEP_BACK, RETURN, ALTERNATE_LEGS],
+      motion: reverseLunge('barbell'),
     },
     {
       name: 'Smith Machine Reverse Lunge',
@@ -119,6 +130,7 @@ export const family: FamilySource = {
         RETURN,
         ALTERNATE_LEGS,
       ],
+      motion: smithReverseLunge,
     },
     {
       name: 'Band Reverse Lunge',
@@ -131,6 +143,7 @@ export const family: FamilySource = {
         RETURN,
         SWITCH_SIDES,
       ],
+      motion: bandReverseLunge,
     },
   ],
 };

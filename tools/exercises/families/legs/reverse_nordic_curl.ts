@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { reverseNordic } from '../../motions/legs/knees';
 
 export const family: FamilySource = {
   name: 'Reverse Nordic curl',
@@ -48,6 +49,7 @@ export const family: FamilySource = {
         'Keeping your hips straight, lean back slowly from your knees.',
         'Press your shins into the floor to come upright.',
       ],
+      motion: reverseNordic,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { kickstandDeadlift, romanianDeadlift } from '../../motions/legs/hinges';
 import {
   GRIP_GIVES_OUT,
   HINGE_BACK_ROUNDS,
@@ -100,6 +101,7 @@ export const family: FamilySource = {
         'Barbell Hip Thrust',
         'Band Romanian Deadlift',
       ],
+      motion: romanianDeadlift('barbell'),
     },
     {
       name: 'Dumbbell Romanian Deadlift',
@@ -120,6 +122,7 @@ export const family: FamilySource = {
         'Band Romanian Deadlift',
         'Dumbbell Hip Thrust',
       ],
+      motion: romanianDeadlift('dumbbells'),
     },
     {
       name: 'Kettlebell Romanian Deadlift',
@@ -135,6 +138,7 @@ export const family: FamilySource = {
       easier: ['Standing Hip Hinge'],
       harder: ['Kettlebell Swing', 'Kettlebell Single-Leg Romanian Deadlift'],
       substitutes: ['Dumbbell Romanian Deadlift', 'Band Romanian Deadlift'],
+      motion: romanianDeadlift('kettlebell'),
     },
     {
       name: 'Band Romanian Deadlift',
@@ -150,6 +154,7 @@ export const family: FamilySource = {
       easier: ['Standing Hip Hinge'],
       harder: ['Band Single-Leg Romanian Deadlift'],
       substitutes: ['Dumbbell Romanian Deadlift', 'Band Good Morning', 'Band Pull-Through'],
+      motion: romanianDeadlift('band'),
     },
     {
       name: 'Smith Machine Romanian Deadlift',
@@ -165,6 +170,7 @@ export const family: FamilySource = {
       easier: ['Standing Hip Hinge'],
       harder: ['Barbell Romanian Deadlift'],
       substitutes: ['Barbell Romanian Deadlift', 'Dumbbell Romanian Deadlift'],
+      motion: romanianDeadlift('smith'),
     },
     {
       name: 'Dumbbell B-Stance Romanian Deadlift',
@@ -180,6 +186,7 @@ export const family: FamilySource = {
         STAND,
         SWITCH_SIDES,
       ],
+      motion: kickstandDeadlift(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { dumbbellSeatedCalfRaise, seatedCalfRaise, smithSeatedCalfRaise } from '../../motions/legs/calves';
 import { ANKLES_ROLL, CALF_BOUNCE, CALF_CRAMP, SIT_TALL } from '../../wording/legs';
 
 const LIFT = 'Press through the balls of your feet and lift your heels as high as you can.';
@@ -36,6 +37,7 @@ export const family: FamilySource = {
       aliases: ['seated heel raise', 'chair heel raise', 'soleus raise'],
       loads: [],
       steps: [SIT_TALL, LIFT, LOWER],
+      motion: seatedCalfRaise,
     },
     {
       name: 'Dumbbell Seated Calf Raise',
@@ -47,6 +49,7 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: dumbbellSeatedCalfRaise,
     },
     {
       name: 'Smith Machine Seated Calf Raise',
@@ -60,6 +63,7 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: smithSeatedCalfRaise,
     },
   ],
 };

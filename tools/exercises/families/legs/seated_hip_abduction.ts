@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { seatedAbduction } from '../../motions/legs/hips';
 import { LOOP_ABOVE_KNEES, SIT_TALL } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -44,6 +45,7 @@ export const family: FamilySource = {
         'Press your knees apart as far as you can with your feet planted.',
         'Pause, then bring them back slowly.',
       ],
+      motion: seatedAbduction,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { sideLyingLegRaise, standingAbduction } from '../../motions/legs/hips';
+import { ANKLE_BAND, THIGH_BAND, withProps } from '../../motions/legs/shared';
 import { BEHIND_CHAIR, LEG_SWINGS, LOOP_ABOVE_KNEES, LOOP_AT_ANKLES, SWITCH_SIDES } from '../../wording/legs';
 
 const ON_SIDE = 'Lie on your side with your hips stacked, your head on your arm and your top leg straight.';
@@ -56,12 +58,14 @@ export const family: FamilySource = {
       easier: ['Clamshell', 'Standing Side Leg Raise'],
       harder: ['Band Side-Lying Leg Raise'],
       substitutes: ['Standing Side Leg Raise', 'Clamshell', 'Band Lateral Walk'],
+      motion: sideLyingLegRaise,
     },
     {
       name: 'Band Side-Lying Leg Raise',
       aliases: ['banded side leg raise'],
       implement: 'band',
       steps: [LOOP_ABOVE_KNEES, ON_SIDE, LIFT_TOP, LOWER, SWITCH_SIDES],
+      motion: withProps(sideLyingLegRaise, THIGH_BAND),
     },
     {
       name: 'Standing Side Leg Raise',
@@ -71,6 +75,7 @@ export const family: FamilySource = {
       steps: [BEHIND_CHAIR, LIFT_OUT, LOWER, SWITCH_SIDES],
       harder: ['Band Standing Hip Abduction', 'Side-Lying Leg Raise'],
       substitutes: ['Side-Lying Leg Raise', 'Clamshell'],
+      motion: standingAbduction,
     },
     {
       name: 'Band Standing Hip Abduction',
@@ -78,6 +83,7 @@ export const family: FamilySource = {
       implement: 'band',
       position: 'standing',
       steps: [LOOP_AT_ANKLES, BEHIND_CHAIR, LIFT_OUT, LOWER, SWITCH_SIDES],
+      motion: withProps(standingAbduction, ANKLE_BAND),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { clockReach, singleLegStand, supportedSingleLegStand } from '../../motions/legs/balance';
 import { BEHIND_CHAIR, SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -52,6 +53,7 @@ export const family: FamilySource = {
       ],
       easier: ['Chair-Supported Single-Leg Stand'],
       harder: ['Single-Leg Clock Reach'],
+      motion: singleLegStand,
     },
     {
       name: 'Chair-Supported Single-Leg Stand',
@@ -62,12 +64,13 @@ export const family: FamilySource = {
       traits: [],
       steps: [
         BEHIND_CHAIR,
-        'Lift one foot a few inches and balance, holding on as lightly as you safely can.',
+        'Lift one foot behind you and balance, holding on as lightly as you safely can.',
         'Hold steady, and change legs halfway through the time.',
       ],
       easier: ['Chair-Supported Tandem Stand'],
       harder: ['Single-Leg Stand'],
       substitutes: ['Chair-Supported Tandem Stand', 'Standing Weight Shift'],
+      motion: supportedSingleLegStand,
     },
     {
       name: 'Single-Leg Clock Reach',
@@ -81,6 +84,7 @@ export const family: FamilySource = {
         'Reach it to the side and then behind you in the same way.',
         SWITCH_SIDES,
       ],
+      motion: clockReach,
     },
   ],
 };

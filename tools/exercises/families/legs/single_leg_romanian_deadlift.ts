@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { oneLegDeadlift } from '../../motions/legs/hinges';
 import { HINGE_BACK_ROUNDS, SWITCH_SIDES } from '../../wording/legs';
 
 const TIP = 'Hinge forward on one slightly bent leg as the other lifts straight behind you.';
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Chair-Supported Single-Leg Deadlift', 'Standing Hip Hinge'],
       harder: ['Dumbbell Single-Leg Romanian Deadlift'],
       substitutes: ['Single-Leg Glute Bridge', 'Bodyweight Good Morning', 'Dumbbell Romanian Deadlift'],
+      motion: oneLegDeadlift('none'),
     },
     {
       name: 'Chair-Supported Single-Leg Deadlift',
@@ -62,6 +64,7 @@ export const family: FamilySource = {
       traits: [],
       loads: ['lowBack'],
       steps: ['Stand beside a sturdy chair with one hand on its back.', TIP, STAND, SWITCH_SIDES],
+      motion: oneLegDeadlift('chair'),
     },
     {
       name: 'Dumbbell Single-Leg Romanian Deadlift',
@@ -74,6 +77,7 @@ export const family: FamilySource = {
         STAND,
         SWITCH_SIDES,
       ],
+      motion: oneLegDeadlift('dumbbells'),
     },
     {
       name: 'Kettlebell Single-Leg Romanian Deadlift',
@@ -86,6 +90,7 @@ export const family: FamilySource = {
         STAND,
         SWITCH_SIDES,
       ],
+      motion: oneLegDeadlift('kettlebell'),
     },
     {
       name: 'Band Single-Leg Romanian Deadlift',
@@ -98,6 +103,7 @@ export const family: FamilySource = {
         STAND,
         SWITCH_SIDES,
       ],
+      motion: oneLegDeadlift('band'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { oneLegChairSquat, pistolSquat, skaterSquat } from '../../motions/legs/squats';
 import { SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       ],
       easier: ['Single-Leg Chair Squat', 'Skater Squat', 'Bulgarian Split Squat'],
       substitutes: ['Skater Squat', 'Bulgarian Split Squat'],
+      motion: pistolSquat,
     },
     {
       name: 'Single-Leg Chair Squat',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
       ],
       easier: ['Split Squat', 'Chair Squat'],
       harder: ['Skater Squat', 'Pistol Squat'],
+      motion: oneLegChairSquat,
     },
     {
       name: 'Skater Squat',
@@ -77,6 +80,7 @@ export const family: FamilySource = {
         'Push through your standing foot to rise.',
         SWITCH_SIDES,
       ],
+      motion: skaterSquat,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { sissySquat } from '../../motions/legs/squats';
 import { SQUAT_KNEES_ACHE } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -47,6 +48,7 @@ export const family: FamilySource = {
         'Lower as far as you can control.',
         'Straighten your knees to come back up.',
       ],
+      motion: sissySquat,
     },
   ],
 };

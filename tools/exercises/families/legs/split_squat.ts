@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { splitSquat } from '../../motions/legs/lunges';
 import {
   BACK_KNEE_BANGS,
   BAR_ON_BACK,
@@ -56,6 +57,7 @@ export const family: FamilySource = {
       easier: ['Chair-Supported Split Squat', 'Bodyweight Squat'],
       harder: ['Reverse Lunge', 'Bulgarian Split Squat', 'Dumbbell Split Squat'],
       substitutes: ['Reverse Lunge', 'Step-Up'],
+      motion: splitSquat('hips'),
     },
     {
       name: 'Chair-Supported Split Squat',
@@ -67,18 +69,21 @@ export const family: FamilySource = {
         RISE,
         SWITCH_SIDES,
       ],
+      motion: splitSquat('besideChair'),
     },
     {
       name: 'Dumbbell Split Squat',
       aliases: ['db split squat', 'dumbbell static lunge'],
       implement: 'dumbbell',
       steps: [DUMBBELLS_AT_SIDES, STRIDE, LOWER, RISE, SWITCH_SIDES],
+      motion: splitSquat('dumbbells'),
     },
     {
       name: 'Kettlebell Split Squat',
       aliases: ['goblet split squat'],
       implement: 'kettlebell',
       steps: [KETTLEBELL_AT_CHEST, STRIDE, LOWER, RISE, SWITCH_SIDES],
+      motion: splitSquat('kettlebellGoblet'),
     },
     {
       name: 'Barbell Split Squat',
@@ -87,6 +92,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['knee', 'hip', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, STRIDE, LOWER, RISE, SWITCH_SIDES],
+      motion: splitSquat('barbell'),
     },
     {
       name: 'Smith Machine Split Squat',
@@ -104,6 +110,7 @@ export const family: FamilySource = {
       easier: ['Split Squat'],
       harder: ['Smith Machine Bulgarian Split Squat'],
       substitutes: ['Dumbbell Split Squat', 'Smith Machine Reverse Lunge'],
+      motion: splitSquat('smith'),
     },
     {
       name: 'Band Split Squat',
@@ -120,6 +127,7 @@ export const family: FamilySource = {
       easier: ['Split Squat'],
       harder: ['Band Reverse Lunge'],
       substitutes: ['Dumbbell Split Squat', 'Split Squat'],
+      motion: splitSquat('bandUnderLeft'),
     },
     {
       name: 'Dumbbell Front-Foot-Elevated Split Squat',
@@ -135,6 +143,7 @@ export const family: FamilySource = {
         RISE,
         SWITCH_SIDES,
       ],
+      motion: splitSquat('dumbbells', 12),
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { THIGH_BAND, held, withProps } from '../../motions/legs/shared';
+import { airSquat, dumbbellSquat, narrowSquat, squat, squatToToes } from '../../motions/legs/squats';
 import {
   BUTT_WINK,
   DUMBBELLS_AT_SIDES,
@@ -60,6 +62,7 @@ export const family: FamilySource = {
       easier: ['Chair Squat', 'Chair Sit-to-Stand'],
       harder: ['Split Squat', 'Goblet Squat', 'Bulgarian Split Squat'],
       substitutes: ['Goblet Squat', 'Band Squat', 'Sumo Squat', 'Wall Sit'],
+      motion: airSquat(),
     },
     {
       name: 'Prisoner Squat',
@@ -72,6 +75,7 @@ export const family: FamilySource = {
         SQUAT_DOWN,
         SQUAT_UP,
       ],
+      motion: squat('prisoner'),
     },
     {
       name: 'Narrow-Stance Squat',
@@ -84,6 +88,7 @@ export const family: FamilySource = {
         SQUAT_DOWN,
         SQUAT_UP,
       ],
+      motion: narrowSquat,
     },
     {
       name: 'Squat Hold',
@@ -96,6 +101,7 @@ export const family: FamilySource = {
         'Hold still with your heels down and your chest up.',
         'Stand up when the time is over.',
       ],
+      motion: held(squat('none', { knee: 110, lean: 34 })),
     },
     {
       name: 'Squat to Calf Raise',
@@ -109,6 +115,7 @@ export const family: FamilySource = {
         'Stand up and carry on rising onto the balls of your feet.',
         'Lower your heels before the next squat.',
       ],
+      motion: squatToToes(),
     },
     {
       name: 'Dumbbell Squat',
@@ -121,6 +128,7 @@ export const family: FamilySource = {
         SQUAT_DOWN,
         SQUAT_UP,
       ],
+      motion: dumbbellSquat,
     },
     {
       name: 'Band Squat',
@@ -136,6 +144,7 @@ export const family: FamilySource = {
       easier: ['Bodyweight Squat'],
       harder: ['Band Split Squat'],
       substitutes: ['Goblet Squat', 'Bodyweight Squat', 'Mini-Band Squat'],
+      motion: squat('band'),
     },
     {
       name: 'Mini-Band Squat',
@@ -149,6 +158,7 @@ export const family: FamilySource = {
         'Squat until your thighs are about level, pressing your knees out against the band.',
         SQUAT_UP,
       ],
+      motion: withProps(squat('none', { knee: 114 }), THIGH_BAND),
     },
   ],
 };

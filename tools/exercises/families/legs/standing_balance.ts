@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { heelToToeWalk, tandemStand, weightShift } from '../../motions/legs/balance';
 import { BEHIND_CHAIR } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -54,6 +55,7 @@ export const family: FamilySource = {
         'Place one foot directly in front of the other, heel to toe.',
         'Hold steady, and swap feet halfway through the time.',
       ],
+      motion: tandemStand,
     },
     {
       name: 'Heel-to-Toe Walk',
@@ -65,6 +67,7 @@ export const family: FamilySource = {
         'Step forward, placing your heel right in front of your other toes.',
         'Keep walking slowly along a straight line.',
       ],
+      motion: heelToToeWalk,
     },
     {
       name: 'Standing Weight Shift',
@@ -75,6 +78,7 @@ export const family: FamilySource = {
         'Move your weight over one foot until the other heel lifts.',
         'Return to the middle and shift to the other side.',
       ],
+      motion: weightShift,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { standingKickback } from '../../motions/legs/hips';
+import { ANKLE_BAND, withProps } from '../../motions/legs/shared';
 import { BEHIND_CHAIR, KICK_ARCHES_BACK, LEG_SWINGS, LOOP_AT_ANKLES, SWITCH_SIDES } from '../../wording/legs';
 
 const KICK = 'Keeping the knee straight, move one leg back without arching your back.';
@@ -42,6 +44,7 @@ export const family: FamilySource = {
       steps: [BEHIND_CHAIR, KICK, RETURN, SWITCH_SIDES],
       harder: ['Band Standing Glute Kickback', 'Donkey Kick'],
       substitutes: ['Donkey Kick', 'Glute Bridge'],
+      motion: standingKickback,
     },
     {
       name: 'Band Standing Glute Kickback',
@@ -51,6 +54,7 @@ export const family: FamilySource = {
       steps: [LOOP_AT_ANKLES, BEHIND_CHAIR, KICK, RETURN, SWITCH_SIDES],
       easier: ['Standing Glute Kickback'],
       substitutes: ['Band Donkey Kick', 'Standing Glute Kickback'],
+      motion: withProps(standingKickback, ANKLE_BAND),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { lateralStepDown } from '../../motions/legs/steps';
 import { SQUAT_KNEES_ACHE, SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -47,6 +48,7 @@ export const family: FamilySource = {
         'Straighten your leg to rise.',
         SWITCH_SIDES,
       ],
+      motion: lateralStepDown,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { lateralStepUp, lowStepUp, stepUp, stepUpToKneeDrive } from '../../motions/legs/steps';
 import {
   BAR_ON_BACK,
   DUMBBELLS_AT_SIDES,
@@ -64,6 +65,7 @@ export const family: FamilySource = {
       easier: ['Wall-Supported Low Step-Up'],
       harder: ['Dumbbell Step-Up', 'Step-Up to Knee Drive'],
       substitutes: ['Reverse Lunge', 'Split Squat'],
+      motion: stepUp('none'),
     },
     {
       name: 'Wall-Supported Low Step-Up',
@@ -76,6 +78,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: lowStepUp,
     },
     {
       name: 'Step-Up to Knee Drive',
@@ -83,6 +86,7 @@ export const family: FamilySource = {
       level: 2,
       secondaryMuscles: ['hipFlexors', 'calves'],
       steps: [FOOT_UP, 'Stand up on that leg and lift your other knee to hip height.', LOWER, SWITCH_SIDES],
+      motion: stepUpToKneeDrive,
     },
     {
       name: 'Lateral Step-Up',
@@ -94,6 +98,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: lateralStepUp,
     },
     {
       name: 'Dumbbell Step-Up',
@@ -101,6 +106,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       level: 2,
       steps: [DUMBBELLS_AT_SIDES, FOOT_UP, RISE, LOWER, SWITCH_SIDES],
+      motion: stepUp('dumbbells'),
     },
     {
       name: 'Kettlebell Step-Up',
@@ -108,6 +114,7 @@ export const family: FamilySource = {
       implement: 'kettlebell',
       level: 2,
       steps: [KETTLEBELL_AT_CHEST, FOOT_UP, RISE, LOWER, SWITCH_SIDES],
+      motion: stepUp('kettlebellGoblet'),
     },
     {
       name: 'Barbell Step-Up',
@@ -116,6 +123,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, FOOT_UP, RISE, LOWER, SWITCH_SIDES],
+      motion: stepUp('barbell'),
     },
   ],
 };

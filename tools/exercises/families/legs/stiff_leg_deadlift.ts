@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { stiffLegDeadlift } from '../../motions/legs/hinges';
 import { GRIP_GIVES_OUT, HINGE_BACK_ROUNDS, LEANS_BACK_AT_TOP } from '../../wording/legs';
 
 const FOLD = 'With your knees almost straight, hinge until your flat back is about level with the floor.';
@@ -48,6 +49,7 @@ export const family: FamilySource = {
         'Let the bar hang under your shoulders, with the plates near the floor.',
         STAND,
       ],
+      motion: stiffLegDeadlift('barbell'),
     },
     {
       name: 'Dumbbell Stiff-Leg Deadlift',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         'Let the weights hang under your shoulders, low on your shins.',
         STAND,
       ],
+      motion: stiffLegDeadlift('dumbbells'),
     },
     {
       name: 'Smith Machine Stiff-Leg Deadlift',
@@ -66,6 +69,7 @@ export const family: FamilySource = {
       implement: 'smith',
       staple: 1,
       steps: ['Stand close to the Smith bar, grip it overhand at thigh height and unhook it.', FOLD, STAND],
+      motion: stiffLegDeadlift('smith'),
     },
   ],
 };

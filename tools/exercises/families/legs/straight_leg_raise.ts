@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { frontLegRaise, seatedStraightLegRaise, straightLegRaise } from '../../motions/legs/knees';
 import { LEG_SWINGS, SWITCH_SIDES } from '../../wording/legs';
 
 const LOWER = 'Pause, then lower it slowly.';
@@ -50,6 +51,7 @@ export const family: FamilySource = {
       easier: ['Seated Leg Extension'],
       harder: ['Seated Straight-Leg Raise', 'Wall Mini Squat'],
       substitutes: ['Seated Leg Extension', 'Standing Front Leg Raise'],
+      motion: straightLegRaise,
     },
     {
       name: 'Seated Straight-Leg Raise',
@@ -62,6 +64,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: seatedStraightLegRaise,
     },
     {
       name: 'Standing Front Leg Raise',
@@ -73,6 +76,7 @@ export const family: FamilySource = {
         LOWER,
         SWITCH_SIDES,
       ],
+      motion: frontLegRaise,
     },
   ],
 };

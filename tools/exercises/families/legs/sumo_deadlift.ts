@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { sumoDeadlift } from '../../motions/legs/hinges';
 import { GRIP_GIVES_OUT, KNEES_CAVE, LEANS_BACK_AT_TOP } from '../../wording/legs';
 
 const PULL = 'Brace, push the floor apart and stand tall.';
@@ -69,6 +70,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: sumoDeadlift('barbell'),
     },
     {
       name: 'Kettlebell Sumo Deadlift',
@@ -80,6 +82,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: sumoDeadlift('kettlebell'),
     },
     {
       name: 'Band Sumo Deadlift',
@@ -91,6 +94,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: sumoDeadlift('band'),
     },
     {
       name: 'Smith Machine Sumo Deadlift',
@@ -104,6 +108,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: sumoDeadlift('smith'),
     },
   ],
 };

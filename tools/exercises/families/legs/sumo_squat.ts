@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { sumoSquat } from '../../motions/legs/squats';
 import { KNEES_CAVE, SMITH_BAR_ON_BACK, SQUAT_UP } from '../../wording/legs';
 
 const WIDE_STANCE = 'Set your feet well wider than your shoulders with your toes turned out.';
@@ -47,6 +48,7 @@ export const family: FamilySource = {
       name: 'Sumo Squat',
       aliases: ['plie squat', 'wide squat', 'wide-stance squat', 'bodyweight sumo squat'],
       steps: [WIDE_STANCE, 'Hold your hands together in front of your chest.', SINK, SQUAT_UP],
+      motion: sumoSquat('none'),
     },
     {
       name: 'Dumbbell Sumo Squat',
@@ -58,6 +60,7 @@ export const family: FamilySource = {
         SINK,
         SQUAT_UP,
       ],
+      motion: sumoSquat('dumbbell'),
     },
     {
       name: 'Kettlebell Sumo Squat',
@@ -69,6 +72,7 @@ export const family: FamilySource = {
         SINK,
         SQUAT_UP,
       ],
+      motion: sumoSquat('kettlebell'),
     },
     {
       name: 'Smith Machine Sumo Squat',
@@ -77,6 +81,7 @@ export const family: FamilySource = {
       level: 2,
       loads: ['knee', 'hip', 'lowBack', 'neck'],
       steps: [SMITH_BAR_ON_BACK, WIDE_STANCE, SINK, SQUAT_UP],
+      motion: sumoSquat('smith'),
     },
   ],
 };

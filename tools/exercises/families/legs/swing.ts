@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { swing } from '../../motions/legs/hinges';
 import { HINGE_BECOMES_SQUAT, LEANS_BACK_AT_TOP, SWITCH_SIDES } from '../../wording/legs';
 
 const HIKE = 'With a flat back, hike it back high between your thighs.';
@@ -78,6 +79,7 @@ export const family: FamilySource = {
       easier: ['Kettlebell Romanian Deadlift', 'Kettlebell Sumo Deadlift'],
       harder: ['One-Arm Kettlebell Swing'],
       substitutes: ['Dumbbell Swing', 'Band Pull-Through', 'Kettlebell Romanian Deadlift'],
+      motion: swing('russian'),
     },
     {
       name: 'One-Arm Kettlebell Swing',
@@ -91,6 +93,7 @@ export const family: FamilySource = {
         FALL,
         SWITCH_SIDES,
       ],
+      motion: swing('oneArm'),
     },
     {
       name: 'American Kettlebell Swing',
@@ -106,6 +109,7 @@ export const family: FamilySource = {
         'Snap your hips forward and guide it overhead, keeping your ribs down.',
         FALL,
       ],
+      motion: swing('american'),
     },
     {
       name: 'Dumbbell Swing',
@@ -117,6 +121,7 @@ export const family: FamilySource = {
         SNAP,
         FALL,
       ],
+      motion: swing('dumbbell'),
     },
   ],
 };

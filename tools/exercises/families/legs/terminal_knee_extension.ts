@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { terminalKneeExtension } from '../../motions/legs/knees';
 import { SWITCH_SIDES } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -46,6 +47,7 @@ export const family: FamilySource = {
         'Let it bend again slowly.',
         SWITCH_SIDES,
       ],
+      motion: terminalKneeExtension,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { seatedToeRaise, tibialisRaise } from '../../motions/legs/calves';
 import { SIT_TALL } from '../../wording/legs';
 
 const LIFT = 'Lift the fronts of both feet as high as you can, heels down.';
@@ -46,12 +47,14 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: tibialisRaise,
     },
     {
       name: 'Seated Toe Raise',
       aliases: ['seated toe lift', 'seated tibialis raise'],
       position: 'seated',
       steps: [SIT_TALL, LIFT, LOWER],
+      motion: seatedToeRaise,
     },
   ],
 };

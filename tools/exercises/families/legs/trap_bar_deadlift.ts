@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { trapBarDeadlift } from '../../motions/legs/hinges';
 import { GRIP_GIVES_OUT, KNEES_CAVE, LEANS_BACK_AT_TOP } from '../../wording/legs';
 
 export const family: FamilySource = {
@@ -51,6 +52,7 @@ export const family: FamilySource = {
         'Push through your feet and stand tall.',
         'Lower the bar to the floor the same way.',
       ],
+      motion: trapBarDeadlift,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { walkingLunge } from '../../motions/legs/lunges';
 import {
   BACK_KNEE_BANGS,
   BAR_ON_BACK,
@@ -58,6 +59,7 @@ export const family: FamilySource = {
       name: 'Walking Lunge',
       aliases: ['bodyweight walking lunge', 'traveling lunge', 'lunge walk'],
       steps: [HANDS_AT_CHEST, STEP_AND_LOWER, STEP_THROUGH, KEEP_WALKING],
+      motion: walkingLunge('none'),
     },
     {
       name: 'Dumbbell Walking Lunge',
@@ -68,6 +70,7 @@ export const family: FamilySource = {
       easier: ['Walking Lunge', 'Dumbbell Reverse Lunge', 'Dumbbell Split Squat'],
       harder: ['Dumbbell Bulgarian Split Squat', 'Barbell Walking Lunge'],
       substitutes: ['Dumbbell Reverse Lunge', 'Dumbbell Step-Up', 'Bulgarian Split Squat', 'Walking Lunge'],
+      motion: walkingLunge('dumbbells'),
     },
     {
       name: 'Barbell Walking Lunge',
@@ -76,6 +79,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['knee', 'hip', 'ankle', 'lowBack', 'neck'],
       steps: [BAR_ON_BACK, STEP_AND_LOWER, STEP_THROUGH, KEEP_WALKING],
+      motion: walkingLunge('barbell'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { wallSit } from '../../motions/legs/squats';
 
 const BACK_ON_WALL = 'Lean your back on a wall and walk your feet out about two feet, hip-width apart.';
 const SLIDE_DOWN = 'Slide down until your thighs are level and your knees are over your ankles.';
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Wall Mini Squat'],
       harder: ['Dumbbell Wall Sit', 'Single-Leg Wall Sit'],
       substitutes: ['Squat Hold', 'Bodyweight Squat'],
+      motion: wallSit('plain'),
     },
     {
       name: 'Single-Leg Wall Sit',
@@ -68,6 +70,7 @@ export const family: FamilySource = {
         'Straighten one leg in front of you and hold, hips level.',
         'Change legs halfway through the time.',
       ],
+      motion: wallSit('oneLeg'),
     },
     {
       name: 'Dumbbell Wall Sit',
@@ -81,6 +84,7 @@ export const family: FamilySource = {
         SLIDE_DOWN,
         'Hold still, then slide back up.',
       ],
+      motion: wallSit('goblet'),
     },
   ],
 };
