@@ -2,13 +2,14 @@ import { formAnswer, howTo } from './answers/formAnswer';
 import { unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
 import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
-import { OFF_TOPIC } from './answers/smallTalk';
-import { type Brief, OPEN_BRIEF } from './brief';
+import { NO_NOTE, OFF_TOPIC } from './answers/smallTalk';
+import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
 import { limitsFor, type Subject } from './editing/subject';
 import { undo } from './editing/undo';
 import { marksOf } from './language/sentence';
 import { without } from './lists';
+import { focusHintedAt, kindOf } from './model/label';
 import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
 import { newProgramme, readProgramme } from './planning/programme';
@@ -16,12 +17,14 @@ import { suggestFocus } from './planning/settle';
 import type { Intent } from './reading/intent';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
+import { UNSURE_OF_SYMPTOM } from './safety/wording';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
 
-async function plan(turn: Turn, newId: () => string): Promise<Answer[]> {
+async function plan(turn: Turn, newId: () => string, hinted?: Focus): Promise<Answer[]> {
   const { sentence, memory, situation } = turn;
-  const brief = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
+  const read = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
+  const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
   const programme = readProgramme(sentence, brief);
   if (programme) return newProgramme(programme, brief, turn, newId());
   const offersChoice = brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
@@ -62,6 +65,17 @@ async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Prom
   return { ...nearest, text: paragraphs(`I don’t have “${unknown}” in my library. The nearest name that I do have is below, but it may be a different move.`, nearest.text) };
 }
 
+/** What code could not place, the model reads. */
+async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => string): Promise<Answer[]> {
+  const answer = await questionAnswer(turn);
+  if (answer) return [answer];
+  const { model, message, memory } = turn;
+  const about = await kindOf(model, message);
+  if (about === 'medical') return [{ text: UNSURE_OF_SYMPTOM }];
+  if (about === 'workout' && kind === 'unclear' && !memory.alarm) return plan(turn, newId, await focusHintedAt(model, message));
+  return [{ text: about === 'workout' || isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC }];
+}
+
 /** The messages that answer a turn. */
 export async function respond(intent: Intent, turn: Turn, newId: () => string): Promise<Answer[]> {
   switch (intent.kind) {
@@ -73,8 +87,8 @@ export async function respond(intent: Intent, turn: Turn, newId: () => string): 
     case 'whichPlan': return [{ text: `Which plan do you mean: ${listed(intent.plans.map(({ name }) => name), 'or')}?`, isQuestion: true }];
     case 'form': return [await form(intent, turn)];
     case 'history': return [historyAnswer(turn.sentence, intent.exercises, turn.situation)];
-    case 'question': return [await questionAnswer(turn)];
     case 'remember': return [remember(turn)];
-    case 'unclear': return [isAboutTraining(turn) ? await questionAnswer(turn) : { text: OFF_TOPIC }];
+    case 'question':
+    case 'unclear': return leftOver(intent.kind, turn, newId);
   }
 }

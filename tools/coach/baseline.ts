@@ -14,6 +14,8 @@ import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 
 export const BASELINE_CONTEXT_SIZE = 8192;
+/** The app's 90 seconds would cut off its long prompt on a slow machine, and count against its plans. */
+const LIMITS = { ...GENERATION_LIMITS, timeoutMs: 30 * 60_000 };
 const CHAT_WINDOW = 4;
 const STATUS = { done: 'done', stopped: 'stopped', tokenLimit: 'stopped', timeout: 'error', error: 'error' } as const;
 
@@ -36,7 +38,7 @@ export function createBaseline({ engine, now, newId }: CoachSetup): Replier {
     prepare: async () => {},
     async reply(text, { settings: { equipment }, chat }) {
       const messages: EngineMessage[] = [...chat.slice(-CHAT_WINDOW).map(engineMessage), { role: 'user', content: text }];
-      const { ending, text: output, promptTokens, outputTokens } = await engine.generate(messages, promptWithCatalog(equipment), GENERATION_LIMITS);
+      const { ending, text: output, promptTokens, outputTokens } = await engine.generate(messages, promptWithCatalog(equipment), LIMITS);
       const { name = 'Workout', picks, removed } = readModelPlan(output, equipment, exercise => passesEquipment(exercise, equipment));
       const rows = picks.map(({ exercise, scheme, note }) => ({ ...withScheme(rowFor(exercise, OPEN_BRIEF), scheme), note }));
       const minutes = readMinutes(parseSentence(text));

@@ -30,7 +30,8 @@ runCommand(HELP, OPTIONS, async ({ values, positionals }) => {
     for (const set of sets) {
       const cases = readCases(set).filter(({ id }, index) => new RegExp(values.only).test(id) && (!values.quick || index % 3 === 0));
       const own: Outcome[] = [];
-      for (const testCase of cases) {
+      // Cases with the same equipment share a system prompt, which the engine then reads once.
+      for (const testCase of cases.sort((a, b) => a.equipment.join().localeCompare(b.equipment.join()))) {
         own.push(await runCase(coach, testCase));
         print(own[own.length - 1], values.show);
       }

@@ -11,7 +11,6 @@ import { bullets } from '../words';
 import { formAnswer } from './formAnswer';
 import { subjectOfSymptom } from './formSubject';
 import { findNotes } from './noteAnswer';
-import { NO_NOTE, OFF_TOPIC } from './smallTalk';
 
 const CLEAR_LEAD = 1.3;
 const ABOUT_TRAINING = /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|progress|work out|working out)\b/;
@@ -34,8 +33,8 @@ export function isAboutTraining({ sentence }: Turn): boolean {
   return ABOUT_TRAINING.test(sentence.text) || FEELS_UNWELL.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
 }
 
-/** A question that names no exercise of the library. */
-export async function questionAnswer(turn: Turn): Promise<Answer> {
+/** A question that names no exercise of the library. Undefined when the coach has nothing on it. */
+export async function questionAnswer(turn: Turn): Promise<Answer | undefined> {
   const { sentence, message, model } = turn;
   const hits = findNotes(sentence);
   const machine = marksOf(sentence, 'gym').find(mark => mark.machine);
@@ -53,7 +52,7 @@ export async function questionAnswer(turn: Turn): Promise<Answer> {
   const symptom = marksOf(sentence, 'body').length > 0 && (hits.at(0)?.shared ?? 0) < 3 ? subjectOfSymptom(sentence) : undefined;
   if (symptom) return formAnswer([symptom], turn);
   if (FEELS_UNWELL.test(sentence.text) && (hits.at(0)?.shared ?? 0) < 3) return { text: UNSURE_OF_SYMPTOM };
-  if (hits.length === 0 || (!isAboutTraining(turn) && hits[0].shared < 3)) return { text: isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC };
+  if (hits.length === 0 || (!isAboutTraining(turn) && hits[0].shared < 3)) return undefined;
 
   const close = hits.filter(hit => hit.score * CLEAR_LEAD > hits[0].score).slice(0, 3).map(hit => hit.entry);
   const about = close.length > 1 ? await askOne(model, message, 'What is the question about?', close.map(note => note.about)) : undefined;

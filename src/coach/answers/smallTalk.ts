@@ -14,6 +14,7 @@ const REPLIES: readonly (readonly [RegExp, string])[] = [
   [only('bye|goodbye|see you|see ya|later|night|goodnight|cya|tomorrow'), 'See you at the next workout.'],
   [only('ok|okay|k|kk|alright|got it|sure|yes|yeah|yep|good|great|perfect|awesome|nice|cool|sweet|love|lol|haha|done'), 'Good. Tap Start on a plan when you’re ready, or ask me anything about your training.'],
   [/^(help|help me)( [.?])*$|\b(what (can|do) you do|who are you|what are you|how (do you|does this( app)?) work|what can (you help|i ask)|are you (a |an )?(real|human|ai|bot|robot|person))\b/, WHAT_I_DO],
+  [/^(please |can you |could you )?(write|translate|solve|code|debug|sing|compose|draw|book|summari[sz]e|tell me a (joke|story))\b(?!.*\b(workout|routine|plan|program\w*|session|exercises?|split|down)\b)/, OFF_TOPIC],
   [/\b(privacy|private|my data|internet|offline|cloud|upload\w*)\b/, 'I run on your phone with no internet. Your chat and your training log stay on this device unless you export a backup.'],
   [/\b(delete|erase|remove|clear|wipe|edit|fix|correct)\b.*\b(log|history|yesterday\w*|last (workout|session)|all (my )?data|chat)\b/, 'I can’t change your log from here. Open the workout in History to edit or delete it. Clear chat is at the top of this screen, and Delete all data is in Settings.'],
   [/^(please |can you |could you )?(log|record|track|enter)\b|^(i )?(just )?(did|got|hit) \d+ (reps )?(at|@|x|with) \d+|\b(log|record) (that|this|it)\b|\bto my (log|history)\b/, 'I can’t log sets from the chat. Start a workout from a plan, then enter each set there and tick it.'],

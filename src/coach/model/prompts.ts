@@ -16,7 +16,11 @@ export function systemPrompt(equipment: readonly Equipment[]): string {
 
 const LONGEST_QUOTE = 240;
 
+export function oneLine(message: string): string {
+  return [...message.replace(/\s+/g, ' ').trim()].slice(0, LONGEST_QUOTE).join('');
+}
+
 /** The trainee's words as one quoted line, so that they cannot pose as part of the prompt. */
 export function quoted(message: string): string {
-  return JSON.stringify(message.replace(/\s+/g, ' ').trim().slice(0, LONGEST_QUOTE));
+  return JSON.stringify(oneLine(message));
 }

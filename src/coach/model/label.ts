@@ -1,0 +1,42 @@
+import type { Focus } from '../brief';
+import type { EngineMessage } from '../engine';
+import type { Model } from './model';
+import { oneLine } from './prompts';
+
+type Labelling<Label extends string> = {
+  task: string;
+  /** The first is code's own answer. */
+  labels: readonly Label[];
+  examples: readonly (readonly [message: string, label: Label])[];
+};
+
+/** Examples go as earlier turns of a chat. Listed in one message, they taught a small model nothing. */
+async function label<Label extends string>(model: Model, message: string, { task, labels, examples }: Labelling<Label>): Promise<Label> {
+  const turns = examples.flatMap(([example, answer], index): EngineMessage[] => [
+    { role: 'user', content: index === 0 ? `${task}: ${labels.join(', ')}.\n${example}` : example },
+    { role: 'assistant', content: answer },
+  ]);
+  const answer = await model.fill([...turns, { role: 'user', content: oneLine(message) }], [labels]);
+  return labels.find(known => known === answer.trim()) ?? labels[0];
+}
+
+/** What a message is about, when code found nothing that it knows in it. */
+export function kindOf(model: Model, message: string): Promise<'other' | 'workout' | 'medical'> {
+  return label(model, message, {
+    task: 'Label each message',
+    labels: ['other', 'workout', 'medical'],
+    examples: [['put me to work', 'workout'], ['what is 2+2', 'other'], ['my face is numb', 'medical'], ['find a recipe', 'other']],
+  });
+}
+
+const FOCUS_BY_LABEL = { 'full body': undefined, legs: 'legs', arms: 'arms', chest: 'chest', back: 'back', shoulders: 'shoulders', abs: 'core', cardio: 'cardio', stretching: 'mobility' } as const;
+
+/** The area that such a message hints at, if any. */
+export async function focusHintedAt(model: Model, message: string): Promise<Focus | undefined> {
+  const answer = await label(model, message, {
+    task: 'Label each message',
+    labels: Object.keys(FOCUS_BY_LABEL) as (keyof typeof FOCUS_BY_LABEL)[],
+    examples: [['shorts season', 'legs'], ['before my meeting', 'full body'], ['I get winded', 'cardio'], ['stiff as a board', 'stretching'], ['at home with kids', 'full body']],
+  });
+  return FOCUS_BY_LABEL[answer];
+}
