@@ -16,7 +16,8 @@ const STEPS: Record<string, () => unknown> = {
   format: () => shell('prettier --check .'),
   lint: () => shell('eslint .'),
   types: () => shell('tsc --noEmit'),
-  jest: () => shell('jest'),
+  // On two cores Jest's default is a single worker.
+  jest: () => shell('jest --maxWorkers=2'),
   model: () => obtainModel(TEST_MODEL),
   engines: () => nodeTest('engines'),
   native: () => nodeTest('native'),
