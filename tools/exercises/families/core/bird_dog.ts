@@ -69,16 +69,11 @@ export const family: FamilySource = {
         merge(ALL_FOURS, ON_LEFT_HAND),
         [
           {},
-          {
-            spin: 3.5,
-            twist: -3.5,
-            legL: { hip: 78, knee: 98, point: 55 },
-            armR: { hand: 'open', raise: 88, plane: 0, elbow: 52, turn: 70 },
-          },
+          { spin: 3.5, twist: -3.5, legL: { hip: 78, knee: 98, point: 55 }, armR: { to: [21, 6, 29] } },
           merge(REACHING, { spin: 2, twist: -2 }),
         ],
         [78, 22],
-        { seconds: 6.4, times: [0, 0.36, 1] },
+        { seconds: 6.8, times: [0, 0.22, 1] },
       ),
     },
     {
