@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { alternatingCurl, barCurl, handCurl, kettlebellCurl } from '../../motions/curls';
 
 const CURL = 'Keep your elbows by your sides and curl your hands toward your shoulders.';
 const LOWER = 'Lower slowly until your arms are straight.';
@@ -80,6 +81,7 @@ export const family: FamilySource = {
         'Kettlebell Curl',
         'Towel Curl',
       ],
+      motion: handCurl('dumbbell', 'underhand'),
     },
     {
       name: 'Barbell Curl',
@@ -91,6 +93,7 @@ export const family: FamilySource = {
       easier: ['Dumbbell Biceps Curl', 'EZ-Bar Curl'],
       harder: ['Barbell Drag Curl'],
       substitutes: ['EZ-Bar Curl', 'Dumbbell Biceps Curl', 'Band Biceps Curl'],
+      motion: barCurl('barbell', 'underhand'),
     },
     {
       name: 'EZ-Bar Curl',
@@ -98,6 +101,7 @@ export const family: FamilySource = {
       implement: 'barbell',
       alsoNeeds: ['ezBar'],
       steps: ['Stand holding an EZ bar underhand on its angled grips.', CURL, LOWER],
+      motion: barCurl('ezBar', 'underhand'),
     },
     {
       name: 'Alternating Dumbbell Curl',
@@ -109,6 +113,7 @@ export const family: FamilySource = {
         'Curl one toward your shoulder, turning the palm up as it rises.',
         'Lower it slowly, then curl the other.',
       ],
+      motion: alternatingCurl('underhand'),
     },
     {
       name: 'Seated Dumbbell Curl',
@@ -116,6 +121,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       position: 'seated',
       steps: ['Sit tall on a chair with a dumbbell hanging at each side, palms forward.', CURL, LOWER],
+      motion: handCurl('dumbbell', 'underhand', true),
     },
     {
       name: 'Kettlebell Curl',
@@ -128,6 +134,7 @@ export const family: FamilySource = {
         'Curl it toward your shoulder with a straight wrist, letting the bell hang below your hand.',
         'Lower slowly. Finish your reps, then change sides.',
       ],
+      motion: kettlebellCurl(),
     },
     {
       name: 'Band Biceps Curl',
@@ -138,6 +145,7 @@ export const family: FamilySource = {
       easier: ['Seated Band Curl'],
       harder: ['Behind-the-Body Band Curl', 'Dumbbell Biceps Curl'],
       substitutes: ['Dumbbell Biceps Curl', 'Band Hammer Curl', 'Towel Curl'],
+      motion: handCurl('band', 'underhand'),
     },
     {
       name: 'Seated Band Curl',
@@ -149,6 +157,7 @@ export const family: FamilySource = {
         CURL,
         LOWER,
       ],
+      motion: handCurl('band', 'underhand', true),
     },
     {
       name: 'Wide-Grip Barbell Curl',
@@ -162,6 +171,7 @@ export const family: FamilySource = {
         CURL,
         LOWER,
       ],
+      motion: barCurl('barbell', 'underhand', 34),
     },
   ],
 };

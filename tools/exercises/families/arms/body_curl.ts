@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { doorwayCurl, smithBodyCurl } from '../../motions/bodyRows';
 
 export const family: FamilySource = {
   name: 'Lean-back curl',
@@ -44,6 +45,7 @@ export const family: FamilySource = {
         'Bend your elbow to bring your shoulder toward your hand.',
         'Lean back slowly. Finish your reps, then change sides.',
       ],
+      motion: doorwayCurl(),
     },
     {
       name: 'Smith Machine Bodyweight Curl',
@@ -58,6 +60,7 @@ export const family: FamilySource = {
         'Bend your elbows to bring your forehead toward the bar.',
         'Lower yourself slowly.',
       ],
+      motion: smithBodyCurl(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { smithBodyExtension, sphinxPushUp, wallTricepsExtension } from '../../motions/tricepsPresses';
 
 const PRESS_UP = 'Press through your palms to lift both elbows until your arms are straight.';
 const LOWER = 'Lower your forearms softly to the floor together.';
@@ -49,6 +50,7 @@ export const family: FamilySource = {
       easier: ['Wall Close-Grip Push-Up'],
       harder: ['Kneeling Sphinx Push-Up', 'Sphinx Push-Up'],
       substitutes: ['Band Triceps Pushdown', 'Chair Dip'],
+      motion: wallTricepsExtension(),
     },
     {
       name: 'Sphinx Push-Up',
@@ -62,6 +64,7 @@ export const family: FamilySource = {
         LOWER,
       ],
       easier: ['Kneeling Sphinx Push-Up', 'Wall Triceps Extension'],
+      motion: sphinxPushUp(),
     },
     {
       name: 'Kneeling Sphinx Push-Up',
@@ -77,6 +80,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Triceps Extension'],
       harder: ['Sphinx Push-Up'],
+      motion: sphinxPushUp(true),
     },
     {
       name: 'Smith Machine Bodyweight Triceps Extension',
@@ -90,6 +94,7 @@ export const family: FamilySource = {
         'Bend your elbows to bring your forehead toward the bar.',
         'Push the bar away until your arms are straight.',
       ],
+      motion: smithBodyExtension(),
     },
   ],
 };

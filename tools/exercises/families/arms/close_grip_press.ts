@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeGripPress } from '../../motions/tricepsPresses';
 
 const PRESS = 'Press up until your arms are straight.';
 const LOWER_BAR = 'Lower the bar to your lower chest with your elbows tucked.';
@@ -75,6 +76,7 @@ export const family: FamilySource = {
         'Close-Grip Dumbbell Bench Press',
         'Diamond Push-Up',
       ],
+      motion: closeGripPress('barbell'),
     },
     {
       name: 'Close-Grip Dumbbell Bench Press',
@@ -86,6 +88,7 @@ export const family: FamilySource = {
         'Lower them to your lower chest with your elbows brushing your ribs.',
         PRESS,
       ],
+      motion: closeGripPress('dumbbell'),
     },
     {
       name: 'Close-Grip Smith Machine Bench Press',
@@ -97,6 +100,7 @@ export const family: FamilySource = {
         LOWER_BAR,
         PRESS,
       ],
+      motion: closeGripPress('smith'),
     },
     {
       name: 'Close-Grip Dumbbell Floor Press',
@@ -108,6 +112,7 @@ export const family: FamilySource = {
         LOWER_TO_FLOOR,
         PRESS,
       ],
+      motion: closeGripPress('dumbbell', true),
     },
     {
       name: 'Close-Grip Barbell Floor Press',
@@ -121,6 +126,7 @@ export const family: FamilySource = {
         LOWER_TO_FLOOR,
         PRESS,
       ],
+      motion: closeGripPress('barbell', true),
     },
   ],
 };

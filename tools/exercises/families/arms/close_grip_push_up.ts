@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { inclineClosePushUp, narrowPushUp, wallClosePushUp } from '../../motions/tricepsPresses';
 
 const LOWER = 'Lower your chest toward your hands with your elbows close to your ribs.';
 const PRESS = 'Press back until your arms are straight.';
@@ -65,6 +66,7 @@ export const family: FamilySource = {
       easier: ['Close-Grip Push-Up', 'Knee Diamond Push-Up', 'Incline Close-Grip Push-Up'],
       harder: ['Sphinx Push-Up', 'Triceps Dip'],
       substitutes: ['Chair Dip', 'Close-Grip Barbell Bench Press', 'Close-Grip Dumbbell Floor Press'],
+      motion: narrowPushUp('diamond'),
     },
     {
       name: 'Close-Grip Push-Up',
@@ -73,6 +75,7 @@ export const family: FamilySource = {
       steps: ['Take a high plank with your hands just inside shoulder width.', LOWER, PRESS],
       easier: ['Incline Close-Grip Push-Up', 'Knee Diamond Push-Up'],
       harder: ['Diamond Push-Up'],
+      motion: narrowPushUp('close'),
     },
     {
       name: 'Knee Diamond Push-Up',
@@ -86,6 +89,7 @@ export const family: FamilySource = {
       ],
       easier: ['Incline Close-Grip Push-Up', 'Wall Close-Grip Push-Up'],
       harder: ['Close-Grip Push-Up', 'Diamond Push-Up'],
+      motion: narrowPushUp('diamond', true),
     },
     {
       name: 'Incline Close-Grip Push-Up',
@@ -99,6 +103,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Close-Grip Push-Up'],
       harder: ['Knee Diamond Push-Up', 'Close-Grip Push-Up'],
+      motion: inclineClosePushUp(),
     },
     {
       name: 'Wall Close-Grip Push-Up',
@@ -111,6 +116,7 @@ export const family: FamilySource = {
         PRESS,
       ],
       harder: ['Incline Close-Grip Push-Up', 'Wall Triceps Extension'],
+      motion: wallClosePushUp(),
     },
   ],
 };

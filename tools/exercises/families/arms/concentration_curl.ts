@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { concentrationCurl } from '../../motions/curls';
 
 const SIT = 'Sit on a chair with your knees wide and lean forward.';
 const CURL = 'Brace that arm against your inner thigh and curl toward your chest.';
@@ -45,12 +46,14 @@ export const family: FamilySource = {
       aliases: ['concentration curl'],
       implement: 'dumbbell',
       steps: [SIT, 'Let a dumbbell hang between your legs from one hand.', CURL, LOWER],
+      motion: concentrationCurl('dumbbell'),
     },
     {
       name: 'Band Concentration Curl',
       implement: 'band',
       staple: 1,
       steps: [SIT, 'Hold a band short in one hand, with its other end under the opposite foot.', CURL, LOWER],
+      motion: concentrationCurl('band'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { dragCurl } from '../../motions/curls';
 
 const DRAG = 'Draw your elbows back and slide the bar up to your lower chest.';
 const LOWER = 'Lower slowly until your arms are straight.';
@@ -48,6 +49,7 @@ export const family: FamilySource = {
       aliases: ['drag curl'],
       implement: 'barbell',
       steps: ['Stand holding a barbell underhand against your thighs.', DRAG, LOWER],
+      motion: dragCurl('barbell'),
     },
     {
       name: 'Smith Machine Drag Curl',
@@ -56,6 +58,7 @@ export const family: FamilySource = {
       staple: 2,
       level: 1,
       steps: ['Stand close to the bar, grip it underhand at thigh height and unhook it.', DRAG, LOWER],
+      motion: dragCurl('smith'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { forearmRotation } from '../../motions/forearms';
 
 export const family: FamilySource = {
   name: 'Forearm rotation',
@@ -44,6 +45,7 @@ export const family: FamilySource = {
         'Turn your palms up slowly.',
         'Turn them down slowly.',
       ],
+      motion: forearmRotation(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { gripHold } from '../../motions/forearms';
 
 const HOLD = 'Stand tall with your arms at your sides and hold for the time.';
 const FINISH = 'Bend your knees to set the weights down.';
@@ -48,6 +49,7 @@ export const family: FamilySource = {
       aliases: ['farmer hold', 'static hold'],
       implement: 'dumbbell',
       steps: ['Pick up a heavy dumbbell in each hand with a flat back.', HOLD, FINISH],
+      motion: gripHold({ kind: 'dumbbell' }),
     },
     {
       name: 'Plate Pinch',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         HOLD,
         FINISH,
       ],
+      motion: gripHold({ kind: 'plate', grip: 'pinch' }),
     },
   ],
 };

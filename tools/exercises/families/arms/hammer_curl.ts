@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { alternatingCurl, crossBodyCurl, handCurl, hornCurl } from '../../motions/curls';
 
 const CURL = 'Curl your hands toward your shoulders with your thumbs up.';
 const LOWER = 'Lower slowly until your arms are straight.';
@@ -57,6 +58,7 @@ export const family: FamilySource = {
       easier: ['Band Hammer Curl', 'Seated Dumbbell Hammer Curl'],
       harder: ['Incline Dumbbell Hammer Curl', 'Dumbbell Zottman Curl'],
       substitutes: ['Band Hammer Curl', 'Kettlebell Horn Curl', 'Dumbbell Biceps Curl'],
+      motion: handCurl('dumbbell', 'neutral'),
     },
     {
       name: 'Alternating Dumbbell Hammer Curl',
@@ -69,6 +71,7 @@ export const family: FamilySource = {
         'Curl one toward your shoulder with your thumb up.',
         'Lower it slowly, then curl the other.',
       ],
+      motion: alternatingCurl('neutral'),
     },
     {
       name: 'Seated Dumbbell Hammer Curl',
@@ -76,6 +79,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       position: 'seated',
       steps: ['Sit tall on a chair with a dumbbell hanging at each side, palms facing in.', CURL, LOWER],
+      motion: handCurl('dumbbell', 'neutral', true),
     },
     {
       name: 'Cross-Body Dumbbell Hammer Curl',
@@ -87,11 +91,13 @@ export const family: FamilySource = {
         'Curl one across your body toward the opposite side of your chest.',
         'Lower it slowly, then curl the other.',
       ],
+      motion: crossBodyCurl(),
     },
     {
       name: 'Band Hammer Curl',
       implement: 'band',
       steps: ['Stand on the middle of a band with an end in each hand, palms facing in.', CURL, LOWER],
+      motion: handCurl('band', 'neutral'),
     },
     {
       name: 'Kettlebell Horn Curl',
@@ -106,6 +112,7 @@ export const family: FamilySource = {
       easier: ['Towel Curl'],
       harder: ['Kettlebell Curl'],
       substitutes: ['Dumbbell Hammer Curl', 'Band Hammer Curl'],
+      motion: hornCurl(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { behindBodyBandCurl, inclineCurl } from '../../motions/curls';
 
 const SIT_BACK = 'Sit back on a bench set at 45 to 60 degrees, with a dumbbell hanging from each hand.';
 const LOWER = 'Lower slowly until your arms are straight.';
@@ -50,6 +51,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       needsBench: true,
       steps: [SIT_BACK, 'With your palms forward, curl without letting your elbows move.', LOWER],
+      motion: inclineCurl('underhand'),
     },
     {
       name: 'Incline Dumbbell Hammer Curl',
@@ -60,6 +62,7 @@ export const family: FamilySource = {
       primaryMuscles: ['biceps', 'forearms'],
       secondaryMuscles: [],
       steps: [SIT_BACK, 'With your palms facing in, curl without letting your elbows move.', LOWER],
+      motion: inclineCurl('neutral'),
     },
     {
       name: 'Behind-the-Body Band Curl',
@@ -72,6 +75,7 @@ export const family: FamilySource = {
         'Curl with your palms up, keeping your elbows back.',
         LOWER,
       ],
+      motion: behindBodyBandCurl(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { jmPress } from '../../motions/tricepsPresses';
 
 const LOWER = 'Fold your elbows toward your feet and lower the bar to a few inches above your chin.';
 const PRESS = 'Press straight up until your arms are straight.';
@@ -58,6 +59,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: jmPress('barbell'),
     },
     {
       name: 'Smith Machine JM Press',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: jmPress('smith'),
     },
   ],
 };

@@ -1,4 +1,9 @@
 import type { FamilySource } from '../../family';
+import {
+  bandOverheadExtension,
+  oneArmOverheadExtension,
+  overheadExtension,
+} from '../../motions/tricepsExtensions';
 
 const LOWER = 'Bend your elbows to lower it behind your head.';
 const EXTEND = 'Straighten your arms overhead without moving your elbows.';
@@ -74,6 +79,7 @@ export const family: FamilySource = {
         'Band Overhead Triceps Extension',
         'Kettlebell Overhead Triceps Extension',
       ],
+      motion: overheadExtension('dumbbell'),
     },
     {
       name: 'Seated Dumbbell Overhead Triceps Extension',
@@ -85,6 +91,7 @@ export const family: FamilySource = {
         LOWER,
         EXTEND,
       ],
+      motion: overheadExtension('dumbbell', true),
     },
     {
       name: 'One-Arm Dumbbell Overhead Triceps Extension',
@@ -97,6 +104,7 @@ export const family: FamilySource = {
         'Bend your elbow to lower it behind your head.',
         'Straighten your arm. Finish your reps, then change sides.',
       ],
+      motion: oneArmOverheadExtension(),
     },
     {
       name: 'EZ-Bar Overhead Triceps Extension',
@@ -105,6 +113,7 @@ export const family: FamilySource = {
       alsoNeeds: ['ezBar'],
       level: 2,
       steps: ['Stand holding an EZ bar overhead with a narrow overhand grip.', LOWER, EXTEND],
+      motion: overheadExtension('ezBar'),
     },
     {
       name: 'Kettlebell Overhead Triceps Extension',
@@ -114,6 +123,7 @@ export const family: FamilySource = {
       steps: ['Stand holding a kettlebell overhead by the sides of its handle.', LOWER, EXTEND],
       easier: ['Wall Triceps Extension'],
       substitutes: ['Kettlebell Floor Skull Crusher', 'Dumbbell Overhead Triceps Extension'],
+      motion: overheadExtension('kettlebell'),
     },
     {
       name: 'Band Overhead Triceps Extension',
@@ -125,6 +135,7 @@ export const family: FamilySource = {
         EXTEND,
         'Bend them again slowly.',
       ],
+      motion: bandOverheadExtension(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { preacherCurl, spiderCurl } from '../../motions/curls';
 
 const LIE_DOWN = 'Lie chest down on an incline bench with your shoulders past its top.';
 const CURL = 'Curl toward your shoulders while your elbows keep pointing at the floor.';
@@ -53,12 +54,14 @@ export const family: FamilySource = {
         'Curl until your forearm is upright, keeping your arm on the pad.',
         'Lower slowly until your arm is almost straight. Finish your reps, then change sides.',
       ],
+      motion: preacherCurl(),
     },
     {
       name: 'Dumbbell Spider Curl',
       aliases: ['spider curl', 'prone incline curl'],
       implement: 'dumbbell',
       steps: [LIE_DOWN, 'Let a dumbbell hang from each hand, palms forward.', CURL, LOWER],
+      motion: spiderCurl('dumbbell'),
     },
     {
       name: 'EZ-Bar Spider Curl',
@@ -66,6 +69,7 @@ export const family: FamilySource = {
       alsoNeeds: ['ezBar'],
       staple: 1,
       steps: [LIE_DOWN, 'Let an EZ bar hang from an underhand grip.', CURL, LOWER],
+      motion: spiderCurl('ezBar'),
     },
   ],
 };

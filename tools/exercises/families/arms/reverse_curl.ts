@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { barCurl, handCurl, zottmanCurl } from '../../motions/curls';
 
 const CURL = 'Curl toward your shoulders with your knuckles leading.';
 const LOWER = 'Lower slowly until your arms are straight.';
@@ -46,11 +47,13 @@ export const family: FamilySource = {
       implement: 'barbell',
       level: 2,
       steps: ['Stand holding a barbell overhand at shoulder width.', CURL, LOWER],
+      motion: barCurl('barbell', 'overhand'),
     },
     {
       name: 'Dumbbell Reverse Curl',
       implement: 'dumbbell',
       steps: ['Stand with a dumbbell in each hand, palms facing your thighs.', CURL, LOWER],
+      motion: handCurl('dumbbell', 'overhand'),
     },
     {
       name: 'EZ-Bar Reverse Curl',
@@ -58,11 +61,13 @@ export const family: FamilySource = {
       alsoNeeds: ['ezBar'],
       staple: 1,
       steps: ['Stand holding an EZ bar overhand on its angled grips.', CURL, LOWER],
+      motion: barCurl('ezBar', 'overhand'),
     },
     {
       name: 'Band Reverse Curl',
       implement: 'band',
       steps: ['Stand on the middle of a band with an end in each hand, palms facing back.', CURL, LOWER],
+      motion: handCurl('band', 'overhand'),
     },
     {
       name: 'Dumbbell Zottman Curl',
@@ -77,6 +82,7 @@ export const family: FamilySource = {
         'Turn your palms down and lower slowly.',
         'Turn your palms forward again at the bottom.',
       ],
+      motion: zottmanCurl(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { reverseWristCurl } from '../../motions/forearms';
 
 const REST = 'Rest your forearms on your thighs, palms down, with your wrists just past your knees.';
 const LIFT = 'Let your hands drop, then lift your knuckles as high as you can.';
@@ -41,12 +42,14 @@ export const family: FamilySource = {
       aliases: ['reverse wrist curl', 'wrist extension'],
       implement: 'dumbbell',
       steps: ['Sit on a chair with a very light dumbbell in each hand.', REST, LIFT],
+      motion: reverseWristCurl('dumbbell'),
     },
     {
       name: 'Barbell Reverse Wrist Curl',
       implement: 'barbell',
       staple: 1,
       steps: ['Sit on a chair holding a light barbell overhand.', REST, LIFT],
+      motion: reverseWristCurl('barbell'),
     },
     {
       name: 'Band Reverse Wrist Curl',
@@ -57,6 +60,7 @@ export const family: FamilySource = {
         REST,
         LIFT,
       ],
+      motion: reverseWristCurl('band'),
     },
   ],
 };

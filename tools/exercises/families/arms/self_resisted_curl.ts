@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { isometricTowelCurl, selfResistedCurl, towelCurl } from '../../motions/curls';
 
 export const family: FamilySource = {
   name: 'Self-resisted curl',
@@ -54,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Self-Resisted Biceps Curl'],
       harder: ['Doorway Curl', 'Band Biceps Curl'],
       substitutes: ['Self-Resisted Biceps Curl', 'Band Biceps Curl', 'Dumbbell Biceps Curl'],
+      motion: towelCurl(),
     },
     {
       name: 'Self-Resisted Biceps Curl',
@@ -64,6 +66,7 @@ export const family: FamilySource = {
         'Press the arm back down for three seconds as it resists.',
         'Finish your reps, then change sides.',
       ],
+      motion: selfResistedCurl(),
     },
     {
       name: 'Isometric Towel Curl',
@@ -75,6 +78,7 @@ export const family: FamilySource = {
         'Grip it so that it is taut with your elbows bent to about a right angle.',
         'Pull up hard without moving, and keep breathing until the time is up.',
       ],
+      motion: isometricTowelCurl(),
     },
   ],
 };

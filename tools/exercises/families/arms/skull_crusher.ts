@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { skullCrusher } from '../../motions/tricepsExtensions';
 
 const EXTEND = 'Straighten your elbows without moving your upper arms.';
 const LOWER_BAR = 'Bend your elbows to lower the bar to just above the top of your forehead.';
@@ -83,6 +84,7 @@ export const family: FamilySource = {
         'Dumbbell Overhead Triceps Extension',
         'Band Triceps Pushdown',
       ],
+      motion: skullCrusher('barbell', 0),
     },
     {
       name: 'EZ-Bar Skull Crusher',
@@ -94,6 +96,7 @@ export const family: FamilySource = {
         LOWER_BAR,
         EXTEND,
       ],
+      motion: skullCrusher('ezBar', 0),
     },
     {
       name: 'Dumbbell Skull Crusher',
@@ -114,6 +117,7 @@ export const family: FamilySource = {
         'Dumbbell Overhead Triceps Extension',
         'Band Triceps Pushdown',
       ],
+      motion: skullCrusher('dumbbell', 0),
     },
     {
       name: 'Dumbbell Floor Skull Crusher',
@@ -126,6 +130,7 @@ export const family: FamilySource = {
         LOWER_DUMBBELLS,
         EXTEND,
       ],
+      motion: skullCrusher('dumbbell', 'floor'),
     },
     {
       name: 'Incline Dumbbell Skull Crusher',
@@ -141,6 +146,7 @@ export const family: FamilySource = {
         LOWER_DUMBBELLS,
         EXTEND,
       ],
+      motion: skullCrusher('dumbbell', 30),
     },
     {
       name: 'Kettlebell Floor Skull Crusher',
@@ -152,6 +158,7 @@ export const family: FamilySource = {
         'Bend your elbows to lower the bell just past the top of your head.',
         EXTEND,
       ],
+      motion: skullCrusher('kettlebell', 'floor'),
     },
     {
       name: 'Band Skull Crusher',
@@ -165,6 +172,7 @@ export const family: FamilySource = {
         EXTEND,
         'Bend them again slowly.',
       ],
+      motion: skullCrusher('band', 'floor'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { barDip } from '../../motions/tricepsPresses';
 
 const LOWER = 'Stay upright and bend your elbows back to about a right angle.';
 const PRESS = 'Press up until your arms are straight.';
@@ -58,6 +59,7 @@ export const family: FamilySource = {
       steps: ['Support yourself on parallel bars with straight arms.', LOWER, PRESS],
       easier: ['Band-Assisted Triceps Dip', 'Bench Dip'],
       substitutes: ['Close-Grip Barbell Bench Press', 'Diamond Push-Up', 'Bench Dip'],
+      motion: barDip(),
     },
     {
       name: 'Band-Assisted Triceps Dip',
@@ -68,6 +70,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
+      motion: barDip(true),
     },
   ],
 };

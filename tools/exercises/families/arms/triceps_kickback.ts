@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { kickback, supportedKickback } from '../../motions/tricepsExtensions';
 
 const HINGE = 'Hinge forward with a flat back and lift your elbows to your sides.';
 const EXTEND = 'Straighten your arms behind you and pause.';
@@ -43,6 +44,7 @@ export const family: FamilySource = {
       aliases: ['triceps kickback', 'dumbbell kickback'],
       implement: 'dumbbell',
       steps: ['Stand with a light dumbbell in each hand, palms facing in.', HINGE, EXTEND, RETURN],
+      motion: kickback('dumbbell'),
     },
     {
       name: 'One-Arm Dumbbell Triceps Kickback',
@@ -56,11 +58,13 @@ export const family: FamilySource = {
         'Straighten your arm behind you and pause.',
         'Bend it slowly. Finish your reps, then change sides.',
       ],
+      motion: supportedKickback(),
     },
     {
       name: 'Band Triceps Kickback',
       implement: 'band',
       steps: ['Stand on the middle of a band with an end in each hand.', HINGE, EXTEND, RETURN],
+      motion: kickback('band'),
     },
   ],
 };

@@ -1,4 +1,7 @@
 import type { FamilySource } from '../../family';
+import { leftArmOnly } from '../../motions/armLoads';
+import { pushdown, selfResistedPushdown } from '../../motions/tricepsExtensions';
+import { HANDS_ON_HIPS } from '../../poses';
 
 const PUSH = 'Keep your elbows by your sides and push down until your arms are straight.';
 const RETURN = 'Let your hands rise slowly to your lower chest.';
@@ -59,6 +62,7 @@ export const family: FamilySource = {
       easier: ['Self-Resisted Triceps Pushdown'],
       harder: ['Band Overhead Triceps Extension', 'One-Arm Band Triceps Pushdown'],
       substitutes: ['Band Triceps Kickback', 'Dumbbell Skull Crusher', 'Wall Triceps Extension'],
+      motion: pushdown('overhand'),
     },
     {
       name: 'One-Arm Band Triceps Pushdown',
@@ -70,6 +74,7 @@ export const family: FamilySource = {
         'Keep your elbow by your side and push down until your arm is straight.',
         'Return slowly. Finish your reps, then change sides.',
       ],
+      motion: leftArmOnly(pushdown('neutral'), HANDS_ON_HIPS.arms),
     },
     {
       name: 'Underhand Band Triceps Pushdown',
@@ -78,6 +83,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['elbow', 'wrist'],
       steps: ['Anchor a band above your head and face it with an end in each hand, palms up.', PUSH, RETURN],
+      motion: pushdown('underhand'),
     },
     {
       name: 'Self-Resisted Triceps Pushdown',
@@ -89,6 +95,7 @@ export const family: FamilySource = {
         'Let the lower hand lift it back as you resist.',
         'Finish your reps, then change sides.',
       ],
+      motion: selfResistedPushdown(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { behindBackWristCurl, wristCurl } from '../../motions/forearms';
 
 const REST = 'Rest your forearms on your thighs, palms up, with your wrists just past your knees.';
 const CURL = 'Let your wrists bend back, then curl them up as far as you can.';
@@ -45,16 +46,19 @@ export const family: FamilySource = {
       easier: ['Band Wrist Curl'],
       harder: ['Barbell Wrist Curl'],
       substitutes: ['Barbell Wrist Curl', 'Band Wrist Curl', 'Dumbbell Hammer Curl'],
+      motion: wristCurl('dumbbell'),
     },
     {
       name: 'Barbell Wrist Curl',
       implement: 'barbell',
       steps: ['Sit on a chair holding a barbell underhand.', REST, CURL],
+      motion: wristCurl('barbell'),
     },
     {
       name: 'Band Wrist Curl',
       implement: 'band',
       steps: ['Sit on a chair with a band under your feet, and grip it short on each side.', REST, CURL],
+      motion: wristCurl('band'),
     },
     {
       name: 'Behind-the-Back Barbell Wrist Curl',
@@ -68,6 +72,7 @@ export const family: FamilySource = {
         'Keep your arms straight and curl your wrists back and up.',
         'Lower slowly.',
       ],
+      motion: behindBackWristCurl(),
     },
   ],
 };

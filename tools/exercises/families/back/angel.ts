@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { floorAngel, reverseSnowAngel, wallAngel } from '../../motions/backRaises';
 
 export const family: FamilySource = {
   name: 'Angel',
@@ -51,6 +52,7 @@ export const family: FamilySource = {
       easier: ['Floor Angel', 'Standing Shoulder Blade Squeeze'],
       harder: ['Reverse Snow Angel'],
       substitutes: ['Prone Y Raise', 'Standing Band Y Raise'],
+      motion: wallAngel(),
     },
     {
       name: 'Floor Angel',
@@ -61,6 +63,7 @@ export const family: FamilySource = {
         'Slide your arms past your head, keeping your ribs down.',
         'Pull your elbows back toward your sides.',
       ],
+      motion: floorAngel(),
     },
     {
       name: 'Reverse Snow Angel',
@@ -75,6 +78,7 @@ export const family: FamilySource = {
         'Sweep your straight arms out and past your head.',
         'Sweep them back to your hips without touching down.',
       ],
+      motion: reverseSnowAngel(),
     },
   ],
 };

@@ -1,4 +1,12 @@
 import type { FamilySource } from '../../family';
+import {
+  chairBandRow,
+  floorBandRow,
+  highBandRow,
+  oneArmBandRow,
+  standingBandRow,
+  wideBandRow,
+} from '../../motions/bandRows';
 
 const ROW = 'Pull your hands to your lower ribs with your elbows close to your sides.';
 const RETURN = 'Straighten your arms slowly.';
@@ -69,6 +77,7 @@ export const family: FamilySource = {
       easier: ['Chair Band Row'],
       harder: ['Standing One-Arm Band Row', 'Band Bent-Over Row'],
       substitutes: ['Seated Band Row', 'One-Arm Dumbbell Row', 'Doorway Row'],
+      motion: standingBandRow(),
     },
     {
       name: 'Seated Band Row',
@@ -84,6 +93,7 @@ export const family: FamilySource = {
       easier: ['Chair Band Row'],
       harder: ['Band Bent-Over Row'],
       substitutes: ['Standing Band Row', 'Chest-Supported Dumbbell Row', 'Seated Towel Row'],
+      motion: floorBandRow(),
     },
     {
       name: 'Chair Band Row',
@@ -95,6 +105,7 @@ export const family: FamilySource = {
         ROW,
         RETURN,
       ],
+      motion: chairBandRow(),
     },
     {
       name: 'Standing One-Arm Band Row',
@@ -105,6 +116,7 @@ export const family: FamilySource = {
         'Pull your hand to your ribs without letting your trunk turn.',
         'Straighten your arm slowly. Finish your reps, then change sides.',
       ],
+      motion: oneArmBandRow(),
     },
     {
       name: 'Wide Band Row',
@@ -116,6 +128,7 @@ export const family: FamilySource = {
         'Pull your elbows back and out wide, a little below shoulder height.',
         RETURN,
       ],
+      motion: wideBandRow(),
     },
     {
       name: 'Half-Kneeling Band High Row',
@@ -130,6 +143,7 @@ export const family: FamilySource = {
         'Pull your elbows down and back until your hands reach your ribs.',
         RETURN,
       ],
+      motion: highBandRow(),
     },
   ],
 };

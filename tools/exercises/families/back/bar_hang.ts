@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { deadHang, flexedArmHang } from '../../motions/verticalPulls';
 
 export const family: FamilySource = {
   name: 'Bar hang',
@@ -52,6 +53,7 @@ export const family: FamilySource = {
         'Take your feet off and hang with straight arms.',
         'Hold for the time, then step down.',
       ],
+      motion: deadHang(),
     },
     {
       name: 'Flexed-Arm Hang',
@@ -65,6 +67,7 @@ export const family: FamilySource = {
         'Take your feet off and hold, with your elbows tight to your ribs.',
         'Lower slowly when the time is up.',
       ],
+      motion: flexedArmHang(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { barRow, bentOverRow, gorillaRow, pendlayRow } from '../../motions/rows';
 
 const HINGE = 'Soften your knees and hinge forward with a flat back, letting your arms hang.';
 const LOWER = 'Lower until your arms are straight, keeping your trunk still.';
@@ -98,6 +99,7 @@ export const family: FamilySource = {
         'Seated Band Row',
         'Inverted Row',
       ],
+      motion: barRow('barbell'),
     },
     {
       name: 'Dumbbell Bent-Over Row',
@@ -113,12 +115,14 @@ export const family: FamilySource = {
         'Kettlebell Bent-Over Row',
         'Band Bent-Over Row',
       ],
+      motion: bentOverRow('dumbbell'),
     },
     {
       name: 'Kettlebell Bent-Over Row',
       aliases: ['double kettlebell row'],
       implement: 'kettlebell',
       steps: ['Stand with a kettlebell in each hand, palms facing each other.', HINGE, ROW_TO_WAIST, LOWER],
+      motion: bentOverRow('kettlebell'),
     },
     {
       name: 'Band Bent-Over Row',
@@ -129,6 +133,7 @@ export const family: FamilySource = {
         ROW_TO_WAIST,
         LOWER,
       ],
+      motion: bentOverRow('band'),
     },
     {
       name: 'Smith Machine Bent-Over Row',
@@ -144,6 +149,7 @@ export const family: FamilySource = {
       easier: ['Chest-Supported Dumbbell Row'],
       harder: ['Barbell Bent-Over Row'],
       substitutes: ['Barbell Bent-Over Row', 'Dumbbell Bent-Over Row', 'Smith Machine Inverted Row'],
+      motion: barRow('smith'),
     },
     {
       name: 'Underhand Barbell Row',
@@ -157,6 +163,7 @@ export const family: FamilySource = {
         'Pull the bar to your navel with your elbows close to your sides.',
         LOWER,
       ],
+      motion: barRow('barbell', 'underhand'),
     },
     {
       name: 'Underhand Dumbbell Row',
@@ -165,6 +172,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['lowBack', 'elbow'],
       steps: ['Stand with a dumbbell in each hand, palms facing forward.', HINGE, ROW_TO_WAIST, LOWER],
+      motion: bentOverRow('dumbbell', 'underhand'),
     },
     {
       name: 'Underhand Band Row',
@@ -177,6 +185,7 @@ export const family: FamilySource = {
         ROW_TO_WAIST,
         LOWER,
       ],
+      motion: bentOverRow('band', 'underhand'),
     },
     {
       name: 'Underhand Smith Machine Row',
@@ -191,6 +200,7 @@ export const family: FamilySource = {
         'Pull the bar up the rails to your navel with your elbows close.',
         LOWER,
       ],
+      motion: barRow('smith', 'underhand'),
     },
     {
       name: 'Barbell Pendlay Row',
@@ -206,19 +216,7 @@ export const family: FamilySource = {
         'Pull it briskly to your lower chest without lifting your trunk.',
         'Return it to a full stop on the floor.',
       ],
-    },
-    {
-      name: 'Landmine T-Bar Row',
-      aliases: ['t bar row', 'landmine row'],
-      implement: 'barbell',
-      alsoNeeds: ['landmine'],
-      level: 2,
-      steps: [
-        'Straddle a landmine bar, facing the loaded end, and grip it with both hands just behind the plate.',
-        'Stand up with it, then hinge forward with soft knees and a flat back.',
-        'Pull the bar toward your chest with your elbows close.',
-        LOWER,
-      ],
+      motion: pendlayRow(),
     },
     {
       name: 'Kettlebell Gorilla Row',
@@ -234,6 +232,7 @@ export const family: FamilySource = {
         'Press down on one bell while you row the other to your waist.',
         'Set it down and row the other side.',
       ],
+      motion: gorillaRow(),
     },
     {
       name: 'Towel Bent-Over Row',
@@ -245,6 +244,7 @@ export const family: FamilySource = {
         'Keep pulling it apart as you row it to your lower ribs and squeeze your shoulder blades.',
         LOWER,
       ],
+      motion: barRow('towel'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { seatedWSqueeze, standingBladeSqueeze } from '../../motions/backRaises';
 
 const RELEASE = 'Hold for two or three seconds, then release.';
 
@@ -49,6 +50,7 @@ export const family: FamilySource = {
         RELEASE,
       ],
       harder: ['Wall Elbow Press', 'Doorway Row'],
+      motion: standingBladeSqueeze(),
     },
     {
       name: 'Seated W Squeeze',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         'Open your arms into a W and squeeze your shoulder blades together.',
         RELEASE,
       ],
+      motion: seatedWSqueeze(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { chestSupportedRow } from '../../motions/rows';
 
 const LIE_DOWN = 'Set a bench to 30 to 45 degrees and lie chest down on it, with your toes on the floor.';
 const ROW = 'Pull your elbows back until your hands are beside your lower ribs.';
@@ -53,12 +54,14 @@ export const family: FamilySource = {
       easier: ['Standing Band Row'],
       harder: ['One-Arm Dumbbell Row', 'Barbell Bent-Over Row'],
       substitutes: ['One-Arm Dumbbell Row', 'Chair-Supported Dumbbell Row', 'Seated Band Row'],
+      motion: chestSupportedRow('dumbbell'),
     },
     {
       name: 'Chest-Supported Kettlebell Row',
       aliases: ['incline kettlebell row'],
       implement: 'kettlebell',
       steps: [LIE_DOWN, 'Let a kettlebell hang from each hand, palms facing each other.', ROW, LOWER],
+      motion: chestSupportedRow('kettlebell'),
     },
     {
       name: 'Wide Chest-Supported Dumbbell Row',
@@ -73,19 +76,7 @@ export const family: FamilySource = {
         'Pull your elbows up and out wide until they are level with your back.',
         LOWER,
       ],
-    },
-    {
-      name: 'Dumbbell Seal Row',
-      aliases: ['seal row', 'bench pull'],
-      implement: 'dumbbell',
-      level: 2,
-      staple: 1,
-      steps: [
-        'Raise a flat bench on firm blocks so that your arms can hang without reaching the floor.',
-        'Lie face down along it with a dumbbell in each hand.',
-        ROW,
-        LOWER,
-      ],
+      motion: chestSupportedRow('dumbbell', true),
     },
   ],
 };

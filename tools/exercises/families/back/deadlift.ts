@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  barbellDeadlift,
+  deadliftAtSides,
+  deficitDeadlift,
+  kettlebellDeadlift,
+  smithDeadlift,
+} from '../../motions/floorPulls';
 
 const STAND_UP = 'Brace, then push the floor away until you stand tall with straight arms.';
 const LOWER_BAR = 'Push your hips back, then bend your knees to lower the bar along your legs.';
@@ -106,6 +113,7 @@ export const family: FamilySource = {
         'Smith Machine Deadlift',
         'Band Deadlift',
       ],
+      motion: barbellDeadlift(),
     },
     {
       name: 'Dumbbell Deadlift',
@@ -120,6 +128,7 @@ export const family: FamilySource = {
       easier: ['Kettlebell Deadlift', 'Band Deadlift'],
       harder: ['Barbell Deadlift'],
       substitutes: ['Kettlebell Deadlift', 'Barbell Deadlift', 'Band Deadlift'],
+      motion: deadliftAtSides('dumbbell'),
     },
     {
       name: 'Kettlebell Deadlift',
@@ -135,6 +144,7 @@ export const family: FamilySource = {
       easier: ['Band Deadlift'],
       harder: ['Dumbbell Deadlift', 'Barbell Deadlift'],
       substitutes: ['Dumbbell Deadlift', 'Band Deadlift', 'Barbell Deadlift'],
+      motion: kettlebellDeadlift(),
     },
     {
       name: 'Band Deadlift',
@@ -148,6 +158,7 @@ export const family: FamilySource = {
       ],
       harder: ['Kettlebell Deadlift', 'Dumbbell Deadlift'],
       substitutes: ['Dumbbell Deadlift', 'Kettlebell Deadlift'],
+      motion: deadliftAtSides('band'),
     },
     {
       name: 'Smith Machine Deadlift',
@@ -159,6 +170,7 @@ export const family: FamilySource = {
         STAND_UP,
         LOWER_BAR,
       ],
+      motion: smithDeadlift(),
     },
     {
       name: 'Deficit Barbell Deadlift',
@@ -173,6 +185,7 @@ export const family: FamilySource = {
         STAND_UP,
         LOWER_BAR,
       ],
+      motion: deficitDeadlift(),
     },
     {
       name: 'Snatch-Grip Barbell Deadlift',
@@ -189,6 +202,7 @@ export const family: FamilySource = {
         STAND_UP,
         LOWER_BAR,
       ],
+      motion: barbellDeadlift(46),
     },
   ],
 };

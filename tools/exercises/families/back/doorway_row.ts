@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { doorwayRow, oneArmDoorwayRow, postTowelRow } from '../../motions/bodyRows';
 
 const LEAN = 'Lean back with your body in one line until your arms are straight.';
 
@@ -50,14 +51,15 @@ export const family: FamilySource = {
       aliases: ['door frame row', 'door row'],
       staple: 3,
       steps: [
-        'Stand in a doorway and grip both sides of the frame at lower-chest height, toes at the threshold.',
+        'Face one side of a door frame with your toes near its base, and grip it with both hands at lower-chest height.',
         LEAN,
-        'Pull your chest toward the doorway, squeezing your shoulder blades.',
+        'Pull your chest toward the frame, squeezing your shoulder blades.',
         'Lean back again slowly.',
       ],
       easier: ['Standing Shoulder Blade Squeeze', 'Wall Elbow Press'],
       harder: ['One-Arm Doorway Row', 'Standing Towel Row', 'Inverted Row'],
       substitutes: ['Standing Towel Row', 'Standing Band Row', 'Chair-Supported Dumbbell Row'],
+      motion: doorwayRow(),
     },
     {
       name: 'One-Arm Doorway Row',
@@ -72,6 +74,7 @@ export const family: FamilySource = {
       ],
       easier: ['Doorway Row'],
       harder: ['Inverted Row'],
+      motion: oneArmDoorwayRow(),
     },
     {
       name: 'Standing Towel Row',
@@ -84,6 +87,7 @@ export const family: FamilySource = {
       ],
       easier: ['Doorway Row'],
       harder: ['One-Arm Doorway Row', 'Inverted Row'],
+      motion: postTowelRow(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { floorElbowPress, wallElbowPress } from '../../motions/bodyRows';
 
 export const family: FamilySource = {
   name: 'Elbow press',
@@ -49,6 +50,7 @@ export const family: FamilySource = {
       ],
       easier: ['Standing Shoulder Blade Squeeze'],
       harder: ['Floor Elbow Press', 'Doorway Row'],
+      motion: wallElbowPress(),
     },
     {
       name: 'Floor Elbow Press',
@@ -63,6 +65,7 @@ export const family: FamilySource = {
       ],
       easier: ['Wall Elbow Press'],
       harder: ['Inverted Row'],
+      motion: floorElbowPress(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { invertedRow } from '../../motions/bodyRows';
 
 const PULL = 'Pull until your lower chest reaches the bar.';
 const LOWER = 'Lower yourself until your arms are straight.';
@@ -66,6 +67,7 @@ export const family: FamilySource = {
       easier: ['Bent-Knee Inverted Row', 'Doorway Row'],
       harder: ['Feet-Elevated Inverted Row', 'Pull-Up'],
       substitutes: ['Smith Machine Inverted Row', 'One-Arm Dumbbell Row', 'Standing Band Row'],
+      motion: invertedRow('straight'),
     },
     {
       name: 'Bent-Knee Inverted Row',
@@ -79,6 +81,7 @@ export const family: FamilySource = {
       ],
       easier: ['Doorway Row'],
       harder: ['Inverted Row'],
+      motion: invertedRow('bent'),
     },
     {
       name: 'Underhand Inverted Row',
@@ -92,6 +95,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: invertedRow('straight', 'underhand'),
     },
     {
       name: 'Feet-Elevated Inverted Row',
@@ -103,6 +107,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: invertedRow('raised'),
     },
     {
       name: 'Smith Machine Inverted Row',
@@ -114,6 +119,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: invertedRow('straight', 'overhand', 'smith'),
     },
   ],
 };

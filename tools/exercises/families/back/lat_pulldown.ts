@@ -1,4 +1,10 @@
 import type { FamilySource } from '../../family';
+import {
+  kneelingPulldown,
+  oneArmPulldown,
+  seatedPulldown,
+  standingPulldown,
+} from '../../motions/verticalPulls';
 
 const PULL = 'Pull your elbows down to your sides until your hands are at shoulder height.';
 const RETURN = 'Let your arms rise slowly until they are straight.';
@@ -65,6 +71,7 @@ export const family: FamilySource = {
       easier: ['Standing Band Pulldown', 'Standing Towel Pulldown'],
       harder: ['One-Arm Band Lat Pulldown', 'Band-Assisted Pull-Up'],
       substitutes: ['Seated Band Lat Pulldown', 'Pull-Up', 'Dumbbell Floor Lat Pullover'],
+      motion: kneelingPulldown('overhand'),
     },
     {
       name: 'Seated Band Lat Pulldown',
@@ -81,6 +88,7 @@ export const family: FamilySource = {
       easier: ['Standing Towel Pulldown'],
       harder: ['One-Arm Band Lat Pulldown', 'Band-Assisted Pull-Up'],
       substitutes: ['Band Lat Pulldown', 'Standing Band Pulldown', 'Pull-Up'],
+      motion: seatedPulldown(),
     },
     {
       name: 'Underhand Band Lat Pulldown',
@@ -94,6 +102,7 @@ export const family: FamilySource = {
         'Pull your elbows down in front of you to your ribs.',
         RETURN,
       ],
+      motion: kneelingPulldown('underhand'),
     },
     {
       name: 'One-Arm Band Lat Pulldown',
@@ -108,6 +117,7 @@ export const family: FamilySource = {
         'Pull your elbow down to your ribs without twisting.',
         'Reach up slowly. Finish your reps, then change sides.',
       ],
+      motion: oneArmPulldown(),
     },
     {
       name: 'Standing Band Pulldown',
@@ -119,6 +129,7 @@ export const family: FamilySource = {
         'Pull your elbows down and out, stretching the band until it reaches the top of your chest.',
         RETURN,
       ],
+      motion: standingPulldown('band'),
     },
     {
       name: 'Standing Towel Pulldown',
@@ -135,6 +146,7 @@ export const family: FamilySource = {
       easier: ['Wall Angel'],
       harder: ['Superman Pulldown', 'Band Lat Pulldown'],
       substitutes: ['Standing Band Pulldown', 'Doorway Row'],
+      motion: standingPulldown('towel'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bandLatPullover, latPullover } from '../../motions/verticalPulls';
 
 const REACH = 'Lower it in an arc behind your head until it is just above the floor.';
 const PULL = 'Pull it back over your chest with long arms.';
@@ -61,6 +62,7 @@ export const family: FamilySource = {
       easier: ['Standing Towel Pulldown'],
       harder: ['Pull-Up'],
       substitutes: ['Kettlebell Floor Lat Pullover', 'Band Straight-Arm Pulldown', 'Band Lat Pulldown'],
+      motion: latPullover('dumbbell'),
     },
     {
       name: 'Kettlebell Floor Lat Pullover',
@@ -70,6 +72,7 @@ export const family: FamilySource = {
         REACH,
         PULL,
       ],
+      motion: latPullover('kettlebell'),
     },
     {
       name: 'Lying Band Lat Pullover',
@@ -80,6 +83,7 @@ export const family: FamilySource = {
         'Pull your long arms over your chest and on toward your thighs.',
         'Let them return slowly.',
       ],
+      motion: bandLatPullover(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bandYRaise, bentOverYRaise, inclineYRaise, proneRaise } from '../../motions/backRaises';
 
 const LIE_DOWN = 'Lie face down with your forehead just off the floor.';
 const LOWER = 'Pause, then lower slowly.';
@@ -51,6 +52,7 @@ export const family: FamilySource = {
       easier: ['Prone W Raise', 'Prone T Raise'],
       harder: ['Reverse Snow Angel', 'Incline Dumbbell Y Raise'],
       substitutes: ['Wall Angel', 'Standing Band Y Raise'],
+      motion: proneRaise('Y'),
     },
     {
       name: 'Prone T Raise',
@@ -63,6 +65,7 @@ export const family: FamilySource = {
         'Squeeze your shoulder blades together to lift your arms.',
         LOWER,
       ],
+      motion: proneRaise('T'),
     },
     {
       name: 'Prone W Raise',
@@ -73,6 +76,7 @@ export const family: FamilySource = {
         'Lift your hands and elbows together, squeezing your shoulder blades.',
         LOWER,
       ],
+      motion: proneRaise('W'),
     },
     {
       name: 'Bent-Over Y Raise',
@@ -84,6 +88,7 @@ export const family: FamilySource = {
         'Raise your arms into a Y, thumbs up, until they are in line with your trunk.',
         LOWER,
       ],
+      motion: bentOverYRaise(),
     },
     {
       name: 'Incline Dumbbell Y Raise',
@@ -99,6 +104,7 @@ export const family: FamilySource = {
         'Raise your arms into a Y, thumbs up, until they are in line with your trunk.',
         LOWER,
       ],
+      motion: inclineYRaise(),
     },
     {
       name: 'Standing Band Y Raise',
@@ -112,6 +118,7 @@ export const family: FamilySource = {
         'With long arms, raise your hands up and apart into a Y.',
         LOWER,
       ],
+      motion: bandYRaise(),
     },
   ],
 };

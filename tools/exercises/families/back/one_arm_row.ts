@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { benchRow, chairSupportedRow, meadowsRow, splitStanceRow } from '../../motions/rows';
 
 const ROW = 'Pull your elbow up and back until your hand reaches your waist.';
 const LOWER = 'Lower to a straight arm. Finish your reps, then change sides.';
@@ -50,7 +51,11 @@ export const family: FamilySource = {
       text: 'Lower to a straight arm, then pull until your elbow is just past your back. Going higher only tips the shoulder forward.',
     },
     { topic: 'setup', text: 'Start with your weaker side, and match its reps on the other.' },
-    { topic: 'grip', text: 'Keep your palm facing your body and your wrist straight.' },
+    {
+      topic: 'grip',
+      text: 'Keep your palm facing your body and your wrist straight.',
+      only: ['dumbbell', 'kettlebell', 'band'],
+    },
   ],
   tags: {
     category: 'back',
@@ -91,6 +96,7 @@ export const family: FamilySource = {
         'One-Arm Kettlebell Row',
         'Standing One-Arm Band Row',
       ],
+      motion: benchRow(),
     },
     {
       name: 'Chair-Supported Dumbbell Row',
@@ -102,6 +108,7 @@ export const family: FamilySource = {
       easier: ['Standing Band Row', 'Doorway Row'],
       harder: ['Dumbbell Bent-Over Row'],
       substitutes: ['One-Arm Dumbbell Row', 'Chair-Supported Kettlebell Row', 'Seated Band Row'],
+      motion: chairSupportedRow('dumbbell'),
     },
     {
       name: 'Chair-Supported Kettlebell Row',
@@ -109,6 +116,7 @@ export const family: FamilySource = {
       implement: 'kettlebell',
       loads: ['wrist'],
       steps: [LEAN_ON_CHAIR, 'Let a kettlebell hang from your other hand, with both knees soft.', ROW, LOWER],
+      motion: chairSupportedRow('kettlebell'),
     },
     {
       name: 'Split-Stance Dumbbell Row',
@@ -116,6 +124,7 @@ export const family: FamilySource = {
       implement: 'dumbbell',
       loads: ['lowBack'],
       steps: [LEAN_ON_THIGH, 'Let a dumbbell hang from the hand on the side of your back leg.', ROW, LOWER],
+      motion: splitStanceRow('dumbbell'),
     },
     {
       name: 'One-Arm Kettlebell Row',
@@ -127,6 +136,7 @@ export const family: FamilySource = {
       easier: ['Chair-Supported Kettlebell Row'],
       harder: ['Kettlebell Gorilla Row', 'Kettlebell Bent-Over Row'],
       substitutes: ['One-Arm Dumbbell Row', 'Split-Stance Dumbbell Row', 'Split-Stance Band Row'],
+      motion: splitStanceRow('kettlebell'),
     },
     {
       name: 'Split-Stance Band Row',
@@ -139,6 +149,22 @@ export const family: FamilySource = {
         ROW,
         LOWER,
       ],
+      motion: splitStanceRow('band'),
+    },
+    {
+      name: 'Landmine Meadows Row',
+      aliases: ['meadows row', 'landmine row'],
+      implement: 'barbell',
+      alsoNeeds: ['landmine'],
+      level: 2,
+      loads: ['lowBack'],
+      steps: [
+        'Stand side-on to the loaded end of a landmine bar, with the nearer foot a long step back.',
+        'Hinge forward, brace your far hand on your front thigh, and grip the end of the sleeve overhand.',
+        'Pull your elbow up and out until your hand is beside your ribs.',
+        LOWER,
+      ],
+      motion: meadowsRow(),
     },
   ],
 };

@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  assistedPullUp,
+  lSitPullUp,
+  negativePullUp,
+  pullUp,
+  weightedPullUp,
+} from '../../motions/verticalPulls';
 
 const PULL = 'Draw your shoulders down, then pull until your chin is above the bar.';
 const LOWER = 'Lower under control until your arms are straight.';
@@ -77,6 +84,7 @@ export const family: FamilySource = {
       easier: ['Band-Assisted Pull-Up', 'Negative Pull-Up', 'Inverted Row'],
       harder: ['Wide-Grip Pull-Up', 'Weighted Pull-Up'],
       substitutes: ['Chin-Up', 'Band Lat Pulldown', 'Inverted Row', 'Dumbbell Floor Lat Pullover'],
+      motion: pullUp('overhand'),
     },
     {
       name: 'Chin-Up',
@@ -88,6 +96,7 @@ export const family: FamilySource = {
       easier: ['Band-Assisted Chin-Up', 'Flexed-Arm Hang', 'Underhand Inverted Row'],
       harder: ['Pull-Up', 'Weighted Pull-Up'],
       substitutes: ['Neutral-Grip Pull-Up', 'Underhand Band Lat Pulldown'],
+      motion: pullUp('underhand'),
     },
     {
       name: 'Neutral-Grip Pull-Up',
@@ -97,6 +106,7 @@ export const family: FamilySource = {
         'Draw your shoulders down, then pull until your chin is above your hands.',
         LOWER,
       ],
+      motion: pullUp('neutral'),
     },
     {
       name: 'Wide-Grip Pull-Up',
@@ -107,6 +117,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: pullUp('wide'),
     },
     {
       name: 'Band-Assisted Pull-Up',
@@ -122,6 +133,7 @@ export const family: FamilySource = {
       ],
       easier: ['Band Lat Pulldown', 'Scapular Pull-Up'],
       harder: ['Negative Pull-Up', 'Pull-Up'],
+      motion: assistedPullUp('overhand'),
     },
     {
       name: 'Band-Assisted Chin-Up',
@@ -139,6 +151,7 @@ export const family: FamilySource = {
       ],
       easier: ['Underhand Band Lat Pulldown'],
       harder: ['Chin-Up'],
+      motion: assistedPullUp('underhand'),
     },
     {
       name: 'Negative Pull-Up',
@@ -152,6 +165,7 @@ export const family: FamilySource = {
       ],
       easier: ['Band-Assisted Pull-Up', 'Dead Hang'],
       harder: ['Chin-Up', 'Pull-Up'],
+      motion: negativePullUp(),
     },
     {
       name: 'Weighted Pull-Up',
@@ -163,6 +177,7 @@ export const family: FamilySource = {
         PULL,
         LOWER,
       ],
+      motion: weightedPullUp(),
     },
     {
       name: 'L-Sit Pull-Up',
@@ -177,6 +192,7 @@ export const family: FamilySource = {
         'Hold them there as you pull your chin above the bar.',
         LOWER,
       ],
+      motion: lSitPullUp(),
     },
   ],
 };

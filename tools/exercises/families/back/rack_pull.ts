@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { rackPull } from '../../motions/floorPulls';
 
 const GRIP = 'Push your hips back with soft knees and a flat back, and grip the bar just outside your legs.';
 const PULL = 'Brace and drive your hips forward until you stand tall.';
@@ -55,6 +56,7 @@ export const family: FamilySource = {
         PULL,
         'Slide the bar down your thighs to a full stop on the pins.',
       ],
+      motion: rackPull('barbell'),
     },
     {
       name: 'Smith Machine Rack Pull',
@@ -66,6 +68,7 @@ export const family: FamilySource = {
         PULL,
         'Slide the bar down your thighs to the stops.',
       ],
+      motion: rackPull('smith'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { plankRow } from '../../motions/bodyRows';
 
 const ROW = 'Row one dumbbell to your ribs while your hips stay level.';
 const SWITCH = 'Set it down gently and row the other.';
@@ -50,6 +51,7 @@ export const family: FamilySource = {
       loads: ['wrist', 'shoulder', 'lowBack'],
       steps: ['Take a high plank with your hands on two dumbbells and your feet wide.', ROW, SWITCH],
       easier: ['Kneeling Dumbbell Renegade Row', 'Plank Row'],
+      motion: plankRow('dumbbell'),
     },
     {
       name: 'Kneeling Dumbbell Renegade Row',
@@ -64,6 +66,7 @@ export const family: FamilySource = {
         ROW,
         SWITCH,
       ],
+      motion: plankRow('dumbbell', true),
     },
     {
       name: 'Plank Row',
@@ -73,6 +76,7 @@ export const family: FamilySource = {
         'Lift one hand to your ribs, squeezing that shoulder blade back.',
         'Put it down and repeat on the other side.',
       ],
+      motion: plankRow('none'),
     },
   ],
 };

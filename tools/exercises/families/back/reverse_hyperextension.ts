@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { reverseHyperextension } from '../../motions/backRaises';
 
 export const family: FamilySource = {
   name: 'Reverse hyperextension',
@@ -49,6 +50,7 @@ export const family: FamilySource = {
         'Lift and straighten your legs until they are in line with your trunk.',
         'Lower them slowly.',
       ],
+      motion: reverseHyperextension(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { scapularPullUp } from '../../motions/verticalPulls';
 
 export const family: FamilySource = {
   name: 'Scapular pull-up',
@@ -46,6 +47,7 @@ export const family: FamilySource = {
       ],
       easier: ['Dead Hang'],
       harder: ['Negative Pull-Up', 'Band-Assisted Pull-Up'],
+      motion: scapularPullUp(),
     },
   ],
 };

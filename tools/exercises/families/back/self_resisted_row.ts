@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { seatedTowelRow } from '../../motions/bandRows';
 
 export const family: FamilySource = {
   name: 'Self-resisted row',
@@ -45,6 +46,7 @@ export const family: FamilySource = {
         'Push the leg out again while your arms resist.',
         'Change legs halfway through your reps.',
       ],
+      motion: seatedTowelRow(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { barShrug, shrugAtSides } from '../../motions/floorPulls';
 
 const LIFT = 'Lift your shoulders as high as you can with straight arms, and pause.';
 const LOWER = 'Lower them slowly all the way.';
@@ -57,6 +58,7 @@ export const family: FamilySource = {
       easier: ['Band Shrug'],
       harder: ['Barbell Shrug'],
       substitutes: ['Barbell Shrug', 'Kettlebell Shrug', 'Band Shrug'],
+      motion: shrugAtSides('dumbbell'),
     },
     {
       name: 'Barbell Shrug',
@@ -72,21 +74,25 @@ export const family: FamilySource = {
       easier: ['Dumbbell Shrug'],
       harder: ['Behind-the-Back Barbell Shrug'],
       substitutes: ['Dumbbell Shrug', 'Smith Machine Shrug'],
+      motion: barShrug('barbell'),
     },
     {
       name: 'Kettlebell Shrug',
       implement: 'kettlebell',
       steps: ['Stand tall with a kettlebell at each side, palms facing in.', LIFT, LOWER],
+      motion: shrugAtSides('kettlebell'),
     },
     {
       name: 'Band Shrug',
       implement: 'band',
       steps: ['Stand on the middle of a band and hold it taut at each side.', LIFT, LOWER],
+      motion: shrugAtSides('band'),
     },
     {
       name: 'Smith Machine Shrug',
       implement: 'smith',
       steps: ['Set the bar at mid-thigh, grip it overhand and stand tall to unhook it.', LIFT, LOWER],
+      motion: barShrug('smith'),
     },
     {
       name: 'Seated Dumbbell Shrug',
@@ -94,6 +100,7 @@ export const family: FamilySource = {
       position: 'seated',
       staple: 1,
       steps: ['Sit tall on a chair with a dumbbell hanging at each side.', LIFT, LOWER],
+      motion: shrugAtSides('dumbbell', true),
     },
     {
       name: 'Behind-the-Back Barbell Shrug',
@@ -107,6 +114,7 @@ export const family: FamilySource = {
         LIFT,
         LOWER,
       ],
+      motion: barShrug('barbell', -20),
     },
   ],
 };

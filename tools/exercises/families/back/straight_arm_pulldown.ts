@@ -1,4 +1,7 @@
 import type { FamilySource } from '../../family';
+import { leftArmOnly } from '../../motions/armLoads';
+import { straightArmPulldown } from '../../motions/verticalPulls';
+import { HANDS_ON_HIPS } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Straight-arm pulldown',
@@ -52,6 +55,7 @@ export const family: FamilySource = {
       easier: ['Standing Band Row'],
       harder: ['One-Arm Band Straight-Arm Pulldown'],
       substitutes: ['Lying Band Lat Pullover', 'Dumbbell Floor Lat Pullover'],
+      motion: straightArmPulldown(),
     },
     {
       name: 'One-Arm Band Straight-Arm Pulldown',
@@ -64,6 +68,7 @@ export const family: FamilySource = {
         'Sweep your straight arm down to your thigh without twisting.',
         'Let it rise slowly. Finish your reps, then change sides.',
       ],
+      motion: leftArmOnly(straightArmPulldown(), HANDS_ON_HIPS.arms),
     },
   ],
 };

@@ -1,4 +1,12 @@
 import type { FamilySource } from '../../family';
+import {
+  alternatingSuperman,
+  proneBackExtension,
+  proneCobra,
+  superman,
+  supermanHold,
+  supermanPulldown,
+} from '../../motions/backRaises';
 
 const LIE_LONG = 'Lie face down with your legs straight and your arms stretched past your head.';
 const LIFT_ALL = 'Lift your arms, chest and legs a few inches off the floor.';
@@ -48,6 +56,7 @@ export const family: FamilySource = {
       easier: ['Alternating Superman', 'Prone Back Extension'],
       harder: ['Superman Hold', 'Superman Pulldown'],
       substitutes: ['Prone Back Extension', 'Bench Reverse Hyperextension'],
+      motion: superman(),
     },
     {
       name: 'Superman Hold',
@@ -55,6 +64,7 @@ export const family: FamilySource = {
       isTimed: true,
       level: 2,
       steps: [LIE_LONG, LIFT_ALL, 'Hold there, breathing steadily, then lower.'],
+      motion: supermanHold(),
     },
     {
       name: 'Alternating Superman',
@@ -66,6 +76,7 @@ export const family: FamilySource = {
         'Lower them and lift the other pair.',
       ],
       harder: ['Superman'],
+      motion: alternatingSuperman(),
     },
     {
       name: 'Prone Back Extension',
@@ -78,6 +89,7 @@ export const family: FamilySource = {
       ],
       easier: ['Alternating Superman'],
       harder: ['Superman'],
+      motion: proneBackExtension(),
     },
     {
       name: 'Prone Cobra Hold',
@@ -91,6 +103,7 @@ export const family: FamilySource = {
         'Lift your chest and hands, turning your thumbs out and drawing your shoulder blades together.',
         'Hold with your feet on the floor, then lower.',
       ],
+      motion: proneCobra(),
     },
     {
       name: 'Superman Pulldown',
@@ -104,6 +117,7 @@ export const family: FamilySource = {
         'Stay up and pull your elbows down toward your ribs.',
         'Reach forward again for the next rep.',
       ],
+      motion: supermanPulldown(),
     },
   ],
 };

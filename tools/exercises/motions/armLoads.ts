@@ -1,0 +1,58 @@
+// Loads, grips and body lines that back and arm work share.
+import {
+  type Key,
+  KNEE_HEIGHT,
+  type Motion,
+  OVERHAND,
+  type Prop,
+  type Side,
+  TOES_POINTED,
+  UNDERHAND,
+} from '../poses';
+
+export const ARM_LOADS = {
+  barbell: { kind: 'barbell' },
+  ezBar: { kind: 'ezBar' },
+  dumbbell: { kind: 'dumbbell' },
+  kettlebell: { kind: 'kettlebell' },
+  band: { kind: 'band', anchor: 'feet' },
+} satisfies Record<string, Prop>;
+export type ArmLoad = keyof typeof ARM_LOADS;
+
+export type Grip = 'overhand' | 'underhand' | 'neutral';
+export const GRIPS = {
+  overhand: { hand: 'fist', thumb: OVERHAND },
+  underhand: { hand: 'fist', thumb: UNDERHAND },
+  neutral: { hand: 'fist', turn: 0 },
+} satisfies Record<Grip, Key['arms']>;
+
+export const TOWEL_BETWEEN_HANDS: Prop = { kind: 'towel', through: ['gripL', 'gripR'] };
+
+export const IN_ONE_LINE: Key = { free: ['y', 'z', 'pitch'], hold: { sag: 0, kneeL: 4 } };
+/** Laid over a plank. The hips ride a little high, since a level pelvis reads as a sagging back. */
+export const FROM_THE_KNEES: Key = {
+  y: 36,
+  pitch: 64,
+  legs: { ...TOES_POINTED, at: [11, 0, -98] },
+  hold: { sag: undefined, kneeL: undefined, kneeSag: -10, 'kneeL.y': KNEE_HEIGHT },
+};
+
+export function loadProp(load: ArmLoad | 'smith', smithZ: number): Prop {
+  return load === 'smith' ? { kind: 'smith', z: smithZ } : ARM_LOADS[load];
+}
+
+/** Leaves a two-armed motion to the left arm, while the right rests as given. */
+export function leftArmOnly(motion: Motion, resting: Key['arms']): Motion {
+  const side: Side = 'L';
+  const onLeft = ({ arms, ...key }: Key): Key => ({ ...key, armL: { ...arms, ...key.armL } });
+  const takesSides = (prop: Prop) =>
+    prop.kind === 'dumbbell' || prop.kind === 'kettlebell' || 'anchor' in prop;
+  return {
+    ...motion,
+    base: { ...onLeft(motion.base ?? {}), armR: resting },
+    keys: motion.keys.map(onLeft),
+    free: motion.free?.map(path => path.replace('arms.', 'armL.')),
+    props: motion.props?.map(prop => (takesSides(prop) ? { ...prop, sides: side } : prop)),
+    tint: side,
+  };
+}

@@ -1,0 +1,181 @@
+// Triceps work in which only the elbows move.
+import {
+  HANDS_ON_HIPS,
+  hinged,
+  type Key,
+  merge,
+  type Motion,
+  ON_CHAIR,
+  onBench,
+  type Prop,
+  SUPINE_KNEES_BENT,
+} from '../poses';
+import { ARM_LOADS, type Grip, GRIPS, leftArmOnly } from './armLoads';
+import { LEANING_ON_CHAIR } from './rows';
+
+const SECONDS = 2.8;
+type Hold = { arms: Key['arms']; gripX?: number; prop: Prop };
+/** How far the upper arms tip towards the head, and how far the elbows then bend. */
+type LyingHold = Hold & { raise: number; elbow: number };
+
+/** Keeps both hands on one weight while the elbows bend. */
+const keepGrip = (gripX?: number): Key =>
+  gripX ? { hold: { 'gripL.x': gripX }, free: ['arms.roll', 'arms.plane'] } : {};
+
+const LYING_HOLDS = {
+  barbell: { arms: GRIPS.overhand, gripX: 20, raise: 92, elbow: 108, prop: ARM_LOADS.barbell },
+  ezBar: { arms: GRIPS.overhand, gripX: 17, raise: 92, elbow: 108, prop: ARM_LOADS.ezBar },
+  dumbbell: { arms: GRIPS.neutral, raise: 96, elbow: 116, prop: ARM_LOADS.dumbbell },
+  kettlebell: {
+    arms: { ...GRIPS.neutral, plane: -10 },
+    gripX: 9.5,
+    raise: 104,
+    elbow: 96,
+    prop: { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
+  },
+  band: {
+    arms: { hand: 'fist', turn: 45 },
+    raise: 88,
+    elbow: 104,
+    prop: { kind: 'band', anchor: [0, 22, -150] },
+  },
+} satisfies Record<string, LyingHold>;
+
+export function skullCrusher(load: keyof typeof LYING_HOLDS, surface: number | 'floor'): Motion {
+  const { arms, gripX, prop, raise, elbow }: LyingHold = LYING_HOLDS[load];
+  const isOnFloor = surface === 'floor';
+  return {
+    base: merge(
+      isOnFloor ? SUPINE_KNEES_BENT : onBench(surface),
+      { arms: { raise: raise + (isOnFloor ? 0 : surface), plane: 0, ...arms } },
+      keepGrip(gripX),
+    ),
+    keys: [{ arms: { elbow: 6 } }, { arms: { elbow } }],
+    seconds: SECONDS,
+    tempo: 'lowerFirst',
+    props: isOnFloor ? [prop] : [{ kind: 'bench', angle: surface }, prop],
+    view: load === 'barbell' || load === 'ezBar' ? [54, 18] : [68, 16],
+  };
+}
+
+const OVERHEAD_HOLDS = {
+  dumbbell: { arms: GRIPS.neutral, gripX: 5, prop: { kind: 'oneDumbbell', grip: 'cupped' } },
+  ezBar: { arms: GRIPS.overhand, gripX: 15, prop: ARM_LOADS.ezBar },
+  kettlebell: {
+    arms: GRIPS.neutral,
+    gripX: 9.5,
+    prop: { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
+  },
+} satisfies Record<string, Hold>;
+const OVERHEAD = {
+  keys: [{ arms: { raise: 168, elbow: 10 } }, { arms: { raise: 164, elbow: 116 } }],
+  seconds: SECONDS,
+  tempo: 'lowerFirst',
+  view: [66, 6],
+} satisfies Partial<Motion>;
+
+export function overheadExtension(load: keyof typeof OVERHEAD_HOLDS, isSeated = false): Motion {
+  const { arms, gripX, prop }: Hold = OVERHEAD_HOLDS[load];
+  return {
+    ...OVERHEAD,
+    base: merge(isSeated ? ON_CHAIR : {}, {
+      neck: 6,
+      arms: { ...arms, pole: [0.45, 0.6, 1], from: 'traps' },
+    }),
+    keys: [
+      [60, 8],
+      [46, -19],
+      [16, -21],
+    ].map(([y, z]): Key => ({ arms: { to: [gripX!, y, z] } })),
+    thereAndBack: true,
+    props: isSeated ? [prop, { kind: 'chair' }] : [prop],
+    view: load === 'ezBar' ? [48, 6] : OVERHEAD.view,
+  };
+}
+
+export const oneArmOverheadExtension = (): Motion =>
+  leftArmOnly(
+    {
+      ...OVERHEAD,
+      base: { neck: 6, arms: { ...GRIPS.neutral, plane: 12, roll: -12 } },
+      props: [ARM_LOADS.dumbbell],
+    },
+    HANDS_ON_HIPS.arms,
+  );
+
+export const bandOverheadExtension = (): Motion => ({
+  ...OVERHEAD,
+  base: {
+    y: 93,
+    z: -8,
+    neck: 4,
+    legL: { at: [12, 0, 12] },
+    legR: { at: [7, 0, -28] },
+    arms: { hand: 'fist', plane: 0, roll: -12, turn: 30 },
+  },
+  keys: [{ arms: { raise: 178, elbow: 10 } }, { arms: { raise: 170, elbow: 116 } }],
+  props: [
+    {
+      kind: 'band',
+      through: [
+        'gripL',
+        { at: 'heelR', offset: [4, -2, -2] },
+        { at: 'heelR', offset: [-4, -2, -2] },
+        'gripR',
+      ],
+    },
+  ],
+  view: [76, 6],
+});
+
+const PUSHDOWN_TURNS: Record<Grip, number> = { overhand: 75, neutral: 10, underhand: -80 };
+
+export const pushdown = (grip: Grip): Motion => ({
+  base: {
+    ...hinged(12, 16),
+    bend: -4,
+    arms: { hand: 'fist', axes: 'world', raise: 8, plane: 50, turn: PUSHDOWN_TURNS[grip] },
+  },
+  keys: [{ arms: { elbow: 108, roll: -10 } }, { arms: { elbow: 6 } }],
+  seconds: 2.6,
+  tempo: 'liftFirst',
+  props: [{ kind: 'band', anchor: [0, 205, 58] }],
+  view: [104, 6],
+});
+
+export const selfResistedPushdown = (): Motion => ({
+  base: {
+    protract: 8,
+    armL: { hand: 'fist', raise: 18, plane: -25, roll: -32, turn: 0 },
+    armR: { hand: 'relaxed', from: 'otherGrip', pole: [1, -0.8, 0], turn: -70 },
+  },
+  keys: [
+    { armL: { elbow: 112 }, armR: { to: [0, -5, 2] } },
+    { armL: { elbow: 24 }, armR: { to: [2, -2, -4] } },
+  ],
+  seconds: 4,
+  tempo: 'even',
+  tint: 'L',
+  view: [62, 8],
+});
+
+export const kickback = (load: 'dumbbell' | 'band'): Motion => ({
+  base: { ...hinged(66, 34), protract: -8, arms: { ...GRIPS.neutral, raise: 20, plane: 148 } },
+  keys: [{ arms: { elbow: 92 } }, { arms: { elbow: 4 } }],
+  seconds: 2.6,
+  props: [ARM_LOADS[load]],
+  view: [98, 12],
+});
+
+export function supportedKickback(): Motion {
+  const motion = kickback('dumbbell');
+  const { body, arm, chair } = LEANING_ON_CHAIR;
+  return leftArmOnly(
+    {
+      ...motion,
+      base: { ...body, arms: { ...GRIPS.neutral, raise: 17, plane: 135 } },
+      props: [ARM_LOADS.dumbbell, chair],
+    },
+    arm,
+  );
+}
