@@ -48,6 +48,8 @@ async function passes(name: string): Promise<boolean> {
 
 runCommand(HELP, {}, async ({ positionals }) => {
   if (positionals.some(name => !NAMES.includes(name))) throw new Error(HELP);
+  // The test model is small, and shares the cores with browsers.
+  process.env.CHALKLINE_THREADS ??= '1';
   const summary: string[] = [];
   for (const name of positionals.length > 0 ? positionals : NAMES) {
     console.log(`\n=== ${name}`);

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { Template } from '@huggingface/jinja';
 import type { Llama, LlamaContextSequence, LlamaModel, Token } from 'node-llama-cpp';
 import { createEngine, type Engine } from './createEngine';
@@ -8,7 +9,6 @@ import { ModelUnavailable } from './status';
 export type NodeEngineOptions = {
   modelPath: string;
   contextSize?: number;
-  /** Defaults to CHALKLINE_THREADS, else one a core. More threads than free cores slow llama.cpp manyfold. */
   threads?: number;
   /** Told why a load or a call failed. Defaults to a line on stderr. */
   onError?: (error: unknown) => void;
@@ -22,6 +22,12 @@ const SMALL_CACHE = {
   experimentalKvCacheKeyType: 'Q8_0',
   experimentalKvCacheValueType: 'Q8_0',
 } as const;
+
+/** More threads than free cores slow llama.cpp manyfold, so from three cores up one is left for the browser. */
+function defaultThreads(llama: Llama): number {
+  const cores = availableParallelism();
+  return Number(process.env.CHALKLINE_THREADS) || Math.min(llama.cpuMathCores, cores > 2 ? cores - 1 : cores);
+}
 
 async function loadModel({
   modelPath,
@@ -49,7 +55,7 @@ async function loadModel({
     const context = await model.createContext({
       contextSize,
       batchSize: BATCH_SIZE,
-      threads: threads ?? (Number(process.env.CHALKLINE_THREADS) || llama.cpuMathCores),
+      threads: threads ?? defaultThreads(llama),
       failedCreationRemedy: false,
       // A larger context is for comparisons, which should not pay for the small cache's slower prompts.
       ...(contextSize <= CONTEXT_SIZE && SMALL_CACHE),
