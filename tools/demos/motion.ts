@@ -157,6 +157,8 @@ export type Motion = {
   props?: Prop[];
   /** Azimuth 0 is from the front, 90 from the figure's left. */
   view: [azimuth: number, elevation: number];
+  /** Fills the picture with the body above the waist, arms included, or with the body below it. */
+  closeUp?: 'upper' | 'lower';
   /** Tints one side only: of every muscle, or of those named. */
   tint?: Side | Partial<Record<Muscle, Side>>;
   /** The key shown in the thumbnail. By default, the one furthest from the first. */

@@ -3,7 +3,7 @@ import { loadBody } from '../body/mesh';
 import { paintOf } from '../body/muscles';
 import { skinOf } from '../body/skin';
 import { type Demo, hasMat } from '../demo';
-import { about, RADIANS, ramp, range, UP, vector } from '../math';
+import { about, between, RADIANS, ramp, range, spread, UP, vector } from '../math';
 import type { Animation, Frame } from '../pose/animation';
 import { box, type Part } from '../props/part';
 import { partsOf } from '../props/parts';
@@ -17,8 +17,18 @@ export type Scene = {
 };
 
 const SKIN_COLOUR = linearColour('#D6D3CE');
+/** The stretch of the standing figure's height that each close-up shows. */
+const CLOSE_UPS = { upper: [98, Infinity], lower: [-Infinity, 104] };
 
-/** A mat under all that comes near the floor. */
+function skinWithin(frame: Frame, [lowest, highest]: number[]): Float32Array {
+  const { rest } = loadBody();
+  return skinOf(frame).filter((_, at) => {
+    const { y } = rest[Math.floor(at / 3)];
+    return y > lowest && y < highest;
+  });
+}
+
+/** A mat along the body, under all that comes near the floor. */
 function matUnder(frames: Frame[]): Part {
   const low = frames.flatMap(frame => Object.values(frame.skeleton.points).filter(point => point.y < 24));
   const [min, max] = [
@@ -26,7 +36,10 @@ function matUnder(frames: Frame[]): Part {
     low.reduce((all, point) => all.max(point), low[0].clone()),
   ];
   const size = max.clone().sub(min).addScalar(26);
-  const least = size.x > size.z ? vector(176, 0, 70) : vector(70, 0, 176);
+  const { skull, hips, ankleL, ankleR } = frames[0].skeleton.points;
+  const lengthAlong = (axis: 'x' | 'z') =>
+    spread([skull, hips, between(ankleL, ankleR)].map(point => point[axis]));
+  const least = lengthAlong('x') > lengthAlong('z') ? vector(176, 0, 70) : vector(70, 0, 176);
   return box(size.max(least).setY(1.2), min.lerp(max, 0.5).setY(-0.6), 'mat', 'ground');
 }
 
@@ -64,10 +77,13 @@ export function stage(demo: Demo, { motion, frameAt, keyPhases, isCycle }: Anima
   const mat = hasMat(demo) ? [partMesh(matUnder(samples))] : [];
   const propMeshes = (frame: Frame) =>
     (motion.props ?? []).flatMap(prop => partsOf(prop, frame)).map(partMesh);
-  const clouds = [
-    ...samples.map(frame => skinOf(frame)),
-    ...[...mat, ...samples.flatMap(propMeshes)].map(mesh => mesh.positions),
-  ];
+  const { closeUp } = motion;
+  const clouds = closeUp
+    ? samples.map(frame => skinWithin(frame, CLOSE_UPS[closeUp]))
+    : [
+        ...samples.map(frame => skinOf(frame)),
+        ...[...mat, ...samples.flatMap(propMeshes)].map(mesh => mesh.positions),
+      ];
   const hasMarks = motion.travel && !motion.props?.some(prop => prop.kind === 'treadmill');
   return {
     cameraAt: view => fitCamera(clouds, view),

@@ -10,10 +10,10 @@ type Shot = { phase: number; view?: number[] };
 const PAGE_SIZE = 1280;
 const LABEL_HEIGHT = 18;
 
-/** Evenly spaced moments: from start to peak, or round one side of a cycle. */
-function moments({ isCycle, peakPhase, motion }: Animation, count: number): Shot[] {
+/** Evenly spaced moments: from the first key to the last, or round one side of a cycle. */
+function moments({ isCycle, keyPhases, motion }: Animation, count: number): Shot[] {
   return range(count).map(step => ({
-    phase: isCycle ? step / count / (motion.alternate ? 2 : 1) : (peakPhase * step) / (count - 1),
+    phase: isCycle ? step / count / (motion.alternate ? 2 : 1) : (keyPhases.at(-1)! * step) / (count - 1),
   }));
 }
 

@@ -4,12 +4,14 @@ import { once } from '../body/mesh';
 import { type Demo, fingerprintOf } from '../demo';
 import { Renderer } from '../draw/renderer';
 import { stage } from '../draw/scene';
+import { range } from '../math';
 import type { Animation } from '../pose/animation';
 import type { Beat } from '../pose/tempo';
 import { ffmpeg } from './ffmpeg';
 
 const VIDEO_SIZE = 640;
 const THUMBNAIL_SIZE = 320;
+const FEWEST_FRAMES = 32;
 const renderer = once(() => new Renderer(VIDEO_SIZE));
 const H264 = [
   '-vf trim=start_frame=1,setpts=PTS-STARTPTS,scale=out_color_matrix=bt709:out_range=tv,format=yuv420p',
@@ -27,7 +29,9 @@ export async function writeVideo(demo: Demo, animation: Animation, folder: strin
     if (!drawn.has(key)) drawn.set(key, renderer().render(meshesAt(phase, breath), camera).rgb);
     return drawn.get(key)!;
   };
-  const { beats, peakPhase } = animation;
+  const { peakPhase } = animation;
+  // Players may stumble at the seam, so a very short loop is written more than once.
+  const beats = range(Math.ceil(FEWEST_FRAMES / animation.beats.length)).flatMap(() => animation.beats);
   const [thumbnail, video] = [demo.thumbFile, demo.videoFile].map(file => ({
     path: join(folder, file),
     draft: join(folder, `${file}.${process.pid}.tmp`),

@@ -9,11 +9,11 @@ export const DECLINE_TOP = 62;
 export const CHAIR_SEAT = 45;
 export const PULL_UP_BAR_HEIGHT = 228;
 
-function place({ at: [x, z] = [0, 0], turn = 0 }: Placement, parts: Part[]): Part[] {
+function place({ at: [x, z] = [0, 0], turn = 0, lift = 0 }: Placement, parts: Part[]): Part[] {
   const rotation = about(UP, turn);
   return parts.map(part => ({
     ...part,
-    at: rotate(rotation, part.at).add(vector(x, 0, z)),
+    at: rotate(rotation, part.at).add(vector(x, lift, z)),
     rotation: compose(rotation, part.rotation),
   }));
 }

@@ -101,7 +101,7 @@ function jumpRope(
   const { points } = skeleton;
   const angle = 2 * Math.PI * turns * (phase - underAt);
   const swing = plus(vector(0, -Math.cos(angle), 0), FORWARD, -Math.sin(angle));
-  const length = 103 - 12 * Math.cos(angle);
+  const length = 117 + 14 * Math.cos(angle);
   const rope = range(25).map(step => {
     const arc = (Math.PI * step) / 24;
     const point = between(points.gripL, points.gripR, (1 - Math.cos(arc)) / 2).addScaledVector(

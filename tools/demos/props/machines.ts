@@ -8,8 +8,8 @@ export const TREADMILL_DECK = 14;
 export const BIKE = {
   crank: vector(0, 30, 18),
   crankLength: 16,
-  saddle: vector(0, 94, -8),
-  handlebar: vector(0, 112, 58),
+  saddle: vector(0, 102, -8),
+  handlebar: vector(0, 118, 58),
 };
 export const ROWER_SEAT = 36;
 

@@ -11,15 +11,16 @@ export type Spot =
 export type Sides = Side | 'LR';
 /** A world direction, or one that moves with the body: along the fingers, down the spine, or out of the chest. */
 export type Heading = Triple | 'knuckles' | 'spine' | 'chest';
-/** Where furniture stands on the floor, and how far it is turned to the left. */
-export type Placement = { at?: [x: number, z: number]; turn?: number };
+/** Where furniture stands on the floor, how far it is turned to the left, and how high it is raised. */
+export type Placement = { at?: [x: number, z: number]; turn?: number; lift?: number };
 
 /** Held weights are placed from the hands, so they cannot leave them. `on` rests one on the body instead. */
 export type Weight =
   /** Plates have a radius of 19 unless told; full-size ones, which put the bar at deadlift height, 22.5. */
   | { kind: 'barbell' | 'ezBar' | 'trapBar'; plateRadius?: number; on?: Spot }
   | { kind: 'smith'; z: number; on?: Spot }
-  | { kind: 'landmine'; pivot: Triple; sides?: Sides }
+  /** Held by the end of its sleeve, or with `plateBeyond` by the shaft just short of the plate. */
+  | { kind: 'landmine'; pivot: Triple; sides?: Sides; plateBeyond?: boolean }
   /** One in each named hand; both by default. */
   | { kind: 'dumbbell'; sides?: Sides }
   /** 'cupped' hangs from its top end along `heading` (down), 'ends' spans the hands, 'handle' is centred on them. */

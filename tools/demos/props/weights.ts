@@ -148,10 +148,11 @@ export function weightParts(prop: Weight, skeleton: Skeleton): Part[] {
       const pivot = vector(...prop.pivot);
       const grip = prop.sides && prop.sides !== 'LR' ? points[`grip${prop.sides}`] : points.hands;
       const inward = direction(grip, pivot);
+      const end = plus(grip, inward, prop.plateBeyond ? -46 : 0);
       return [
-        rod(plus(grip, inward, 36), pivot, 1.5, 'steel', 'handle'),
-        along(grip, inward, [-5, 36], 2.3, 'steel', 'handle'),
-        ...plate(plus(grip, inward, 32), inward, 14),
+        rod(plus(end, inward, 36), pivot, 1.5, 'steel', 'handle'),
+        along(end, inward, [-5, 36], 2.3, 'steel', 'handle'),
+        ...plate(plus(end, inward, 32), inward, 14),
         along(pivot, inward, [-22, 0], 3.4, 'iron'),
         box(vector(26, 3, 26), pivot.clone().setY(1.5), 'iron'),
       ];

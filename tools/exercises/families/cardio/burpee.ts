@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  burpee,
+  chairBurpee,
+  pushUpBurpee,
+  squatThrust,
+  stepBackBurpee,
+} from '../../motions/cardio/floorDrills';
 import { HIPS_SAG, OUT_OF_BREATH, WRISTS_HURT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -52,6 +59,7 @@ export const family: FamilySource = {
         'Jump them forward again.',
         'Jump up with your arms overhead, and land softly.',
       ],
+      motion: burpee,
     },
     {
       name: 'Push-Up Burpee',
@@ -64,6 +72,7 @@ export const family: FamilySource = {
         'Jump your feet forward.',
         'Jump up with your arms overhead, and land softly.',
       ],
+      motion: pushUpBurpee,
     },
     {
       name: 'Squat Thrust',
@@ -73,6 +82,7 @@ export const family: FamilySource = {
         'Jump your feet back into a plank.',
         'Jump them forward again and stand up tall.',
       ],
+      motion: squatThrust,
     },
     {
       name: 'Step-Back Burpee',
@@ -89,6 +99,7 @@ export const family: FamilySource = {
         'Step your feet forward again.',
         'Stand and reach overhead.',
       ],
+      motion: stepBackBurpee,
     },
     {
       name: 'Chair Burpee',
@@ -105,6 +116,7 @@ export const family: FamilySource = {
         'Step in again.',
         'Stand and reach overhead.',
       ],
+      motion: chairBurpee,
     },
   ],
 };

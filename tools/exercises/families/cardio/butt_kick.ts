@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { buttKick, stepButtKick } from '../../motions/cardio/steps';
 import { OUT_OF_BREATH, SLUMPS } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -45,6 +46,7 @@ export const family: FamilySource = {
         'Jog on the spot, flicking each heel up toward your seat.',
         'Keep your arms swinging and your landings light.',
       ],
+      motion: buttKick,
     },
     {
       name: 'Low-Impact Butt Kick',
@@ -57,6 +59,7 @@ export const family: FamilySource = {
         'Shift onto one leg and curl the other heel toward your seat as you pull your elbows back.',
         'Step down and change sides.',
       ],
+      motion: stepButtKick,
     },
   ],
 };

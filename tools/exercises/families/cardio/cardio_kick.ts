@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { frontKick, seatedKick, sideKick } from '../../motions/cardio/boxing';
 import { WOBBLES } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -46,18 +47,20 @@ export const family: FamilySource = {
         'Lift one knee, then push the foot forward.',
         'Bend the knee again, step down and change sides.',
       ],
+      motion: frontKick,
     },
     {
       name: 'Side Kick',
       aliases: ['standing side kick'],
       level: 2,
-      primaryMuscles: ['abductors', 'glutes'],
-      secondaryMuscles: ['obliques', 'quads'],
+      primaryMuscles: ['abductors', 'glutes', 'quads'],
+      secondaryMuscles: ['obliques'],
       steps: [
         'Stand with your fists by your chin.',
         'Lift one knee, lean away and push the heel out to the side.',
         'Draw the knee back in, step down and change sides.',
       ],
+      motion: sideKick,
     },
     {
       name: 'Seated Kick',
@@ -73,6 +76,7 @@ export const family: FamilySource = {
         'Kick one foot forward as the opposite hand reaches toward it.',
         'Set it down and change sides briskly.',
       ],
+      motion: seatedKick,
     },
   ],
 };

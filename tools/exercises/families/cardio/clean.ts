@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { cleanAndPress, hangClean, powerClean } from '../../motions/cardio/barbellLifts';
+import { dumbbellClean, dumbbellCleanAndPress, kettlebellClean } from '../../motions/cardio/bellLifts';
 import { BACK_ROUNDS, PULLS_WITH_ARMS, WEIGHT_SWINGS_OUT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -54,6 +56,7 @@ export const family: FamilySource = {
         'Whip your elbows forward and catch it on your shoulders in a quarter squat.',
         'Stand, then lower it to your thighs and to the floor.',
       ],
+      motion: powerClean,
     },
     {
       name: 'Barbell Hang Clean',
@@ -65,6 +68,7 @@ export const family: FamilySource = {
         'Whip your elbows forward and catch it on your shoulders in a quarter squat.',
         'Stand, then lower it to your thighs.',
       ],
+      motion: hangClean,
     },
     {
       name: 'Barbell Clean and Press',
@@ -80,6 +84,7 @@ export const family: FamilySource = {
         'Stand tall and press it overhead.',
         'Lower it to your shoulders, then to the floor.',
       ],
+      motion: cleanAndPress,
     },
     {
       name: 'Dumbbell Hang Clean',
@@ -93,6 +98,7 @@ export const family: FamilySource = {
         'Dip under and catch them at your shoulders.',
         'Stand, then lower them to your sides.',
       ],
+      motion: dumbbellClean,
     },
     {
       name: 'Dumbbell Clean and Press',
@@ -109,6 +115,7 @@ export const family: FamilySource = {
         'Stand tall and press them overhead.',
         'Lower them to your shoulders, then to your sides.',
       ],
+      motion: dumbbellCleanAndPress,
     },
     {
       name: 'Kettlebell Clean',
@@ -124,6 +131,7 @@ export const family: FamilySource = {
         'Let the bell roll around your wrist to rest on your forearm at your chest.',
         'Drop it into the next backswing. Change sides halfway.',
       ],
+      motion: kettlebellClean,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bearCrawl, crabWalk } from '../../motions/cardio/floorDrills';
 import { WRISTS_HURT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -42,6 +43,7 @@ export const family: FamilySource = {
         'Step one hand and the opposite foot forward.',
         'Keep crawling with a flat back and low knees.',
       ],
+      motion: bearCrawl,
     },
     {
       name: 'Crab Walk',
@@ -55,6 +57,7 @@ export const family: FamilySource = {
         'Step one foot and the opposite hand forward.',
         'Keep walking with your hips off the floor.',
       ],
+      motion: crabWalk,
     },
   ],
 };

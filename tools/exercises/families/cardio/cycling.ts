@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { cycling } from '../../motions/cardio/machines';
 import { OUT_OF_BREATH } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -55,6 +56,7 @@ export const family: FamilySource = {
         'Pedal easily for a few minutes, then add resistance until your breathing deepens.',
         'Spin easily to finish.',
       ],
+      motion: cycling,
     },
   ],
 };

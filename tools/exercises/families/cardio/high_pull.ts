@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { barbellHighPull } from '../../motions/cardio/barbellLifts';
+import { sumoHighPull } from '../../motions/cardio/bellLifts';
 import { BACK_ROUNDS, PULLS_WITH_ARMS, WEIGHT_SWINGS_OUT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -42,6 +44,7 @@ export const family: FamilySource = {
         'Lead with your elbows as the bar rises to your chest.',
         'Lower it to your thighs with soft knees.',
       ],
+      motion: barbellHighPull,
     },
     {
       name: 'Kettlebell Sumo High Pull',
@@ -55,6 +58,7 @@ export const family: FamilySource = {
         'Lead with your elbows as the bell rises to your chest.',
         'Straighten your arms, then lower it to the floor.',
       ],
+      motion: sumoHighPull,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { lateralHop, pogo, singleLegHop } from '../../motions/cardio/hops';
 import { LANDS_HARD, SHINS_ACHE } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -41,6 +42,7 @@ export const family: FamilySource = {
         'Bounce straight up from your ankles.',
         'Leave the floor again as soon as you touch it.',
       ],
+      motion: pogo,
     },
     {
       name: 'Lateral Hop',
@@ -51,6 +53,7 @@ export const family: FamilySource = {
         'Hop sideways over it with both feet.',
         'Hop straight back, and keep going.',
       ],
+      motion: lateralHop,
     },
     {
       name: 'Single-Leg Hop',
@@ -64,6 +67,7 @@ export const family: FamilySource = {
         'Hop on the spot, keeping your hips level.',
         'Do half the time, then change feet.',
       ],
+      motion: singleLegHop,
     },
   ],
 };

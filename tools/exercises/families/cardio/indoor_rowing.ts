@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { rowing } from '../../motions/cardio/machines';
 
 export const family: FamilySource = {
   name: 'Indoor rowing',
@@ -50,6 +51,7 @@ export const family: FamilySource = {
         'Pull the handle to your lower ribs.',
         'Straighten your arms, tip forward, then bend your knees to slide back.',
       ],
+      motion: rowing,
     },
   ],
 };

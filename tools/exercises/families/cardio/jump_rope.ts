@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { alternateFootRope, doubleUnder, jumpRope, shadowRope } from '../../motions/cardio/hops';
 import { LANDS_HARD, SHINS_ACHE } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -55,6 +56,7 @@ export const family: FamilySource = {
         'Swing it overhead with your wrists.',
         'Hop with both feet just high enough to clear it, once a turn.',
       ],
+      motion: jumpRope,
     },
     {
       name: 'Alternate-Foot Jump Rope',
@@ -66,6 +68,7 @@ export const family: FamilySource = {
         'Turn it with your wrists.',
         'Step over it with one foot a turn, as if jogging on the spot.',
       ],
+      motion: alternateFootRope,
     },
     {
       name: 'Double-Under',
@@ -80,6 +83,7 @@ export const family: FamilySource = {
         'Find a rhythm with a few single hops.',
         'Jump higher with long legs, and flick the rope under you twice before you land.',
       ],
+      motion: doubleUnder,
     },
     {
       name: 'Shadow Jump Rope',
@@ -91,6 +95,7 @@ export const family: FamilySource = {
         'Hop lightly on the balls of your feet.',
         'Circle your wrists once a hop, as if turning a rope.',
       ],
+      motion: shadowRope,
     },
   ],
 };

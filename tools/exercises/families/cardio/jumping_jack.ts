@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { jumpingJack, sealJack, seatedJack, squatJack, stepJack } from '../../motions/cardio/hops';
 import { KNEES_CAVE, OUT_OF_BREATH } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -49,6 +50,7 @@ export const family: FamilySource = {
         'Jump your feet wide as you swing your arms out and overhead.',
         'Jump back to the start, and keep a steady rhythm.',
       ],
+      motion: jumpingJack,
     },
     {
       name: 'Step Jack',
@@ -67,6 +69,7 @@ export const family: FamilySource = {
         'Tap one foot out to the side as you sweep both arms overhead.',
         'Bring it back as your arms come down, then change sides.',
       ],
+      motion: stepJack,
     },
     {
       name: 'Seal Jack',
@@ -79,6 +82,7 @@ export const family: FamilySource = {
         'Jump your feet wide as you open your arms to the sides.',
         'Jump your feet in and clap, keeping your arms at shoulder height.',
       ],
+      motion: sealJack,
     },
     {
       name: 'Squat Jack',
@@ -93,6 +97,7 @@ export const family: FamilySource = {
         'Jump your feet wide and sink into a squat.',
         'Spring up and land with your feet together.',
       ],
+      motion: squatJack,
     },
     {
       name: 'Seated Jack',
@@ -109,6 +114,7 @@ export const family: FamilySource = {
         'Step both feet wide as you sweep your arms overhead.',
         'Bring your feet together as your arms come down.',
       ],
+      motion: seatedJack,
     },
   ],
 };

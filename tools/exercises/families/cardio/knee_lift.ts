@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { highKnees, kneeDrive, march, seatedMarch, standingClimber } from '../../motions/cardio/steps';
 import { OUT_OF_BREATH, WOBBLES } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -45,6 +46,7 @@ export const family: FamilySource = {
         'Lift one knee toward hip height as the opposite arm swings forward.',
         'Set it down softly and change sides at a brisk pace.',
       ],
+      motion: march,
     },
     {
       name: 'High Knees',
@@ -61,6 +63,7 @@ export const family: FamilySource = {
         'Run on the spot, driving each knee up to hip height.',
         'Pump your arms and stay on the balls of your feet.',
       ],
+      motion: highKnees,
     },
     {
       name: 'Standing Knee Drive',
@@ -73,6 +76,7 @@ export const family: FamilySource = {
         'Drive the back knee up as you pull your hands down to meet it.',
         'Tap the foot back and repeat quickly, then change sides.',
       ],
+      motion: kneeDrive,
     },
     {
       name: 'Standing Mountain Climber',
@@ -84,6 +88,7 @@ export const family: FamilySource = {
         'Lift one knee as you reach the opposite hand overhead.',
         'Change sides briskly, as if climbing a ladder.',
       ],
+      motion: standingClimber,
     },
     {
       name: 'Seated March',
@@ -101,6 +106,7 @@ export const family: FamilySource = {
         'Lift one knee as the opposite arm swings forward.',
         'Set it down and change sides at a brisk pace.',
       ],
+      motion: seatedMarch,
     },
   ],
 };

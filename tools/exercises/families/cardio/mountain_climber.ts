@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  crossClimber,
+  inclineClimber,
+  mountainClimber,
+  plankJack,
+  stepPlankJack,
+} from '../../motions/cardio/floorDrills';
 import { HIPS_SAG, OUT_OF_BREATH, WRISTS_HURT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -23,8 +30,8 @@ export const family: FamilySource = {
     category: 'cardio',
     pattern: 'cardioDrill',
     position: 'plank',
-    primaryMuscles: ['abs', 'hipFlexors'],
-    secondaryMuscles: ['frontDelts', 'quads'],
+    primaryMuscles: ['abs', 'hipFlexors', 'frontDelts'],
+    secondaryMuscles: ['quads'],
     loads: ['wrist', 'shoulder', 'hip', 'ankle'],
     impact: 'high',
     isOneSided: true,
@@ -43,6 +50,7 @@ export const family: FamilySource = {
         'Drive one knee toward your chest.',
         'Switch legs with a small hop, as if running.',
       ],
+      motion: mountainClimber,
     },
     {
       name: 'Cross-Body Mountain Climber',
@@ -57,6 +65,7 @@ export const family: FamilySource = {
         'Drive one knee toward the opposite elbow.',
         'Step it back and change sides briskly.',
       ],
+      motion: crossClimber,
     },
     {
       name: 'Incline Mountain Climber',
@@ -70,6 +79,7 @@ export const family: FamilySource = {
         'Bring one knee toward your chest.',
         'Step it back and change sides briskly.',
       ],
+      motion: inclineClimber,
     },
     {
       name: 'Plank Jack',
@@ -83,6 +93,7 @@ export const family: FamilySource = {
         'Jump both feet wide.',
         'Jump them together again, keeping your hips low.',
       ],
+      motion: plankJack,
     },
     {
       name: 'Step Plank Jack',
@@ -97,6 +108,7 @@ export const family: FamilySource = {
         'Tap one foot out to the side.',
         'Bring it back and change sides, keeping your hips still.',
       ],
+      motion: stepPlankJack,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { bandPunch, dumbbellPunch, hook, jabCross, seatedPunch, uppercut } from '../../motions/cardio/boxing';
 
 export const family: FamilySource = {
   name: 'Punching',
@@ -53,6 +54,7 @@ export const family: FamilySource = {
         'Turn your hips and punch with your back hand.',
         'Keep alternating at a brisk pace.',
       ],
+      motion: jabCross,
     },
     {
       name: 'Hook Punch',
@@ -64,6 +66,7 @@ export const family: FamilySource = {
         'Lift one elbow to shoulder height and turn your body to sweep the fist across.',
         'Return to your guard and change sides.',
       ],
+      motion: hook,
     },
     {
       name: 'Uppercut',
@@ -74,6 +77,7 @@ export const family: FamilySource = {
         'Dip your knees and drop one fist to your ribs.',
         'Turn and drive it up to chin height, palm toward you, then change sides.',
       ],
+      motion: uppercut,
     },
     {
       name: 'Seated Punch',
@@ -89,6 +93,7 @@ export const family: FamilySource = {
         'Bring your fists to your chin.',
         'Punch forward with one hand after the other, turning your shoulders a little.',
       ],
+      motion: seatedPunch,
     },
     {
       name: 'Dumbbell Punch',
@@ -102,6 +107,7 @@ export const family: FamilySource = {
         'Turn and punch one forward under control.',
         'Draw it back and change sides.',
       ],
+      motion: dumbbellPunch,
     },
     {
       name: 'Band Punch',
@@ -114,6 +120,7 @@ export const family: FamilySource = {
         'Step forward into a split stance with your fists up.',
         'Punch forward with one hand after the other, controlling the return.',
       ],
+      motion: bandPunch,
     },
   ],
 };

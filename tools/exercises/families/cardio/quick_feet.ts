@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { fastFeet, lateralShuffle, seatedFastFeet, stepToeTap } from '../../motions/cardio/steps';
 import { OUT_OF_BREATH, SHINS_ACHE } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -45,6 +46,7 @@ export const family: FamilySource = {
         'Rise onto the balls of your feet.',
         'Patter them on the spot as fast as you can.',
       ],
+      motion: fastFeet,
     },
     {
       name: 'Lateral Shuffle',
@@ -60,6 +62,7 @@ export const family: FamilySource = {
         'Push off one foot and shuffle sideways without crossing your feet.',
         'Go a few steps one way, then back.',
       ],
+      motion: lateralShuffle,
     },
     {
       name: 'Step Toe Tap',
@@ -74,6 +77,7 @@ export const family: FamilySource = {
         'Hop and switch feet, tapping the step lightly.',
         'Keep switching, with your arms swinging.',
       ],
+      motion: stepToeTap,
     },
     {
       name: 'Seated Fast Feet',
@@ -89,6 +93,7 @@ export const family: FamilySource = {
         'Lift your heels and lean slightly forward.',
         'Patter your feet as fast as you can while you pump your arms.',
       ],
+      motion: seatedFastFeet,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { running, sprint, treadmillRunning } from '../../motions/cardio/gait';
+import { jogInPlace } from '../../motions/cardio/steps';
 import { OUT_OF_BREATH, SHINS_ACHE, SLUMPS } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         'Take quick, light steps with your elbows bent and your hands loose.',
         'Finish with a few minutes of walking.',
       ],
+      motion: running,
     },
     {
       name: 'Treadmill Running',
@@ -72,6 +75,7 @@ export const family: FamilySource = {
         'Stay in the middle of the belt, look ahead and let go of the rails.',
         'Slow to a walk before you stop.',
       ],
+      motion: treadmillRunning,
     },
     {
       name: 'Sprint',
@@ -89,6 +93,7 @@ export const family: FamilySource = {
         'Drive your knees and pump your arms, staying on the balls of your feet.',
         'Ease off gradually, and walk until your breath is back.',
       ],
+      motion: sprint,
     },
     {
       name: 'Jog in Place',
@@ -108,6 +113,7 @@ export const family: FamilySource = {
         'Spring lightly from one foot to the other, lifting each a few inches.',
         'Swing your arms in time, and keep your landings quiet.',
       ],
+      motion: jogInPlace,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { skaterJump, stepSkater } from '../../motions/cardio/hops';
 import { KNEES_CAVE, OUT_OF_BREATH, WOBBLES } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -33,6 +34,7 @@ export const family: FamilySource = {
         'Leap sideways and land softly on the other foot.',
         'Sweep the free leg behind you, and leap back.',
       ],
+      motion: skaterJump,
     },
     {
       name: 'Step Skater',
@@ -46,6 +48,7 @@ export const family: FamilySource = {
         'Step wide to one side and tap the other foot behind you, swinging your arms across.',
         'Step back the other way, without jumping.',
       ],
+      motion: stepSkater,
     },
   ],
 };

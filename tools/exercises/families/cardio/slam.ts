@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { ballSlam, bandSkiPull } from '../../motions/cardio/thrusters';
 import { OUT_OF_BREATH } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -46,6 +47,7 @@ export const family: FamilySource = {
         'Slam it down in front of your feet as you drop into a squat.',
         'Pick it up with a flat back and go again.',
       ],
+      motion: ballSlam,
     },
     {
       name: 'Band Ski Pull',
@@ -59,6 +61,7 @@ export const family: FamilySource = {
         'Hinge at your hips and sweep both hands down past your thighs.',
         'Stand and let your arms rise, keeping a quick rhythm.',
       ],
+      motion: bandSkiPull,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { dumbbellSnatch, kettlebellSnatch } from '../../motions/cardio/bellLifts';
+import { powerSnatch } from '../../motions/cardio/barbellLifts';
 import { BACK_ROUNDS, PULLS_WITH_ARMS, WEIGHT_SWINGS_OUT } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -52,6 +54,7 @@ export const family: FamilySource = {
         'Punch it overhead as you dip under it, then stand.',
         'Lower it with control. Change sides halfway.',
       ],
+      motion: dumbbellSnatch,
     },
     {
       name: 'Kettlebell Snatch',
@@ -64,6 +67,7 @@ export const family: FamilySource = {
         'Punch your hand through so that it settles on your forearm overhead.',
         'Let it fall into the next backswing. Change sides halfway.',
       ],
+      motion: kettlebellSnatch,
     },
     {
       name: 'Barbell Power Snatch',
@@ -77,6 +81,7 @@ export const family: FamilySource = {
         'Dip under and catch it overhead on straight arms.',
         'Stand, then lower it to your thighs and to the floor.',
       ],
+      motion: powerSnatch,
     },
   ],
 };

@@ -1,4 +1,6 @@
 import type { FamilySource } from '../../family';
+import { jumpLunge } from '../../motions/cardio/jumps';
+import { splitJack } from '../../motions/cardio/hops';
 import { KNEES_CAVE, LANDS_HARD, OUT_OF_BREATH, WOBBLES } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -31,6 +33,7 @@ export const family: FamilySource = {
         'Jump straight up and switch legs in the air.',
         'Land softly in a lunge on the other side.',
       ],
+      motion: jumpLunge,
     },
     {
       name: 'Split Jack',
@@ -43,6 +46,7 @@ export const family: FamilySource = {
         'Hop and switch your feet and arms.',
         'Keep switching, with your knees soft.',
       ],
+      motion: splitJack,
     },
   ],
 };

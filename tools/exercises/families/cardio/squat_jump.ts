@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { boxJump, broadJump, dumbbellJumpSquat, jumpSquat, tuckJump } from '../../motions/cardio/jumps';
 import { KNEES_CAVE, LANDS_HARD } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -57,6 +58,7 @@ export const family: FamilySource = {
         'Jump straight up as your arms swing overhead.',
         'Land softly and sink into the next squat.',
       ],
+      motion: jumpSquat,
     },
     {
       name: 'Tuck Jump',
@@ -70,6 +72,7 @@ export const family: FamilySource = {
         'Pull both knees toward your chest.',
         'Put your feet back under you and land softly.',
       ],
+      motion: tuckJump,
     },
     {
       name: 'Broad Jump',
@@ -81,6 +84,7 @@ export const family: FamilySource = {
         'Throw your arms forward and jump as far as you can.',
         'Land on both feet in a squat, then stand.',
       ],
+      motion: broadJump,
     },
     {
       name: 'Box Jump',
@@ -93,6 +97,7 @@ export const family: FamilySource = {
         'Jump and land softly with both feet fully on the box.',
         'Stand tall, then step down one foot at a time.',
       ],
+      motion: boxJump,
     },
     {
       name: 'Dumbbell Jump Squat',
@@ -106,6 +111,7 @@ export const family: FamilySource = {
         'Jump straight up, keeping your arms long.',
         'Land softly and reset.',
       ],
+      motion: dumbbellJumpSquat,
     },
   ],
 };

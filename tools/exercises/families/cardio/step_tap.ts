@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { heelDig, seatedHeelDig, sideTapReach, stepBackReach, stepTouch } from '../../motions/cardio/steps';
 import { SLUMPS, WOBBLES } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -42,6 +43,7 @@ export const family: FamilySource = {
         'Step wide to one side as your arms open.',
         'Tap the other foot beside it as your hands come together, then step back the other way.',
       ],
+      motion: stepTouch,
     },
     {
       name: 'Heel Dig',
@@ -53,6 +55,7 @@ export const family: FamilySource = {
         'Tap one heel in front of you with the toes up as you curl both arms.',
         'Step back and change sides.',
       ],
+      motion: heelDig,
     },
     {
       name: 'Step-Back and Reach',
@@ -64,6 +67,7 @@ export const family: FamilySource = {
         'Tap one foot well behind you as you push both arms forward.',
         'Step in as you pull your hands back, then change sides.',
       ],
+      motion: stepBackReach,
     },
     {
       name: 'Side Tap and Reach',
@@ -76,6 +80,7 @@ export const family: FamilySource = {
         'Tap one foot out to the side as the same arm reaches up and over.',
         'Come back to the middle and change sides.',
       ],
+      motion: sideTapReach,
     },
     {
       name: 'Seated Heel Dig',
@@ -92,6 +97,7 @@ export const family: FamilySource = {
         'Stretch one leg out and tap the heel as you curl both arms.',
         'Bring it back and change sides briskly.',
       ],
+      motion: seatedHeelDig,
     },
   ],
 };

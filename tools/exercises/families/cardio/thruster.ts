@@ -1,4 +1,11 @@
 import type { FamilySource } from '../../family';
+import {
+  bandThruster,
+  barbellThruster,
+  dumbbellThruster,
+  kettlebellThruster,
+  squatToReach,
+} from '../../motions/cardio/thrusters';
 import { KNEES_CAVE } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -56,6 +63,7 @@ export const family: FamilySource = {
         'Stand up fast and press the dumbbells overhead.',
         'Lower them to your shoulders and squat again.',
       ],
+      motion: dumbbellThruster,
     },
     {
       name: 'Barbell Thruster',
@@ -68,6 +76,7 @@ export const family: FamilySource = {
         'Stand up fast and press the bar overhead, moving your head out of its way.',
         'Lower it to your shoulders and squat again.',
       ],
+      motion: barbellThruster,
     },
     {
       name: 'Kettlebell Thruster',
@@ -79,6 +88,7 @@ export const family: FamilySource = {
         'Stand up fast and press both overhead.',
         'Lower them to your chest and squat again.',
       ],
+      motion: kettlebellThruster,
     },
     {
       name: 'Band Thruster',
@@ -93,6 +103,7 @@ export const family: FamilySource = {
         'Stand up fast and press your hands overhead.',
         'Lower them to your shoulders and squat again.',
       ],
+      motion: bandThruster,
     },
     {
       name: 'Squat to Reach',
@@ -110,6 +121,7 @@ export const family: FamilySource = {
         'Squat as low as is comfortable.',
         'Stand up fast, rising onto your toes and reaching overhead.',
       ],
+      motion: squatToReach,
     },
   ],
 };

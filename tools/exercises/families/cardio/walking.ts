@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { powerWalking, treadmillWalking, walking } from '../../motions/cardio/gait';
 import { SHINS_ACHE, SLUMPS } from '../../wording/cardio';
 
 export const family: FamilySource = {
@@ -47,6 +48,7 @@ export const family: FamilySource = {
         'Land on your heel and roll through to your toes.',
         'Let your arms swing, and settle into a pace that deepens your breathing.',
       ],
+      motion: walking,
     },
     {
       name: 'Power Walking',
@@ -58,6 +60,7 @@ export const family: FamilySource = {
         'Bend your elbows to a right angle and pump your arms.',
         'Take quick steps and push off hard with your back foot, always keeping one foot down.',
       ],
+      motion: powerWalking,
     },
     {
       name: 'Treadmill Walking',
@@ -69,6 +72,7 @@ export const family: FamilySource = {
         'Raise the speed or the slope until you are walking briskly.',
         'Stand tall in the middle of the belt, and let go of the rails once you feel steady.',
       ],
+      motion: treadmillWalking,
     },
   ],
 };
