@@ -57,6 +57,7 @@ export const family: FamilySource = {
         })),
         seconds: 2,
         view: [52, 14],
+        closeUp: 'lower',
       },
     },
     {

@@ -83,6 +83,7 @@ export const family: FamilySource = {
         seconds: 2.2,
         view: [128, 8],
         peak: 2,
+        closeUp: 'upper',
       },
     },
     {

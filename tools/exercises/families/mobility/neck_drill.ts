@@ -39,7 +39,7 @@ export const family: FamilySource = {
         'Turn your head slowly to look over one shoulder.',
         'Come back through the middle and turn to the other side.',
       ],
-      motion: alternating({}, [{}, { neckTurn: 68 }], [0, 5], { seconds: 4.8 }),
+      motion: alternating({}, [{}, { neckTurn: 68 }], [0, 5], { seconds: 4.8, closeUp: 'upper' }),
     },
     {
       name: 'Neck Half Circle',
@@ -60,7 +60,7 @@ export const family: FamilySource = {
           { neckSide: -34 },
         ],
         [10, 5],
-        { tempo: 'even', seconds: 5 },
+        { tempo: 'even', seconds: 5, closeUp: 'upper' },
       ),
     },
     {
@@ -71,7 +71,10 @@ export const family: FamilySource = {
         'Glide your head straight back, as if making a double chin.',
         'Pause for a moment and release.',
       ],
-      motion: reps({}, [{ chinTuck: -14 }, { chinTuck: 16 }], [86, 4], { tempo: 'liftFirst' }),
+      motion: reps({}, [{ chinTuck: -14 }, { chinTuck: 16 }], [86, 4], {
+        tempo: 'liftFirst',
+        closeUp: 'upper',
+      }),
     },
   ],
 };

@@ -12,7 +12,7 @@ import { easedHold } from '../../motions/floorWork';
 import { type Key, merge, ON_CHAIR } from '../../poses';
 
 const HAND_ON_HEAD: Key = {
-  armL: { hand: 'open', from: 'crown', to: [-2, 1.5, 0], pole: [1, 0.3, 0.3], turn: 0, wrist: -25 },
+  armL: { hand: 'open', from: 'crown', to: [-4, 0, 0], pole: [1, 0.3, 0.3], turn: 0, wrist: -52 },
 };
 
 export const family: FamilySource = {
@@ -53,6 +53,7 @@ export const family: FamilySource = {
       motion: easedHold({}, [{}, merge(HAND_ON_HEAD, { neckSide: 34 })], [-14, 8], {
         tint: 'R',
         seconds: 5.6,
+        closeUp: 'upper',
       }),
     },
     {
@@ -77,7 +78,7 @@ export const family: FamilySource = {
           }),
         ],
         [-42, 16],
-        { tint: 'R', seconds: 5.6, props: [{ kind: 'chair' }] },
+        { tint: 'R', seconds: 5.6, props: [{ kind: 'chair' }], closeUp: 'upper' },
       ),
     },
     {
@@ -89,7 +90,7 @@ export const family: FamilySource = {
         'Nod your chin down toward your chest, keeping your back upright.',
         HOLD_AND_RELEASE,
       ],
-      motion: easedHold({}, [{}, { neck: 52, curl: 4 }], [106, 10]),
+      motion: easedHold({}, [{}, { neck: 52, curl: 4 }], [106, 10], { closeUp: 'upper' }),
     },
   ],
 };

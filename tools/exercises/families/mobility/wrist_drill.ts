@@ -42,6 +42,7 @@ export const family: FamilySource = {
         keys: circleKeys((cosine, sine) => ({ arms: { wrist: 52 * cosine, wristSide: 28 * sine } })),
         seconds: 1.6,
         view: [40, 10],
+        closeUp: 'upper',
       },
     },
     {

@@ -58,7 +58,7 @@ export const family: FamilySource = {
           { armL: { palm: [0, 0, 1], fingers: [0, 1, 0] } },
         ],
         [72, 8],
-        { tint: 'L' },
+        { tint: 'L', closeUp: 'upper' },
       ),
     },
     {
@@ -76,7 +76,7 @@ export const family: FamilySource = {
           { armL: { palm: [0, 0, -1], fingers: [0, -1, 0] } },
         ],
         [72, 8],
-        { tint: 'L' },
+        { tint: 'L', closeUp: 'upper' },
       ),
     },
     {
@@ -100,6 +100,7 @@ export const family: FamilySource = {
         },
         [{ arms: { to: [0.3, 17, 17] } }, { arms: { to: [0.3, -4, 16] } }],
         [24, 6],
+        { closeUp: 'upper' },
       ),
     },
   ],
