@@ -87,12 +87,24 @@ function smithMachine(centre: Vector3, z: number): Part[] {
   ];
 }
 
-export function weightParts(prop: Weight, skeleton: Skeleton): Part[] {
+type Bar = Extract<Weight, { kind: 'barbell' | 'ezBar' | 'trapBar' | 'smith' | 'landmine' }>;
+
+/** Where a weight lies: at its resting spot if it has one, else between the hands. */
+function placeOf(prop: Weight, skeleton: Skeleton) {
   const { points, bones } = skeleton;
   const rest = 'on' in prop && prop.on ? locate(prop.on, skeleton) : undefined;
-  const centre = rest ?? points.hands;
   const handToHand = direction(points.gripR, points.gripL);
-  const across = rest ? rotate(bones.root.rotation, X_AXIS) : handToHand;
+  return {
+    rest,
+    handToHand,
+    centre: rest ?? points.hands,
+    across: rest ? rotate(bones.root.rotation, X_AXIS) : handToHand,
+  };
+}
+
+export function barParts(prop: Bar, skeleton: Skeleton): Part[] {
+  const { points } = skeleton;
+  const { centre, across } = placeOf(prop, skeleton);
   switch (prop.kind) {
     case 'barbell':
       return barbell(centre, across, prop.plateRadius ?? 19);
@@ -157,6 +169,34 @@ export function weightParts(prop: Weight, skeleton: Skeleton): Part[] {
         box(vector(26, 3, 26), pivot.clone().setY(1.5), 'iron'),
       ];
     }
+  }
+}
+
+function heldPlate(prop: Extract<Weight, { kind: 'plate' }>, skeleton: Skeleton): Part[] {
+  const { points } = skeleton;
+  const { rest, centre, handToHand } = placeOf(prop, skeleton);
+  const radius = prop.radius ?? 16;
+  if (prop.grip === 'pinch') {
+    return eachSide(prop.sides).flatMap(side => {
+      const { fingers, palm } = handAxes(skeleton, side);
+      return plate(plus(points[`grip${side}`], fingers, radius - 4), palm, radius, 'cradled');
+    });
+  }
+  if (prop.grip === 'palms') return plate(centre, handToHand, prop.radius ?? 12, 'cradled');
+  const facing = headingOf(prop.heading ?? 'chest', skeleton);
+  if (rest) return plate(rest, facing, radius, 'cradled');
+  return plate(
+    centre,
+    squareTo(facing, handToHand),
+    prop.radius ?? points.gripL.distanceTo(points.gripR) / 2 + 1.5,
+    'cradled',
+  );
+}
+
+export function weightParts(prop: Exclude<Weight, Bar>, skeleton: Skeleton): Part[] {
+  const { points } = skeleton;
+  const { rest, centre, across, handToHand } = placeOf(prop, skeleton);
+  switch (prop.kind) {
     case 'dumbbell':
       return eachSide(prop.sides).flatMap(side =>
         dumbbell(points[`grip${side}`], handAxes(skeleton, side).thumb),
@@ -180,24 +220,8 @@ export function weightParts(prop: Weight, skeleton: Skeleton): Part[] {
       );
       return kettlebell(plus(centre, heading, byHorns ? -5 : 0), handToHand, heading);
     }
-    case 'plate': {
-      const radius = prop.radius ?? 16;
-      if (prop.grip === 'pinch') {
-        return eachSide(prop.sides).flatMap(side => {
-          const { fingers, palm } = handAxes(skeleton, side);
-          return plate(plus(points[`grip${side}`], fingers, radius - 4), palm, radius, 'cradled');
-        });
-      }
-      if (prop.grip === 'palms') return plate(centre, handToHand, prop.radius ?? 12, 'cradled');
-      const facing = headingOf(prop.heading ?? 'chest', skeleton);
-      if (rest) return plate(rest, facing, radius, 'cradled');
-      return plate(
-        centre,
-        squareTo(facing, handToHand),
-        prop.radius ?? points.gripL.distanceTo(points.gripR) / 2 + 1.5,
-        'cradled',
-      );
-    }
+    case 'plate':
+      return heldPlate(prop, skeleton);
     case 'medicineBall':
       return [ball(centre, 12, 'pad', 'cradled'), along(centre, across, [-1.5, 1.5], 12.1, 'band', 'soft')];
   }

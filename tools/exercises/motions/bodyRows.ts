@@ -97,12 +97,12 @@ export function postTowelRow(): Motion {
 export function smithBodyCurl(): Motion {
   return {
     base: merge(IN_ONE_LINE, {
-      legs: { at: [11, 0, 82], heel: -24, out: 0 },
-      arms: { ...GRIPS.underhand, to: [22, 138, 0], pole: [0.1, -1, 0.2] },
+      legs: { at: [11, 0, 112], heel: -30, out: 0 },
+      arms: { ...GRIPS.underhand, to: [22, 140, 0], pole: [0.1, -1, 0.2] },
     }),
     keys: [
-      { y: 66, z: 4, pitch: -48, hold: { elbowL: 10 } },
-      { y: 84, z: 24, pitch: -32, hold: { elbowL: 118 } },
+      { y: 60, z: 34, pitch: -54, hold: { elbowL: 10 } },
+      { y: 76, z: 48, pitch: -40, hold: { elbowL: 118 } },
     ],
     seconds: 2.8,
     props: [{ kind: 'smith', z: 0 }],

@@ -91,6 +91,25 @@ export function pendlayRow(): Motion {
   };
 }
 
+export function tBarRow(): Motion {
+  const pivot: Triple = [0, 4, -150];
+  return {
+    ...ROW,
+    base: merge(hinged(60, 46), PROUD_CHEST, {
+      legs: { at: [27, 0, 0], out: 14 },
+      arms: { ...GRIPS.neutral, pole: [0.7, -0.5, -1] },
+      hold: { [`hands~${pivot.join()}`]: 172 },
+    }),
+    free: ['arms.to.2'],
+    keys: [
+      { protract: 8, arms: { to: [3.5, 54, 14] } },
+      { protract: -12, arms: { to: [3.5, 81, 4] } },
+    ],
+    props: [{ kind: 'landmine', pivot, plateBeyond: true }],
+    view: [98, 14],
+  };
+}
+
 export function gorillaRow(): Motion {
   return {
     base: {
@@ -100,11 +119,11 @@ export function gorillaRow(): Motion {
       bend: -10,
       neck: -8,
       legs: { at: [34, 0, 0], out: 20 },
-      arms: { ...GRIPS.neutral, to: [13, 25.5, 12], pole: ELBOWS_IN },
+      arms: { ...GRIPS.neutral, to: [13, 25.5, 15], pole: ELBOWS_IN },
       free: ['y', 'z'],
       hold: { elbowR: 10, 'com.z': -1 },
     },
-    keys: [{}, { twist: 12, armL: { to: [27, 68, 15] } }],
+    keys: [{}, { twist: 12, armL: { to: [26, 78, 13] } }],
     alternate: true,
     seconds: 4.4,
     props: [{ kind: 'kettlebell', heading: [0, -1, 0] }],
@@ -200,6 +219,33 @@ export function chestSupportedRow(load: ArmLoad, isWide = false): Motion {
     ],
     props: [{ kind: 'bench', angle: 35, turn: 180 }, ARM_LOADS[load]],
     view: [isWide ? 132 : 112, 20],
+  };
+}
+
+export function sealRow(): Motion {
+  const lift = 28;
+  return {
+    ...ROW,
+    base: {
+      pitch: 87,
+      y: BENCH_TOP + lift + 13,
+      z: 0,
+      neck: -6,
+      legs: { hip: 1, knee: 3, point: 45, hipOut: -2 },
+      arms: rowingArms(),
+    },
+    keys: rowToWaist(8),
+    props: [
+      { kind: 'bench', at: [0, 22], lift },
+      ...[44, -48].map((z): Prop => ({
+        kind: 'block',
+        at: [0, lift / 2, z],
+        size: [z > 0 ? 28 : 52, lift, 26],
+        colour: 'wood',
+      })),
+      ARM_LOADS.dumbbell,
+    ],
+    view: [104, 22],
   };
 }
 

@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { barRow, bentOverRow, gorillaRow, pendlayRow } from '../../motions/rows';
+import { barRow, bentOverRow, gorillaRow, pendlayRow, tBarRow } from '../../motions/rows';
 
 const HINGE = 'Soften your knees and hinge forward with a flat back, letting your arms hang.';
 const LOWER = 'Lower until your arms are straight, keeping your trunk still.';
@@ -219,6 +219,20 @@ export const family: FamilySource = {
       motion: pendlayRow(),
     },
     {
+      name: 'Landmine T-Bar Row',
+      aliases: ['t bar row', 'landmine row'],
+      implement: 'barbell',
+      alsoNeeds: ['landmine'],
+      level: 2,
+      steps: [
+        'Straddle a landmine bar, facing the loaded end, and grip it with both hands just behind the plate.',
+        'Stand up with it, then hinge forward with soft knees and a flat back.',
+        'Pull the bar toward your chest with your elbows close.',
+        LOWER,
+      ],
+      motion: tBarRow(),
+    },
+    {
       name: 'Kettlebell Gorilla Row',
       aliases: ['gorilla row'],
       implement: 'kettlebell',
@@ -229,7 +243,7 @@ export const family: FamilySource = {
       steps: [
         'Stand wide with two kettlebells on the floor between your feet.',
         'Sit your hips back with a flat back and take both handles.',
-        'Press down on one bell while you row the other to your waist.',
+        'Press down on one bell while you row the other to your ribs.',
         'Set it down and row the other side.',
       ],
       motion: gorillaRow(),

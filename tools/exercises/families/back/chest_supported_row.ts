@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { chestSupportedRow } from '../../motions/rows';
+import { chestSupportedRow, sealRow } from '../../motions/rows';
 
 const LIE_DOWN = 'Set a bench to 30 to 45 degrees and lie chest down on it, with your toes on the floor.';
 const ROW = 'Pull your elbows back until your hands are beside your lower ribs.';
@@ -77,6 +77,20 @@ export const family: FamilySource = {
         LOWER,
       ],
       motion: chestSupportedRow('dumbbell', true),
+    },
+    {
+      name: 'Dumbbell Seal Row',
+      aliases: ['seal row', 'bench pull'],
+      implement: 'dumbbell',
+      level: 2,
+      staple: 1,
+      steps: [
+        'Raise a flat bench on firm blocks so that your arms can hang without reaching the floor.',
+        'Lie face down along it with a dumbbell in each hand.',
+        ROW,
+        LOWER,
+      ],
+      motion: sealRow(),
     },
   ],
 };

@@ -153,7 +153,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Landmine Meadows Row',
-      aliases: ['meadows row', 'landmine row'],
+      aliases: ['meadows row'],
       implement: 'barbell',
       alsoNeeds: ['landmine'],
       level: 2,
