@@ -43,14 +43,14 @@ function readSwap(clause: Clause): Edit[] | undefined {
   const asksForVersion = gear.length > 0 && pointers.some(isInPlan) && !/\b(add|include)\b/.test(outline);
   if (pointers.length === 0 || !(SWAP.test(outline) || isUnwelcome || asksForVersion)) return undefined;
 
-  const pivot = pointers.findIndex(({ mark }, index) => index > 0 && /\b(for|with|to|into|of|than|do|use|give me|put in)\b/.test(mark.before));
+  const pivot = pointers.findIndex(({ mark }, index) => index > 0 && /\b(for|with|to|into|of|than|over|do|use|give me|put in)\b/.test(mark.before));
   if (pivot < 0 && pointers.length === 2 && pointers.every(isInPlan) && /\b(swap|switch|flip)\b/.test(outline) && !/\b(for|with|out|something|different|other)\b/.test(outline)) {
     return [{ kind: 'exchange', first: pointers[0].target, second: pointers[1].target }];
   }
   let [outgoing, incoming] = pivot < 0 ? [pointers, []] : [pointers.slice(0, pivot), pointers.slice(pivot)];
   // "Sub A for B" and "swap B for A" both take out whichever is in the plan.
   const isExactlyIn = (side: typeof pointers): boolean => side.some(pointer => isInPlan(pointer) && pointer.mark.kind !== 'body');
-  const namesNewFirst = /\b(instead of|rather than|in place of)\b/.test(incoming[0]?.mark.before ?? '') || (/\b(sub|substitute|swap in)\b(?! out)/.test(outline) && /\bfor\b/.test(incoming[0]?.mark.before ?? '') && isExactlyIn(incoming));
+  const namesNewFirst = /\b(instead of|than|in place of|over)\b/.test(incoming[0]?.mark.before ?? '') || (/\b(sub|substitute|swap in)\b(?! out)/.test(outline) && /\bfor\b/.test(incoming[0]?.mark.before ?? '') && isExactlyIn(incoming));
   if (incoming.length > 0 && (namesNewFirst || (!outgoing.some(isInPlan) && isExactlyIn(incoming)))) [outgoing, incoming] = [incoming, outgoing];
   const wish = (index: number): Wish => ({ ...wishOf((incoming[index] ?? incoming.at(-1))?.mark), gear: gear.length > 0 ? gear.flatMap(mark => mark.gear) : undefined, way: wayIn(clause) });
   return outgoing.map(({ target }, index) => ({ kind: 'swap', target, wish: wish(index), scheme: schemeIn(clause) }));
@@ -92,6 +92,13 @@ function readRemove(clause: Clause): Edit[] | undefined {
   return takesOut && clause.pointers.length > 0 ? clause.pointers.map(({ target }) => ({ kind: 'remove', target })) : undefined;
 }
 
+/** "Just the first three" removes all the others. */
+function readKeep(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
+  const kept = clause.marks.flatMap(mark => (mark.kind === 'position' || mark.kind === 'exercise' ? (targetOf(mark, clause, rows)?.rows ?? []) : []));
+  const isOnly = /\b(keep (only|just)|(only|just) (keep|do|want|give me)|everything (but|except))\b|^(just|only) (the )?(POSITION|EXERCISE)( and (the )?(POSITION|EXERCISE))*$|\bkeep\b.*\bonly$/.test(clause.outline) && !/SCHEME|\b(swap|replace|change)\b/.test(clause.outline);
+  return isOnly && kept.length > 0 ? [{ kind: 'remove', target: { label: 'other exercises', rows: rows.map((_, index) => index).filter(index => !kept.includes(index)) } }] : undefined;
+}
+
 function readCount({ outline, ...clause }: Clause): Edit[] | undefined {
   const count = marksOf(clause, 'count').at(-1)?.count;
   if (clause.pointers.length > 0 || (count === undefined && !/\b(exercises?|moves?|movements?)\b|\badd (one|something)\b/.test(outline))) return undefined;
@@ -123,7 +130,7 @@ function readTime(clause: Clause): Edit[] | undefined {
 const isNotWholePlan = (reader: (clause: Clause) => Edit[] | undefined) => (clause: Clause) => (/\b(make|cut|trim|shorten|keep|extend)\b.*\bMINUTES\b/.test(clause.outline) ? undefined : reader(clause));
 
 /** Earlier readers take a clause first; effort and time may also share one: "harder and shorter". */
-const READERS = [readNumbers, readRemove, readSwap, readMove, (clause: Clause) => (wayIn(clause) ? undefined : isNotWholePlan(readAdd)(clause)), readCount];
+const READERS: readonly ((clause: Clause, rows: readonly Row[]) => Edit[] | undefined)[] = [readKeep, readNumbers, readRemove, readSwap, readMove, (clause: Clause) => (wayIn(clause) ? undefined : isNotWholePlan(readAdd)(clause)), readCount];
 
 export type EditReading = {
   edits: Edit[];
@@ -142,7 +149,7 @@ export function readEdits(sentence: Sentence, rows: readonly Row[]): EditReading
   });
   const edits = clauses.flatMap(clause => {
     for (const read of READERS) {
-      const found = read(clause);
+      const found = read(clause, rows);
       if (found) return found;
     }
     return [...(readEffort(clause) ?? []), ...(readTime(clause) ?? [])];

@@ -30,7 +30,7 @@ export function readNumberChanges(clause: Sentence): NumberChange[] {
   const { text } = clause;
   const direction = directionOf(text);
   const named = FIELD_WORDS.find(([, pattern]) => pattern.test(text))?.[0];
-  const given = marksOf(clause, 'scheme').filter(mark => !/\b(instead of|rather than|not|from)$/.test(mark.before));
+  const given = marksOf(clause, 'scheme').filter(mark => !/\b(instead of|rather than|not|from)$/.test(mark.before) && !/^(is|are|seems?|feels?) .*\b(too|not|much)\b|^isnt\b/.test(mark.after));
   const bare = named && /\b(?:to|by|at) (\d+)(?: (minutes))?\b(?! x)/.exec(text);
   const how = direction !== 0 && isRelative(text) && !/\bto \d+\b/.test(text) ? 'by' : 'to';
   const change = (field: NumberField, value: number): NumberChange => ({ field, how, value: how === 'by' ? direction * value : value });

@@ -42,7 +42,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
     role: 'refused',
     before: leading(
       '(?:no|non|not|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
-        '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|give|make|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel it|fancy thing|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
+        '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )give|make|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
     after: trailing('out(?! of| with| for)|off limits|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|at home today'),
   },
@@ -73,10 +73,18 @@ function listsOf(found: readonly Found<Meaning>[], gaps: readonly string[]): num
   return lists;
 }
 
-function roleFrom(before: string, after: string, mark: Meaning): Role {
+const TAKEN_OUT = /\b(remove|drop|lose|get rid of|take out|cut out|cut|scrap|replace|swap out|swap)( all| any)?( of)?( the)?( (anything|everything|exercises|moves|ones|whatever)( that)? (with|using|uses?|needs?|on|involv\w+)( an?| the)?)?$/;
+/** "Can't get deep on squats" is about form, and refuses nothing. */
+const STRUGGLES = /\bcant (seem to )?(get|keep|go|lock|reach|hit|balance|stop|figure|stay|control|straighten)\b/;
+
+function roleFrom(before: string, after: string, mark: Meaning, previous: Meaning | undefined, gap: string): Role {
+  const isWholeBefore = previous?.kind === 'body' && (previous.focus === 'fullBody' || previous.focus === 'upperBody');
+  if (isWholeBefore && /^but( the| my)?$/.test(gap) && mark.kind === 'body' && /^(today|please)?$/.test(after)) return 'refused';
+  if (['gear', 'anyGear', 'activity'].includes(mark.kind) && TAKEN_OUT.test(before) && !/\b(it|them|that|this) with\b|everything with/.test(before)) return 'refused';
+  if (mark.kind === 'body' && /^(no|not any|without|zero)$/.test(before) && new RegExp(`^(${PAIN_NOUN})`).test(after)) return 'fine';
   const fits = ({ role, before: lead, after: tail }: (typeof ROLE_CUES)[number]): boolean => {
     if (role === 'stiff' && mark.kind !== 'body') return false;
-    if (role === 'fine' && mark.kind === 'body' && /^(no|not any|without|zero)$/.test(before) && new RegExp(`^(${PAIN_NOUN})`).test(after)) return true;
+    if (role === 'refused' && (mark.kind === 'exercise' || mark.kind === 'body') && STRUGGLES.test(before)) return false;
     return Boolean(lead?.test(before) || tail?.test(after));
   };
   return ROLE_CUES.find(fits)?.role ?? 'wanted';
@@ -93,7 +101,7 @@ export function withRoles(words: readonly string[], meanings: readonly Found<Mea
     const [first, last] = [list[0], list[list.length - 1]];
     // In "chest sore shoulder" the adjective belongs to the shoulder.
     const describesNext = found[last + 1]?.kind === 'body' && new RegExp(`^(${PAIN_ADJECTIVE}|tight|stiff|good|better)( left| right)?$`).test(gaps[last + 1]);
-    const role = roleFrom(lastClause(gaps[first]), describesNext ? '' : firstClause(gaps[last + 1]), found[first]);
+    const role = roleFrom(lastClause(gaps[first]), describesNext ? '' : firstClause(gaps[last + 1]), found[first], found[first - 1], gaps[first]);
     return list.map(index => ({ ...found[index], role, before: lastClause(gaps[index]), after: firstClause(gaps[index + 1]) }));
   });
 }

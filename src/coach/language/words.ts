@@ -16,6 +16,7 @@ const NOTATION: readonly Rewrite[] = [
   [/(\d),(\d{3})\b/g, '$1$2'],
   [/(\d),(\d\d?)(?=\s*(h|kg|lb|min))/g, '$1.$2'],
   [/(\d)\s*[-–—]\s*(?=\d)/g, '$1 to '],
+  [/\b3\/4\b|3⁄4/g, ' 3 quarters '],
   [/\b1\/2\b|1⁄2/g, ' half '],
   [/\b(\d):(\d\d) ?(?=h)/g, '$1 hours $2 '],
   [/\b(\d)0s\b(?! (rest|break|on|off|hold|work|between|each|per))(?<=(my|her|his|late|early|mid) \d0s)/g, '$15 years old'],
@@ -59,6 +60,8 @@ function digitsFor(_: string, tens?: string, units?: string, small?: string): st
   return String(20 + 10 * TENS.indexOf(tens ?? '') + (units ? UNITS.indexOf(units) : 0));
 }
 
+const MINUTE_MARK = /\b(\d\d)['’′](?!\w)/g;
+
 const expand = (word: string): string => SHORTHAND.get(word) ?? word;
 
 /**
@@ -66,7 +69,7 @@ const expand = (word: string): string => SHORTHAND.get(word) ?? word;
  * and only `,` `.` and `?` left as words of their own.
  */
 export function wordsOf(message: string): string[] {
-  const pieces = rewrite(foldText(message), NOTATION).match(/\d+(\.\d+)?|[a-z]+|[,.?@]/g) ?? [];
+  const pieces = rewrite(foldText(message.replace(MINUTE_MARK, '$1 min')), NOTATION).match(/\d+(\.\d+)?|[a-z]+|[,.?@]/g) ?? [];
   const spelled = pieces.map(piece => SHORTHAND.get(piece) ?? expand(correctSpelling(piece))).join(' ');
   return spellOut(rewrite(spelled.replace(NUMBER_WORD, digitsFor), IDIOMS).split(' '));
 }

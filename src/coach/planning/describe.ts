@@ -41,15 +41,15 @@ export function understoodChips(brief: Brief): string[] {
 
 const titled = (text: string): string => text.replace(/\b[a-z]/g, letter => letter.toUpperCase());
 
-const asAdjective = (areas: string): string => areas.replace(/\b(Leg|Shoulder|Arm|Glute|Quad|Hamstring|Hip|Lat|Trap|Delt|Forearm|Oblique|Thigh)s$/, '$1');
+const asAdjective = (areas: string): string => areas.replace(/^(Leg|Shoulder|Arm|Glute|Quad|Hamstring|Hip|Lat|Trap|Delt|Forearm|Oblique|Thigh)s$/, '$1');
 
 export function planName({ focus, style, goal, limits, effort }: Brief): string {
   const areas = without(focus, ['mobility']).map(area => titled(AREAS[area].label));
   const subject = areas.length > 3 ? 'Full Body' : areas.join(areas.length > 2 ? ', ' : ' & ');
   if (style !== 'training') return `${asAdjective(subject) || 'Full Body'} ${style === 'warmUp' ? 'Warm-Up' : 'Stretch'}`;
   const [joint] = limits.joints;
-  const friendly = joint && `${titled(JOINT_NAMES[joint].replace(/^lower |s$/g, ''))}-Friendly`;
-  const lead = friendly ?? (effort === 'gentle' ? 'Gentle' : limits.level === 1 ? 'Beginner' : '');
+  const friendly = joint && !subject.toLowerCase().includes(JOINT_NAMES[joint].replace('lower ', '')) && `${titled(JOINT_NAMES[joint].replace(/^lower |s$/g, ''))}-Friendly`;
+  const lead = friendly || (effort === 'gentle' ? 'Gentle' : limits.level === 1 ? 'Beginner' : '');
   const tail = { general: lead ? '' : 'Workout', strength: 'Strength', size: 'Builder', endurance: 'Endurance', fatLoss: 'Circuit', conditioning: 'Intervals' }[goal];
   return [lead, tail ? asAdjective(subject) : subject, tail].filter(Boolean).join(' ');
 }

@@ -2,7 +2,7 @@ import { EXERCISES } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import type { Implement } from '@/catalog/tags';
 import type { Equipment } from '@/training/equipment';
-import type { Brief } from '../brief';
+import type { Brief, Gear } from '../brief';
 import { lazy, overlaps } from '../lists';
 import { belongsTo } from './areas';
 import { isCompound, isLoaded, levelOf } from './dose';
@@ -38,6 +38,8 @@ const regressions = lazy(() => new Set(EXERCISES.filter(({ level, implement, sta
 
 const LOAD_BONUS: Record<Implement, number> = { barbell: 3, dumbbell: 3, kettlebell: 1.5, smith: 0.5, plate: 0, band: 1, none: 0, roller: -1, strap: -1 };
 
+const SHORT_SESSION_MINUTES = 15;
+
 function implementScore(exercise: Exercise, brief: Brief): number {
   if (brief.preferredGear.some(gear => gear === exercise.implement)) return 9;
   if (['core', 'cardio', 'mobility'].includes(exercise.category)) return exercise.implement === 'none' ? 1 : 0;
@@ -45,6 +47,8 @@ function implementScore(exercise: Exercise, brief: Brief): number {
   if (exercise.implement !== 'barbell') return bonus;
   if (!isCompound(exercise) || exercise.category === 'arms') return 2;
   if (levelOf(brief) === 1 || ['endurance', 'conditioning', 'fatLoss'].includes(brief.goal) || brief.format) return 0;
+  // A bar takes too long to load and warm up for in a short session.
+  if ((brief.minutes ?? Infinity) <= SHORT_SESSION_MINUTES && brief.goal !== 'strength') return 0;
   return bonus + (brief.goal === 'strength' ? 3 : 0.5);
 }
 
@@ -55,6 +59,14 @@ function difficultyScore(exercise: Exercise, brief: Brief): number {
   const wantsChallenge = brief.effort === 'hard' || levelOf(brief) === 3 || brief.goal === 'strength';
   const isBrisk = exercise.isCardio && exercise.impact === 'high' && (wantsChallenge || brief.goal === 'conditioning');
   return (isRegression ? -2.5 : 0) + (exercise.implement === 'none' ? (wantsChallenge ? 2 : -0.7) * (exercise.level - 1) : 0) + (isBrisk ? 2 : 0) - (exercise.position === 'seated' && exercise.implement === 'none' ? 3 : 0);
+}
+
+/** A floor press is what one does for want of a bench, and a towel row for want of weights. */
+function isMakeshift(exercise: Exercise, brief: Brief, equipment: readonly Equipment[]): boolean {
+  const { joints, onlyGear, missingGear } = brief.limits;
+  const has = (kind: Equipment, gear: Gear): boolean => equipment.includes(kind) && !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
+  if (exercise.isBodyweight) return ['back', 'shoulders', 'arms'].includes(exercise.category) && (has('freeWeights', 'dumbbell') || has('resistanceBands', 'band'));
+  return has('bench', 'bench') && isLoaded(exercise) && exercise.position === 'supine' && exercise.category !== 'core' && levelOf(brief) > 1 && !joints.includes('shoulder');
 }
 
 /** A steady number from 0 to 1 for this exercise and turn. */
@@ -69,10 +81,7 @@ const STAPLE_SCORE = { 1: -2, 2: 4, 3: 7 } as const;
 
 /** How good a choice the exercise is, before what is already in the plan counts against it. */
 export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, stale, seed }: Chooser): number {
-  const { joints, onlyGear, missingGear } = brief.limits;
-  const hasBench = equipment.includes('bench') && !missingGear.includes('bench') && (onlyGear?.includes('bench') ?? true);
-  // A floor press or a weighted floor bridge is what one does for want of a bench.
-  const isMakeshift = hasBench && isLoaded(exercise) && exercise.position === 'supine' && exercise.category !== 'core' && levelOf(brief) > 1 && !joints.includes('shoulder');
+  const { joints } = brief.limits;
   const isLift = !['core', 'cardio', 'mobility'].includes(exercise.category);
   const hasGivenReps = brief.scheme.reps !== undefined;
   return (
@@ -82,7 +91,7 @@ export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, st
     (logged.has(exercise.id) ? 2 : 0) +
     (exercise.alsoNeeds.length > 0 ? 3 : 0) +
     (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name)) ? 5 : 0) -
-    (isMakeshift ? 3.5 : 0) -
+    (isMakeshift(exercise, brief, equipment) ? 3.5 : 0) -
     (joints.length > 0 && exercise.traits.includes('unsteady') ? 3 : 0) -
     (stale?.has(exercise.id) ? 7 : seen.has(exercise.id) ? 3 : 0) -
     (exercise.isTimed && (isLift || hasGivenReps) ? 3 : 0) -

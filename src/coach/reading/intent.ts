@@ -1,4 +1,5 @@
 import type { Exercise } from '@/catalog/exercise';
+import { estimateMinutes } from '@/training/estimate';
 import type { Plan } from '@/training/records';
 import { lastDiscussed, subjectOfSymptom, subjectsOf } from '../answers/formSubject';
 import { findNotes } from '../answers/noteAnswer';
@@ -77,6 +78,9 @@ const aboutTheCard: Rule = reading => {
   if (cues.undoes && !namesMove && !cues.describesWorkout) return { kind: 'undo' };
   if (cues.wantsAnother && !namesMove && !cues.asksToKnow && !edits.some(edit => edit.kind === 'add' && /\badd\b/.test(sentence.text))) return { kind: 'replan', subject: card };
   if (newNameIn(message)) return intent;
+  if (/\bhow long (will|does|is|would|should) (it|this|that|the workout)( workout| one)?( take| be| last)?( me)?( \?)?$/.test(sentence.text)) {
+    return { kind: 'say', text: `${card.plan.name} takes about ${estimateMinutes(card.plan.items)} minutes of sets and rests. Allow a little more for moving between exercises.` };
+  }
   if (cues.asksToKnow || (cues.aboutForm && !/\b(swap|replace|change|remove|add|drop)\b/.test(sentence.text))) return undefined;
 
   const areas = marksOf(sentence, 'body', 'wanted').flatMap(mark => (mark.focus && mark.before !== 'my' ? mark.focus : []));
@@ -87,7 +91,7 @@ const aboutTheCard: Rule = reading => {
   }
   const isNewRequest = (cues.startsAfresh && !/^(add|include|swap|replace|remove|drop)\b/.test(sentence.text)) || (!cues.changes && (cues.namesArea || cues.asksForWorkout) && !namesRow && !/\b(also|too|as well|some|it|this)\b/.test(sentence.text)) || (cues.namesArea && cues.describesWorkout && isOtherArea && !/\b(it|this|that)\b/.test(sentence.text));
   if (isNewRequest) return undefined;
-  const isAboutAMove = namesMove && !cues.changes && !cues.isBareList && !edits.some(edit => edit.kind === 'numbers' || edit.kind === 'move' || (edit.kind === 'swap' && edit.wish.gear)) && !marksOf(sentence, 'exercise', 'refused', 'hurting').length && !/\b(want|like|need|also|please|can (i|we))\b/.test(sentence.text);
+  const isAboutAMove = namesMove && !cues.changes && !cues.isBareList && edits.every(edit => edit.kind === 'add' || edit.kind === 'effort' || edit.kind === 'goal') && !/\b(want|like|need|also|please|can (i|we))\b/.test(sentence.text);
   const isCurrent = cues.changes || reading.situation.now.getTime() - Date.parse(card.plan.updatedAt) < CARD_STAYS_CURRENT_MS;
   return !isAboutAMove && isCurrent && (edits.length > 0 || changesLimits(reading) || marksOf(sentence, 'exercise', 'refused').length > 0) && intent;
 };

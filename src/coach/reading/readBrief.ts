@@ -1,7 +1,7 @@
 import type { Joint } from '@/catalog/tags';
 import { type Brief, type Focus, type Goal, type Limits, OPEN_BRIEF, type Scheme } from '../brief';
 import type { Mark } from '../language/roles';
-import { type MarkOf, marksOf, type Sentence, wordsOfMark } from '../language/sentence';
+import { type MarkOf, marksOf, outlineOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { overlaps, unique, without } from '../lists';
 import { asksToStretch, troubledJoint } from './readLimits';
 
@@ -111,7 +111,16 @@ export function readGoal(sentence: Sentence): Goal | undefined {
 function readEffort(sentence: Sentence): Brief['effort'] {
   if (marksOf(sentence, 'effort', 'refused').some(mark => mark.effort === 'hard')) return 'gentle';
   const said = marksOf(sentence, 'effort', 'wanted').filter(mark => !/^(is|are)$/.test(mark.before) && wordsOfMark(sentence, mark) !== 'slow');
-  return said.at(-1)?.effort ?? (/\b(take it|go) easy\b(?! on)|\bnothing (too )?(crazy|mad|wild)\b/.test(sentence.text) ? 'gentle' : undefined);
+  return said.at(-1)?.effort ?? (/\b(take it|go) easy\b(?! on (?!me\b))|\bnothing (too )?(crazy|mad|wild)\b/.test(sentence.text) ? 'gentle' : undefined);
+}
+
+/** Parts add up: "2 exercises for chest and 2 for back". */
+function readCount(sentence: Sentence): number | undefined {
+  const counts = marksOf(sentence, 'count').map(mark => mark.count);
+  const further = [...outlineOf(sentence).matchAll(/(?:and|,) (\d) (?:for |of )?BODY/g)].map(match => Number(match[1]));
+  if (counts.length === 0) return undefined;
+  const areas = /COUNT (?:each|per|for each)/.test(outlineOf(sentence)) ? Math.max(1, marksOf(sentence, 'body', 'wanted').length) : 1;
+  return Math.max(1, areas * [...counts, ...further].reduce((sum, count) => sum + count));
 }
 
 function readStyle(sentence: Sentence, stretches: boolean): Brief['style'] {
@@ -143,7 +152,7 @@ export function readBrief(sentence: Sentence, limits: Limits): Brief {
     wanted: style === 'training' ? wanted : [...wanted, ...marksOf(sentence, 'exercise', 'occasion').map(mark => ({ name: mark.mention.name, scheme: {} }))],
     scheme,
     preferredGear: without(marksOf(sentence, 'gear', 'wanted').flatMap(mark => mark.gear), ['bench']),
-    count: marksOf(sentence, 'count').at(-1)?.count,
+    count: readCount(sentence),
     warmUp: style === 'training' ? readSection(sentence, 'warmUp') : 0,
     coolDown: style === 'training' ? (readSection(sentence, 'coolDown') ?? (stretchesAfter ? 2 * SECTION_MINUTES : undefined)) : 0,
     format: format ?? (style === 'stretch' && /\byoga\b(?! mat)/.test(sentence.text) ? 'yoga' : undefined),

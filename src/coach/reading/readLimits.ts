@@ -87,7 +87,7 @@ function gearAfter(sentence: Sentence, { onlyGear, missingGear }: GearLimits, re
   const implied = marksOf(sentence, 'exercise', 'wanted').flatMap(({ mention }) => mention.name.split(' ').filter((word): word is Gear => /^(dumbbell|barbell|kettlebell|band|smith)$/.test(word)));
   const isAtGym = marksOf(sentence, 'gym', 'wanted').some(mark => !mark.machine) || marksOf(sentence, 'anyGear', 'wanted', 'fine').some(mark => /\b(all|full|have|got|with|use|add)\b/.test(mark.before));
   const isBare = marksOf(sentence, 'anyGear', 'refused').length > 0 || (marksOf(sentence, 'bare', 'wanted').length > 0 && !isAtGym) || namedMarks.some(mark => mark.gear.length === 0 && !/mat$/.test(wordsOfMark(sentence, mark)));
-  const isExclusive = isBare || namedMarks.some(mark => /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(mark.before) || /^(only|is all|are all)\b/.test(mark.after));
+  const isExclusive = isBare || namedMarks.some(mark => /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(mark.before) || /^(only|is all|are all)\b/.test(mark.after) || /\b(thats (it|all)|nothing else)\b/.test(text));
   const addsToIt = /\b(also|too|as well|now have|bought|got myself)\b/.test(text) && !isExclusive;
 
   const kept: GearLimits = isAtGym

@@ -13,13 +13,13 @@ export const TRAINING_WORDS: readonly Entry[] = [
   goal('conditioning', 'hiit, interval, interval training, high intensity, conditioning, metcon, metabolic, crossfit, wod, bootcamp, boot camp'),
   goal('general', 'tone, tone up, toning, toned, get fit, get fitter, general fitness, stay fit, keep fit, get in shape, into shape, in shape, stay active, get moving, sculpt, firm up, strengthen, strengthening'),
 
-  ['beginner, novice, newbie, noob, newb, rookie, im new, new to, brand new, never worked out, never lifted, never trained, never exercised, never been to a gym, never done this, first time, first workout, first ever, just starting, starting out, just started, getting started, out of shape, unfit, sedentary, couch potato, deconditioned, years off, months off, year off, long break, after a break, long layoff, back at it, back into it, getting back into, get back into, easing back, ease back, returning to, havent worked out, havent exercised, havent lifted, not worked out, not exercised, from scratch, from zero, entry level, rusty', { kind: 'level', level: 1 }],
+  ['beginner, novice, newbie, noob, newb, rookie, im new, new to, brand new, never worked out, never lifted, never trained, never exercised, never been to a gym, never done this, first time, first workout, first ever, just starting, starting out, just started, getting started, out of shape, unfit, sedentary, couch potato, deconditioned, years off, months off, year off, long break, after a break, long layoff, back at it, back into it, getting back into, get back into, easing back, ease back, returning to, in ages, in years, in months, in forever, in a long time, havent worked out, havent exercised, havent lifted, not worked out, not exercised, from scratch, from zero, entry level, rusty', { kind: 'level', level: 1 }],
   ['intermediate, some experience, fairly fit, pretty fit', { kind: 'level', level: 2 }],
   ['advanced, experienced, expert, elite, seasoned, very fit, lifting for years, training for years', { kind: 'level', level: 3 }],
   ['gentle, gently, easy, light, mild, easygoing, low intensity, low key, chill, mellow, tired, exhausted, knackered, wiped, drained, hungover, low energy, no energy, lazy, sluggish, slow', { kind: 'effort', effort: 'gentle' }],
   ['hard, tough, intense, brutal, killer, challenging, hardcore, savage, nasty, grueling, gruelling, destroy, wreck, annihilate, crush, strenuous, punishing, push me, kick my butt, kick my ass, vigorous', { kind: 'effort', effort: 'hard' }],
 
-  activity('noJumping', 'jump, jumping, jumpy, impact, high impact, hopping, hop, bouncing, bouncy, leaping, noise, noisy, loud, stomping, thumping, pounding, jarring'),
+  activity('noJumping', 'jump, jumping, jumpy, impact, high impact, hopping, hop, bouncing, bouncy, leaping, pounding, jarring'),
   activity('noFloor', 'floor, floorwork, floor work, ground, groundwork, mat work, get down, getting down, get back up, getting back up, getting up and down, up and down'),
   activity('noKneeling', 'kneel, kneeling, all fours, hands and knees'),
   activity('noOverhead', 'overhead, over head, over my head, above my head, above the head, above shoulder height, raise my arms, lift my arms, raising my arms, lifting my arms, overhead pressing, overhead work'),
@@ -27,7 +27,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   activity('noTwisting', 'twisting, rotating'),
   activity('noBending', 'bend over, bending over, bending forward, bend forward, bend down, bending down, spinal flexion'),
   activity('seatedOnly', 'stand for long, stand long, stand up, standing up for long'),
-  situation('noJumping', 'low impact, lowimpact, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, postpartum, postnatal, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor'),
+  situation('noJumping', 'low impact, lowimpact, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, postpartum, postnatal, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor'),
   situation('noFloor', 'standing, all standing, on my feet, stay upright, upright only, off the floor, off the ground, dirty floor, floor is dirty, floor is gross, floor is wet'),
   situation('seatedOnly', 'seated, sitting down, chair workout, chair exercise, chair based, chair only, chair routine, chair yoga, chair session, from a chair, from my chair, in a chair, in my chair, wheelchair, while sitting, cant stand up'),
   situation('smallSpace', 'small space, tiny room, small room, tiny space, little space, limited space, no space, no room, not much space, not much room, cramped, tiny apartment, tiny flat, small apartment'),
@@ -37,7 +37,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   situation('unsteady', 'unsteady, wobbly, bad balance, poor balance, balance is bad, balance is poor, balance isnt great, balance issues, balance problems, fall risk, afraid of falling, worried about falling, vertigo'),
   situation('hipReplacement', 'hip replacement, hip replaced, new hip, artificial hip, replaced hip'),
 
-  ['warm up, warmup, warming up, warm me up, activation, primer, prime', { kind: 'section', section: 'warmUp' }],
+  ['warm up, warmup, warming up, warm me up, wake me up, wake up routine, morning routine, activation, primer, prime', { kind: 'section', section: 'warmUp' }],
   ['cool down, cooldown, cooling down, cool off, warm down, cool me down', { kind: 'section', section: 'coolDown' }],
   ['circuit', { kind: 'format', format: 'circuit' }],
   ['superset, super set', { kind: 'format', format: 'superset' }],
