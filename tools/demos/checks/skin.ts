@@ -8,6 +8,7 @@ import { vertexNormals } from '../draw/mesh';
 import { Renderer } from '../draw/renderer';
 import { stage } from '../draw/scene';
 import { between, minus, plus, range, rotate, UP, vector } from '../math';
+import type { Motion } from '../motion';
 import type { Animation, Frame } from '../pose/animation';
 import { SIDES } from '../pose/pose';
 import { distanceTo, type Part, type Role } from '../props/part';
@@ -105,18 +106,68 @@ function checkBar(
   }
 }
 
+const bearsWeight = ({ role }: Part) => role === 'support' || role === 'fixedHandle';
+
+function lowestPointOf({ shape, size, at, rotation }: Part): number {
+  const tilt = Math.min(1, Math.abs(rotate(rotation, UP).y));
+  return at.y - (shape === 'ball' ? size.x : tilt * size.y + Math.sqrt(1 - tilt ** 2) * size.x) / 2;
+}
+
+/** Returns the points at which the body rests on the part. */
+function checkPart(
+  part: Part,
+  { kind }: Prop,
+  skin: Float32Array,
+  where: string,
+  findings: Findings,
+): Vector3[] {
+  if (HAND_WEIGHTS.includes(kind)) findings.limit('through-floor', kind, -lowestPointOf(part), 2, where);
+  const deepest = DEEPEST[part.role];
+  if (!deepest && !bearsWeight(part)) return [];
+  const distance = distanceTo(part);
+  const contacts: Vector3[] = [];
+  for (const vertex of verticesNear(skin, part, TOUCH)) {
+    const point = vector().fromArray(skin, vertex * 3);
+    const gap = distance(point);
+    if (gap < TOUCH && bearsWeight(part)) contacts.push(point);
+    // Fingers close round whatever is held, and a big ball sinks under what lies on it.
+    const give = (handShare()[vertex] > 0.3 && part.role !== 'solid') || kind === 'stabilityBall' ? 3 : 0;
+    if (deepest && -gap > deepest + give)
+      findings.limit('inside-prop', kind, -gap, 0, `in ${boneAt(vertex)} ${where}`);
+  }
+  return contacts;
+}
+
+function checkBalance(
+  motion: Motion,
+  { pose, skeleton: { points }, where }: Frame,
+  contacts: Vector3[],
+  findings: Findings,
+): void {
+  const props = motion.props ?? [];
+  const isBraced = props.some(
+    prop => BRACES.includes(prop.kind) || ('anchor' in prop && prop.anchor !== 'feet'),
+  );
+  if (isBraced || motion.dynamic || motion.travel || motion.keys.some(key => key.air)) return;
+  const load = props.some(prop => HAND_WEIGHTS.includes(prop.kind)) ? 0.15 : 0;
+  // Between keys, the weight may be on its way from one foot to the other.
+  const allowed = pose.towards ? 9 : 2;
+  findings.limit(
+    'off-balance',
+    'weight',
+    overhang(between(points.com, points.hands, load), contacts),
+    allowed,
+    where,
+  );
+}
+
 /** Returns the props that the body rests on. */
 function checkFrame({ motion }: Demo, frame: Frame, findings: Findings): Prop[] {
-  const {
-    where,
-    pose,
-    skeleton: { points },
-  } = frame;
+  const { where, pose, skeleton } = frame;
   const props = motion.props ?? [];
   const skin = skinOf(frame);
   const normals = once(() => vertexNormals(skin, loadBody().triangles));
   const contacts: Vector3[] = [];
-  const touched: Prop[] = [];
   let lowest = 0;
   for (let vertex = 0; vertex < skin.length / 3; vertex++) {
     if (skin[vertex * 3 + 1] < skin[lowest * 3 + 1]) lowest = vertex;
@@ -124,63 +175,22 @@ function checkFrame({ motion }: Demo, frame: Frame, findings: Findings): Prop[] 
   }
   findings.limit('through-floor', 'skin', -skin[lowest * 3 + 1], 2, `at ${boneAt(lowest)} ${where}`);
 
-  for (const prop of props) {
-    for (const part of partsOf(prop, frame)) {
-      const distance = distanceTo(part);
-      const deepest = DEEPEST[part.role];
-      if (part.role === 'handle' || part.role === 'fixedHandle')
-        checkBar(part, prop.kind, skin, normals(), where, findings);
-      if (HAND_WEIGHTS.includes(prop.kind) && part.shape !== 'box') {
-        const tilt = Math.abs(rotate(part.rotation, UP).y);
-        const below =
-          part.shape === 'ball'
-            ? part.size.x
-            : tilt * part.size.y + Math.sqrt(Math.max(0, 1 - tilt ** 2)) * part.size.x;
-        findings.limit('through-floor', prop.kind, below / 2 - part.at.y, 2, where);
-      }
-      if (deepest === undefined && part.role !== 'fixedHandle') continue;
-      const point = vector();
-      for (const vertex of verticesNear(skin, part, TOUCH)) {
-        const gap = distance(point.fromArray(skin, vertex * 3));
-        if (gap < TOUCH && (part.role === 'support' || part.role === 'fixedHandle')) {
-          contacts.push(point.clone());
-          if (!touched.includes(prop)) touched.push(prop);
-        }
-        // Fingers close round whatever is held, and a ball or roller sinks into what lies on it.
-        const give =
-          (handShare()[vertex] > 0.3 && part.role !== 'solid') || prop.kind === 'stabilityBall' ? 3 : 0;
-        if (deepest && -gap > deepest + give)
-          findings.limit('inside-prop', prop.kind, -gap, 0, `in ${boneAt(vertex)} ${where}`);
-      }
+  const touched = props.filter(prop => {
+    const parts = partsOf(prop, frame);
+    for (const bar of parts.filter(({ role }) => role === 'handle' || role === 'fixedHandle')) {
+      checkBar(bar, prop.kind, skin, normals(), where, findings);
     }
-  }
+    const onProp = parts.flatMap(part => checkPart(part, prop, skin, where, findings));
+    contacts.push(...onProp);
+    return onProp.length > 0;
+  });
   if (pose.air) return touched;
-  const leansOnWeights = SIDES.filter(
-    side => points[`grip${side}`].y < 30 && props.some(prop => HAND_WEIGHTS.includes(prop.kind)),
-  );
-  contacts.push(...leansOnWeights.map(side => points[`grip${side}`]));
-  if (!contacts.length) findings.limit('floating', 'body', skin[lowest * 3 + 1], TOUCH, where);
-  const isBraced = props.some(
-    prop =>
-      BRACES.includes(prop.kind) || (prop.kind === 'band' && 'anchor' in prop && prop.anchor !== 'feet'),
-  );
-  if (
-    contacts.length &&
-    !isBraced &&
-    !motion.dynamic &&
-    !motion.travel &&
-    !motion.keys.some(key => key.air)
-  ) {
-    // Between keys, the weight may be on its way from one foot to the other.
-    const load = props.some(prop => HAND_WEIGHTS.includes(prop.kind)) ? 0.15 : 0;
-    findings.limit(
-      'off-balance',
-      'weight',
-      overhang(between(points.com, points.hands, load), contacts),
-      pose.towards ? 9 : 2,
-      where,
-    );
+  // Weights that stand on the floor can be leant on.
+  if (props.some(prop => HAND_WEIGHTS.includes(prop.kind))) {
+    contacts.push(...SIDES.map(side => skeleton.points[`grip${side}`]).filter(grip => grip.y < 30));
   }
+  if (contacts.length) checkBalance(motion, frame, contacts, findings);
+  else findings.limit('floating', 'body', skin[lowest * 3 + 1], TOUCH, where);
   return touched;
 }
 
@@ -207,10 +217,8 @@ export function checkSkin(demo: Demo, animation: Animation, findings: Findings):
   ]);
   const touched = [...samples].flatMap(frame => checkFrame(demo, frame, findings));
   for (const prop of demo.motion.props ?? []) {
-    const bearsWeight = partsOf(prop, frames[0]).some(
-      part => part.role === 'support' || part.role === 'fixedHandle',
-    );
-    if (bearsWeight && !touched.includes(prop)) findings.add('prop-untouched', prop.kind);
+    if (partsOf(prop, frames[0]).some(bearsWeight) && !touched.includes(prop))
+      findings.add('prop-untouched', prop.kind);
   }
   checkTint(demo, animation, findings);
 }

@@ -5,7 +5,7 @@ import { lineParts } from './lines';
 import { machineParts } from './machines';
 import { ball, box, locate, type Part, rod } from './part';
 import type { Prop } from './prop';
-import { weightParts } from './weights';
+import { barParts, weightParts } from './weights';
 
 export function partsOf(prop: Prop, frame: Frame): Part[] {
   const { skeleton } = frame;
@@ -15,6 +15,7 @@ export function partsOf(prop: Prop, frame: Frame): Part[] {
     case 'trapBar':
     case 'smith':
     case 'landmine':
+      return barParts(prop, skeleton);
     case 'dumbbell':
     case 'oneDumbbell':
     case 'kettlebell':
