@@ -164,6 +164,13 @@ export const BEHIND_NECK_PRESS: Motion = {
   view: [142, 6],
 };
 
+export const SMITH_BEHIND_NECK_PRESS: Motion = {
+  ...BEHIND_NECK_PRESS,
+  base: merge(BEHIND_NECK_PRESS.base!, { arms: { from: 'world' } }),
+  keys: [{ ...LOCKED_OUT, arms: { to: [42, 211, -11] } }, { arms: { to: [42, 164, -11] } }],
+  props: [{ kind: 'smith', z: -11 }],
+};
+
 export function landminePress(stance: 'standing' | 'halfKneeling'): Motion {
   const isStanding = stance === 'standing';
   const pivot: Triple = [18, 4, isStanding ? 177 : 182];

@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { BEHIND_NECK_PRESS } from '../../motions/shoulderPress';
+import { BEHIND_NECK_PRESS, SMITH_BEHIND_NECK_PRESS } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESS_BREATHING } from '../../phrases/pressing';
 
 export const family: FamilySource = {
@@ -46,6 +46,19 @@ export const family: FamilySource = {
       ],
       easier: ['Barbell Overhead Press'],
       motion: BEHIND_NECK_PRESS,
+    },
+    {
+      name: 'Smith Machine Behind-the-Neck Press',
+      aliases: ['smith behind-the-neck press'],
+      implement: 'smith',
+      steps: [
+        'Set the stops at neck height and stand so the bar will pass just behind your head.',
+        'Take a wide grip, unhook the bar and press it overhead.',
+        'Brace, then lower it behind your head to about ear height.',
+        'Press back up, and hook the bar on after the last rep.',
+      ],
+      easier: ['Standing Smith Machine Overhead Press'],
+      motion: SMITH_BEHIND_NECK_PRESS,
     },
   ],
 };
