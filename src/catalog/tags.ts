@@ -133,6 +133,7 @@ export type Joint = (typeof JOINTS)[number];
 export const TRAITS = [
   'overhead', // load, or the body's weight, on arms above the head
   'kneels', // weight on a knee
+  'leansLow', // a plank with the hands on a chair or a low bar, where a slip ends on the floor
   'explosive',
   'roundsSpine', // loaded or end-range forward bending
   'twistsSpine',

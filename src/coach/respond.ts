@@ -1,5 +1,5 @@
 import { formAnswer, howTo } from './answers/formAnswer';
-import { unknownNameOf } from './answers/formSubject';
+import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
 import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
 import { NO_NOTE, OFF_TOPIC } from './answers/smallTalk';
@@ -7,21 +7,32 @@ import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
 import { limitsFor, type Subject } from './editing/subject';
 import { undo } from './editing/undo';
-import { marksOf } from './language/sentence';
+import { marksOf, parseSentence } from './language/sentence';
 import { without } from './lists';
-import { focusHintedAt, kindOf } from './model/label';
+import { focusHintedAt, kindOf, remarkAsRequest } from './model/label';
+import { focusOf } from './planning/areas';
 import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
 import { newProgramme, readProgramme } from './planning/programme';
 import { suggestFocus } from './planning/settle';
-import type { Intent } from './reading/intent';
+import { type Intent, readIntent } from './reading/intent';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
 import { UNSURE_OF_SYMPTOM } from './safety/wording';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
 
-async function plan(turn: Turn, newId: () => string, hinted?: Focus): Promise<Answer[]> {
+/** After a question about an area, "give me a workout for that" or "the second one" means that area. */
+function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undefined {
+  const [asked, answered] = chat.slice(-2);
+  const position = marksOf(sentence, 'position').at(0)?.rows[0];
+  if (!answered || answered.planDraft || (position === undefined && !/\b(for|on|around|with) (that|those|it|them)\b/.test(sentence.text))) return undefined;
+  const areas = marksOf(parseSentence(asked.text), 'body', 'wanted').flatMap(mark => mark.focus ?? []);
+  const discussed = lastDiscussed(chat);
+  return areas.at(position ?? 0) ?? (discussed && focusOf(discussed));
+}
+
+async function plan(turn: Turn, newId: () => string, hinted = focusReferredTo(turn)): Promise<Answer[]> {
   const { sentence, memory, situation } = turn;
   const read = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
   const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
@@ -67,9 +78,14 @@ async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Prom
 
 /** What code could not place, the model reads. */
 async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => string): Promise<Answer[]> {
+  const { model, message, memory, situation } = turn;
+  const request = kind === 'unclear' && situation.chat.at(-1)?.planDraft && !memory.alarm ? await remarkAsRequest(model, message) : undefined;
+  if (request) {
+    const plainer = { ...turn, message: request, sentence: parseSentence(request) };
+    return respond(readIntent(plainer), plainer, newId);
+  }
   const answer = await questionAnswer(turn);
   if (answer) return [answer];
-  const { model, message, memory } = turn;
   const about = await kindOf(model, message);
   if (about === 'medical') return [{ text: UNSURE_OF_SYMPTOM }];
   if (about === 'workout' && kind === 'unclear' && !memory.alarm) return plan(turn, newId, await focusHintedAt(model, message));

@@ -19,11 +19,13 @@ const TIP_ASKS: Record<Tip['topic'], RegExp> = {
   grip: /\b(grip|hands? (placement|position|go|be)|(put|place) my hands|overhand|underhand|thumbs?|palms|hold (the|a|it)|how (wide|far apart)(?!.*\b(feet|stance|stand)\b))/,
   stance: /\b(stance|(feet|foot|toes) (placement|position|go|be|point|pointed|width)|(put|place) my feet|how (wide|far)\b.*\b(feet|foot|stand|step)|toes (out|forward)|past (my |the )?toes|over (my |the )?toes)\b/,
   range: /\b(how (deep|low|high|far)|depth|range of motion|touch\w*|all the way|parallel|lock ?out|lock my|full range|to the (floor|chest|ground))\b/,
-  path: /\b(path|travel|straight line|elbows (be|go|point)|pull (it |the bar )?to|tuck\w*|angle)\b/,
+  path: /\b(path|travel|straight line|elbows (be|go|point)|pull (it |the bar )?to|tuck\w*|elbow angle)\b/,
   tempo: /\b(tempo|how (fast|slow|quickly)|speed|pause|how long)\b/,
-  setup: /\b(set ?up|start(ing)? position|(bar|bench) (position|placement|sit|rest|go|height|angle)|where (should|does|do) (i put )?the (bar|band|bench)|what angle|unrack|anchor|arch|high bar|low bar)\b/,
+  setup: /\b(set ?up|start(ing)? position|(bar|bench) (position|placement|sit|rest|go|height|angle)|where (should|does|do) (i put )?the (bar|band|bench)|(?<!elbow )angle|how steep|unrack|anchor|arch|high bar|low bar)\b/,
   safety: /\b(safe|safely|dangerous|bad for|risky|spotter|bail|alone|fail a)\b/,
 };
+
+const TIP_LEADS: Record<Tip['topic'], string> = { grip: 'Hands and grip', stance: 'Feet and stance', range: 'Depth and range', path: 'Path', tempo: 'Tempo', setup: 'Set-up', safety: 'Safety' };
 
 const nameList = (exercises: readonly Exercise[]): string => listed(exercises.map(exercise => exercise.name), 'or');
 const muscleList = (muscles: Exercise['primaryMuscles']): string => listed(muscles.map(muscle => MUSCLE_NAMES[muscle]));
@@ -107,11 +109,11 @@ const FACTS: readonly Asked[] = [
 function tipAnswer(exercise: Exercise, { text }: Sentence): Answer | undefined {
   const topics = (Object.keys(TIP_ASKS) as Tip['topic'][]).filter(topic => TIP_ASKS[topic].test(text));
   const tips = applyingTo(exercise, familyOf(exercise).tips).filter(tip => topics.includes(tip.topic));
-  if (tips.length > 0) return linking(`${exercise.name}: ${paragraph(...tips.map(tip => tip.text))}`, exercise);
+  if (tips.length > 0) return linking(`${exercise.name}. ${paragraph(...tips.map(tip => `${TIP_LEADS[tip.topic]}: ${tip.text}`))}`, exercise);
   return topics.length > 0 ? howTo(exercise) : undefined;
 }
 
-const ASKS_HOW = /\b(how (do|does|to|should|would|can) (i |you |one |we )?(properly |correctly |actually )?(do|perform|EXERCISE)|teach|explain|walk me|show me|demo\w*|steps|whats an?|what are|tell me about|proper|correct|form|technique|cues?|tips?|pointers|advice|guide)\b/;
+const ASKS_HOW = /\b(how (do|does|to|should|would|can) (i |you |one |we )?(properly |correctly |actually )?(do|perform|EXERCISE)|teach|explain|walk me|talk me|run me|basics|never done|show me|demo\w*|steps|whats an?|what are|tell me about|proper|correct|form|technique|cues?|tips?|pointers|advice|guide)\b/;
 const DESCRIBES_TROUBLE = /\b(keeps?|always|wrong|cant|feel\w*|problem|trouble|issue|fix|stop|why|when i|whenever|during|struggl\w+|los(e|ing)|only|tends?)\b|\bmy (?!form|technique|first)/;
 const ASKS_A_DETAIL = /^(how|where|what|whats|which|should|do|does|is|are|can)\b|\?$/;
 

@@ -24,7 +24,7 @@ export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefine
 export function unknownNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): string | undefined {
   const previous = sentence.marks[sentence.marks.indexOf(mark) - 1];
   const isMachine = previous?.kind === 'gym' && previous.machine && previous.end === mark.start;
-  const lead = /\b(?:(?:do|perform|is|whats|teach me|show me|explain|about|for|on) (?:an?|the)|how (?:do (?:i|you)|to) (?:do|perform)) ((?:[a-z]+ ?){1,3})$/.exec(mark.before)?.[1];
+  const lead = /\b(?:(?:whats|teach me|show me|explain|tell me about|(?:tips|form|technique|cues) (?:for|on)) (?:an?|the)|how (?:do (?:i|you)|to) (?:do|perform)) ((?:[a-z]+ ?){1,4})$/.exec(mark.before)?.[1];
   const strange = lead?.split(' ').filter(word => !PLAIN_DESCRIPTIONS.test(word) && !/^(an?)$/.test(word)) ?? [];
   const isSentence = strange.some(word => /^(of|for|to|in|on|with|between|and|when|while|i|way|form|grip|stance|point|difference|bar|technique)$/.test(word));
   const named = sentence.words.slice(mark.start, mark.end).join(' ');
@@ -46,7 +46,9 @@ function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings 
 /** The exercises that a question names or points at on the latest card. */
 export function subjectsOf(sentence: Sentence, trainee: Trainee): Exercise[] {
   const items = recentCards(trainee.chat).at(0)?.planDraft.items ?? [];
-  const named = marksOf(sentence, 'exercise').map(mark => meantBy(mark, sentence, trainee));
+  // The fuller name is the subject: "bench angle for incline press" is about the incline press.
+  const marks = /\b(instead|vs|or|than)\b/.test(sentence.text) ? marksOf(sentence, 'exercise') : bestFirst(marksOf(sentence, 'exercise'), mark => Number(mark.end - mark.start > 1));
+  const named = marks.map(mark => meantBy(mark, sentence, trainee));
   const pointed = marksOf(sentence, 'position').flatMap(mark => mark.rows.flatMap(row => findExercise(items.at(row)?.exerciseId ?? '') ?? []));
   return unique(named.length > 0 ? named : pointed);
 }

@@ -8,6 +8,12 @@ const search = lazy(() => searchOver(TRAINING_NOTES, note => [note.about, ...not
 /** One rare word, or several common ones. */
 const LEAST_SCORE = 3;
 
-export function findNotes({ text }: Sentence): Hit<TrainingNote>[] {
-  return search()(text).filter(hit => hit.score >= LEAST_SCORE);
+/** Aching muscles a day or two after training, as against pain during a move. */
+export function isAboutSoreness({ text, marks }: Sentence): boolean {
+  const isInAJoint = marks.some(mark => mark.kind === 'body' && mark.role === 'hurting' && mark.joint);
+  return /\bdoms\b/.test(text) || (!isInAJoint && /\b(sore\w*|achy|aching|aches?|stiff|wrecked|dead|barely (sit|walk)|cant (sit|walk))\b/.test(text) && /\b(yesterdays?|next day|days? (after|later|ago)|day after|this morning|still|since)\b/.test(text));
+}
+
+export function findNotes(sentence: Sentence): Hit<TrainingNote>[] {
+  return search()(isAboutSoreness(sentence) ? 'soreness normal after workout' : sentence.text).filter(hit => hit.score >= LEAST_SCORE);
 }

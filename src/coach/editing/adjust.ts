@@ -84,7 +84,7 @@ export function adjust(subject: Subject, { edits, general }: EditReading, turn: 
   const remarks = unique(draft.remarks);
   const added = { ...limits, joints: limits.joints.filter(joint => !subject.brief.limits.joints.includes(joint)), conditions: limits.conditions.filter(condition => !subject.brief.limits.conditions.includes(condition)) };
   const { changes } = card.facts;
-  if (changes.length === 0 && remarks.length > 0) return { text: paragraph(...remarks, 'Nothing changed.') };
+  if (changes.length === 0 && remarks.length > 0) return { text: paragraph(...remarks, 'Nothing changed.'), card };
   const lead = changes.length > 0 ? `I made ${counted(changes.length, 'change')} to ${subject.plan.name}. It now takes about ${counted(Math.max(1, estimateMinutes(card.items)), 'minute')}.` : edits.length > 0 || !sameLimits(limits, subject.brief.limits) ? `${subject.plan.name} already fits that, so nothing changed.` : `Here is ${subject.plan.name}, unchanged. Tell me what to add, remove, swap or adjust.`;
   return { text: paragraph(lead, ...remarks, ...limitSentences(added), timeEdits.length > 0 && shortfallSentence(card.items, card.brief)), card };
 }

@@ -12,8 +12,8 @@ import { joinTargets, targetOf } from './targets';
 const REMOVE = /\b(remove|drop|delete|ditch|scrap|skip|cut|lose|kill|axe|nix|bin|scratch|omit|exclude|erase|eliminate|forget|toss(?! in)|get rid|without|minus|can go|dont need|no need|(take|leave|chuck|throw|pull|strip) (\S+ ){0,5}(out|off|away))\b/;
 const SWAP = /\b(swap|replace|switch|sub|substitute|substitution|change|trade|exchange|instead|in place of|rather|prefer|alternative|something (else|different|other)|different|turn|convert|not a fan|not keen|not feeling|boring|bored)\b/;
 const ADD = /\b(add|adding|include|including|insert|append|more|extra|also|another|finisher|need|needs|want|like|plus|with|missing|wheres|where are|(throw|chuck|toss|put|stick|squeeze|work|slot|fit|get|sneak|pop|mix) (\S+ ){0,4}(in|on)|tack|finish|end|start|begin|give me)\b/;
-const HARDER = /\b(harder|tougher|heavier|more (intense|challenging|difficult|advanced|demanding|of a challenge)|too (easy|light|basic|soft|gentle|simple)|(not|isnt) (hard|tough|challenging|intense) enough|(step|ramp|crank|kick|amp|turn|dial|level|spice|beef) (\w+ ){0,2}up|up the (intensity|difficulty|ante)|increase the (intensity|difficulty)|challenge me|push me|barely (broke|felt)|piece of cake|breeze|progress it)\b/;
-const EASIER = /\b(easier|lighter|gentler|simpler|softer|less (intense|hard|difficult|challenging|brutal|demanding)|too (hard|much|difficult|tough|intense|heavy|advanced|brutal)|(tone|dial|scale|take) (\w+ ){0,2}(down|back)|beginner (friendly|version)|ease (up|off)|go easy|(lower|reduce) the (intensity|difficulty)|kill me|cant (finish|handle|keep up))\b(?! (on|for) (my |the )?(left |right |lower )?(knee|back|shoulder|wrist|elbow|neck|hip|ankle|joint))/;
+const HARDER = /\b(harder|tougher|heavier|more (intense|challenging|difficult|advanced|demanding|of a challenge)|too (easy|light|basic|soft|gentle|simple)|(not|isnt) (hard|tough|challenging|intense) enough|(step|ramp|crank|kick|amp|turn|dial|level|spice|beef) (\w+ ){0,2}up|up the (intensity|difficulty|ante)|increase the (intensity|difficulty)|challenge me|push me|barely (broke|felt)|piece of cake|breeze|thats nothing|in my sleep|walk in the park|childs play|barely a warm up|just a warm up|is that (it|all)|bring it on|more (spice|pain|oomph)|want to suffer|brutal(?<!too brutal)|progress it)\b/;
+const EASIER = /\b(easier|lighter|gentler|simpler|softer|less (intense|hard|difficult|challenging|brutal|demanding)|too (hard|much|difficult|tough|intense|heavy|advanced|brutal)|(tone|dial|scale|take) (\w+ ){0,2}(down|back)|beginner (friendly|version)|ease (up|off)|go easy|(lower|reduce) the (intensity|difficulty)|kill me|id die|ill die|(bit|too) ambitious|a (bit|lot) much|overkill|over my head|not (that|so) fit|(cant|wont|never|no way i can) (finish|handle|keep up|manage (that|this|it|all)|do all))\b(?! (on|for) (my |the )?(left |right |lower )?(knee|back|shoulder|wrist|elbow|neck|hip|ankle|joint))/;
 const DELOAD = /\b(deload\w*|de load|recovery week|back off week|light week|easy week|taper)\b/;
 
 type Clause = Sentence & { outline: string; pointers: { mark: Mark; target: Target }[] };
@@ -77,10 +77,10 @@ function readMove(clause: Clause): Edit[] | undefined {
   return place && /\b(move|put|do|start|begin|finish|end|open|lead|shift|bump|should|want|go|goes|make|bring|save|leave|have)\b|^(the )?(EXERCISE|BODY) (first|last|before|after)/.test(clause.outline) ? [{ kind: 'move', target: moved.target, place }] : undefined;
 }
 
-function readNumbers(clause: Clause): Edit[] | undefined {
+function readNumbers(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
   const changes = readNumberChanges(clause);
   const named = clause.pointers.filter(({ mark }) => mark.kind === 'exercise');
-  const bringsNewMove = named.some(pointer => !isInPlan(pointer)) && /\b(add|include|throw|chuck|put|finish|end|swap|replace|instead|switch|sub|stick|tack)\b/.test(clause.outline) && !/\b(sets?|SCHEME) (to|on|onto) (the |my )?(EXERCISE|POSITION)/.test(clause.outline);
+  const bringsNewMove = named.some(({ target }) => !target.rows.some(row => target.mention?.matches.includes(rows[row].exercise))) && /\b(add|include|throw|chuck|put|finish|end|swap|replace|instead|switch|sub|stick|tack)\b/.test(clause.outline) && !/\b(sets?|SCHEME) (to|on|onto) (the |my )?(EXERCISE|POSITION)/.test(clause.outline);
   if (changes.length === 0 || bringsNewMove || (named.length > 1 && SWAP.test(clause.outline) && /EXERCISE (for|with|to) (SCHEME (of )?)?(an? )?EXERCISE/.test(clause.outline))) return undefined;
   return [{ kind: 'numbers', target: joinTargets(clause.pointers.map(({ target }) => target)), changes, eachSide: /\b(each|per|a) (side|leg|arm)\b/.test(clause.text) }];
 }
@@ -101,6 +101,8 @@ function readKeep(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
 
 function readCount({ outline, ...clause }: Clause): Edit[] | undefined {
   const count = marksOf(clause, 'count').at(-1)?.count;
+  const bare = /^(?:(?:just|only|make it|maybe|actually) )*([1-9])(?: (?:is|are|would be|will do|will be) ?(?:plenty|enough|fine)?| max| tops| please)?(?: actually| thanks)?$/.exec(clause.text);
+  if (bare) return [{ kind: 'count', how: 'to', value: Number(bare[1]) }];
   if (clause.pointers.length > 0 || (count === undefined && !/\b(exercises?|moves?|movements?)\b|\badd (one|something)\b/.test(outline))) return undefined;
   const takesAway = /\b(fewer|less|too many|remove|drop|cut|lose|take)\b/.test(clause.text);
   const adds = /\b(add|more|another|extra|throw in)\b/.test(clause.text);

@@ -10,8 +10,8 @@ export type Meaning = Concept | Quantity | { kind: 'exercise'; mention: Mention 
 const LONGEST_PHRASE = 7;
 
 /** "Bench" is furniture in "no bench" and "the bench is taken", and a lift in "squat and bench". */
-const BENCH_BEFORE = /\b(a|no|without( the| my)?|(have|got|need|use|using|own)( the| my| any)?|(dumbbell|barbell|band|kettlebell|weight|rack|smith|machine|mat)s?( ,| and| or| plus)+( the)?) $/;
-const BENCH_AFTER = /^ ((is|are|was|s|all) )*(taken|busy|broken|broke|occupied|in use|unavailable|not available|available|free|being used)\b|^ (,|and|or) (a )?(dumbbell|band|kettlebell|rack)s?( [,.]| only| $)/;
+const BENCH_BEFORE = /\b(a|no|without( the| my)?|(have|got|need|use|using|own)( the| my| any)?|(off|hog\w*|set|adjust|cant get( on| to)?|all) (the|my|a)|(someone|somebody|guy|bloke|dude|people)s? (\w+ ){0,4}(the|my)( only| one| last)?|(dumbbell|barbell|band|kettlebell|weight|rack|smith|machine|mat)s?( ,| and| or| plus)+( the)?) $/;
+const BENCH_AFTER = /^ ((is|are|was|s|all) )*(taken|busy|broken|broke|occupied|in use|unavailable|not available|available|free|being used|gone|full|packed|wobbly|at what)\b|^ (,|and|or) (a )?(dumbbell|band|kettlebell|rack)s?( [,.]| only| $)/;
 
 /** A run is the workout in "30 minute run", its purpose in "legs for running", and neither in "I only walk". */
 const OUTDOOR_CARDIO = new Map(Object.entries({ run: 'running', running: 'running', jog: 'running', jogging: 'running', walk: 'walking', walking: 'walking', ride: 'cycling', 'bike ride': 'cycling', cycling: 'cycling' }));
@@ -26,7 +26,7 @@ function outdoorCardio(name: string, before: string, after: string): Meaning | u
 
 /** Words that only look like a name: "heels lift" is a thing that happens, and "legs are dead" is no deadlift. */
 function isEverydayUse(phrase: readonly string[]): boolean {
-  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(phrase.join(' '));
+  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(hook|punch|pointer|jerk|climber|sprawl|hike|hiking|spinning|dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(phrase.join(' '));
 }
 
 function meaningOf(words: readonly string[], start: number, end: number): Meaning | undefined {

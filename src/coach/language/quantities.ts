@@ -33,6 +33,7 @@ const range = (length: number, first: number): number[] => Array.from({ length: 
 /** Earlier rules take their words first. */
 const RULES: readonly Rule[] = [
   ['(\\d\\d) (?:years? old|years young|yo|y o|f|female|male)|(?:im|aged?|turned|turning|shes|hes|(?:mom|mum|dad|mother|father|wife|husband|who) is) (\\d\\d)(?! (?:minutes|weeks?|months?|kg|lb|hours|m|days?|percent)\\b)', ([before, after]) => ({ kind: 'age', years: Number(before ?? after) })],
+  ['clock (\\d+)', () => ({ kind: 'otherNumber' })],
   [`${NUMBER} (?:seconds|s)? ?(?:on|of work|work) (?:, |and )?${NUMBER} (?:seconds|s)? ?(?:off|of rest|rest)`, ([work, rest]) => scheme({ seconds: Math.round(Number(work)), restSec: Math.round(Number(rest)) })],
   [`${SPAN} (?:of )?(?:${REST}(?! day| workout| session| routine| flow| stretch)(?<!minutes recovery|\\d\\d minutes break)|between(?! meetings| calls| classes))`, ([value, unit]) => scheme({ restSec: seconds(value, unit) })],
   [`${REST}(?<!lunch break|recovery) (?:(?:between (?:the )?sets|of|for|to|at|is|be|about|around|only|just|under|down to|up to|should be|,) )*${SPAN}(?<!\\d\\d minutes)`, ([value, unit]) => scheme({ restSec: seconds(value, unit) })],

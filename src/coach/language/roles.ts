@@ -8,7 +8,7 @@ export type Role = 'wanted' | 'refused' | 'hurting' | 'stiff' | 'fine' | 'elsewh
 export type Mark = Found<Meaning> & { role: Role; before: string; after: string };
 
 const PAIN_NOUN = 'pains?|aches?|issues?|problems?|trouble|injury|injuries|strain|sprain|niggles?|tendonitis|tendinitis|bursitis|soreness|discomfort|twinges?|spasms?|tear|surgery|doms';
-const PAIN_ADJECTIVE = 'bad|sore|dodgy|cranky|achy|aching|painful|injured|hurt|tweaked|tweaky|strained|sprained|twisted|rolled|wonky|janky|creaky|crunchy|clicky|gammy|busted|bum|tender|sensitive|irritated|inflamed|arthritic|torn|angry|grumpy|niggly|niggling|fragile|delicate|troublesome|unhappy|touchy|iffy|crappy|shot|messed up|banged up|jacked up|screwed up|fried|dead|toast|cooked|trashed|wrecked|destroyed|smoked|broken|dislocated|pulled';
+const PAIN_ADJECTIVE = 'bad|sore|dodgy|cranky|achy|aching|painful|injured|hurt|tweaked|tweaky|strained|sprained|twisted|rolled|wonky|janky|creaky|crunchy|clicky|gammy|busted|bum|tender|sensitive|irritated|inflamed|arthritic|torn|angry|grumpy|niggly|niggling|fragile|delicate|troublesome|unhappy|touchy|iffy|crappy|temperamental|moody|grumbly|grumbling|fussy|finicky|dicky|rubbish|knackered|shoddy|unstable|shot|messed up|banged up|jacked up|screwed up|fried|dead|toast|cooked|trashed|wrecked|destroyed|smoked|broken|dislocated|pulled';
 const PAIN_VERB = 'hurts?|hurting|aches?|kills?|killing|bothers?|bothering|acting up|acts up|playing up|plays up|flares?|flaring|flared|complains?|complaining|clicks?|pinch(?:es)?|aggravates?|irritates?|gives? me|giving me|cant (?:take|handle|cope)|dont like|doesnt like|hates?|suck|went out|gave out|seized';
 const SOFTENERS = '(?:(?:is|are|s|was|were|has|have|been|feels?|feeling|felt|gets?|got|still|a|bit|little|really|very|pretty|so|super|quite|kinda|kind of|sort of|slightly|somewhat|always|also|just|totally|all|both|too|keeps?|started|tends? to|currently|absolutely|being|getting|now|much|completely|actually) )*';
 const OWNER = '(?: (?:my|the|a|an|both|her|his|your|some|any|left|right|old|poor|one|lower|upper))*';
@@ -16,14 +16,14 @@ const OWNER = '(?: (?:my|the|a|an|both|her|his|your|some|any|left|right|old|poor
 const leading = (pattern: string): RegExp => new RegExp(`(?:^| )(?:${pattern})$`);
 const trailing = (pattern: string): RegExp => new RegExp(`^${SOFTENERS}(?:${pattern})(?: |$)`);
 
-const WHEN = 'yesterday|earlier|already|last night|this morning|the other day|tomorrow|(?:on |last )(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const WHEN = 'yesterday|earlier|already|last night|this morning|the other day|tomorrow|(?:on |last )?(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Earlier rows win. Each has a pattern for the words before the thing and one for those after it. */
 const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'fine',
     before: leading(`(?:dont mind|(?:ok|okay|fine|happy|good|comfortable) (?:with|to|to do|doing)|no (?:problems?|issues?|trouble|pain) (?:with|in)|nothing wrong with|no longer|(?:forget|stop worrying|dont worry|never mind) (?:about|what i said about)|recovered from|(?<!what )i can(?: now)?(?: do| go| get)?(?: on| down on)?)${OWNER}`),
-    after: trailing(`(?:(?:${PAIN_NOUN}|thing) ${SOFTENERS})?(?:fine|ok|okay|better|good(?! for| workout| exercises?| session| routine)|great(?! for| workout)|healed|recovered|cleared up|gone|sorted|allowed|back to normal|no longer|(?:dont|doesnt) (?:hurt|bother)|stopped hurting|not (?:sore|hurting|a problem|an issue))`),
+    after: trailing(`(?:(?:${PAIN_NOUN}|thing) ${SOFTENERS})?(?:100|all clear|sound|fixed|mended|good as new|not (?:an issue|a problem|bothering)|fine|ok|okay|better|good(?! for| workout| exercises?| session| routine)|great(?! for| workout)|healed|recovered|cleared up|gone|sorted|allowed|back to normal|no longer|(?:dont|doesnt) (?:hurt|bother)|stopped hurting|not (?:sore|hurting|a problem|an issue))`),
   },
   { role: 'wanted', before: leading(`(?:(?:dont|never|not|cant|no|without) (?:want to )?(?:skip|skipping|forget|forgetting|neglect|leave out|miss|ignore|drop|remove|touch the|change)|not (?:just|only)|nothing (?:but|except|other than)|(?<!dont want to |dont )keep)${OWNER}`) },
   {
@@ -41,10 +41,10 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'refused',
     before: leading(
-      '(?:no|non|not|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
+      '(?:no|non|not|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
         '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )give|make|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
-    after: trailing('out(?! of| with| for)|off limits|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|at home today'),
+    after: trailing('(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|at home today'),
   },
 ];
 
@@ -77,13 +77,16 @@ const TAKEN_OUT = /\b(remove|drop|lose|get rid of|take out|cut out|cut|scrap|rep
 /** "Can't get deep on squats" is about form, and refuses nothing. */
 const STRUGGLES = /\bcant (seem to )?(get|keep|go|lock|reach|hit|balance|stop|figure|stay|control|straighten)\b/;
 
-function roleFrom(before: string, after: string, mark: Meaning, previous: Meaning | undefined, gap: string): Role {
+type Setting = { before: string; after: string; previous?: Meaning; gap: string; hasPastTense: boolean };
+
+function roleFrom(mark: Meaning, { before, after, previous, gap, hasPastTense }: Setting): Role {
   const isWholeBefore = previous?.kind === 'body' && (previous.focus === 'fullBody' || previous.focus === 'upperBody');
   if (isWholeBefore && /^but( the| my)?$/.test(gap) && mark.kind === 'body' && /^(today|please)?$/.test(after)) return 'refused';
   if (['gear', 'anyGear', 'activity'].includes(mark.kind) && TAKEN_OUT.test(before) && !/\b(it|them|that|this) with\b|everything with/.test(before)) return 'refused';
   if (mark.kind === 'body' && /^(no|not any|without|zero)$/.test(before) && new RegExp(`^(${PAIN_NOUN})`).test(after)) return 'fine';
   const fits = ({ role, before: lead, after: tail }: (typeof ROLE_CUES)[number]): boolean => {
     if (role === 'stiff' && mark.kind !== 'body') return false;
+    if (role === 'elsewhen' && mark.kind === 'body' && !lead?.test(before) && !hasPastTense && /^(on )?\w+day$/.test(after) && !/^yesterday/.test(after)) return false;
     if (role === 'refused' && (mark.kind === 'exercise' || mark.kind === 'body') && STRUGGLES.test(before)) return false;
     return Boolean(lead?.test(before) || tail?.test(after));
   };
@@ -97,11 +100,13 @@ export function withRoles(words: readonly string[], meanings: readonly Found<Mea
   const found = meanings.filter(meaning => !isCue(meaning));
   const gaps = [...found, undefined].map((meaning, index) => words.slice(found[index - 1]?.end ?? 0, meaning?.start).join(' '));
 
+  const hasPastTense = words.some(word => /^(did|was|trained|hit|done|today|tonight)$/.test(word));
+
   return listsOf(found, gaps).flatMap(list => {
     const [first, last] = [list[0], list[list.length - 1]];
     // In "chest sore shoulder" the adjective belongs to the shoulder.
     const describesNext = found[last + 1]?.kind === 'body' && new RegExp(`^(${PAIN_ADJECTIVE}|tight|stiff|good|better)( left| right)?$`).test(gaps[last + 1]);
-    const role = roleFrom(lastClause(gaps[first]), describesNext ? '' : firstClause(gaps[last + 1]), found[first], found[first - 1], gaps[first]);
+    const role = roleFrom(found[first], { before: lastClause(gaps[first]), after: describesNext ? '' : firstClause(gaps[last + 1]), previous: found[first - 1], gap: gaps[first], hasPastTense });
     return list.map(index => ({ ...found[index], role, before: lastClause(gaps[index]), after: firstClause(gaps[index + 1]) }));
   });
 }

@@ -40,3 +40,15 @@ export async function focusHintedAt(model: Model, message: string): Promise<Focu
   });
   return FOCUS_BY_LABEL[answer];
 }
+
+const REMARKS = { 'something else': undefined, 'too easy': 'make it harder', 'too hard': 'make it easier', 'too long': 'make it shorter' } as const;
+
+/** A loose remark about a card, as the plain request that it amounts to. */
+export async function remarkAsRequest(model: Model, message: string): Promise<string | undefined> {
+  const answer = await label(model, message, {
+    task: 'A client comments on a workout. Label each comment',
+    labels: Object.keys(REMARKS) as (keyof typeof REMARKS)[],
+    examples: [['a toddler could manage this', 'too easy'], ['my dog is barking', 'something else'], ['I would not survive that', 'too hard'], ['I do not have all day', 'too long'], ['looks lovely', 'something else']],
+  });
+  return REMARKS[answer];
+}

@@ -13,7 +13,7 @@ const isLyingFlat = (exercise: Exercise): boolean => isIn(exercise, 'supine', 'p
 
 const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
   noJumping: isHardOnJoints,
-  noFloor: exercise => isIn(exercise, ...FLOOR_POSITIONS),
+  noFloor: exercise => isIn(exercise, ...FLOOR_POSITIONS, 'benchProne') || hasTrait(exercise, 'leansLow'),
   noKneeling: isKneeling,
   noOverhead: exercise => hasTrait(exercise, 'overhead') || exercise.pattern === 'overheadPress',
   noLying: exercise => isLyingFlat(exercise) || isIn(exercise, 'sideLying'),

@@ -25,7 +25,7 @@ const SPLITS: Record<Exclude<Split, 'week'>, { name: string; days: Day[] }> = {
 export type Programme = { name: string; days: Day[]; isApproximate: boolean };
 
 function dayCount(sentence: Sentence): number | undefined {
-  const weekdays = unique([...sentence.text.matchAll(WEEKDAYS)].map(match => match[1])).length;
+  const weekdays = /\b(did|was|trained|today)\b/.test(sentence.text) ? 0 : unique([...sentence.text.matchAll(WEEKDAYS)].map(match => match[1])).length;
   return marksOf(sentence, 'days', 'wanted').at(0)?.days ?? (weekdays > 1 ? weekdays : undefined);
 }
 

@@ -2,14 +2,14 @@ import type { Exercise } from '@/catalog/exercise';
 import { estimateMinutes } from '@/training/estimate';
 import type { Plan } from '@/training/records';
 import { lastDiscussed, subjectOfSymptom, subjectsOf } from '../answers/formSubject';
-import { findNotes } from '../answers/noteAnswer';
+import { findNotes, isAboutSoreness } from '../answers/noteAnswer';
 import { smallTalk } from '../answers/smallTalk';
 import { NO_LIMITS } from '../brief';
 import { newNameIn } from '../editing/adjust';
 import { rowsOf } from '../editing/draft';
 import { type EditReading, readEdits } from '../editing/readEdits';
 import { cardSubject, savedSubject, type Subject } from '../editing/subject';
-import { marksOf } from '../language/sentence';
+import { marksOf, outlineOf } from '../language/sentence';
 import { recentCards, sameLimits } from '../memory';
 import { belongsTo } from '../planning/areas';
 import type { Turn } from '../turn';
@@ -35,6 +35,9 @@ type Reading = Pick<Turn, 'message' | 'sentence' | 'situation' | 'memory'> & { c
 type Rule = (reading: Reading) => Intent | undefined | false;
 
 const CARD_STAYS_CURRENT_MS = 6 * 3_600_000;
+
+const SOUNDS_LIKE_TROUBLE = /\b(my \w+( \w+)? (keeps?|is|are|go|goes|comes?|gets?|starts?)|keeps?|when i|whenever|every time|during|feel\w*|cant|struggl\w+|always|wobbl\w+|los(e|ing)|help)\b|\?/;
+const STATES_A_LIMIT = /\b(remember|(keep|bear) (that|this|it)? ?in mind|fyi|so you know|note that|for (the )?(future|record)|from now on|going forward|heads up|by the way|btw|should (know|mention)|be aware)\b/;
 
 const editOf = (subject: Subject, { sentence }: Reading): Extract<Intent, { kind: 'edit' }> => ({ kind: 'edit', subject, reading: readEdits(sentence, rowsOf(subject.plan.items)) });
 
@@ -89,7 +92,8 @@ const aboutTheCard: Rule = reading => {
     const isCovered = rowsOf(card.plan.items).every(row => areas.some(area => belongsTo(row.exercise, area)));
     if (!isCovered) return { kind: 'replan', subject: card };
   }
-  const isNewRequest = (cues.startsAfresh && !/^(add|include|swap|replace|remove|drop)\b/.test(sentence.text)) || (!cues.changes && (cues.namesArea || cues.asksForWorkout) && !namesRow && !/\b(also|too|as well|some|it|this)\b/.test(sentence.text)) || (cues.namesArea && cues.describesWorkout && isOtherArea && !/\b(it|this|that)\b/.test(sentence.text));
+  const namesOtherWorkout = /(?<!\b(?:the|this|that|my|to|in|of|from) )\bBODY (day|workout|session|routine)\b/.test(outlineOf(sentence)) && !/\b(add|swap|replace|remove|drop|make (it|this|that))\b/.test(sentence.text);
+  const isNewRequest = namesOtherWorkout || (cues.startsAfresh && !/^(add|include|swap|replace|remove|drop)\b/.test(sentence.text)) || (!cues.changes && (cues.namesArea || cues.asksForWorkout) && !namesRow && !/\b(also|too|as well|some|it|this)\b/.test(sentence.text)) || (cues.namesArea && cues.describesWorkout && isOtherArea && !/\b(it|this|that)\b/.test(sentence.text));
   if (isNewRequest) return undefined;
   const isAboutAMove = namesMove && !cues.changes && !cues.isBareList && edits.every(edit => edit.kind === 'add' || edit.kind === 'effort' || edit.kind === 'goal') && !/\b(want|like|need|also|please|can (i|we))\b/.test(sentence.text);
   const isCurrent = cues.changes || reading.situation.now.getTime() - Date.parse(card.plan.updatedAt) < CARD_STAYS_CURRENT_MS;
@@ -104,21 +108,24 @@ const aboutAMove: Rule = reading => {
   const isList = cues.isBareList && sentence.marks.length > 1;
   const addsToArea = !cues.asksToKnow && !cues.aboutForm && marksOf(sentence, 'body', 'wanted').some(mark => mark.focus && mark.start <= 2 && !/\bmy\b/.test(mark.before)) && marksOf(sentence, 'exercise').every(mark => mark.role === 'refused' || /\b(with|include|including|add|plus|must have|and)\b|^$/.test(mark.before));
   const isDislike = !cues.asksToKnow && !cues.aboutForm && marksOf(sentence, 'exercise').every(mark => mark.role === 'refused' && !/\b(cant|unable|struggl\w+|feel|instead)\b/.test(mark.before)) && marksOf(sentence, 'exercise').length > 0;
-  const isGeneral = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|6 pack|lose weight|doms|sore (\w+ ){0,3}(after|later|next day)|still sore)\b/.test(sentence.text) && findNotes(sentence).length > 0;
-  if (isGeneral && cues.asksToKnow) return { kind: 'question' };
-  return !isRequest && !isList && !addsToArea && !isDislike && { kind: 'form', exercises };
+  const isGeneral = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|6 pack|lose weight)\b/.test(sentence.text) && findNotes(sentence).length > 0;
+  if ((isGeneral && cues.asksToKnow) || (!isRequest && isAboutSoreness(sentence))) return { kind: 'question' };
+  const soundsLikeForm = cues.asksToKnow || cues.aboutForm || SOUNDS_LIKE_TROUBLE.test(sentence.text) || sentence.marks.some(mark => mark.role === 'hurting');
+  const soundsLikePlan = marksOf(sentence, 'scheme').length > 0 || marksOf(sentence, 'exercise').length > 1 || /\b(accessor\w+|start with|finish with|then|plus|include|including|around|today|tonight|want|lets|stuff|focus)\b/.test(sentence.text);
+  return !isRequest && !isList && !addsToArea && !isDislike && (soundsLikeForm || !soundsLikePlan) && { kind: 'form', exercises };
 };
 
 const aQuestion: Rule = reading => {
   const { cues, sentence, situation } = reading;
-  if (cues.asksForWorkout || !(cues.asksToKnow || (cues.aboutForm && !cues.describesWorkout))) return undefined;
+  const isKnownQuestion = sentence.words.includes('?') && !cues.describesWorkout && (findNotes(sentence).at(0)?.shared ?? 0) >= 5;
+  if (cues.asksForWorkout || !(cues.asksToKnow || isKnownQuestion || (cues.aboutForm && !cues.describesWorkout))) return undefined;
   const discussed = lastDiscussed(situation.chat);
   const isFollowUp = /\b(it|them|those|that|this|these)\b/.test(sentence.text.replace(/\bis it\b/, '')) || (findNotes(sentence).at(0)?.shared ?? 0) < 3;
   return discussed && isFollowUp && !/\bhow (do i|to) (do|perform) (?!it|them|that|this)/.test(sentence.text) ? { kind: 'form', exercises: [discussed] } : { kind: 'question' };
 };
 
 const aSymptom: Rule = ({ cues, sentence, situation }) => {
-  if (cues.asksForWorkout || cues.describesWorkout || cues.isBareList) return undefined;
+  if (cues.asksForWorkout || cues.describesWorkout || cues.isBareList || STATES_A_LIMIT.test(sentence.text) || marksOf(sentence, 'complaint').length > 0) return undefined;
   const discussed = lastDiscussed(situation.chat);
   if (discussed && /\b(when i do|doing|during|cant do|too hard|too easy|feel (it|them)|easier|harder|alternative|on (those|these|that))\b/.test(sentence.text)) return { kind: 'form', exercises: [discussed] };
   const isSore = sentence.marks.some(mark => mark.role === 'hurting' || mark.role === 'stiff' || mark.role === 'fine' || mark.role === 'refused');
@@ -130,7 +137,7 @@ const aWorkout: Rule = reading => {
   const { cues, sentence } = reading;
   const wanted = sentence.marks.filter(mark => mark.role === 'wanted' && !(mark.kind === 'body' && /\bmy( left| right)?$/.test(mark.before) && mark.after !== '' && !/\b(need|weak|lag|small|skinny)/.test(mark.after)));
   const describes = wanted.some(mark => (mark.kind === 'body' && mark.focus) || ['goal', 'section', 'exercise', 'scheme', 'purpose'].includes(mark.kind));
-  const isStatement = /\b(remember|keep (that|this|it) in mind|fyi|just so you know|note that|for (the )?future|from now on|going forward|heads up|by the way|btw)\b/.test(sentence.text) && !cues.asksForWorkout && marksOf(sentence, 'minutes').length === 0;
+  const isStatement = STATES_A_LIMIT.test(sentence.text) && !cues.asksForWorkout && marksOf(sentence, 'minutes').length === 0;
   if (isStatement && changesLimits(reading)) return { kind: 'remember' };
   const leavesOut = marksOf(sentence, 'body', 'refused', 'stiff').some(mark => mark.focus);
   const isFragment = sentence.marks.length > 0 && !/\b(i|im|ive|my)\b/.test(sentence.text) && sentence.marks.some(mark => mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind));

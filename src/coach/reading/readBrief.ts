@@ -14,16 +14,26 @@ const AROUND_JOINT: Partial<Record<Joint, Focus[]>> = { knee: ['legs'], wrist: [
 const GOAL_ORDER: readonly Goal[] = ['conditioning', 'endurance', 'strength', 'size', 'fatLoss', 'general'];
 const ADDED_ON = /\b(with|and|plus|then|include|including|add|followed by|finish\w*|end|ending|start\w*|begin|also)\b/;
 
+const HALF_A_DAY = 720;
+const SPENT_ELSEWHERE = /\b(sat|slept|drove|driven|driving|worked|stood|spent|walked|cycled|swam|played|flew|been \w+ing|commut\w+|sitting|standing|on my feet|usually|normally|used to|takes me)\b/;
+const OF_SOMETHING_ELSE = /^(of )?(sleep|shift|drive|flight|commute|meeting|car|train ride|bus|nap|ago|away|at (my|a|the) desk|in (the|a) car)\b/;
+
 const isBeside = (first: Mark, second: Mark): boolean => first.end === second.start || second.end === first.start;
 
 /** The time limit in the trainee's words. Parts add up: "20 minutes of legs and 10 minutes of abs". */
 export function readMinutes(sentence: Sentence): number | undefined {
   const isPartOfWorkout = (mark: Mark): boolean => marksOf(sentence, 'section').some(section => isBeside(mark, section) && !isWholeWorkout(section, sentence));
   const isPast = (mark: Mark, previous?: Mark): boolean => mark.role === 'elsewhen' || (previous?.role === 'elsewhen' && /^(for)?$/.test(mark.before) && previous.after === mark.before && previous.end + 1 >= mark.start && !/,|\./.test(sentence.words[previous.end]));
-  const stated = marksOf(sentence, 'minutes').filter(mark => !isPartOfWorkout(mark) && !/\b(instead of|rather than|not|from)$/.test(mark.before) && !isPast(mark, sentence.marks[sentence.marks.indexOf(mark) - 1]));
+  const said = marksOf(sentence, 'minutes').filter(mark => !isPartOfWorkout(mark) && !/\b(instead of|rather than|not|from)$/.test(mark.before) && !isPast(mark, sentence.marks[sentence.marks.indexOf(mark) - 1]));
+  const ownTime = said.filter(mark => !SPENT_ELSEWHERE.test(mark.before) && !OF_SOMETHING_ELSE.test(mark.after));
+  const plausible = ownTime.filter(mark => mark.minutes <= LONGEST_WORKOUT_MINUTES || /minutes$/.test(wordsOfMark(sentence, mark)) || /^(\w+ )?(workout|session)/.test(mark.after));
+  const stated = plausible.filter(mark => plausible.length === 1 || !/\b(in|every|last|final|first)$/.test(mark.before) || plausible.every(other => /\b(in|every|last|final|first)$/.test(other.before)));
   const leadsAnArea = (mark: Mark): boolean => /^(of|on|for)?$/.test(mark.after) && sentence.marks[sentence.marks.indexOf(mark) + 1]?.kind === 'body';
   if (stated.length > 1 && stated.every(leadsAnArea) && !/\b(total|including|last|final)\b/.test(sentence.text)) return stated.reduce((sum, mark) => sum + mark.minutes, 0);
-  if (stated.length > 0) return Math.max(...stated.map(mark => mark.minutes));
+  const corrected = stated.findLast(mark => /\b(only|just|actually|make (it|that)|today|now)\b/.test(mark.before));
+  if (stated.length > 0) return corrected?.minutes ?? Math.max(...stated.map(mark => mark.minutes));
+  const [from, until] = [...sentence.text.matchAll(/\bclock (\d\d?)(\d\d)\b/g)].map(([, hour, minute]) => 60 * Number(hour) + Number(minute));
+  if (until !== undefined) return (until - from + HALF_A_DAY) % HALF_A_DAY || undefined;
 
   const bare = /\b(?:got|have|only|about|around|in|for|under|within|to|make it|just|like) (?:\d+ to )?([1-9]\d|5)(?: ish)?(?= [,.?]| now| today| tops| max| to spare| before| please| instead| and| so|$)|(?:^| )([1-9]\d) ish\b|(?:^|, )([1-9][05])(?= [,.]|$)/.exec(sentence.text);
   const start = bare && sentence.text.slice(0, bare.index + bare[0].length).split(' ').length - 1;
@@ -134,7 +144,7 @@ function readStyle(sentence: Sentence, stretches: boolean): Brief['style'] {
 export function readBrief(sentence: Sentence, limits: Limits): Brief {
   const { focus, skipped, stretches } = readFocus(sentence);
   const style = readStyle(sentence, stretches);
-  const isQuick = /\b(quick|quickie|short(?! rests?| breaks?)|speedy|express|in a (hurry|rush)|not much time|little time|pressed for time)\b/.test(sentence.text);
+  const isQuick = /\b(quick|quickie|(?<!too |im |fall )short(?! rests?| breaks?| of)|speedy|express|in a (hurry|rush)|not much time|little time|pressed for time)\b/.test(sentence.text);
   const minutes = readMinutes(sentence) ?? (isQuick && style !== 'warmUp' ? QUICK_MINUTES : undefined);
   const format = marksOf(sentence, 'format', 'wanted').at(0)?.format;
   const stretchesAfter = style === 'training' && stretchesAreAddedOn(sentence);

@@ -58,9 +58,9 @@ function conditionsAfter(sentence: Sentence, conditions: readonly Condition[], r
   const isOver = (mark: Mark): boolean => mark.role === 'fine' || /\b(not|no longer|isnt)$/.test(mark.before);
   // "Don't wake the neighbours" refuses noise, not the limit, and "no standing" asks for the opposite of "standing".
   const isDenied = (mark: Mark): boolean => isOver(mark) || (mark.role === 'refused' && /^(standing|seated)$/.test(wordsOfMark(sentence, mark)));
-  const lifted = [...activities.filter(mark => mark.role === 'fine' || (mark.role === 'wanted' && /\b(with|add|some|include|more|of)$/.test(mark.before))), ...situations.filter(isOver)];
+  const lifted = [...activities.filter(mark => (mark.role === 'fine' && !/no longer$/.test(mark.before)) || (mark.role === 'wanted' && /\b(with|add|some|include|more|of)$/.test(mark.before))), ...situations.filter(isOver)];
   const added = [
-    ...activities.filter(mark => mark.role === 'refused' || mark.role === 'hurting' || /^(is|are) (hard|difficult|tough|a struggle|tricky)/.test(mark.after)),
+    ...activities.filter(mark => mark.role === 'refused' || mark.role === 'hurting' || /^(\w+ ){0,4}(hard|difficult|tough|a struggle|tricky|a problem|impossible|wet|soaking|soaked|muddy|filthy|freezing|gross|dirty|disgusting)\b/.test(mark.after) || /\b(no longer|trouble|difficulty|hard to|hard for me to)\b/.test(mark.before)),
     ...situations.filter(mark => !isDenied(mark)),
   ].map(mark => mark.condition);
   if (marksOf(sentence, 'age').some(({ years }) => years >= OLDER_FROM_AGE)) added.push('older');

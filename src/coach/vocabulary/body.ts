@@ -23,7 +23,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('sideDelts', 'side delt, lateral delt, medial delt, middle delt, wider shoulder, broader shoulder'),
   area('rearDelts', 'rear delt, rear shoulder, posterior delt, rear deltoid'),
   area('rotatorCuff', 'rotator cuff, rotator, cuff, shoulder health, shoulder prehab, shoulder stability', 'shoulder'),
-  area('arms', 'arm, gun, gun show, pipes, pythons, upper arm, sleeves'),
+  area('arms', 'arm, gun, gun show, pipes, pythons, upper arm, sleeves, sleeve busters, cannons, noodle arms'),
   area('biceps', 'bicep, bis, bi, bies, front of my arms'),
   area('triceps', 'tricep, tris, tri, bingo wings, bat wings, back of my arms, back of the arms, backs of my arms, back of arms, arm flab, underarm'),
   area('forearms', 'forearm, grip strength, grip work, grip training, grip workout, stronger grip'),

@@ -3,7 +3,7 @@ export const SHORTHAND: ReadonlyMap<string, string> = new Map(
   Object.entries({
     u: 'you', ur: 'your', pls: 'please', plz: 'please', gimme: 'give me', wanna: 'want to', gonna: 'going to', gotta: 'got to',
     thx: 'thanks', ty: 'thanks', cannot: 'cant', wout: 'without', abt: 'about', b4: 'before', tmrw: 'tomorrow', tmr: 'tomorrow', yday: 'yesterday',
-    shud: 'should', wat: 'what', wut: 'what', hw: 'how', n: 'and', nd: 'and', versus: 'vs', bc: 'because', cuz: 'because', coz: 'because', cos: 'because', tho: 'though',
+    shud: 'should', wat: 'what', wot: 'what', thru: 'through', tryna: 'trying to', dunno: 'dont know', idk: 'i dont know', achey: 'achy', rn: 'right now', nite: 'night', tonite: 'tonight', breather: 'rest', breathers: 'rests', carpet: 'floor', rug: 'floor', grass: 'ground', lemme: 'let me', bout: 'about', diff: 'difference', alt: 'alternative', tecnique: 'technique', wut: 'what', hw: 'how', n: 'and', nd: 'and', versus: 'vs', bc: 'because', cuz: 'because', coz: 'because', cos: 'because', tho: 'though',
     wrkout: 'workout', wkout: 'workout', wod: 'conditioning workout', sesh: 'session', smth: 'something', sth: 'something', exs: 'exercises',
     min: 'minutes', mins: 'minutes', mn: 'minutes', mns: 'minutes', minute: 'minutes', minuts: 'minutes', mints: 'minutes', minutos: 'minutes', minuets: 'minutes',
     hr: 'hours', hrs: 'hours', hour: 'hours', sec: 'seconds', secs: 'seconds', yrs: 'years', yr: 'years', wk: 'week', wks: 'weeks',

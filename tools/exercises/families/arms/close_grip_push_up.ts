@@ -93,6 +93,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Incline Close-Grip Push-Up',
+      traits: ['leansLow'],
       aliases: ['incline triceps push up'],
       position: 'standing',
       steps: [

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { CHAIR, STANDING } from '../../motions/armWork';
 import { anchoredPress, wrapAroundPress } from '../../motions/uprightChest';
-import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
+import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 
 const STEP_OUT =
   'Face away with an end in each hand beside your chest, and step into a staggered stance until the band is taut.';

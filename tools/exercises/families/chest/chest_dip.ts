@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { chestDip } from '../../motions/chestPushUp';
-import { CHECK_BAND, PUSH_UP_BREATHING, SHRUGGING } from '../../phrases/pressing';
+import { CHECK_BAND, PUSH_UP_BREATHING, SHRUGGING } from '../../wording/pressing';
 
 const LOWER = 'Lean your chest forward and bend your elbows until your upper arms are about level.';
 const PRESS = 'Press back up to straight arms, keeping the lean.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { CHAIR, STANDING } from '../../motions/armWork';
 import { elbowSqueeze, palmSqueeze } from '../../motions/uprightChest';
-import { SHRUGGING } from '../../phrases/pressing';
+import { SHRUGGING } from '../../wording/pressing';
 
 const PALMS = 'Put your palms together in front of your breastbone with your elbows out.';
 const HOLD = 'Push your hands into each other firmly and hold, breathing steadily.';

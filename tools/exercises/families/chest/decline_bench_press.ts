@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { lyingPress } from '../../motions/lyingPress';
-import { BENCH_FAULTS, BENCH_SAFETY, PRESS_BREATHING } from '../../phrases/pressing';
+import { BENCH_FAULTS, BENCH_SAFETY, PRESS_BREATHING } from '../../wording/pressing';
 
 const LIE_BACK = 'Hook your legs into a bench declined by 15 to 30 degrees and lie back.';
 

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { HINDU_PUSH_UP } from '../../motions/chestPushUp';
-import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 export const family: FamilySource = {
   name: 'Hindu push-up',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { inclinePushUp, wallPushUp } from '../../motions/easedPushUp';
-import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
+import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../wording/pressing';
 
 const LINE = 'Walk your feet back until you make one line from head to heels.';
 const PUSH = 'Push away until your arms are straight.';
@@ -37,6 +37,7 @@ export const family: FamilySource = {
   variants: [
     {
       name: 'Incline Push-Up',
+      traits: ['leansLow'],
       aliases: [
         'hands-elevated push-up',
         'incline press-up',
@@ -121,6 +122,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Smith Machine Incline Push-Up',
+      traits: ['leansLow'],
       aliases: ['smith machine push-up', 'bar push-up'],
       implement: 'smith',
       steps: [

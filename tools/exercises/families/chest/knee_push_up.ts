@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { BOX_PUSH_UP, kneePushUp } from '../../motions/easedPushUp';
-import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
+import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../wording/pressing';
 
 const LINE = 'Walk your knees back until you make one line from head to knees.';
 const PUSH = 'Push back up until your arms are straight.';

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { ARCHER_PUSH_UP, ONE_ARM_PUSH_UP } from '../../motions/chestPushUp';
-import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 export const family: FamilySource = {
   name: 'One-arm push-up',

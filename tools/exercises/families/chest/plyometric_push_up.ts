@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { plyometricPushUp } from '../../motions/chestPushUp';
-import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 const LOWER = 'From a high plank, lower your chest toward the floor with your body straight.';
 const LAND = 'Land on soft elbows and sink into the next rep.';

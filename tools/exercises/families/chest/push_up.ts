@@ -12,7 +12,7 @@ import {
   STAGGERED_PUSH_UP,
   WIDE_PUSH_UP,
 } from '../../motions/chestPushUp';
-import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../phrases/pressing';
+import { PUSH_UP_BREATHING, PUSH_UP_FAULTS } from '../../wording/pressing';
 
 const PLANK = 'Start in a high plank with your hands a little wider than your shoulders.';
 const BRACE = 'Squeeze your glutes and brace, making one line from head to heels.';

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { SCAPULAR_PUSH_UP } from '../../motions/chestPushUp';
-import { SHRUGGING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { SHRUGGING, SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 export const family: FamilySource = {
   name: 'Scapular push-up',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { squeezePress } from '../../motions/lyingPress';
-import { PRESS_BREATHING, SHRUGGING } from '../../phrases/pressing';
+import { PRESS_BREATHING, SHRUGGING } from '../../wording/pressing';
 
 const HOLD_PAIR = 'Press two dumbbells against each other over your chest, palms facing.';
 const LOWER = 'Keep squeezing as you lower toward your breastbone, elbows close to your sides.';

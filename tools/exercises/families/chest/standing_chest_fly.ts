@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { bandFly, ONE_ARM_BAND_FLY, UPWARD_FLY } from '../../motions/uprightChest';
-import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
+import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 
 const STEP_OUT = 'Face away with one in each hand and step into a staggered stance until they are taut.';
 const RETURN = 'Let your arms open slowly along the same arc.';

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { svendPress } from '../../motions/uprightChest';
-import { LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
+import { LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 
 const REACH = 'Keep squeezing as you push your hands straight out at chest height.';
 const RETURN = 'Draw them slowly back to your chest without easing off.';

@@ -1,4 +1,4 @@
-import { MOMENTUM } from '../../advice/core';
+import { MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { type Key, KNEELING, merge } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_BRACED, ON_ALL_FOURS, WRISTS_ACHE } from '../../advice/core';
+import { BREATHE_BRACED, ON_ALL_FOURS, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, easedHold } from '../../motions/floorWork';
 import { ALL_FOURS, type Key, merge } from '../../poses';

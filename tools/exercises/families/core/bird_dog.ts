@@ -1,4 +1,4 @@
-import { HIPS_ROCK, ON_ALL_FOURS, WRISTS_ACHE } from '../../advice/core';
+import { HIPS_ROCK, ON_ALL_FOURS, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, ON_LEFT_HAND, reps } from '../../motions/floorWork';
 import { ALL_FOURS, CHAIR_SEAT, type Key, merge } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_BRACED, HIP_FLEXORS_TAKE_OVER } from '../../advice/core';
+import { BREATHE_BRACED, HIP_FLEXORS_TAKE_OVER } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { stillHold } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_CURLING, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../advice/core';
+import { BREATHE_CURLING, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { LEGS_UP, LOW_BACK_DOWN, reps, TABLETOP } from '../../motions/floorWork';
 import { HANDS_BEHIND_HEAD, type Key, merge, type Motion, SUPINE, SUPINE_KNEES_BENT } from '../../poses';

@@ -1,4 +1,4 @@
-import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, LIE_KNEES_BENT, LIE_TABLETOP } from '../../advice/core';
+import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, LIE_KNEES_BENT, LIE_TABLETOP } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, TABLETOP } from '../../motions/floorWork';
 import { type Key, merge, type Motion, SUPINE_KNEES_BENT } from '../../poses';

@@ -1,4 +1,4 @@
-import { HIP_FLEXORS_TAKE_OVER } from '../../advice/core';
+import { HIP_FLEXORS_TAKE_OVER } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { hanging, type Key, merge, type Motion } from '../../poses';

@@ -1,4 +1,4 @@
-import { BACK_LIFTS, BREATHE_BRACED, BREATH_HELD, LIE_TABLETOP, NECK_STRAINS } from '../../advice/core';
+import { BACK_LIFTS, BREATHE_BRACED, BREATH_HELD, LIE_TABLETOP, NECK_STRAINS } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { LOW_BACK_DOWN, reps, stillHold, TABLETOP } from '../../motions/floorWork';
 import { type Key, merge, SUPINE } from '../../poses';

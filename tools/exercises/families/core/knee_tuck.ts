@@ -1,4 +1,4 @@
-import { HIP_FLEXORS_TAKE_OVER, MOMENTUM, SIT_ON_CHAIR } from '../../advice/core';
+import { HIP_FLEXORS_TAKE_OVER, MOMENTUM, SIT_ON_CHAIR } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
 import { CHAIR_SEAT, type Key, merge, ON_CHAIR } from '../../poses';

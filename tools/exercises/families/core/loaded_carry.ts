@@ -1,4 +1,4 @@
-import { BREATHE_BRACED } from '../../advice/core';
+import { BREATHE_BRACED } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
 import {

@@ -1,4 +1,4 @@
-import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, MOMENTUM } from '../../advice/core';
+import { BACK_LIFTS, HIP_FLEXORS_TAKE_OVER, MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, LEGS_UP, reps } from '../../motions/floorWork';
 import { type Key, merge, SUPINE } from '../../poses';

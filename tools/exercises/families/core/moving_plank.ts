@@ -1,4 +1,4 @@
-import { BREATHE_BRACED, HIPS_ROCK, HIPS_SAG, WRISTS_ACHE } from '../../advice/core';
+import { BREATHE_BRACED, HIPS_ROCK, HIPS_SAG, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
 import { FOREARM_PLANK, HIGH_PLANK, merge } from '../../poses';

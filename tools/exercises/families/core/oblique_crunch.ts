@@ -1,4 +1,4 @@
-import { BACK_LIFTS, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../advice/core';
+import { BACK_LIFTS, LIE_KNEES_BENT, LIE_TABLETOP, MOMENTUM, NECK_STRAINS } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, LOW_BACK_DOWN, reps, TABLETOP } from '../../motions/floorWork';
 import { HANDS_BEHIND_HEAD, type Key, merge, mirror, SUPINE_KNEES_BENT } from '../../poses';

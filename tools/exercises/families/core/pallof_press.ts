@@ -1,4 +1,4 @@
-import { FINISH_THEN_SWITCH } from '../../advice/core';
+import { FINISH_THEN_SWITCH } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { handsAround, reps } from '../../motions/floorWork';
 import { HALF_KNEELING, type Key, KNEELING, merge, type Motion } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_BRACED, BREATH_HELD, HIPS_SAG, WRISTS_ACHE } from '../../advice/core';
+import { BREATHE_BRACED, BREATH_HELD, HIPS_SAG, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { stillHold } from '../../motions/floorWork';
 import {
@@ -133,6 +133,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Incline Plank',
+      traits: ['leansLow'],
       aliases: ['chair plank', 'elevated plank'],
       position: 'standing',
       loads: ['wrist'],

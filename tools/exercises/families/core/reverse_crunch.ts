@@ -1,4 +1,4 @@
-import { BREATHE_CURLING, LIE_TABLETOP, MOMENTUM } from '../../advice/core';
+import { BREATHE_CURLING, LIE_TABLETOP, MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { LEGS_UP, reps, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_BRACED, WRISTS_ACHE } from '../../advice/core';
+import { BREATHE_BRACED, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';

@@ -1,4 +1,4 @@
-import { HIPS_SAG } from '../../advice/core';
+import { HIPS_SAG } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { KNEE_HEIGHT, KNEELING, merge, type Motion, OVERHAND, type Prop } from '../../poses';

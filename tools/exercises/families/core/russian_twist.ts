@@ -1,4 +1,4 @@
-import { MOMENTUM } from '../../advice/core';
+import { MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { handsAround, reps } from '../../motions/floorWork';
 import { type Key, merge, type Motion, type Prop } from '../../poses';

@@ -1,4 +1,4 @@
-import { MOMENTUM, SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
+import { MOMENTUM, SIT_ON_CHAIR, STAND_TALL } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
 import {

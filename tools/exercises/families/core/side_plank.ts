@@ -1,4 +1,4 @@
-import { BREATHE_BRACED } from '../../advice/core';
+import { BREATHE_BRACED } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { easedHold, reps, stillHold } from '../../motions/floorWork';
 import { HANDS_ON_HIPS, type Key, merge, type Motion, SIDE_PLANK } from '../../poses';

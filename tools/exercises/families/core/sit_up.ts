@@ -4,7 +4,7 @@ import {
   LIE_KNEES_BENT,
   MOMENTUM,
   NECK_STRAINS,
-} from '../../advice/core';
+} from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { handsAround, LOW_BACK_DOWN, reps } from '../../motions/floorWork';
 import { ARMS_CROSSED, type Key, merge, type Motion, SUPINE, SUPINE_KNEES_BENT } from '../../poses';

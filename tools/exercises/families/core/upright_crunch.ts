@@ -1,4 +1,4 @@
-import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
+import { SIT_ON_CHAIR, STAND_TALL } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
 import { HANDS_BEHIND_HEAD, type Key, merge, ON_CHAIR } from '../../poses';

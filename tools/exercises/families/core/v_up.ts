@@ -1,4 +1,4 @@
-import { BACK_LIFTS, BREATHE_CURLING, NECK_STRAINS } from '../../advice/core';
+import { BACK_LIFTS, BREATHE_CURLING, NECK_STRAINS } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
 import { type Key, merge, SUPINE } from '../../poses';

@@ -1,4 +1,4 @@
-import { LIE_TABLETOP, MOMENTUM } from '../../advice/core';
+import { LIE_TABLETOP, MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { alternating, ARMS_WIDE, LEGS_UP, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
 import { type Key, merge, type Motion } from '../../poses';

@@ -1,4 +1,4 @@
-import { FINISH_THEN_SWITCH, MOMENTUM } from '../../advice/core';
+import { FINISH_THEN_SWITCH, MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { handsAround, reps } from '../../motions/floorWork';
 import { type Key, merge, type Motion, type Triple } from '../../poses';

@@ -1,5 +1,5 @@
-import { FINISH_THEN_SWITCH } from '../../advice/core';
-import { BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
+import { FINISH_THEN_SWITCH } from '../../wording/core';
+import { BREATHE_MOVING, RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { circleKeys, palmOnWall, reps } from '../../motions/floorWork';
 import { HANDS_ON_THIGHS, type Key, merge, type Motion, ON_CHAIR } from '../../poses';

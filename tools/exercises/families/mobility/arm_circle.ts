@@ -1,5 +1,5 @@
-import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
-import { BREATHE_MOVING, RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
+import { SIT_ON_CHAIR, STAND_TALL } from '../../wording/core';
+import { BREATHE_MOVING, RANGE_FORCED, RIBS_FLARE } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { circleKeys } from '../../motions/floorWork';
 import { merge, ON_CHAIR } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP } from '../../advice/mobility';
+import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold, FOREARMS_DOWN, stillHold } from '../../motions/floorWork';
 import { type Key, merge, PRONE } from '../../poses';

@@ -1,4 +1,4 @@
-import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold, palmOnWall } from '../../motions/floorWork';
 import { FLOOR_SEATED, type Key, merge } from '../../poses';

@@ -1,5 +1,5 @@
-import { ON_ALL_FOURS } from '../../advice/core';
-import { RANGE_FORCED } from '../../advice/mobility';
+import { ON_ALL_FOURS } from '../../wording/core';
+import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { ALL_FOURS, HANDS_ON_THIGHS, type Key, merge, type Motion, ON_CHAIR } from '../../poses';

@@ -1,4 +1,4 @@
-import { SIT_ON_CHAIR } from '../../advice/core';
+import { SIT_ON_CHAIR } from '../../wording/core';
 import {
   BREATHE_STRETCHING,
   HOLD_AND_RELEASE,
@@ -6,7 +6,7 @@ import {
   HOLD_TIME,
   RIBS_FLARE,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold, palmOnSideWall } from '../../motions/floorWork';
 import { merge, ON_CHAIR } from '../../poses';

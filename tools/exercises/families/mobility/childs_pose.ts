@@ -1,5 +1,5 @@
-import { ON_ALL_FOURS } from '../../advice/core';
-import { HOLD_TIME, KNEELING_HURTS } from '../../advice/mobility';
+import { ON_ALL_FOURS } from '../../wording/core';
+import { HOLD_TIME, KNEELING_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Key, KNEE_HEIGHT, TOES_POINTED } from '../../poses';

@@ -1,5 +1,5 @@
-import { STAND_TALL } from '../../advice/core';
-import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import { STAND_TALL } from '../../wording/core';
+import { BREATHE_STRETCHING, HOLD_AND_RELEASE, HOLD_TIME, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { FLOOR_SEATED, type Key, merge } from '../../poses';

@@ -1,5 +1,5 @@
-import { LIE_KNEES_BENT, SIT_ON_CHAIR } from '../../advice/core';
-import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import { LIE_KNEES_BENT, SIT_ON_CHAIR } from '../../wording/core';
+import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Arm, type Key, merge, ON_CHAIR, SUPINE } from '../../poses';

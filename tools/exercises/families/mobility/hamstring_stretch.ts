@@ -1,5 +1,5 @@
-import { LIE_KNEES_BENT } from '../../advice/core';
-import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import { LIE_KNEES_BENT } from '../../wording/core';
+import { BREATHE_STRETCHING, HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Arm, HALF_KNEELING, type Key, merge, ON_CHAIR, SUPINE, SUPINE_KNEES_BENT } from '../../poses';

@@ -1,5 +1,5 @@
-import { ON_ALL_FOURS } from '../../advice/core';
-import { BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
+import { ON_ALL_FOURS } from '../../wording/core';
+import { BREATHE_MOVING, RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { circleKeys, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
 import { ALL_FOURS, HANDS_ON_HIPS, type Key, merge } from '../../poses';

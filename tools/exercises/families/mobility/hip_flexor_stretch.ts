@@ -5,7 +5,7 @@ import {
   HOLD_TIME,
   KNEELING_HURTS,
   RIBS_FLARE,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { HALF_KNEELING, HANDS_ON_HIPS, type Key, KNEE_HEIGHT, merge } from '../../poses';

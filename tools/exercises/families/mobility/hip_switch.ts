@@ -1,4 +1,4 @@
-import { RANGE_FORCED } from '../../advice/mobility';
+import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { alternating } from '../../motions/floorWork';
 import { type Key } from '../../poses';

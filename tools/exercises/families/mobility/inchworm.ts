@@ -1,5 +1,5 @@
-import { HIPS_SAG, WRISTS_ACHE } from '../../advice/core';
-import { BREATHE_MOVING } from '../../advice/mobility';
+import { HIPS_SAG, WRISTS_ACHE } from '../../wording/core';
+import { BREATHE_MOVING } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { type Arm, type Key } from '../../poses';

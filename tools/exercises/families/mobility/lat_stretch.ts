@@ -1,11 +1,11 @@
-import { ON_ALL_FOURS } from '../../advice/core';
+import { ON_ALL_FOURS } from '../../wording/core';
 import {
   BREATHE_STRETCHING,
   HOLD_AND_RELEASE,
   HOLD_TIME,
   RIBS_FLARE,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold, palmOnWall, stillHold } from '../../motions/floorWork';
 import { ALL_FOURS, merge } from '../../poses';

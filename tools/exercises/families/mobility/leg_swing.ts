@@ -1,4 +1,4 @@
-import { BALANCE_GOES, BREATHE_MOVING, RANGE_FORCED } from '../../advice/mobility';
+import { BALANCE_GOES, BREATHE_MOVING, RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { palmOnSideWall, palmOnWall, reps } from '../../motions/floorWork';
 import { HANDS_ON_HIPS, type Key, merge, type Motion } from '../../poses';

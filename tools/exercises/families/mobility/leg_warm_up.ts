@@ -1,5 +1,5 @@
-import { STAND_TALL } from '../../advice/core';
-import { BALANCE_GOES, RANGE_FORCED } from '../../advice/mobility';
+import { STAND_TALL } from '../../wording/core';
+import { BALANCE_GOES, RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { alternating, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
 import { type Arm, type Key, merge } from '../../poses';

@@ -1,5 +1,5 @@
-import { FINISH_THEN_SWITCH } from '../../advice/core';
-import { RANGE_FORCED } from '../../advice/mobility';
+import { FINISH_THEN_SWITCH } from '../../wording/core';
+import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { HANDS_AT_CHEST, type Key, merge } from '../../poses';

@@ -1,5 +1,5 @@
-import { STAND_TALL } from '../../advice/core';
-import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../advice/mobility';
+import { STAND_TALL } from '../../wording/core';
+import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
 

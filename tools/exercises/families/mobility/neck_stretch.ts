@@ -1,4 +1,4 @@
-import { SIT_ON_CHAIR, STAND_TALL } from '../../advice/core';
+import { SIT_ON_CHAIR, STAND_TALL } from '../../wording/core';
 import {
   BREATHE_STRETCHING,
   HOLD_AND_RELEASE,
@@ -6,7 +6,7 @@ import {
   HOLD_TIME,
   SHOULDERS_CREEP_UP,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Key, merge, ON_CHAIR } from '../../poses';

@@ -4,7 +4,7 @@ import {
   HOLD_AND_SWITCH,
   HOLD_TIME,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { HANDS_ON_HIPS, merge } from '../../poses';

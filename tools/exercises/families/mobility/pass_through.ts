@@ -1,4 +1,4 @@
-import { RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
+import { RANGE_FORCED, RIBS_FLARE } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { type Key, type Motion } from '../../poses';

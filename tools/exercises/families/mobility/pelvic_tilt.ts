@@ -1,5 +1,5 @@
-import { LIE_KNEES_BENT } from '../../advice/core';
-import { RANGE_FORCED } from '../../advice/mobility';
+import { LIE_KNEES_BENT } from '../../wording/core';
+import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps, SHOULDERS_DOWN } from '../../motions/floorWork';
 import { ARMS_CROSSED, merge, SUPINE_KNEES_BENT } from '../../poses';

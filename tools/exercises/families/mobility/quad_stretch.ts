@@ -4,7 +4,7 @@ import {
   HOLD_AND_SWITCH,
   HOLD_TIME,
   RIBS_FLARE,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold, palmOnSideWall } from '../../motions/floorWork';
 import { type Key, merge, PRONE, SIDE_LYING } from '../../poses';

@@ -1,5 +1,5 @@
-import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../advice/core';
-import { KNEELING_HURTS, RANGE_FORCED } from '../../advice/mobility';
+import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../wording/core';
+import { KNEELING_HURTS, RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { ALL_FOURS, type Key, merge } from '../../poses';

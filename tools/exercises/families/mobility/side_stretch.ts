@@ -1,5 +1,5 @@
-import { SIT_ON_CHAIR } from '../../advice/core';
-import { HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../advice/mobility';
+import { SIT_ON_CHAIR } from '../../wording/core';
+import { HOLD_AND_SWITCH, HOLD_TIME, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { HANDS_ON_HIPS, type Key, merge, ON_CHAIR } from '../../poses';

@@ -1,11 +1,11 @@
-import { SIT_ON_CHAIR } from '../../advice/core';
+import { SIT_ON_CHAIR } from '../../wording/core';
 import {
   BREATHE_STRETCHING,
   HOLD_AND_SWITCH,
   HOLD_TIME,
   SHOULDERS_CREEP_UP,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { ARMS_WIDE, easedHold, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
 import { type Key, merge, ON_CHAIR } from '../../poses';

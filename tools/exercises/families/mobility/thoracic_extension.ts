@@ -1,4 +1,4 @@
-import { RANGE_FORCED, RIBS_FLARE } from '../../advice/mobility';
+import { RANGE_FORCED, RIBS_FLARE } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps } from '../../motions/floorWork';
 import { HANDS_BEHIND_HEAD, merge, ON_CHAIR, SUPINE_KNEES_BENT } from '../../poses';

@@ -4,7 +4,7 @@ import {
   HOLD_TIME,
   RIBS_FLARE,
   STRETCH_HURTS,
-} from '../../advice/mobility';
+} from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';

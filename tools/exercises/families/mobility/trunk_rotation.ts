@@ -1,5 +1,5 @@
-import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../advice/core';
-import { RANGE_FORCED } from '../../advice/mobility';
+import { FINISH_THEN_SWITCH, ON_ALL_FOURS } from '../../wording/core';
+import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { alternating, ARMS_WIDE, reps, SHOULDERS_DOWN } from '../../motions/floorWork';
 import { ALL_FOURS, HANDS_BEHIND_HEAD, type Key, merge, SIDE_LYING, SUPINE_KNEES_BENT } from '../../poses';

@@ -1,4 +1,4 @@
-import { HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP, STRETCH_HURTS } from '../../advice/mobility';
+import { HOLD_AND_RELEASE, HOLD_TIME, SHOULDERS_CREEP_UP, STRETCH_HURTS } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
 

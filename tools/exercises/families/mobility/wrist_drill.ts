@@ -1,5 +1,5 @@
-import { ON_ALL_FOURS } from '../../advice/core';
-import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../advice/mobility';
+import { ON_ALL_FOURS } from '../../wording/core';
+import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { circleKeys, reps } from '../../motions/floorWork';
 import { ALL_FOURS } from '../../poses';

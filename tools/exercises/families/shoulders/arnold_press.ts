@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { arnoldPress } from '../../motions/shoulderPress';
-import { LEANING_BACK, OVERHEAD_PINCH, PRESS_BREATHING } from '../../phrases/pressing';
+import { LEANING_BACK, OVERHEAD_PINCH, PRESS_BREATHING } from '../../wording/pressing';
 
 const PRESS_STEPS = [
   'Hold dumbbells in front of your shoulders with your palms facing you.',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { BEHIND_NECK_PRESS, SMITH_BEHIND_NECK_PRESS } from '../../motions/shoulderPress';
-import { LEANING_BACK, PRESS_BREATHING } from '../../phrases/pressing';
+import { LEANING_BACK, PRESS_BREATHING } from '../../wording/pressing';
 
 export const family: FamilySource = {
   name: 'Behind-the-neck press',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { shoulderPress } from '../../motions/shoulderPress';
-import { LEANING_BACK, OVERHEAD_PINCH } from '../../phrases/pressing';
+import { LEANING_BACK, OVERHEAD_PINCH } from '../../wording/pressing';
 
 const START = 'Make loose fists beside your shoulders, with your elbows bent and palms forward.';
 const PRESS = 'Push your hands overhead as if moving something heavy.';

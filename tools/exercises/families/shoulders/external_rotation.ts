@@ -6,8 +6,8 @@ import {
   TWO_ARM_EXTERNAL_ROTATION,
 } from '../../motions/rearShoulder';
 import { WALL_EXTERNAL_ROTATION } from '../../motions/shoulderRaise';
-import { CHECK_BAND, SHRUGGING } from '../../phrases/pressing';
-import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
+import { CHECK_BAND, SHRUGGING } from '../../wording/pressing';
+import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../wording/rotatorCuff';
 
 const RETURN_ONE = 'Return slowly. Finish your reps, then change sides.';
 

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { facePull } from '../../motions/rearShoulder';
-import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
+import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 
 const PULL = 'Pull toward your face, spreading your hands until they are beside your ears.';
 const RETURN = 'Pause, then straighten your arms slowly.';

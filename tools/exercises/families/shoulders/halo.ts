@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { halo } from '../../motions/shoulderRaise';
-import { LEANING_BACK } from '../../phrases/pressing';
+import { LEANING_BACK } from '../../wording/pressing';
 
 const CIRCLE_STEPS = [
   'Circle it past one ear and behind your head, keeping it close.',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { HANDSTAND_HOLD, HANDSTAND_PUSH_UP } from '../../motions/invertedPress';
-import { SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 const KICK_UP =
   'Put your hands on the floor a short way from a wall and kick up until your heels rest on it.';

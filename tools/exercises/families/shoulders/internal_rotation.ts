@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { BAND_INTERNAL_ROTATION } from '../../motions/rearShoulder';
-import { CHECK_BAND } from '../../phrases/pressing';
-import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../phrases/rotatorCuff';
+import { CHECK_BAND } from '../../wording/pressing';
+import { ELBOW_DRIFTS, TRUNK_TURNS, TURN_HURTS } from '../../wording/rotatorCuff';
 
 export const family: FamilySource = {
   name: 'Shoulder internal rotation',

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { landminePress } from '../../motions/shoulderPress';
-import { LEANING_BACK, PRESS_BREATHING, SHRUGGING } from '../../phrases/pressing';
+import { LEANING_BACK, PRESS_BREATHING, SHRUGGING } from '../../wording/pressing';
 
 const PRESS = 'Press up and forward until your arm is straight.';
 const LOWER = 'Lower to your shoulder. Finish your reps, then change sides.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, KETTLEBELLS, oneArm } from '../../motions/armWork';
 import { BENT_ARM_LATERAL_RAISE, lateralRaise, LEANING_LATERAL_RAISE } from '../../motions/shoulderRaise';
-import { BAND_SNAPS_BACK, CHECK_BAND, SHRUGGING, SWINGING } from '../../phrases/pressing';
+import { BAND_SNAPS_BACK, CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
 
 const RAISE = 'With soft elbows, lift your arms out to the sides until they are level with your shoulders.';
 const LOWER = 'Lower them slowly.';

@@ -9,7 +9,7 @@ import {
   OVERHEAD_PINCH,
   PRESS_BREATHING,
   PRESSING_FORWARD,
-} from '../../phrases/pressing';
+} from '../../wording/pressing';
 
 const BRACE = 'Squeeze your glutes and brace your stomach.';
 const PRESS = 'Press up until your arms are straight and beside your ears.';

@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { pikePushUp } from '../../motions/invertedPress';
-import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../phrases/pressing';
+import { PUSH_UP_BREATHING, SORE_WRISTS_ON_PALMS } from '../../wording/pressing';
 
 const LOWER = 'Bend your elbows and lower the top of your head toward the floor, just ahead of your hands.';
 const PUSH = 'Push up and back until your arms are straight beside your ears.';
@@ -64,6 +64,7 @@ export const family: FamilySource = {
     },
     {
       name: 'Incline Pike Push-Up',
+      traits: ['overhead', 'deepHipBend', 'leansLow'],
       aliases: ['hands-elevated pike push-up', 'chair pike push-up'],
       position: 'standing',
       level: 1,

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { CHAIR } from '../../motions/armWork';
 import { DIAGONAL_PULL_APART, OVERHEAD_PULL_APART, pullApart } from '../../motions/rearShoulder';
-import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../phrases/pressing';
+import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 
 const PULL = 'With long arms, pull your hands apart until the band reaches your chest.';
 const RETURN = 'Return slowly, keeping a little tension.';

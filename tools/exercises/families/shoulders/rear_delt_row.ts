@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { rearDeltRow } from '../../motions/rearShoulder';
-import { SHRUGGING } from '../../phrases/pressing';
+import { SHRUGGING } from '../../wording/pressing';
 
 const HINGE = 'Push your hips back and lean until your flat back is nearly level with the floor.';
 const PULL = 'Pull toward your chest with your elbows out wide, in line with your shoulders.';

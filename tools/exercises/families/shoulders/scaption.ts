@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
 import { BAND_UNDER_FEET, DUMBBELLS } from '../../motions/armWork';
 import { scaption } from '../../motions/shoulderRaise';
-import { CHECK_BAND, SHRUGGING, SWINGING } from '../../phrases/pressing';
+import { CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
 
 const RAISE = 'With your thumbs up, lift your arms in a wide V to shoulder height.';
 const LOWER = 'Lower them slowly along the same line.';

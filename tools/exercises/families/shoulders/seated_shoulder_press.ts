@@ -8,7 +8,7 @@ import {
   OVERHEAD_PINCH,
   PRESS_BREATHING,
   PRESSING_FORWARD,
-} from '../../phrases/pressing';
+} from '../../wording/pressing';
 
 const SIT = 'Sit on a bench with the backrest nearly upright, your back on the pad and your feet flat.';
 const PRESS = 'Press up until your arms are straight overhead.';

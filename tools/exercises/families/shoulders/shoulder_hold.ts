@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { T_ARM_HOLD, WALL_LATERAL_PRESS } from '../../motions/shoulderRaise';
-import { SHRUGGING } from '../../phrases/pressing';
+import { SHRUGGING } from '../../wording/pressing';
 
 export const family: FamilySource = {
   name: 'Isometric lateral raise',

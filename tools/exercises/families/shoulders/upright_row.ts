@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { uprightRow } from '../../motions/shoulderRaise';
-import { CHECK_BAND, SWINGING } from '../../phrases/pressing';
+import { CHECK_BAND, SWINGING } from '../../wording/pressing';
 
 const PULL = 'Lead with your elbows and pull up close to your body, to about mid-chest.';
 const LOWER = 'Lower slowly until your arms are straight.';

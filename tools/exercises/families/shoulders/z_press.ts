@@ -1,6 +1,6 @@
 import type { FamilySource } from '../../family';
 import { shoulderPress } from '../../motions/shoulderPress';
-import { OVERHEAD_PINCH, PRESS_BREATHING, PRESSING_FORWARD } from '../../phrases/pressing';
+import { OVERHEAD_PINCH, PRESS_BREATHING, PRESSING_FORWARD } from '../../wording/pressing';
 
 const SIT = 'Sit tall on the floor with your legs straight and a little apart.';
 const PRESS = 'Brace and press overhead without leaning back.';
