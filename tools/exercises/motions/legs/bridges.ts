@@ -26,7 +26,8 @@ const HIP_LOADS = {
 } satisfies Record<string, Rig>;
 
 /** Once the thighs are out of the way, the load settles from the waist onto the hips. */
-function overHips({ arms }: Key): Key {
+function overHips(key: Key): Key {
+  const arms = merge(key).armL;
   return arms?.to ? { arms: { to: [arms.to[0], arms.to[1] - 6, arms.to[2] - 0.5] } } : {};
 }
 
@@ -48,7 +49,7 @@ export function gluteBridge(load: Exclude<keyof typeof HIP_LOADS, 'smith'> = 'no
     keys: [{}, merge(HIPS_UP, overHips(key))],
     seconds: 2.8,
     props,
-    view: load === 'barbell' ? [48, 20] : load === 'dumbbell' ? [98, 22] : FROM_SIDE,
+    view: load === 'barbell' ? [48, 20] : load === 'dumbbell' ? [58, 26] : FROM_SIDE,
   };
 }
 

@@ -70,7 +70,7 @@ const ONE_LEG_RIGS = {
     props: [{ kind: 'chair', at: [-58.5, 24], turn: -90 }],
   },
   dumbbells: {
-    key: merge(DANGLING, { arms: { hand: 'fist', raise: 18, plane: 10, thumb: OVERHAND } }),
+    key: merge(DANGLING, { arms: { hand: 'fist', raise: 13, plane: 10, thumb: OVERHAND } }),
     props: [{ kind: 'dumbbell' }],
   },
   kettlebell: {
