@@ -1,4 +1,5 @@
 import './global.css';
+import './src/shell/coveredPages.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@/shell/App';
 

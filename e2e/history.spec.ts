@@ -108,6 +108,12 @@ test('a long history draws few cards, and scrolls back to its oldest workout', a
   await openApp(page, { sessions });
   await openTab(page, 'History');
   await expect(cards(page).first()).toContainText('Unknown exercise');
+  // Under another page the list has no size, and must not take that for its end.
+  await button(page, 'Progress').click();
+  await expect(page.getByText(/^60 workouts/)).toBeVisible();
+  expect(await page.locator('[aria-label^="Leg day, "]').count()).toBeLessThan(30);
+  await button(page, 'Back').click();
+
   await expect(async () => {
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 6000);

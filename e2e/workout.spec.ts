@@ -166,6 +166,7 @@ test('Finish asks about typed sets, sums up, and saves what was done as a plan',
   await expect(button(page, 'Saved to Plans')).toBeDisabled();
   await expectAccessible(page);
   expect((await storedData(page)).plans()[1]).toMatchObject({
+    name: expect.stringMatching(/^Full \(\w+ \d+\)$/),
     source: 'session',
     items: [{ exerciseId: 'push_up', sets: 2 }],
   });

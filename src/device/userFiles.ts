@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { PickedFile, TextFile } from './userFileTypes';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
@@ -22,12 +23,16 @@ export async function shareFile({ name, text, mimeType }: TextFile): Promise<voi
 
 export async function pickFile(maxBytes: number): Promise<PickedFile> {
   // Any type: file managers often label JSON as application/octet-stream.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  // No copy: Android would make it on the main thread, before a huge file could be refused.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
   if (!assets) return { kind: 'none' };
-  const copy = new File(assets[0].uri);
+  const file = new File(assets[0].uri);
   try {
-    return copy.size > maxBytes ? { kind: 'tooLarge' } : { kind: 'text', text: await copy.text() };
+    return (assets[0].size ?? file.size) > maxBytes
+      ? { kind: 'tooLarge' }
+      : { kind: 'text', text: await file.text() };
   } finally {
-    if (copy.exists) copy.delete();
+    // iOS hands over a copy of its own, which holds the chat. On Android this is the trainee's file itself.
+    if (Platform.OS === 'ios' && file.exists) file.delete();
   }
 }

@@ -1,25 +1,16 @@
-import { useSyncExternalStore } from 'react';
 import type { ChatMessage } from '@/training/records';
-import { database } from './database';
+import { database, useStored } from './database';
 import { readMessages } from './messages';
 
-let snapshot: readonly ChatMessage[] = [];
-let isStale = true;
+let snapshot: { revision: object; messages: readonly ChatMessage[] } | undefined;
 
-// Subscribed before any screen, so that the mark is set by the time that they read.
-database.store.subscribe(() => (isStale = true));
-
-/** The stored thread. It keeps its identity through writes to other data, so ticking a set redraws no chat. */
+/** The stored thread. Writes to other data neither read it again nor redraw it. */
 export function getChat(): readonly ChatMessage[] {
-  if (!isStale) return snapshot;
-  isStale = false;
-  const stored = readMessages();
-  if (stored.length !== snapshot.length || stored.some((message, index) => message !== snapshot[index])) {
-    snapshot = stored;
-  }
-  return snapshot;
+  const revision = database.chat.revision();
+  if (snapshot?.revision !== revision) snapshot = { revision, messages: readMessages() };
+  return snapshot.messages;
 }
 
 export function useChat(): readonly ChatMessage[] {
-  return useSyncExternalStore(database.store.subscribe, getChat);
+  return useStored(getChat);
 }

@@ -117,6 +117,26 @@ it('touches as many keys with ten years of history and chat as with one', () => 
   expect(keysTouched(3650)).toBe(keysTouched(365));
 });
 
+it('leaves the revisions of the chat and the history alone while a set is typed', () => {
+  const database = launch(textsHolding(backup));
+  const revisions = () => [database.chat.revision(), database.history.revision()];
+  const changedBy = act => {
+    const before = revisions();
+    act();
+    return revisions().map((revision, position) => revision !== before[position]);
+  };
+  expect(changedBy(() => database.saveWorkout({ ...database.workout(), name: 'Typed' }))).toEqual([
+    false,
+    false,
+  ]);
+  expect(changedBy(() => database.chat.update([{ ...backup.chat[0], text: 'Changed' }]))).toEqual([
+    true,
+    false,
+  ]);
+  expect(changedBy(() => database.history.remove('old'))).toEqual([false, true]);
+  expect(changedBy(() => database.store.erase())).toEqual([true, true]);
+});
+
 it('refuses a record that it could not read back', () => {
   const database = launch(new Map());
   expect(() => database.savePlans([examplePlan('', [])])).toThrow();

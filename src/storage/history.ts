@@ -63,7 +63,7 @@ export class History implements TrainingLog {
 
   /** Changes identity whenever a workout is added, edited or removed. */
   revision(): object {
-    return this.directory();
+    return this.store.revision('sessions');
   }
 
   /** Reads every workout, in no particular order. */

@@ -35,6 +35,7 @@ export class Store {
   /** A later version of the app wrote this disk. It then reads as empty and refuses every write. */
   readonly isNewer: boolean;
   private readonly cache = new Map<string, unknown>();
+  private readonly revisions = new Map<string, object>();
   private readonly listeners = new Set<() => void>();
   /** Damaged text that there was no room to copy yet. Its key must not be overwritten until there is. */
   private readonly uncopied = new Map<string, string>();
@@ -76,6 +77,13 @@ export class Store {
     return this.load(key, text => schema.safeParse(parseJson(text)).data);
   }
 
+  /** An object that is replaced whenever a key in that folder, such as `chat` or `chat/7`, is written. */
+  revision(folder: string): object {
+    const revision = this.revisions.get(folder) ?? {};
+    this.revisions.set(folder, revision);
+    return revision;
+  }
+
   /** Visits every key on the disk, so it is for export, import and repair alone. */
   keysUnder(prefix: string): string[] {
     const all = new Set([...(this.isNewer ? [] : this.disk.getAllKeys()), ...(this.pending?.keys() ?? [])]);
@@ -115,7 +123,7 @@ export class Store {
     return this.disk.getString(DAMAGED_KEY);
   }
 
-  /** MMKV appends, so removed text stays in its file until this rewrites it. */
+  /** MMKV appends, so removed text lingers in its file. This compacts the file, though fragments may survive. */
   scrub(): void {
     this.disk.trim();
   }
@@ -124,6 +132,7 @@ export class Store {
     this.refuseIfNewer();
     this.disk.clearAll();
     this.cache.clear();
+    this.revisions.clear();
     this.uncopied.clear();
     // Inside a transaction the listeners hear of it at the end.
     if (!this.pending) this.notify();
@@ -216,7 +225,10 @@ export class Store {
   }
 
   private remember(changes: Map<string, unknown>): void {
-    for (const [key, value] of changes) this.cache.set(key, value);
+    for (const [key, value] of changes) {
+      this.cache.set(key, value);
+      this.revisions.delete(key.split('/', 1)[0]);
+    }
   }
 
   private notify(): void {

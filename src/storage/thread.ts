@@ -20,6 +20,13 @@ export class Thread {
     return messages.reverse();
   }
 
+  /** Changes identity whenever the thread changes, and not when other data does. */
+  revision(): object {
+    // Reading the length may repair it, which is a change too.
+    this.length();
+    return this.store.revision(LENGTH_KEY);
+  }
+
   append(messages: readonly ChatMessage[]): void {
     for (const message of messages) chatMessageSchema.parse(message);
     this.store.transact(() => {

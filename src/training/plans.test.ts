@@ -10,7 +10,7 @@ import {
   withRowChanged,
   withRowMoved,
 } from './draft';
-import { cutName, defaultItem, isFavorite, performedItems, withFavoriteToggled } from './plans';
+import { defaultItem, fittedName, isFavorite, performedItems, withFavoriteToggled } from './plans';
 import { planItemSchema } from './records';
 import { fieldsOf } from './setFields';
 import { examplePlan, exampleSession, lift, MOMENT } from './testing/examples';
@@ -43,7 +43,7 @@ it('takes the targets of an imported workout from its sets, within the limits of
 });
 
 it('does not cut an emoji in half', () => {
-  expect(cutName('ab💪', 3)).toBe('ab');
+  expect(fittedName(`${'a'.repeat(52)}💪`, ' (copy)')).toBe(`${'a'.repeat(52)} (copy)`);
 });
 
 it('keeps one Favorites list, made on first use and gone when empty', () => {

@@ -23,9 +23,10 @@ export function defaultItem(movement: Movement, order: number): PlanItem {
     : { ...item, targetReps: DEFAULT_REPS * sides };
 }
 
-export function cutName(name: string, length: number = PLAN_LIMITS.nameLength.max): string {
+/** The name with the suffix, cut to fit a plan's name. */
+export function fittedName(name: string, suffix = ''): string {
   // The cut must not leave half of a surrogate pair behind.
-  return name.slice(0, length).replace(/[\uD800-\uDBFF]$/, '');
+  return name.slice(0, PLAN_LIMITS.nameLength.max - suffix.length).replace(/[\uD800-\uDBFF]$/, '') + suffix;
 }
 
 export function newPlan(
@@ -34,7 +35,7 @@ export function newPlan(
 ): Plan {
   return {
     id: stamp.id,
-    name: cutName(name),
+    name: fittedName(name),
     kind,
     source,
     items: renumbered(items, 'order'),

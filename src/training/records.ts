@@ -20,7 +20,11 @@ const whole = ({ min, max }: Bounds): z.ZodInt => z.int().min(min).max(max);
 
 const id = z.string().regex(/^[\w.:-]{1,100}$/, 'Expected an id of letters, digits and dashes');
 const exerciseId = z.string().min(1).max(200);
-const moment = z.iso.datetime({ offset: true, local: true });
+const moment = z.iso.datetime({
+  offset: true,
+  local: true,
+  error: 'Expected a time like 2026-03-10T18:40:00Z',
+});
 const count = z.int().min(0);
 
 export const planItemSchema = z.object({

@@ -118,8 +118,8 @@ export function restSecondsLeft(rest: NonNullable<Session['rest']>, nowMs: numbe
   return Math.max(0, Math.ceil((Date.parse(rest.endsAt) - nowMs) / 1000));
 }
 
-export function elapsedSeconds(session: Session, nowMs: number): number {
-  return Math.max(0, Math.floor((nowMs - Date.parse(session.startedAt)) / 1000));
+export function elapsedSeconds(startedAt: string, nowMs: number): number {
+  return Math.max(0, Math.floor((nowMs - Date.parse(startedAt)) / 1000));
 }
 
 /** The sets still to do, in order. */

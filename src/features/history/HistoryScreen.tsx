@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, LIST_PROPS, ListCell, PageFrame, TabHeader } from '@/kit';
+import { FlatList, View } from 'react-native';
+import { Button, EmptyState, LIST_PROPS, PageFrame, TabHeader } from '@/kit';
 import { ListHeading } from '@/shared/ListHeading';
 import { useTrainingLog } from '@/state/history';
 import { useSettings } from '@/state/settings';
@@ -22,14 +21,13 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <PageFrame inTabs>
-      <FlashList
+      <FlatList
         {...LIST_PROPS}
         data={rows}
-        CellRendererComponent={ListCell}
-        // A workout that has just been finished goes on top, and must be seen there.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-        getItemType={row => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? <ListHeading title={item} /> : <SessionCard session={item} unit={unit} />
         }

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { Button, confirm, IconButton, PageFrame, StackPage } from '@/kit';
 import { exerciseName } from '@/shared/exerciseText';
-import { dayText, setText, timeText } from '@/shared/logText';
+import { dateText, dayText, setText, timeText } from '@/shared/logText';
 import type { ScreenProps } from '@/shell/routes';
 import { deletePastSession, savePastSession, usePastSession } from '@/state/history';
-import { saveAsNewPlan } from '@/state/plans';
+import { getPlans, saveAsNewPlan } from '@/state/plans';
 import { useSettings } from '@/state/settings';
-import { performedItems } from '@/training/plans';
+import { fittedName, performedItems } from '@/training/plans';
 import type { Session } from '@/training/records';
 import { wasPerformed } from '@/training/sessionFacts';
 import type { WeightUnit } from '@/training/units';
@@ -93,7 +93,10 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
 function SaveAsPlan({ session }: { session: Session }): ReactElement {
   const [isSaved, setSaved] = useState(false);
   const save = (): void => {
-    const name = session.name.trim() || t('workout.unnamed');
+    const plain = session.name.trim() || t('workout.unnamed');
+    // The plan that the workout came from usually has its name.
+    const isTaken = getPlans().some(plan => plan.name === plain);
+    const name = fittedName(plain, isTaken ? ` (${dateText(session.startedAt)})` : '');
     if (!saveAsNewPlan({ name, kind: 'plan', source: 'session', items: performedItems(session) })) return;
     haptic('success');
     setSaved(true);

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, LIST_PROPS, ListCell, ListRow, PageFrame, RowGroup, TabHeader } from '@/kit';
+import { FlatList, View } from 'react-native';
+import { Button, EmptyState, LIST_PROPS, ListRow, PageFrame, RowGroup, TabHeader } from '@/kit';
 import { ListHeading } from '@/shared/ListHeading';
 import { useDraft, useHasUnsavedDraft } from '@/state/draft';
 import { usePlans } from '@/state/plans';
@@ -24,14 +23,12 @@ export function PlansScreen(): ReactElement {
 
   return (
     <PageFrame inTabs>
-      <FlashList
+      <FlatList
         {...LIST_PROPS}
         data={rows}
-        CellRendererComponent={ListCell}
-        // A plan that has just been saved goes on top, and must be seen there.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={5}
+        windowSize={5}
         keyExtractor={row => (typeof row === 'string' ? `heading ${row}` : row.id)}
-        getItemType={row => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <ListHeading title={t(`plans.heading.${item}`)} />

@@ -3,8 +3,7 @@ import { choose, confirm, showToast } from '@/kit';
 import { changeDraft, getDraft, hasUnsavedDraft } from '@/state/draft';
 import { deletePlan, saveAsNewPlan } from '@/state/plans';
 import { draftOf, EMPTY_DRAFT } from '@/training/draft';
-import { PLAN_LIMITS } from '@/training/limits';
-import { cutName } from '@/training/plans';
+import { fittedName } from '@/training/plans';
 import type { Plan } from '@/training/records';
 import { t } from '@/wording';
 
@@ -28,8 +27,7 @@ export async function openBuilder(plan: Plan | undefined, show: () => void): Pro
 }
 
 export function duplicatePlan(plan: Plan): void {
-  const suffix = t('plans.copySuffix');
-  const name = cutName(plan.name, PLAN_LIMITS.nameLength.max - suffix.length) + suffix;
+  const name = fittedName(plan.name, t('plans.copySuffix'));
   if (saveAsNewPlan({ ...plan, name })) showToast(t('plans.duplicated'));
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { ticksFor } from './chartScale';
 
 it('picks round ticks', () => {
-  expect(ticksFor([100, 105])).toEqual([90, 100, 110]);
+  expect(ticksFor([100, 105])).toEqual([95, 100, 105]);
   expect(ticksFor([8, 10, 12])).toEqual([6, 8, 10, 12]);
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '@/kit';
 import { clockText } from '@/shared/logText';
@@ -13,26 +13,29 @@ import { nextText, progressText } from './workoutText';
 /** The workout under way, above the tabs. */
 export function ResumeBar(): ReactElement | undefined {
   const session = useWorkout();
-  return session && <Bar session={session} />;
+  if (!session) return undefined;
+  const facts = `${progressText(session)} · ${nextText(session)}`;
+  return <Bar name={session.name} startedAt={session.startedAt} rest={session.rest} facts={facts} />;
 }
 
-function Bar({ session }: { session: Session }): ReactElement {
+type BarProps = Pick<Session, 'name' | 'startedAt' | 'rest'> & { facts: string };
+
+const Bar = memo(function Bar({ name, startedAt, rest, facts }: BarProps): ReactElement {
   const navigation = useNavigation();
-  const now = useNow(session.rest?.endsAt ?? session.startedAt);
-  const restLeft = session.rest ? restSecondsLeft(session.rest, now) : 0;
-  const facts = `${progressText(session)} · ${nextText(session)}`;
+  const now = useNow(rest?.endsAt ?? startedAt);
+  const restLeft = rest ? restSecondsLeft(rest, now) : 0;
   return (
     <View className="w-full max-w-180 self-center px-3 py-2">
       <Tap
         flat
-        label={t('workout.resumeName', { name: session.name })}
+        label={t('workout.resumeName', { name })}
         accessibilityHint={facts}
         onPress={() => navigation.navigate('Workout')}
         className="flex-row items-center gap-3 rounded-card bg-slab py-2.5 pr-3 pl-4"
       >
         <View className="flex-1">
           <Text variant="label" tone="onSlab" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {session.name}
+            {name}
           </Text>
           <Text variant="caption" tone="onSlabSoft" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {facts}
@@ -41,10 +44,10 @@ function Bar({ session }: { session: Session }): ReactElement {
         <Text variant="label" tone="onSlabEmber" className="tabular-nums" maxFontSizeMultiplier={1.5}>
           {restLeft > 0
             ? `${t('workout.rest.title')} ${clockText(restLeft)}`
-            : clockText(elapsedSeconds(session, now))}
+            : clockText(elapsedSeconds(startedAt, now))}
         </Text>
         <Icon name="up" tone="onSlab" />
       </Tap>
     </View>
   );
-}
+});

@@ -45,10 +45,10 @@ export function TrendChart({ trend, unit }: { trend: Trend; unit: WeightUnit }):
   const values = points.map(({ value }) => (field === 'weightKg' ? shownWeight(value, unit) : value));
   const ticks = ticksFor(values);
   const [floor, ceiling] = [ticks[0], ticks[ticks.length - 1]];
-  const data = values.map((y, x) => ({ x, y, y0: floor }));
   const isSingle = points.length === 1;
+  const data = values.map((y, position) => ({ x: isSingle ? 0.5 : position, y, y0: floor }));
   const domain = {
-    x: (isSingle ? [-1, 1] : [0, points.length - 1]) as [number, number],
+    x: [0, Math.max(1, points.length - 1)] as [number, number],
     y: [floor, ceiling] as [number, number],
   };
   const padding = { top: 10, right: 8, bottom: 8, left: 12 + DIGIT_WIDTH * String(ceiling).length };

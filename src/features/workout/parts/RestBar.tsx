@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { IconButton, Tap, Text } from '@/kit';
@@ -15,7 +15,7 @@ const STEP_SECONDS = 15;
 type RestBarProps = { rest: NonNullable<Session['rest']>; next: string };
 
 /** Narrower than a Button, so that the bar stays one line high with large text. */
-function Step({ seconds }: { seconds: number }): ReactElement {
+const Step = memo(function Step({ seconds }: { seconds: number }): ReactElement {
   const [direction, count] = [seconds < 0 ? 'shorter' : 'longer', Math.abs(seconds)] as const;
   const shift = (): void => {
     haptic('select');
@@ -32,9 +32,9 @@ function Step({ seconds }: { seconds: number }): ReactElement {
       </Text>
     </Tap>
   );
-}
+});
 
-export function RestBar({ rest, next }: RestBarProps): ReactElement {
+export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): ReactElement {
   // The clock's last reading may be from just before this rest began.
   const now = Math.max(useNow(rest.endsAt), Date.parse(rest.startedAt));
   const left = restSecondsLeft(rest, now);
@@ -83,4 +83,4 @@ export function RestBar({ rest, next }: RestBarProps): ReactElement {
       )}
     </View>
   );
-}
+});

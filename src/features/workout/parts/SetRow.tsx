@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { haptic } from '@/device/haptics';
 import { FieldError, Icon, Tap, Text } from '@/kit';
 import { SetCells, SetErrors, useSetFields } from '@/shared/SetCells';
@@ -31,7 +32,14 @@ const LOOKS = {
   later: { row: 'border-transparent', tick: 'border-edge', mark: 'edge', number: 'faint' },
 } as const;
 
-export function SetRow({ set, place, exercise, fields, hint, unit, isCurrent }: SetRowProps): ReactElement {
+/** The place, fields and hint are worked out afresh for each render, so they are compared by content. */
+function isSameRow(before: SetRowProps, after: SetRowProps): boolean {
+  return (Object.keys(after) as (keyof SetRowProps)[]).every(prop => shallow(before[prop], after[prop]));
+}
+
+export const SetRow = memo(Row, isSameRow);
+
+function Row({ set, place, exercise, fields, hint, unit, isCurrent }: SetRowProps): ReactElement {
   const inputs = useSetFields(set, unit, values => changeWorkout(session => editSet(session, place, values)));
   const [wasRefused, setRefused] = useState(false);
   const number = place.setIndex + 1;

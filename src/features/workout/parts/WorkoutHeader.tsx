@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '@/kit';
 import { clockText } from '@/shared/logText';
-import type { Session } from '@/training/records';
-import { elapsedSeconds, setCounts } from '@/training/workout';
+
+import { elapsedSeconds } from '@/training/workout';
 import { t } from '@/wording';
 import { useNow } from '../useNow';
-import { progressText } from '../workoutText';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
 
-/** Two lines at most, since the keyboard and the rest bar leave a small phone little room for the sets. */
-export function WorkoutHeader({
-  session,
-  onFinish,
-}: {
-  session: Session;
+type WorkoutHeaderProps = {
+  name: string;
+  startedAt: string;
+  done: number;
+  total: number;
   onFinish: () => void;
-}): ReactElement {
+};
+
+/** Two lines at most, since the keyboard and the rest bar leave a small phone little room for the sets. */
+export const WorkoutHeader = memo(function WorkoutHeader(props: WorkoutHeaderProps): ReactElement {
+  const { name, startedAt, done, total, onFinish } = props;
   const navigation = useNavigation();
-  const now = useNow(session.startedAt);
-  const { done, total } = setCounts(session);
+  const now = useNow(startedAt);
+
   return (
     <View className="gap-1.5 px-5 pt-1.5 pb-2">
       <View className="flex-row items-center gap-1">
@@ -33,10 +35,10 @@ export function WorkoutHeader({
         />
         <View className="flex-1">
           <Text variant="heading" role="heading" aria-level={1} {...ONE_LINE}>
-            {session.name}
+            {name}
           </Text>
           <Text variant="caption" className="tabular-nums" {...ONE_LINE}>
-            {`${clockText(elapsedSeconds(session, now))} · ${progressText(session)}`}
+            {`${clockText(elapsedSeconds(startedAt, now))} · ${t('workout.progress', { done, total })}`}
           </Text>
         </View>
         <Button
@@ -49,4 +51,4 @@ export function WorkoutHeader({
       <ProgressBar label={t('workout.progressLabel')} fraction={done / Math.max(1, total)} />
     </View>
   );
-}
+});
