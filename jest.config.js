@@ -1,5 +1,7 @@
 // The project has no Babel configuration file, so the preset is named here.
-const compile = options => ({ '\\.[jt]sx?$': ['babel-jest', { ...options, presets: ['babel-preset-expo'] }] });
+const compile = options => ({
+  '\\.[jt]sx?$': ['babel-jest', { ...options, presets: ['babel-preset-expo'] }],
+});
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' };
 
 /** Component tests run once for each phone, with that platform's files and mocks. */
@@ -10,7 +12,7 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     transform: compile(transform['\\.[jt]sx?$'][1]),
-resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/src/shell/testing/nativeModules.js'],
     moduleNameMapper: {
       ...aliases,
@@ -32,7 +34,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tools,plugins}/**/*.test.ts'],
       transform: compile(),
-moduleNameMapper: aliases,
+      moduleNameMapper: aliases,
     },
     phone('ios'),
     phone('android'),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Exercise } from '@/catalog/exercise';
 import { useSettings } from '@/state/settings';
 import { browse, type Filters } from './browse';
@@ -13,9 +13,8 @@ export type Browser = ReturnType<typeof browse> & {
 export function useBrowser(within?: readonly Exercise[]): Browser {
   const { equipment } = useSettings();
   const [filters, setFilters] = useState<Filters>({ query: '', onlyMine: !within });
-  // The field shows each keystroke at once, and the grid follows.
-  const applied = useDeferredValue(filters);
-  const result = useMemo(() => browse(applied, equipment, within), [applied, equipment, within]);
+  // Not deferred: FlashList drops its layouts while it renders, and throws if that render is then held back.
+  const result = useMemo(() => browse(filters, equipment, within), [filters, equipment, within]);
   const change = (changed: Partial<Filters>): void => setFilters(current => ({ ...current, ...changed }));
   return { ...result, filters, change, hasEquipmentFilter: !within };
 }
