@@ -2,7 +2,7 @@ import { formAnswer, howTo } from './answers/formAnswer';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
 import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
-import { NO_NOTE, OFF_TOPIC } from './answers/smallTalk';
+import { NO_NOTE, OFF_TOPIC, WELCOME } from './answers/smallTalk';
 import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
 import { limitsFor, type Subject } from './editing/subject';
@@ -19,6 +19,7 @@ import { type Intent, readIntent } from './reading/intent';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
 import { UNSURE_OF_SYMPTOM } from './safety/wording';
+import { soundsClinical } from './safety/worries';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
 
@@ -84,16 +85,24 @@ async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => s
     const plainer = { ...turn, message: request, sentence: parseSentence(request) };
     return respond(readIntent(plainer), plainer, newId);
   }
-  const answer = await questionAnswer(turn);
+  const answer = await questionAnswer(turn, kind === 'question');
   if (answer) return [answer];
+  if (/\b(thanks|thank you|cheers)\b/.test(turn.sentence.text) && kind === 'unclear') return [{ text: WELCOME }];
   const about = await kindOf(model, message);
   if (about === 'medical') return [{ text: UNSURE_OF_SYMPTOM }];
   if (about === 'workout' && kind === 'unclear' && !memory.alarm) return plan(turn, newId, await focusHintedAt(model, message));
   return [{ text: about === 'workout' || isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC }];
 }
 
+/** A second opinion, only where code has a doubt: the model alone would refuse too many harmless requests. */
+async function mayBeMedical(intent: Intent, { sentence, model, message }: Turn): Promise<boolean> {
+  const isDoubtful = (intent.kind === 'plan' && intent.isGuess) || (['plan', 'form', 'remember'].includes(intent.kind) && soundsClinical(sentence));
+  return isDoubtful && (await kindOf(model, message)) === 'medical';
+}
+
 /** The messages that answer a turn. */
 export async function respond(intent: Intent, turn: Turn, newId: () => string): Promise<Answer[]> {
+  if (await mayBeMedical(intent, turn)) return [{ text: UNSURE_OF_SYMPTOM }];
   switch (intent.kind) {
     case 'say': return [{ text: intent.text }];
     case 'plan': return plan(turn, newId);

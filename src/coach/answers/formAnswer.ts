@@ -114,23 +114,24 @@ function tipAnswer(exercise: Exercise, { text }: Sentence): Answer | undefined {
 }
 
 const ASKS_HOW = /\b(how (do|does|to|should|would|can) (i |you |one |we )?(properly |correctly |actually )?(do|perform|EXERCISE)|teach|explain|walk me|talk me|run me|basics|never done|show me|demo\w*|steps|whats an?|what are|tell me about|proper|correct|form|technique|cues?|tips?|pointers|advice|guide)\b/;
+const WANTS_THE_STEPS = /\b(step by step|the steps|from (the )?(start|scratch)|(supposed|meant) to (look|be done)|(should|does) \w+( \w+)* look like|never (done|tried)|(what|whats) (on earth|the \w+) (is|are))\b/;
 const DESCRIBES_TROUBLE = /\b(keeps?|always|wrong|cant|feel\w*|problem|trouble|issue|fix|stop|why|when i|whenever|during|struggl\w+|los(e|ing)|only|tends?)\b|\bmy (?!form|technique|first)/;
 const ASKS_A_DETAIL = /^(how|where|what|whats|which|should|do|does|is|are|can)\b|\?$/;
 
-/** Answers from the catalog's own sentences, with the demo. */
-export async function formAnswer([exercise, other]: readonly Exercise[], turn: Turn): Promise<Answer> {
+async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): Promise<Answer> {
   const { sentence } = turn;
   const { text } = sentence;
   if (CANNOT_SEE.test(text)) return linking(`I can’t see you, so I can’t check your form. Film a set from the side and compare it with this ${exercise.name} demo:\n${cuesOf(exercise)}`, exercise);
   if (other && /\b(vs|or|differen\w+|compare\w*|better|same as)\b/.test(text)) return comparison(exercise, other);
 
   const hurts = PAIN.test(text);
+  if (!hurts && WANTS_THE_STEPS.test(text)) return howTo(exercise);
   const fact = FACTS.find(({ asks }, index) => asks.test(text) && (index === 0 || !hurts))?.answer(exercise, turn);
   if (fact) return hurts ? { ...fact, text: paragraph(fact.text, 'Stop any move that gives you sharp pain.') } : fact;
 
   const symptom = symptomIn(sentence);
   const isDetail = ASKS_A_DETAIL.test(text) && !hurts && !/\b(why|wrong|fix|stop|keeps?|prevent)\b/.test(text);
-  const tip = isDetail || !DESCRIBES_TROUBLE.test(symptom) && /\b(grip|stance|depth|path|setup|set up|tempo|placement|position)\b/.test(text) && symptom.split(' ').length <= 4 ? tipAnswer(exercise, sentence) : undefined;
+  const tip = isDetail || !DESCRIBES_TROUBLE.test(symptom) && /\b(grip|stance|depth|path|setup|set up|tempo|placement|position)\b/.test(text) ? tipAnswer(exercise, sentence) : undefined;
   if (tip) return tip;
   const isOpen = !hurts && !DESCRIBES_TROUBLE.test(symptom) && marksOf(sentence, 'body').length === 0;
   if (isOpen && (ASKS_HOW.test(text) || /^how (do|to)\b/.test(text) || symptom.replace(/[^a-z]/g, '').length < 8)) return howTo(exercise);
@@ -139,4 +140,18 @@ export async function formAnswer([exercise, other]: readonly Exercise[], turn: T
   if (faults.length === 0) return howTo(exercise);
   const body = faults.length === 1 ? `${exercise.name}: ${faultText(faults[0])}` : `On ${exercise.name}, check these:\n${bullets(faults.map(faultText))}`;
   return linking(paragraphs(paragraph(body, faults.length === 1 && !faults[0].fix.includes(exercise.note) && `Main cue: ${exercise.note}`), /\bfeel/.test(text) && `Where to feel it: ${familyOf(exercise).feel}`, hurts && PAIN_ADVICE), exercise);
+}
+
+const BODY_PARTS = /\b(knee|elbow|wrist|hip|heel|shoulder|neck|head|chest|hand|toe|shin|thumb|arm)(?=s?\b)/g;
+
+/** Answers from the catalog's own sentences, with the demo. A part of the body that was asked about is never passed over. */
+export async function formAnswer(exercises: readonly Exercise[], turn: Turn): Promise<Answer> {
+  const answer = await answerAbout(exercises, turn);
+  const [exercise] = exercises;
+  const { cues, tips } = familyOf(exercise);
+  const mentions = (text: string, part: string): boolean => new RegExp(`\\b${part}`, 'i').test(text);
+  const passedOver = unique(symptomIn(turn.sentence).match(BODY_PARTS) ?? []).filter(part => !mentions(answer.text, part));
+  const known = [...cues, ...applyingTo(exercise, tips).map(tip => tip.text), ...stepsOf(exercise), ...faultsOf(exercise).map(fault => fault.fix)];
+  const added = unique(passedOver.flatMap(part => known.filter(text => mentions(text, part)).slice(0, 2)));
+  return added.length > 0 && answer.exerciseIds?.length === 1 ? { ...answer, text: paragraphs(answer.text, bullets(added)) } : answer;
 }

@@ -1,10 +1,11 @@
 import { EXERCISES, FAMILIES, findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
+import { singular } from '@/catalog/nameTokens';
 import { passesEquipment } from '@/training/equipment';
 import type { ChatMessage } from '@/training/records';
 import { rowsOf } from '../editing/draft';
 import { rowsNamed } from '../editing/targets';
-import { closeMatches } from '../language/mentions';
+import { closeMatches, tokensOf } from '../language/mentions';
 import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { bestFirst, lazy, unique } from '../lists';
 import { recentCards } from '../memory';
@@ -13,6 +14,9 @@ import { searchOver } from './retrieval';
 
 /** Words that may stand before an exercise's name without being part of it. */
 const PLAIN_DESCRIPTIONS = /^(proper|properly|good|perfect|correct|correctly|regular|normal|basic|standard|strict|single|one|first|better|full|real|decent|simple|classic|conventional|traditional|plain|clean|safe|safely|solid|deep|deeper|weighted|paused?|slow|tempo|more|my|your|the|these|those|that|this|doing|do|right|best|ideal|ordinary|typical|usual)$/;
+
+/** "Push-ups on your knees" names the knee push-up. */
+const VARIANT_WORDS = new Set(['knee', 'wall', 'chair', 'floor', 'towel', 'incline', 'one']);
 
 /** The exercise that the latest reply linked, which "it" then means. */
 export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefined {
@@ -40,7 +44,9 @@ function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings 
   const withGear = close.find(exercise => gear.some(kind => kind === exercise.implement));
   const isLoose = !mark.mention.name.includes(' ');
   const atHand = isLoose && !/\b(bar|heavy)\b/.test(sentence.text) ? close.find(exercise => passesEquipment(exercise, settings.equipment) && exercise.staple === 3) : undefined;
-  return withGear ?? onCard ?? atHand ?? close[0];
+  const described = sentence.words.slice(mark.end).join(' ').match(/\b(?:on|against|from|with|off|using) (?:an? |the |my |your )?(\w+)/g)?.map(phrase => singular(phrase.split(' ').at(-1) ?? '')) ?? [];
+  const asDescribed = close.find(exercise => tokensOf(exercise).some(token => VARIANT_WORDS.has(token) && described.includes(token)));
+  return asDescribed ?? withGear ?? onCard ?? atHand ?? close[0];
 }
 
 /** The exercises that a question names or points at on the latest card. */

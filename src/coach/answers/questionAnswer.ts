@@ -6,6 +6,7 @@ import { draftChoices } from '../planning/blueprint';
 import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import { UNSURE_OF_SYMPTOM } from '../safety/wording';
+import { soundsUnwell } from '../safety/worries';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets } from '../words';
 import { formAnswer } from './formAnswer';
@@ -14,13 +15,11 @@ import { findNotes } from './noteAnswer';
 
 const CLEAR_LEAD = 1.3;
 const ABOUT_TRAINING = /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|progress|work out|working out)\b/;
-/** The net under the red flags: a symptom that no rule knows still gets sent to a doctor. */
-const FEELS_UNWELL = /\b(i|im|ive|my|me)\b.*\b(pain\w*|hurts?|hurting|aches?|sick|unwell|ill|nause\w+|vomit\w*|threw up|throw\w* up|blood|bleed\w*|bruis\w+|lump|shak\w+|trembl\w+|headaches?|heart|breath\w*|vision|weird|strange|funny|injur\w+|worried|scared)\b/;
 const NAMES_A_MOVE = /\b(?:how (?:do (?:i|you)|to) (?:do|perform)|teach me|show me how to do|form (?:tips )?(?:for|on)|technique for) (?:an? |the )?((?:[a-z]+ ?){1,4})/;
 
 function bestExercises(turn: Turn): Answer | undefined {
   const { sentence, memory, situation } = turn;
-  const asks = /\b(best|good|top|which|what|effective)\b.*\b(exercises?|moves?|lifts?|stretch|stretches)\b|\bhow (do i|can i|to) (\w+ )?(train|work|target|grow|build|strengthen|stretch|loosen|get|improve|fix|hit)\b/.test(sentence.text);
+  const asks = /\b(best|good|top|which|what|effective) (\w+ ){0,3}(exercises?|moves?|lifts|stretch|stretches)\b|\bhow (do i|can i|to) (\w+ )?(train|work|target|grow|build|strengthen|stretch|loosen|get|improve|fix|hit)\b/.test(sentence.text);
   const { focus, style, limits, preferredGear } = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
   if (!asks || focus.length === 0 || /\b(fat|6 pack|visible)\b/.test(sentence.text)) return undefined;
   const exercises = draftChoices({ ...chooserFor({ ...OPEN_BRIEF, focus, style, limits, preferredGear, count: 3 }, situation), seen: new Set() }, [], undefined).map(({ best }) => best);
@@ -30,11 +29,11 @@ function bestExercises(turn: Turn): Answer | undefined {
 }
 
 export function isAboutTraining({ sentence }: Turn): boolean {
-  return ABOUT_TRAINING.test(sentence.text) || FEELS_UNWELL.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
+  return ABOUT_TRAINING.test(sentence.text) || sentence.marks.some(mark => !['otherNumber', 'position', 'purpose', 'bare', 'effort', 'minutes', 'age', 'count', 'activity', 'anyGear'].includes(mark.kind));
 }
 
 /** A question that names no exercise of the library. Undefined when the coach has nothing on it. */
-export async function questionAnswer(turn: Turn): Promise<Answer | undefined> {
+export async function questionAnswer(turn: Turn, isAsked: boolean): Promise<Answer | undefined> {
   const { sentence, message, model } = turn;
   const hits = findNotes(sentence);
   const machine = marksOf(sentence, 'gym').find(mark => mark.machine);
@@ -51,8 +50,8 @@ export async function questionAnswer(turn: Turn): Promise<Answer | undefined> {
   if (best) return best;
   const symptom = marksOf(sentence, 'body').length > 0 && (hits.at(0)?.shared ?? 0) < 3 ? subjectOfSymptom(sentence) : undefined;
   if (symptom) return formAnswer([symptom], turn);
-  if (FEELS_UNWELL.test(sentence.text) && (hits.at(0)?.shared ?? 0) < 3) return { text: UNSURE_OF_SYMPTOM };
-  if (hits.length === 0 || (!isAboutTraining(turn) && hits[0].shared < 3)) return undefined;
+  if (soundsUnwell(sentence) && (hits.at(0)?.shared ?? 0) < 3) return { text: UNSURE_OF_SYMPTOM };
+  if (hits.length === 0 || (!(isAsked && isAboutTraining(turn)) && hits[0].shared < 3)) return undefined;
 
   const close = hits.filter(hit => hit.score * CLEAR_LEAD > hits[0].score).slice(0, 3).map(hit => hit.entry);
   const about = close.length > 1 ? await askOne(model, message, 'What is the question about?', close.map(note => note.about)) : undefined;

@@ -37,7 +37,8 @@ function termOf(word: string): string {
 function termsOf(text: string): string[] {
   return text.split('|').flatMap(phrase => {
     const terms = wordsOf(phrase).filter(word => !STOP_WORDS.has(singular(word)) && !STOP_WORDS.has(word)).map(termOf);
-    return [...terms, ...terms.slice(1).map((term, index) => [terms[index], term].sort().join('_'))];
+    // Soreness is a kind of pain, and also a topic of its own.
+    return [...terms, ...(/\bsore/i.test(phrase) ? ['soreness'] : []), ...terms.slice(1).map((term, index) => [terms[index], term].sort().join('_'))];
   });
 }
 

@@ -7,7 +7,10 @@ const LIST_TAIL = /^( (too|as well|please|out|around|over|round|instead|only|at 
 /** Whether a piece carries on the list or the numbers of the clause before it, as "and dips" does. */
 function continues(piece: Sentence, previous: Sentence): boolean {
   const [outline, earlier] = [outlineOf(piece), outlineOf(previous)];
-  if (/^((with|at|for|and) )?SCHEME( (each|each side|between sets))?$/.test(outline)) return /SCHEME|\badd\b/.test(earlier);
+  if (/^((with|at|for|and) )?SCHEME( (each|each side|between sets))?$/.test(outline)) return /SCHEME|\badd\b|^((the|for|on) )*(EXERCISE|POSITION)( (in|on) (my )?PLAN)?$/.test(earlier);
+  if (/^((can|could) (you|we|i) )?(put|make (it|them|that)|do|try|just|only|say|maybe|lets do|drop (it|them|that) to|(bump|change|cut|take) (it|them|that)( up| down)? to) (\d+|SCHEME)( instead| please)?$/.test(outline)) return /EXERCISE|POSITION|SCHEME/.test(earlier);
+  if (/^(give me |got |pick |try )?(something|anything) (else|different|easier|harder)|^(any|an) alternatives?/.test(outline)) return /EXERCISE|POSITION/.test(earlier);
+  if (/^((can|could) you |please )?(drop|remove|ditch|lose|scrap|bin|skip|swap|replace|change|switch|take|get rid of|move|put) (it|them|that|those)\b/.test(outline)) return /EXERCISE|POSITION/.test(earlier);
   if (/^(do|use|put in|give me|put) .*\binstead$|^(replace|swap) (it|them|that|those)\b/.test(outline)) return /EXERCISE|POSITION/.test(earlier);
   const item = LIST_ITEM.exec(outline)?.[0];
   if (!item || !/(EXERCISE|BODY|POSITION|GEAR|SECTION)( (one|ones|work|stuff|exercises?))?$/.test(earlier)) return false;

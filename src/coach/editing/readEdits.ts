@@ -9,10 +9,10 @@ import type { Edit, Place, Target, Wish } from './edits';
 import { readNumberChanges, readTimeEdit } from './readNumbers';
 import { joinTargets, targetOf } from './targets';
 
-const REMOVE = /\b(remove|drop|delete|ditch|scrap|skip|cut|lose|kill|axe|nix|bin|scratch|omit|exclude|erase|eliminate|forget|toss(?! in)|get rid|without|minus|can go|dont need|no need|(take|leave|chuck|throw|pull|strip) (\S+ ){0,5}(out|off|away))\b/;
-const SWAP = /\b(swap|replace|switch|sub|substitute|substitution|change|trade|exchange|instead|in place of|rather|prefer|alternative|something (else|different|other)|different|turn|convert|not a fan|not keen|not feeling|boring|bored)\b/;
+const REMOVE = /\b(remove|drop|delete|ditch|scrap|skip|cut|lose|kill|axe|nix|bin|scratch|omit|exclude|erase|eliminate|forget|toss(?! in)|get rid|without|minus|can go|(EXERCISE|POSITION) out$|dont need|no need|(take|leave|chuck|throw|pull|strip) (\S+ ){0,5}(out|off|away))\b/;
+const SWAP = /\b(swap|replace|switch|sub|substitute|substitution|change|trade|exchange|instead|in place of|rather|prefer|alternative|something (else|different|other)|different|turn|convert|not a fan|not keen|not feeling|boring|bored|rubbish|not so much|meh)\b/;
 const ADD = /\b(add|adding|include|including|insert|append|more|extra|also|another|finisher|need|needs|want|like|plus|with|missing|wheres|where are|(throw|chuck|toss|put|stick|squeeze|work|slot|fit|get|sneak|pop|mix) (\S+ ){0,4}(in|on)|tack|finish|end|start|begin|give me)\b/;
-const HARDER = /\b(harder|tougher|heavier|more (intense|challenging|difficult|advanced|demanding|of a challenge)|too (easy|light|basic|soft|gentle|simple)|(not|isnt) (hard|tough|challenging|intense) enough|(step|ramp|crank|kick|amp|turn|dial|level|spice|beef) (\w+ ){0,2}up|up the (intensity|difficulty|ante)|increase the (intensity|difficulty)|challenge me|push me|barely (broke|felt)|piece of cake|breeze|thats nothing|in my sleep|walk in the park|childs play|barely a warm up|just a warm up|is that (it|all)|bring it on|more (spice|pain|oomph)|want to suffer|brutal(?<!too brutal)|progress it)\b/;
+const HARDER = /\b(harder|tougher|heavier|more (intense|challenging|difficult|advanced|demanding|of a challenge)|too (easy|light|basic|soft|gentle|simple)|(not|isnt) (hard|tough|challenging|intense) enough|(step|ramp|crank|kick|amp|turn|dial|level|spice|beef) (\w+ ){0,2}up|up the (intensity|difficulty|ante)|increase the (intensity|difficulty)|challenge me|push me|barely (broke|felt)|piece of cake|breeze|thats nothing|(nan|gran|granny|grandma|grandmother|toddler|kid|child|baby|dog) (could|can) (do|manage|finish)|in my sleep|walk in the park|childs play|barely a warm up|just a warm up|is that (it|all)|bring it on|more (spice|pain|oomph)|want to suffer|brutal(?<!too brutal)|progress it)\b/;
 const EASIER = /\b(easier|lighter|gentler|simpler|softer|less (intense|hard|difficult|challenging|brutal|demanding)|too (hard|much|difficult|tough|intense|heavy|advanced|brutal)|(tone|dial|scale|take) (\w+ ){0,2}(down|back)|beginner (friendly|version)|ease (up|off)|go easy|(lower|reduce) the (intensity|difficulty)|kill me|id die|ill die|(bit|too) ambitious|a (bit|lot) much|overkill|over my head|not (that|so) fit|(cant|wont|never|no way i can) (finish|handle|keep up|manage (that|this|it|all)|do all))\b(?! (on|for) (my |the )?(left |right |lower )?(knee|back|shoulder|wrist|elbow|neck|hip|ankle|joint))/;
 const DELOAD = /\b(deload\w*|de load|recovery week|back off week|light week|easy week|taper)\b/;
 
@@ -28,15 +28,16 @@ function wishOf(mark: Mark | undefined): Wish {
 }
 
 function placeIn(clause: Clause, moved: Mark): Place | undefined {
+  const outline = clause.outline.replace(/\b(not|instead of|rather than) .*/, '');
   const anchor = clause.pointers.find(({ mark }) => mark !== moved && /\b(before|after|ahead of|following)\b/.test(mark.before));
   if (anchor) return { at: /\b(before|ahead)\b/.test(anchor.mark.before) ? 'before' : 'after', target: anchor.target };
   const position = marksOf(clause, 'position').find(mark => mark !== moved)?.rows[0] ?? ['first', 'second', 'third', 'fourth', 'fifth'].findIndex((word, index) => index > 0 && clause.outline.split(' ').includes(word));
-  if (/\b(first|start|begin|beginning|top|front|open|lead|kick off)\b/.test(clause.outline) || position === 0) return { at: 'start' };
-  if (/\b(last|end|finish|finisher|bottom|close)\b/.test(clause.outline) || marksOf(clause, 'position').some(mark => mark !== moved && mark.rows[0] === -1)) return { at: 'end' };
+  if (/\b(first|start|begin|beginning|top|front|open|lead|kick off)\b/.test(outline) || position === 0) return { at: 'start' };
+  if (/\b(last|end|finish|finisher|bottom|close)\b/.test(outline) || marksOf(clause, 'position').some(mark => mark !== moved && mark.rows[0] === -1)) return { at: 'end' };
   return position > 0 ? { at: 'row', row: position } : undefined;
 }
 
-function readSwap(clause: Clause): Edit[] | undefined {
+function readSwap(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
   const { pointers, outline } = clause;
   const gear = marksOf(clause, 'gear', 'wanted').filter(mark => !pointers.some(pointer => pointer.mark === mark));
   const isUnwelcome = pointers.some(({ mark }) => mark.kind !== 'body' && mark.kind !== 'section' && (mark.role === 'refused' || mark.role === 'hurting')) && !REMOVE.test(outline);
@@ -46,6 +47,11 @@ function readSwap(clause: Clause): Edit[] | undefined {
   const pivot = pointers.findIndex(({ mark }, index) => index > 0 && /\b(for|with|to|into|of|than|over|do|use|give me|put in)\b/.test(mark.before));
   if (pivot < 0 && pointers.length === 2 && pointers.every(isInPlan) && /\b(swap|switch|flip)\b/.test(outline) && !/\b(for|with|out|something|different|other)\b/.test(outline)) {
     return [{ kind: 'exchange', first: pointers[0].target, second: pointers[1].target }];
+  }
+  // "Front squats instead" names only what comes in; what goes is the move like it.
+  const [only] = pointers;
+  if (pointers.length === 1 && /(?<!of )EXERCISE instead(?! of)|\b(to|use|prefer) EXERCISE/.test(outline) && !only.target.rows.some(row => only.target.mention?.matches.includes(rows[row].exercise))) {
+    return isInPlan(only) ? [{ kind: 'swap', target: { rows: only.target.rows.slice(0, 1), label: only.target.label }, wish: wishOf(only.mark), scheme: schemeIn(clause) }] : undefined;
   }
   let [outgoing, incoming] = pivot < 0 ? [pointers, []] : [pointers.slice(0, pivot), pointers.slice(pivot)];
   // "Sub A for B" and "swap B for A" both take out whichever is in the plan.
@@ -74,7 +80,7 @@ function readMove(clause: Clause): Edit[] | undefined {
   if (/\b(reverse|flip|invert) (the )?(order|it)\b|\bbackwards\b/.test(clause.text)) return [{ kind: 'reverse' }];
   const moved = clause.pointers.find(({ mark }) => mark.role === 'wanted' || mark.role === 'fine');
   const place = moved && isInPlan(moved) && !/\b(add|include|more|another|some)\b/.test(clause.outline) && !REMOVE.test(clause.outline) && placeIn(clause, moved.mark);
-  return place && /\b(move|put|do|start|begin|finish|end|open|lead|shift|bump|should|want|go|goes|make|bring|save|leave|have)\b|^(the )?(EXERCISE|BODY) (first|last|before|after)/.test(clause.outline) ? [{ kind: 'move', target: moved.target, place }] : undefined;
+  return place && /\b(move|put|do|start|begin|finish|end|open|lead|shift|bump|should|want|go|goes|make|bring|save|leave|have)\b|^(the )?(EXERCISE|BODY) (first|last|before|after|at the|to the)/.test(clause.outline) ? [{ kind: 'move', target: moved.target, place }] : undefined;
 }
 
 function readNumbers(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
@@ -103,11 +109,11 @@ function readCount({ outline, ...clause }: Clause): Edit[] | undefined {
   const count = marksOf(clause, 'count').at(-1)?.count;
   const bare = /^(?:(?:just|only|make it|maybe|actually) )*([1-9])(?: (?:is|are|would be|will do|will be) ?(?:plenty|enough|fine)?| max| tops| please)?(?: actually| thanks)?$/.exec(clause.text);
   if (bare) return [{ kind: 'count', how: 'to', value: Number(bare[1]) }];
-  if (clause.pointers.length > 0 || (count === undefined && !/\b(exercises?|moves?|movements?)\b|\badd (one|something)\b/.test(outline))) return undefined;
+  if (clause.pointers.length > 0 || (count === undefined && !/\b(exercises?|moves?|movements?)\b|\badd (one|something|another)\b|\b(one|2) (more|less|fewer|extra)$/.test(outline))) return undefined;
   const takesAway = /\b(fewer|less|too many|remove|drop|cut|lose|take)\b/.test(clause.text);
   const adds = /\b(add|more|another|extra|throw in)\b/.test(clause.text);
   if (count !== undefined && (/\b(to|only|just|max|make it)\b(?! (it|this|the|my|PLAN))/.test(outline) || !(takesAway || adds))) return [{ kind: 'count', how: 'to', value: count }];
-  return takesAway || adds ? [{ kind: 'count', how: 'by', value: (takesAway ? -1 : 1) * (count ?? (/\b(exercises|moves|movements)\b/.test(outline) ? 2 : 1)) }] : undefined;
+  return takesAway || adds ? [{ kind: 'count', how: 'by', value: (takesAway ? -1 : 1) * (count ?? (/\b(exercises|moves|movements|2)\b/.test(outline) ? 2 : 1)) }] : undefined;
 }
 
 function readEffort(clause: Clause): Edit[] | undefined {

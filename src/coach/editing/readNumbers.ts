@@ -6,7 +6,7 @@ const UP = 'more|extra|another|additional|add|adding|increase|raise|bump|up|high
 const DOWN = 'fewer|less|shorter|shorten|lower|reduce|decrease|cut|drop|remove|take|trim|shave|knock|down|off|lose|minimal|quicker|faster|tighten';
 const STEPS: Record<NumberField, number> = { sets: 1, reps: 2, seconds: 10, restSec: 30 };
 const FIELD_WORDS: readonly (readonly [NumberField, RegExp])[] = [
-  ['restSec', /\b(rests?|resting|breaks?|recovery|downtime|between sets)\b/],
+  ['restSec', /\b(rests?|resting|breaks?|recovery|downtime|between (the )?(sets|rounds)|(catch|get) my breath|waiting around|standing around)\b/],
   ['sets', /\b(sets?|rounds?|volume)\b/],
   ['reps', /\breps?\b/],
   ['seconds', /\bholds?\b/],
@@ -22,7 +22,7 @@ function directionOf(text: string): number {
   return says(text, DOWN) ? -1 : Number(says(text, UP));
 }
 
-const factorOf = (text: string): number | undefined => (says(text, 'double|2 times as') ? 2 : says(text, 'halve|half') ? 0.5 : undefined);
+const factorOf = (text: string): number | undefined => (says(text, 'double|2 times (as|that|the)') ? 2 : says(text, 'halve|half') ? 0.5 : undefined);
 const isRelative = (text: string): boolean => /\b(by|more|extra|another|additional|less|fewer|shorter|longer|off)\b(?! than)/.test(text.replace(/\d+ by \d+/, '')) || (/\b(add|remove|shave|tack on)\b/.test(text) && !/\bto \d/.test(text)) || /\b(drop|cut|lose|trim) \d+ (sets?|reps|minutes)\b/.test(text);
 
 /** Sets, reps, holds and rests: "rows 4x12", "one more set", "less rest", "halve the rests". */
@@ -30,8 +30,8 @@ export function readNumberChanges(clause: Sentence): NumberChange[] {
   const { text } = clause;
   const direction = directionOf(text);
   const named = FIELD_WORDS.find(([, pattern]) => pattern.test(text))?.[0];
-  const given = marksOf(clause, 'scheme').filter(mark => !/\b(instead of|rather than|not|from)$/.test(mark.before) && !/^(is|are|seems?|feels?) .*\b(too|not|much)\b|^isnt\b/.test(mark.after));
-  const bare = named && /\b(?:to|by|at) (\d+)(?: (minutes))?\b(?! x)/.exec(text);
+  const given = marksOf(clause, 'scheme').filter(mark => !/\b(instead of|rather than|not|from|(dont|cant)( want| do| need)?( to do)?)$/.test(mark.before) && !/^(is|are|seems?|feels?) .*\b(too|not|much)\b|^isnt\b/.test(mark.after));
+  const bare = named && /\b(?:to|by|at|make (?:it|that)|just|only|try) (\d+)(?: (minutes))?\b(?! x)/.exec(text);
   const how = direction !== 0 && isRelative(text) && !/\bto \d+\b/.test(text) ? 'by' : 'to';
   const change = (field: NumberField, value: number): NumberChange => ({ field, how, value: how === 'by' ? direction * value : value });
 
@@ -45,6 +45,8 @@ export function readNumberChanges(clause: Sentence): NumberChange[] {
   if (fromSchemes.length > 0) return fromSchemes;
   const minutes = marksOf(clause, 'minutes').at(-1)?.minutes;
   if (named === 'restSec' && minutes !== undefined && minutes <= 10) return [change('restSec', 60 * minutes)];
+  const loose = marksOf(clause, 'exercise').length + marksOf(clause, 'position').length > 0 && marksOf(clause, 'minutes').length === 0 && /\b(?:to|put|make (?:it|them|that)|do|try|just|only|say|maybe|at) (\d\d?)(?: instead| please| each| max)?$/.exec(text);
+  if (loose && !named) return [{ field: 'reps', how: 'to', value: Number(loose[1]) }];
   if (named && bare && !bare[2]) return [change(named, Number(bare[1]))];
   if (!named || /\bEXERCISE\b.*\bfor\b.*\bEXERCISE\b/.test(outlineOf(clause))) return [];
   if (named === 'restSec' && /\b(no|without|zero) (rests?|breaks?)\b/.test(text)) return [{ field: named, how: 'to', value: 0 }];

@@ -18,15 +18,17 @@ const OUTDOOR_CARDIO = new Map(Object.entries({ run: 'running', running: 'runnin
 const PURPOSE_BEFORE = /\b((for|before|after|pre|post|of|during|from)( (a|the|my|i|going|go|for|long|morning|todays))*|my|(improve|better|faster|help)( at| with)?)$/;
 const NEITHER_BEFORE = /\b(i|only|barely|hardly|been|im|to|even|ever|you|it|that|workouts|sessions|days|weeks|times)$/;
 
+const BACK_AS_ADVERB = /\b(breath|money|fitness|energy|mojo|life|it|them|that|those|head|hips|sit|lean|leaning|step|lie|far|way|come|comes|is|are|ones?|getting|holding|right|straight)$(?<!(?:today|day|next|focus) is)/;
+
 function outdoorCardio(name: string, before: string, after: string): Meaning | undefined {
-  if (/^(warm ?up|cool ?down|stretch)/.test(after) || (PURPOSE_BEFORE.test(before) && !/\b(minutes (of|for)|go for a|instead of|form for|tips for)$/.test(before))) return { kind: 'purpose', focus: ['legs', 'core'] };
+  if (/^(warm ?up|cool ?down|stretch|an? (\d|half|marathon|race)|tomorrow|later|on \w+day|this weekend|club|season)/.test(after) || (PURPOSE_BEFORE.test(before) && !/\b(minutes (of|for)|go for a|instead of|form for|tips for)$/.test(before))) return { kind: 'purpose', focus: ['legs', 'core'] };
   const mention = (NEITHER_BEFORE.test(before) && !/\b(want|how|like) to$/.test(before)) || /^(late|low|out|me|you|through|down)\b/.test(after) ? undefined : mentionOf(name);
   return mention && { kind: 'exercise', mention };
 }
 
 /** Words that only look like a name: "heels lift" is a thing that happens, and "legs are dead" is no deadlift. */
 function isEverydayUse(phrase: readonly string[]): boolean {
-  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(hook|punch|pointer|jerk|climber|sprawl|hike|hiking|spinning|dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(phrase.join(' '));
+  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(in and out|up and down|up down|down up|around the world|hook|punch|pointer|jerk|climber|sprawl|hike|hiking|spinning|dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(phrase.join(' '));
 }
 
 function meaningOf(words: readonly string[], start: number, end: number): Meaning | undefined {
@@ -38,6 +40,7 @@ function meaningOf(words: readonly string[], start: number, end: number): Meanin
   }
   const outdoors = OUTDOOR_CARDIO.get(tokens);
   if (outdoors) return outdoorCardio(outdoors, words.slice(0, start).join(' '), words.slice(end).join(' '));
+  if (tokens === 'back' && (BACK_AS_ADVERB.test(words.slice(0, start).join(' ')) || /^(knee|leg|foot|heel|hand|arm|on (track|it)|up to|down|there|again|when|after|at)\b/.test(words.slice(end).join(' ')))) return undefined;
   if (tokens === 'new' && [words[start - 1], words[end]].every(word => /^[,.]?$/.test(word ?? ''))) return { kind: 'level', level: 1 };
   const concept = conceptOf(phrase.join(' '), tokens);
   if (concept) return concept;

@@ -2,6 +2,7 @@ import { EXERCISES, familyOf } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import { nameTokens } from '@/catalog/nameTokens';
 import { bestFirst, lazy, unique } from '../lists';
+import { conceptOf } from '../vocabulary/vocabulary';
 
 /** An exercise as the trainee named it, which may be as loose as "squats". */
 export type Mention = {
@@ -53,7 +54,7 @@ function couldNameAMove(tokens: readonly string[]): boolean {
   const last = tokens[tokens.length - 1];
   if (tokens.length === 1) return MOVEMENT_NOUNS.has(last);
   // "Hip stretches" asks for an area, not for one move.
-  return last !== 'stretch' && !JOINING_WORDS.has(tokens[0]) && new Set(tokens).size === tokens.length;
+  return last !== 'stretch' && conceptOf(last, last)?.kind !== 'body' && !JOINING_WORDS.has(tokens[0]) && new Set(tokens).size === tokens.length;
 }
 
 const mentions = new Map<string, Mention>();

@@ -30,7 +30,7 @@ function lengthNaming(plan: Plan, message: string, words: readonly string[], sta
   const before = words.slice(Math.max(0, start - 2), start).join(' ');
   const asksForChange = CHANGE.test(words.join(' '));
   if (name.length > 0 && name.every((token, index) => token === singular(words[start + index] ?? ''))) {
-    const isMeant = !isEverydayName(name) || (/ \p{Lu}/u.test(plan.name) && message.includes(plan.name)) || OWNED.test(before) || (asksForChange && (start === 0 || POINTED_AT.test(before)));
+    const isMeant = !isEverydayName(name) || (/ \p{Lu}/u.test(plan.name) && message.includes(plan.name)) || OWNED.test(before) || (name.length > 1 && /^(plan|routine)$/.test(words[start + name.length]) && !/\ban?$/.test(before)) || (asksForChange && (start === 0 || POINTED_AT.test(before)));
     // "My back" is a body part even when a plan is called Back.
     return isMeant && (name.length > 1 || !isEverydayName(name) || PLAN_NOUNS.has(words[start + 1])) ? name.length : 0;
   }

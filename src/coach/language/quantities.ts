@@ -21,7 +21,7 @@ const SPAN = `${UP_TO} (seconds?|s|minutes|m)`;
 const REST = '(?:rests?|resting|breaks?|recovery|pauses?)(?: (?:times?|periods?))?';
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 const ORDINAL = `(${ORDINALS.join('|')})`;
-const ROW = '(?:one|exercise|move|movement|lift|item|thing|stretch)';
+const ROW = '(?:ones?|exercise|move|movement|lift|item|thing|stretch)';
 const NOT_A_ROW = '(?! (?:time|week|month|year|night|day|workout|session|set|rep|trimester|thing in|of all|half|floor|ever|place|minutes|monday|tuesday|wednesday|thursday|friday|saturday|sunday|change|edit|version|plan|card)s?\\b)';
 
 const seconds = (value: string, unit: string): number => Math.round(Number(value) * (unit.startsWith('m') ? 60 : 1));

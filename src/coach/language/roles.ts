@@ -16,7 +16,7 @@ const OWNER = '(?: (?:my|the|a|an|both|her|his|your|some|any|left|right|old|poor
 const leading = (pattern: string): RegExp => new RegExp(`(?:^| )(?:${pattern})$`);
 const trailing = (pattern: string): RegExp => new RegExp(`^${SOFTENERS}(?:${pattern})(?: |$)`);
 
-const WHEN = 'yesterday|earlier|already|last night|this morning|the other day|tomorrow|(?:on |last )?(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const WHEN = 'yesterday|earlier|already|last night|this morning|the other day|the day before|(?:\\d|a couple|a few) days ago|tomorrow|(?:on |last )?(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Earlier rows win. Each has a pattern for the words before the thing and one for those after it. */
 const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
@@ -41,10 +41,10 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'refused',
     before: leading(
-      '(?:no|non|not|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
+      '(?:no|non|not|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|(?:sooner|rather) (?:\\w+ ){1,4}than|left(?= (?:my|the)$)|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|sold|lent|gave away|got rid of|snapped|if (?:i see|theres|you (?:give|put|add))|so help me|enough|pass on|was (?:going|planning|meant|supposed) to|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
         '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )give|make|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
-    after: trailing('(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|at home today'),
+    after: trailing('(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|cancell?ed|rammed|in storage|at (?:my \\w+s|work|the office)$|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|shut|alone|be$|at home today'),
   },
 ];
 
@@ -63,6 +63,7 @@ function listsOf(found: readonly Found<Meaning>[], gaps: readonly string[]): num
   const joinedAt = (index: number): boolean => {
     if (index === 0 || index >= found.length) return false;
     const [previous, current, gap] = [found[index - 1], found[index], gaps[index]];
+    if (gap === 'my' && previous.kind === 'goal' && current.kind === 'body' && /\b(dont|not|without)\b/.test(gaps[index - 1])) return true;
     if (gap === '') return DESCRIBING.has(previous.kind) && THINGS.has(current.kind);
     if (/^(or|nor)( any| the)?$/.test(gap)) return true;
     if (!alike(previous, current) || !LIST_JOIN.test(gap.replace(/ my$/, /\bmy( \w+)?$/.test(gaps[index - 1]) ? '' : ' my'))) return false;
@@ -77,12 +78,13 @@ const TAKEN_OUT = /\b(remove|drop|lose|get rid of|take out|cut out|cut|scrap|rep
 /** "Can't get deep on squats" is about form, and refuses nothing. */
 const STRUGGLES = /\bcant (seem to )?(get|keep|go|lock|reach|hit|balance|stop|figure|stay|control|straighten)\b/;
 
-type Setting = { before: string; after: string; previous?: Meaning; gap: string; hasPastTense: boolean };
+type Setting = { before: string; after: string; previous?: Meaning; gap: string; rest: string; hasPastTense: boolean };
 
-function roleFrom(mark: Meaning, { before, after, previous, gap, hasPastTense }: Setting): Role {
+function roleFrom(mark: Meaning, { before, after, previous, gap, rest, hasPastTense }: Setting): Role {
   const isWholeBefore = previous?.kind === 'body' && (previous.focus === 'fullBody' || previous.focus === 'upperBody');
   if (isWholeBefore && /^but( the| my)?$/.test(gap) && mark.kind === 'body' && /^(today|please)?$/.test(after)) return 'refused';
   if (['gear', 'anyGear', 'activity'].includes(mark.kind) && TAKEN_OUT.test(before) && !/\b(it|them|that|this) with\b|everything with/.test(before)) return 'refused';
+  if (mark.kind === 'exercise' && /\bi( can)?$/.test(before) && /^\d/.test(rest)) return 'elsewhen';
   if (mark.kind === 'body' && /^(no|not any|without|zero)$/.test(before) && new RegExp(`^(${PAIN_NOUN})`).test(after)) return 'fine';
   const fits = ({ role, before: lead, after: tail }: (typeof ROLE_CUES)[number]): boolean => {
     if (role === 'stiff' && mark.kind !== 'body') return false;
@@ -91,6 +93,20 @@ function roleFrom(mark: Meaning, { before, after, previous, gap, hasPastTense }:
     return Boolean(lead?.test(before) || tail?.test(after));
   };
   return ROLE_CUES.find(fits)?.role ?? 'wanted';
+}
+
+const DISGUST = /\b(bores?|bored|boring|tears|cry|dread|ugh|yuck|torture|overrated|never again|rather not|swear|scream|sick|hate\w*|detest|loathe|cant (stand|bear|face)|scares?|terrif\w+|pointless|stupid|awkward|ruin\w*|dont (like|enjoy|agree|get on|work for)|not (a fan|keen|friends))\b/;
+const WELCOME = /\b(with|include|including|add|love|like|want|plus|sure|must|start|finish|give me|do|but)( \w+)?$/;
+const TAKEN_BACK = /\b(scratch that|actually no|no wait|wait no|changed my mind|on second thoughts?|i mean|i meant|never ?mind|nah|forget that)\b/;
+const NOT_THAT = /\b(without|no|not|minus|skip|avoid|none of|neither of|leave out) (it|them|those|these|that|either|any of (them|those|that))\b(?! (hurt|being|feel|bad|much|hard|long|easy))|\bleave (it|them|those) (out|alone|off)\b/;
+
+/** Refusals that no cue beside the thing shows: "lunges bore me to tears", "chest, no wait, legs", "redo it without them". */
+function isRefusedFromAfar(mark: Mark, index: number, marks: readonly Mark[], words: readonly string[]): boolean {
+  const later = words.slice(mark.end).join(' ');
+  if (mark.kind === 'body') return TAKEN_BACK.test(later) && marks.some(other => other.kind === 'body' && other.start > mark.end && TAKEN_BACK.test(words.slice(mark.end, other.start).join(' ')));
+  if (!THINGS.has(mark.kind) || mark.kind === 'section' || mark.kind === 'purpose') return false;
+  const listEnd = marks.slice(index).find(other => !LIST_JOIN.test(other.after) || other.after === '') ?? mark;
+  return (!WELCOME.test(mark.before) && (DISGUST.test(listEnd.after) || DISGUST.test(mark.before))) || (NOT_THAT.test(later) && !WELCOME.test(mark.before));
 }
 
 /** Gives each meaning its role in the sentence. */
@@ -102,11 +118,12 @@ export function withRoles(words: readonly string[], meanings: readonly Found<Mea
 
   const hasPastTense = words.some(word => /^(did|was|trained|hit|done|today|tonight)$/.test(word));
 
-  return listsOf(found, gaps).flatMap(list => {
+  const marks = listsOf(found, gaps).flatMap((list): Mark[] => {
     const [first, last] = [list[0], list[list.length - 1]];
     // In "chest sore shoulder" the adjective belongs to the shoulder.
     const describesNext = found[last + 1]?.kind === 'body' && new RegExp(`^(${PAIN_ADJECTIVE}|tight|stiff|good|better)( left| right)?$`).test(gaps[last + 1]);
-    const role = roleFrom(found[first], { before: lastClause(gaps[first]), after: describesNext ? '' : firstClause(gaps[last + 1]), previous: found[first - 1], gap: gaps[first], hasPastTense });
+    const role = roleFrom(found[first], { before: lastClause(gaps[first]), after: describesNext ? '' : firstClause(gaps[last + 1]), previous: found[first - 1], gap: gaps[first], rest: words.slice(found[last].end).join(' '), hasPastTense });
     return list.map(index => ({ ...found[index], role, before: lastClause(gaps[index]), after: firstClause(gaps[index + 1]) }));
   });
+  return marks.map((mark, index) => (mark.role === 'wanted' && isRefusedFromAfar(mark, index, marks, words) ? { ...mark, role: 'refused' } : mark));
 }

@@ -47,3 +47,7 @@ export function outlineOf({ words, marks }: Sentence): string {
 export function wordsOfMark({ words }: Sentence, mark: Mark): string {
   return words.slice(mark.start, mark.end).join(' ');
 }
+
+export function unreadWords(sentence: Sentence): number {
+  return outlineOf(sentence).match(/\b[a-z]+/g)?.length ?? 0;
+}

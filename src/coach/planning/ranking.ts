@@ -91,11 +91,12 @@ export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, st
     (logged.has(exercise.id) ? 2 : 0) +
     (exercise.alsoNeeds.length > 0 ? 3 : 0) +
     (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name)) ? 5 : 0) -
-    (isMakeshift(exercise, brief, equipment) ? 3.5 : 0) -
+    (isMakeshift(exercise, brief, equipment) ? (exercise.isBodyweight ? 6 : 3.5) : 0) -
     (joints.length > 0 && exercise.traits.includes('unsteady') ? 3 : 0) -
     (stale?.has(exercise.id) ? 7 : seen.has(exercise.id) ? 3 : 0) -
     (exercise.isTimed && (isLift || hasGivenReps) ? 3 : 0) -
-    (exercise.isOneSided ? (hasGivenReps ? 2 : 0.7) : 0) +
+    (exercise.category === 'mobility' ? 0.8 * (exercise.primaryMuscles.length - 1) : 0) -
+    (exercise.isOneSided && exercise.category !== 'mobility' ? (hasGivenReps ? 2 : 0.7) : 0) +
     jitter(exercise.id, seed)
   );
 }

@@ -9,16 +9,18 @@ import { newNameIn } from '../editing/adjust';
 import { rowsOf } from '../editing/draft';
 import { type EditReading, readEdits } from '../editing/readEdits';
 import { cardSubject, savedSubject, type Subject } from '../editing/subject';
-import { marksOf, outlineOf } from '../language/sentence';
+import { marksOf, outlineOf, unreadWords } from '../language/sentence';
 import { recentCards, sameLimits } from '../memory';
 import { belongsTo } from '../planning/areas';
+import { soundsUnwell } from '../safety/worries';
 import type { Turn } from '../turn';
 import { type Cues, cuesOf } from './cues';
 import { readLimits } from './readLimits';
 
 export type Intent =
   | { kind: 'say'; text: string }
-  | { kind: 'plan' }
+  /** `isGuess` when nothing asked for a workout and much of the message went unread. */
+  | { kind: 'plan'; isGuess?: boolean }
   /** A new workout in place of a card, keeping its time and limits. */
   | { kind: 'replan'; subject: Subject }
   | { kind: 'edit'; subject: Subject; reading: EditReading }
@@ -34,6 +36,7 @@ export type Intent =
 type Reading = Pick<Turn, 'message' | 'sentence' | 'situation' | 'memory'> & { cues: Cues; card?: Subject };
 type Rule = (reading: Reading) => Intent | undefined | false;
 
+const MOST_UNREAD_WORDS = 7;
 const CARD_STAYS_CURRENT_MS = 6 * 3_600_000;
 
 const SOUNDS_LIKE_TROUBLE = /\b(my \w+( \w+)? (keeps?|is|are|go|goes|comes?|gets?|starts?)|keeps?|when i|whenever|every time|during|feel\w*|cant|struggl\w+|always|wobbl\w+|los(e|ing)|help)\b|\?/;
@@ -78,13 +81,13 @@ const aboutTheCard: Rule = reading => {
   const { edits } = intent.reading;
   const namesRow = edits.some(edit => 'target' in edit && edit.target?.rows.length);
   const namesMove = marksOf(sentence, 'exercise').length + marksOf(sentence, 'position').length > 0;
-  if (cues.undoes && !namesMove && !cues.describesWorkout) return { kind: 'undo' };
+  if (cues.undoes && !namesMove && !cues.describesWorkout && !cues.namesArea) return { kind: 'undo' };
   if (cues.wantsAnother && !namesMove && !cues.asksToKnow && !edits.some(edit => edit.kind === 'add' && /\badd\b/.test(sentence.text))) return { kind: 'replan', subject: card };
   if (newNameIn(message)) return intent;
   if (/\bhow long (will|does|is|would|should) (it|this|that|the workout)( workout| one)?( take| be| last)?( me)?( \?)?$/.test(sentence.text)) {
     return { kind: 'say', text: `${card.plan.name} takes about ${estimateMinutes(card.plan.items)} minutes of sets and rests. Allow a little more for moving between exercises.` };
   }
-  if (cues.asksToKnow || (cues.aboutForm && !/\b(swap|replace|change|remove|add|drop)\b/.test(sentence.text))) return undefined;
+  if (cues.asksToKnow || (cues.aboutForm && namesMove && !/\b(swap|replace|change|remove|add|drop)\b/.test(sentence.text))) return undefined;
 
   const areas = marksOf(sentence, 'body', 'wanted').flatMap(mark => (mark.focus && mark.before !== 'my' ? mark.focus : []));
   const isOtherArea = areas.length > 0 && !/\b(add|more|include|throw|chuck|also|extra|some|finish|end|tack|too|as well|plus|swap|replace|for)\b/.test(sentence.text) && !namesRow;
@@ -111,7 +114,7 @@ const aboutAMove: Rule = reading => {
   const isGeneral = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|6 pack|lose weight)\b/.test(sentence.text) && findNotes(sentence).length > 0;
   if ((isGeneral && cues.asksToKnow) || (!isRequest && isAboutSoreness(sentence))) return { kind: 'question' };
   const soundsLikeForm = cues.asksToKnow || cues.aboutForm || SOUNDS_LIKE_TROUBLE.test(sentence.text) || sentence.marks.some(mark => mark.role === 'hurting');
-  const soundsLikePlan = marksOf(sentence, 'scheme').length > 0 || marksOf(sentence, 'exercise').length > 1 || /\b(accessor\w+|start with|finish with|then|plus|include|including|around|today|tonight|want|lets|stuff|focus)\b/.test(sentence.text);
+  const soundsLikePlan = marksOf(sentence, 'body', 'wanted').some(mark => mark.focus && !/\b(my|in|the)$/.test(mark.before) && /^(day|for|\d+|please|$)/.test(mark.after)) || marksOf(sentence, 'scheme').length > 0 || marksOf(sentence, 'exercise').length > 1 || /\b(accessor\w+|start with|finish with|then|plus|include|including|around|today|tonight|want|lets|stuff|focus)\b/.test(sentence.text);
   return !isRequest && !isList && !addsToArea && !isDislike && (soundsLikeForm || !soundsLikePlan) && { kind: 'form', exercises };
 };
 
@@ -129,7 +132,8 @@ const aSymptom: Rule = ({ cues, sentence, situation }) => {
   const discussed = lastDiscussed(situation.chat);
   if (discussed && /\b(when i do|doing|during|cant do|too hard|too easy|feel (it|them)|easier|harder|alternative|on (those|these|that))\b/.test(sentence.text)) return { kind: 'form', exercises: [discussed] };
   const isSore = sentence.marks.some(mark => mark.role === 'hurting' || mark.role === 'stiff' || mark.role === 'fine' || mark.role === 'refused');
-  const exercise = !isSore && marksOf(sentence, 'body').length > 0 && !marksOf(sentence, 'goal').length ? subjectOfSymptom(sentence) : undefined;
+  const isOwnBody = marksOf(sentence, 'body').some(mark => (/\bmy$/.test(mark.before) || sentence.words.length <= 5) && mark.after !== '' && !/^(is|are|has|have|was|day|today|please)\b/.test(mark.after));
+  const exercise = !isSore && isOwnBody && !marksOf(sentence, 'goal').length ? subjectOfSymptom(sentence) : undefined;
   return exercise && { kind: 'form', exercises: [discussed ?? exercise] };
 };
 
@@ -141,7 +145,10 @@ const aWorkout: Rule = reading => {
   if (isStatement && changesLimits(reading)) return { kind: 'remember' };
   const leavesOut = marksOf(sentence, 'body', 'refused', 'stiff').some(mark => mark.focus);
   const isFragment = sentence.marks.length > 0 && !/\b(i|im|ive|my)\b/.test(sentence.text) && sentence.marks.some(mark => mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind));
-  if (cues.asksForWorkout || cues.describesWorkout || describes || leavesOut || isFragment) return { kind: 'plan' };
+  if (cues.asksForWorkout || cues.describesWorkout) return { kind: 'plan' };
+  // A story that merely names a part of the body may be a symptom, and a card is the wrong answer to that.
+  if (soundsUnwell(sentence) && !sentence.marks.some(mark => mark.role === 'hurting' || mark.kind === 'complaint')) return undefined;
+  if (describes || leavesOut || isFragment) return { kind: 'plan', isGuess: unreadWords(sentence) > MOST_UNREAD_WORDS && /\b(my|i|im|ive)\b/.test(sentence.text) };
   return (changesLimits(reading) || marksOf(sentence, 'body', 'fine').length > 0) && { kind: 'remember' };
 };
 

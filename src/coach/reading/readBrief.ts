@@ -30,12 +30,14 @@ export function readMinutes(sentence: Sentence): number | undefined {
   const stated = plausible.filter(mark => plausible.length === 1 || !/\b(in|every|last|final|first)$/.test(mark.before) || plausible.every(other => /\b(in|every|last|final|first)$/.test(other.before)));
   const leadsAnArea = (mark: Mark): boolean => /^(of|on|for)?$/.test(mark.after) && sentence.marks[sentence.marks.indexOf(mark) + 1]?.kind === 'body';
   if (stated.length > 1 && stated.every(leadsAnArea) && !/\b(total|including|last|final)\b/.test(sentence.text)) return stated.reduce((sum, mark) => sum + mark.minutes, 0);
+  const firm = /(?<!\d )\b([1-9][05]|5) (?:tops|max|of (?:that|it|those))\b/.exec(outlineOf(sentence));
+  if (firm) return Number(firm[1]);
   const corrected = stated.findLast(mark => /\b(only|just|actually|make (it|that)|today|now)\b/.test(mark.before));
   if (stated.length > 0) return corrected?.minutes ?? Math.max(...stated.map(mark => mark.minutes));
   const [from, until] = [...sentence.text.matchAll(/\bclock (\d\d?)(\d\d)\b/g)].map(([, hour, minute]) => 60 * Number(hour) + Number(minute));
   if (until !== undefined) return (until - from + HALF_A_DAY) % HALF_A_DAY || undefined;
 
-  const bare = /\b(?:got|have|only|about|around|in|for|under|within|to|make it|just|like) (?:\d+ to )?([1-9]\d|5)(?: ish)?(?= [,.?]| now| today| tops| max| to spare| before| please| instead| and| so|$)|(?:^| )([1-9]\d) ish\b|(?:^|, )([1-9][05])(?= [,.]|$)/.exec(sentence.text);
+  const bare = /\b(?:got|have|only|about|around|in|for|under|within|to|make it|just|like) (?:\d+ to )?([1-9]\d|5)(?: ish)?(?= [,.?]| now| today| tops| max| to spare| before| please| instead| and| so|$)|(?:^| )([1-9]\d) ish\b|(?:^| )([1-9][05])(?= [,.]|$| please)(?<!\b(?:at|im|is|of|x|by|and|@|bench|squat|deadlift|press|over|number) \d\d)/.exec(sentence.text);
   const start = bare && sentence.text.slice(0, bare.index + bare[0].length).split(' ').length - 1;
   if (bare && !sentence.marks.some(mark => start !== null && mark.start <= start && start < mark.end)) return Number(bare[1] ?? bare[2] ?? bare[3]);
   return undefined;
@@ -82,14 +84,14 @@ function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[]; stre
   const ailing = marks.filter(mark => mark.role === 'stiff' || mark.role === 'hurting');
   const purposes = marksOf(sentence, 'purpose', 'wanted', 'occasion', 'elsewhen');
   const isForRelief = ailing.some(mark => mark.role === 'stiff' || /\b(for|help|relieve|ease|fix)\b/.test(mark.before));
-  const stretches = rolls || (wanted.includes('mobility') && !stretchesAreAddedOn(sentence)) || (trained.length === 0 && (isForRelief || purposes.some(mark => mark.stretch)));
+  const stretches = rolls || (wanted.includes('mobility') && !stretchesAreAddedOn(sentence)) || (trained.length === 0 && (isForRelief || (purposes.some(mark => mark.stretch) && !/\b(workout|train\w*|mov(e|ing)|fit|strong\w*|weight|muscle)\b/.test(sentence.text))));
 
   const relieved = stretches || asksToStretch(sentence) ? [...ailing, ...marks.filter(mark => mark.role === 'occasion' || (mark.role === 'elsewhen' && trained.length === 0))].flatMap(areasOf) : [];
   const named = unique([...trained, ...relieved]);
   // A sore joint is spared, and a sore or just-trained muscle is rested.
   const rested = marks.filter(mark => mark.role === 'refused' || mark.role === 'elsewhen' || (mark.role === 'hurting' && !mark.joint));
   return {
-    focus: named.length > 0 ? named : unique(purposes.filter(mark => mark.role !== 'elsewhen' || stretches).flatMap(mark => mark.focus)),
+    focus: named.length > 0 ? named : unique(purposes.filter(mark => stretches || (mark.role !== 'elsewhen' && !mark.stretch)).flatMap(mark => mark.focus)),
     skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), named),
     stretches,
   };

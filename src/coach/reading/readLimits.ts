@@ -13,7 +13,8 @@ const OWNS = /\b(have|got|own|bought|has|theres)\b/;
 const DISLIKES = /\b(hate|dislike|despise|loathe|detest|never|ever|cant|dont like|sick of|from now on|remember|always)\b/;
 const LIFTS_ALL = /\b(forget|clear|reset|lift|remove|drop|ignore) (all |about )?(of )?(my |the |those |any )?(limits|limitations|restrictions|injuries)\b|\bno (more )?(limits|limitations|restrictions|injuries)\b/;
 const IT_IS_BETTER = /\b(its|thats|theyre|they are|im|everythings|all|it feels|it has|feeling) (all |much |fully |totally |completely )?(better|fine|healed|recovered|good) now\b|\b(it|they) (doesnt|dont) hurt any ?more\b|\bpain (is|has) gone\b/;
-const WANTS_GROWTH = /\b(lag\w*|weak|small|tiny|skinny|narrow|lacking|need\w* (more|some|work|attention)|grow\w*|bigger|wider|stronger|look\w*|today|please|and)\b/;
+const WANTS_GROWTH = /\b(lag\w*|weak|small|tiny|skinny|narrow|lacking|need\w* (more|some|work|attention)|grow\w*|bigger|wider|stronger|look\w*|flat|soft|behind|priority|focus|fresh|ready)\b/;
+const HAS_A_STORY = /^(is|are|isnt|arent|was|has|have|hasnt|gets?|got|goes|went|does|doesnt|dont|did|keeps?|cant|wont|likes?|tends?|feels?|starts?|makes?|always|never|sometimes|still|really|\w+ed)\b/;
 
 export function asksToStretch(sentence: Sentence): boolean {
   return marksOf(sentence, 'body', 'wanted').some(mark => mark.focus === 'mobility') || marksOf(sentence, 'section', 'wanted').length > 0;
@@ -30,7 +31,7 @@ export function troubledJoint(mark: MarkOf<'body'>, sentence: Sentence): Joint |
     stiff: !asksToStretch(sentence) && (trainsSomethingElse || !mark.focus),
     refused: !mark.focus || mark.focus === 'lowerBack' || mark.focus === 'neck' || /\b(on|for)( my| the)?$/.test(mark.before),
     wanted: mark.focus
-      ? /\b(left|right)$/.test(mark.before) || (/^(and |with )?my$/.test(mark.before) && mark.after !== '' && !WANTS_GROWTH.test(mark.after))
+      ? /\b(left|right)$/.test(mark.before) || (/\bmy$/.test(mark.before) && HAS_A_STORY.test(mark.after) && !WANTS_GROWTH.test(mark.after))
       : !asksToStretch(sentence) || /\b(left|right)$/.test(mark.before),
     fine: false,
     elsewhen: false,
@@ -85,8 +86,8 @@ function gearAfter(sentence: Sentence, { onlyGear, missingGear }: GearLimits, re
   const named = namedMarks.flatMap(mark => mark.gear);
   const refused = marksOf(sentence, 'gear', 'refused').flatMap(mark => mark.gear);
   const implied = marksOf(sentence, 'exercise', 'wanted').flatMap(({ mention }) => mention.name.split(' ').filter((word): word is Gear => /^(dumbbell|barbell|kettlebell|band|smith)$/.test(word)));
-  const isAtGym = marksOf(sentence, 'gym', 'wanted').some(mark => !mark.machine) || marksOf(sentence, 'anyGear', 'wanted', 'fine').some(mark => /\b(all|full|have|got|with|use|add)\b/.test(mark.before));
-  const isBare = marksOf(sentence, 'anyGear', 'refused').length > 0 || (marksOf(sentence, 'bare', 'wanted').length > 0 && !isAtGym) || namedMarks.some(mark => mark.gear.length === 0 && !/mat$/.test(wordsOfMark(sentence, mark)));
+  const isAtGym = marksOf(sentence, 'gym', 'wanted').some(mark => !mark.machine && marksOf(sentence, 'anyGear', 'refused').length === 0) || marksOf(sentence, 'anyGear', 'wanted', 'fine').some(mark => /\b(all|full|have|got|with|use|add)\b/.test(mark.before));
+  const isBare = [...marksOf(sentence, 'anyGear', 'refused'), ...marksOf(sentence, 'gym', 'refused').filter(mark => !mark.machine)].length > 0 || (marksOf(sentence, 'bare', 'wanted').length > 0 && !isAtGym) || namedMarks.some(mark => mark.gear.length === 0 && !/mat$/.test(wordsOfMark(sentence, mark)));
   const isExclusive = isBare || namedMarks.some(mark => /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(mark.before) || /^(only|is all|are all)\b/.test(mark.after) || /\b(thats (it|all)|nothing else)\b/.test(text));
   const addsToIt = /\b(also|too|as well|now have|bought|got myself)\b/.test(text) && !isExclusive;
 

@@ -9,7 +9,7 @@ const purpose = (focus: Focus[], phrases: string, stretch?: boolean): Entry => [
 
 export const BODY_WORDS: readonly Entry[] = [
   area('fullBody', 'full body, fullbody, whole body, total body, entire body, all over, all round, all around, all rounder, head to toe, top to bottom, top to toe, every muscle, all muscles, all muscle groups, all major muscles, all the major muscles, bit of everything, hit everything, hits everything, work everything, works everything, train everything, fb, compound, big lifts'),
-  area('upperBody', 'upper body, upperbody, upper, upper half, top half, waist up, torso, beach muscles, mirror muscles, glamour muscles'),
+  area('upperBody', 'upper body, upperbody, up top, above the waist, upper, upper half, top half, waist up, torso, beach muscles, mirror muscles, glamour muscles'),
   area('push', 'push, pushing, push muscles, pressing muscles'),
   area('pull', 'pull, pulling'),
   area('chest', 'chest, pec, pectoral, pecks, moobs, man boobs, lower chest, inner chest, chesticles'),
@@ -27,7 +27,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('biceps', 'bicep, bis, bi, bies, front of my arms'),
   area('triceps', 'tricep, tris, tri, bingo wings, bat wings, back of my arms, back of the arms, backs of my arms, back of arms, arm flab, underarm'),
   area('forearms', 'forearm, grip strength, grip work, grip training, grip workout, stronger grip'),
-  area('legs', 'leg, legday, lower body, lowerbody, lower half, bottom half, waist down, thigh, wheels, pins, stems, lower day, lower session, lower workout'),
+  area('legs', 'leg, legday, lower body, lowerbody, lower half, bottom half, below the waist, waist down, thigh, wheels, pins, stems, lower day, lower session, lower workout'),
   area('glutes', 'glute, gluteus, butt, bum, booty, buttocks, ass, arse, peach, backside, buns, derriere, tush, rear end, cake, cheeks, my bottom'),
   area('quads', 'quad, quadricep, front of my thighs, front of the thighs, front of my legs'),
   area('hamstrings', 'hamstring, hammies, hammy, hams, back of my legs, back of the legs, backs of my legs, back of my thighs, back of the thighs, back of legs'),

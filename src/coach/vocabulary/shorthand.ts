@@ -32,6 +32,8 @@ export const CUE_WORDS: readonly string[] = `
 /** Real words that the dictionary lacks and that must not be corrected to something near. */
 export const JARGON: readonly string[] = `
   dont cant wont isnt arent didnt doesnt wasnt havent hasnt shouldnt couldnt wouldnt whats thats theres hows wheres youre theyre lets ive
+  shouldve couldve wouldve mustve mightve itll thatll youve weve theyve youll youd theyd shes whos werent hadnt aint neednt whatre whatd
+  lmao bloke mins loads tbh imo ngl reckon uni telly footy lorry gotta innit cuppa brekkie arvo bruv glam vibes
   tren trenbolone sarm sarms clen clenbuterol dbol anavar winstrol ozempic creatine doms rhabdo physio rehab prehab deload carbs macros keto whey
   tingly woozy achy wonky dodgy niggle niggly janky tweaky crunchy clicky valgus lockout unrack spotter midfoot lumbar
   yeah yep nope okay hiya lol gonna kinda sorta ish app online email laptop python javascript weights reps meds advil`
