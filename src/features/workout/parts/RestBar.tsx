@@ -44,7 +44,7 @@ export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): Reac
   return (
     <View className="mx-3 my-2 overflow-hidden rounded-card bg-slab">
       {left > 0 ? (
-        <View className="min-h-17 flex-row flex-wrap items-center gap-1 py-2.5 pr-3 pl-4">
+        <View className="min-h-17 flex-row flex-wrap items-center gap-1 py-2.5 pr-2 pl-4">
           <View
             accessible
             role="timer"
@@ -69,7 +69,7 @@ export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): Reac
           />
         </View>
       ) : (
-        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-3 pl-4">
+        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-2 pl-4">
           <View className="flex-1">
             <Text variant="heading" tone="onSlabEmber" maxFontSizeMultiplier={1.5}>
               {t('workout.rest.over')}
