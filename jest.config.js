@@ -34,6 +34,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,tools,plugins}/**/*.test.ts'],
       transform: compile(),
+      // three ships only as ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!three/)'],
       moduleNameMapper: aliases,
     },
     phone('ios'),
