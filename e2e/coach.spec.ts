@@ -123,6 +123,12 @@ test('a long chat opens at its last turn, mounts few rows, and clears only when 
   await expect(page.getByText('Question 299')).toBeInViewport();
   expect(await page.getByText(/^Question \d+/).count()).toBeLessThan(30);
 
+  await openTab(page, 'Settings');
+  await expect(button(page, 'Export backup')).toBeVisible();
+  expect(await page.getByText(/^Question \d+/).count()).toBeLessThan(30);
+  await openTab(page, 'Coach');
+  await expect(page.getByText('Question 299')).toBeInViewport();
+
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, -20_000);
   await expect(page.getByText('Question 299')).not.toBeInViewport();

@@ -85,6 +85,28 @@ test('Exercise Detail plays, shows the last performance, and leads on to favorit
   await expect(page.getByText('How do I do Barbell Bench Press?')).toBeVisible();
 });
 
+test('the grid keeps its place, and mounts no more tiles, under Exercise Detail', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Library');
+  await expect(tiles(page).first()).toBeVisible();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  const tileInView = () =>
+    page.evaluate(() =>
+      [500, 540]
+        .map(y => document.elementFromPoint(100, y).closest('[data-testid=exercise-tile]')?.ariaLabel)
+        .find(Boolean),
+    );
+  await expect.poll(tileInView).toBeTruthy();
+  const name = await tileInView();
+  await button(page, name).click();
+  await expectPlaying(page);
+  expect(await tiles(page).count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(button(page, name)).toBeInViewport();
+});
+
 test('a missing video leaves the thumbnail and says so', async ({ page, expectedErrors }) => {
   expectedErrors.push(/404/);
   await page.route('**/*.mp4', route => route.fulfill({ status: 404 }));

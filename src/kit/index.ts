@@ -9,6 +9,7 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { Input } from './Input';
 export { KitProvider } from './KitProvider';
 export { ListCell } from './ListCell';
+export { ListFrame } from './ListFrame';
 export { ListRow, RowGroup } from './ListRow';
 export { Notice } from './Notice';
 export { LIST_PROPS, PageFooter, PageFrame, PageScroll, StackPage, TabPage } from './Page';

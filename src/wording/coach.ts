@@ -61,6 +61,7 @@ export const coach = {
   },
   followUp: {
     undo: 'Undo',
+    different: 'A different one',
     harder: 'Make it harder',
     easier: 'Make it easier',
     shorter: '10 minutes shorter',

@@ -23,12 +23,13 @@ it('counts a request with no reply, or a stopped one, as unfinished', () => {
 });
 
 it('offers only follow-ups that make sense for the card', () => {
-  expect(followUpsOf({ replies: [cardLasting(20)] })).toEqual(['harder', 'easier', 'shorter']);
+  expect(followUpsOf({ replies: [cardLasting(20)] })).toEqual(['harder', 'easier', 'shorter', 'different']);
   expect(followUpsOf({ replies: [cardLasting(19, ['Removed Plank'])] })).toEqual([
     'undo',
     'harder',
     'easier',
     'longer',
+    'different',
   ]);
   expect(followUpsOf({ replies: [cardLasting(30), cardLasting(30)] })).toEqual([]);
   expect(followUpsOf({ replies: [coach('text')] })).toEqual([]);

@@ -18,7 +18,7 @@ export function isUnfinished({ replies }: Turn): boolean {
   return replies.at(-1)?.status !== 'done';
 }
 
-export type FollowUp = 'undo' | 'harder' | 'easier' | 'shorter' | 'longer';
+export type FollowUp = 'undo' | 'harder' | 'easier' | 'shorter' | 'longer' | 'different';
 
 const SHORTEST_TO_SHORTEN_MINUTES = 20;
 
@@ -28,7 +28,7 @@ export function followUpsOf({ replies }: Turn): FollowUp[] {
   if (cards.length !== 1) return [];
   const [{ planDraft, card }] = cards;
   const length = estimateMinutes(planDraft!.items) >= SHORTEST_TO_SHORTEN_MINUTES ? 'shorter' : 'longer';
-  return [...(card?.changes.length ? (['undo'] as const) : []), 'harder', 'easier', length];
+  return [...(card?.changes.length ? (['undo'] as const) : []), 'harder', 'easier', length, 'different'];
 }
 
 export type TextLine = { marker?: string; text: string; startsParagraph: boolean };

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ListCell } from '@/kit';
+import { ListCell, ListFrame } from '@/kit';
 import type { ChatMessage } from '@/training/records';
 import { turnsOf, type Turn } from '../thread';
 import { SwapSheet, type SwapTarget } from './SwapSheet';
@@ -20,10 +21,16 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
   const isMotionReduced = useReducedMotion();
   const latest = turns.length - 1;
   const [openedAt] = useState(latest);
+  const isOnScreen = useIsFocused();
+  const scrolledTo = useRef<string>(undefined);
 
   useEffect(() => {
+    // A covered list cannot scroll, and coming back to it must not lose the trainee's place.
+    const target = `${latest} ${viewHeight}`;
+    if (!isOnScreen || scrolledTo.current === target) return;
+    scrolledTo.current = target;
     void list.current?.scrollToIndex({ index: latest, animated: !isMotionReduced });
-  }, [latest, viewHeight, isMotionReduced]);
+  }, [latest, viewHeight, isOnScreen, isMotionReduced]);
 
   return (
     <View
@@ -33,21 +40,23 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
       onLayout={({ nativeEvent: { layout } }) => setViewHeight(tallest => Math.max(tallest, layout.height))}
     >
       {viewHeight > 0 && (
-        <FlashList
-          ref={list}
+        <ListFrame>
+          <FlashList
+            ref={list}
 
-          data={turns}
-          CellRendererComponent={ListCell}
-          extraData={viewHeight}
-          keyExtractor={turn => turn.id}
-          initialScrollIndex={Math.min(openedAt, latest)}
-          keyboardShouldPersistTaps="handled"
-          renderItem={({ item: turn, index }) => (
-            <View className="px-4 py-3" style={{ minHeight: index === latest ? viewHeight : 0 }}>
-              <TurnView key={turn.id} turn={turn} isLatest={index === latest} onSwap={setSwapTarget} />
-            </View>
-          )}
-        />
+            data={turns}
+            CellRendererComponent={ListCell}
+            extraData={viewHeight}
+            keyExtractor={turn => turn.id}
+            initialScrollIndex={Math.min(openedAt, latest)}
+            keyboardShouldPersistTaps="handled"
+            renderItem={({ item: turn, index }) => (
+              <View className="px-4 py-3" style={{ minHeight: index === latest ? viewHeight : 0 }}>
+                <TurnView key={turn.id} turn={turn} isLatest={index === latest} onSwap={setSwapTarget} />
+              </View>
+            )}
+          />
+        </ListFrame>
       )}
       <SwapSheet target={swapTarget} onClose={() => setSwapTarget(undefined)} />
     </View>

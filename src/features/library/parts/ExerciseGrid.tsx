@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Exercise } from '@/catalog/exercise';
-import { Button, EmptyState, GUTTER, ListCell, textScale } from '@/kit';
+import { Button, EmptyState, GUTTER, ListCell, ListFrame, textScale } from '@/kit';
 import { t } from '@/wording';
 import type { Browser } from '../useBrowser';
 import { ExerciseTile, TILE_MARGIN } from './ExerciseTile';
@@ -30,28 +30,30 @@ export function ExerciseGrid({ browser, onPress, header, picked }: ExerciseGridP
   useScrollToTop(list);
 
   return (
-    <FlashList
-      ref={list}
-      data={browser.shown}
-      extraData={picked}
-      numColumns={columns}
-      CellRendererComponent={ListCell}
-      keyExtractor={exercise => exercise.id}
-      // The list would otherwise chase its first tile down the page as a search reorders them.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: GUTTER - TILE_MARGIN, paddingBottom: 16 }}
-      ListHeaderComponent={
-        <View className="gap-4 pb-1" style={{ paddingHorizontal: TILE_MARGIN }}>
-          {header ?? <View />}
-          <FilterBar browser={browser} />
-        </View>
-      }
-      ListFooterComponent={<GridEnd browser={browser} />}
-      renderItem={({ item }) => (
-        <ExerciseTile exercise={item} isPicked={picked?.includes(item)} onPress={onPress} />
-      )}
-    />
+    <ListFrame>
+      <FlashList
+        ref={list}
+        data={browser.shown}
+        extraData={picked}
+        numColumns={columns}
+        CellRendererComponent={ListCell}
+        keyExtractor={exercise => exercise.id}
+        // The list would otherwise chase its first tile down the page as a search reorders them.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: GUTTER - TILE_MARGIN, paddingBottom: 16 }}
+        ListHeaderComponent={
+          <View className="gap-4 pb-1" style={{ paddingHorizontal: TILE_MARGIN }}>
+            {header ?? <View />}
+            <FilterBar browser={browser} />
+          </View>
+        }
+        ListFooterComponent={<GridEnd browser={browser} />}
+        renderItem={({ item }) => (
+          <ExerciseTile exercise={item} isPicked={picked?.includes(item)} onPress={onPress} />
+        )}
+      />
+    </ListFrame>
   );
 }
 
