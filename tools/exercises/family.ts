@@ -4,7 +4,19 @@ import type { Motion } from '../demos/motion';
 /** Tags that a family sets for all of its variants, and that a variant may override. */
 type RequiredTags = Pick<Exercise, 'category' | 'pattern' | 'primaryMuscles' | 'position' | 'loads'>;
 type OptionalTags = Partial<
-  Pick<Exercise, 'secondaryMuscles' | 'implement' | 'alsoNeeds' | 'level' | 'staple' | 'isTimed' | 'isOneSided' | 'impact' | 'traits' | 'note'>
+  Pick<
+    Exercise,
+    | 'secondaryMuscles'
+    | 'implement'
+    | 'alsoNeeds'
+    | 'level'
+    | 'staple'
+    | 'isTimed'
+    | 'isOneSided'
+    | 'impact'
+    | 'traits'
+    | 'note'
+  >
 > & {
   /** Needs a weight bench. A chair or a step is not one. */
   needsBench?: boolean;
@@ -21,7 +33,7 @@ export type Variant = Partial<RequiredTags> &
     easier?: string[];
     harder?: string[];
     substitutes?: string[];
-    motion?: Motion;
+    motion: Motion;
   };
 
 /**

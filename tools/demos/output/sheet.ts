@@ -17,21 +17,25 @@ function moments({ isCycle, keyPhases, motion }: Animation, count: number): Shot
   }));
 }
 
+/** From the left, unless a wall stands there. */
+function sideView({ motion }: Animation): number[] {
+  const isWalled = motion.props?.some(prop => prop.kind === 'wall' && prop.x !== undefined && prop.x > 0);
+  return [isWalled ? -90 : 90, 3];
+}
+
 function forReview(animation: Animation): Shot[] {
   const { motion, peakPhase, isCycle } = animation;
   if (isCycle) return range(6).map(step => ({ phase: step / 6 }));
-  const otherSide = motion.alternate ? { phase: peakPhase + 0.5 } : { phase: 0, view: [90, 4] };
-  return [...moments(animation, 4), otherSide, { phase: peakPhase, view: [90, 4] }];
+  const otherSide = motion.alternate ? { phase: peakPhase + 0.5 } : { phase: 0, view: sideView(animation) };
+  return [...moments(animation, 4), otherSide, { phase: peakPhase, view: sideView(animation) }];
 }
 
 export const SHEET_MODES = {
   base: {
     size: 310,
-    shots: ({ peakPhase }: Animation): Shot[] => [
-      { phase: 0 },
-      { phase: peakPhase / 2 },
-      { phase: peakPhase },
-      { phase: peakPhase, view: [90, 1] },
+    shots: (animation: Animation): Shot[] => [
+      ...[0, 0.5, 1].map(share => ({ phase: share * animation.peakPhase })),
+      { phase: animation.peakPhase, view: sideView(animation) },
     ],
   },
   compact: { size: 208, shots: ({ peakPhase }: Animation): Shot[] => [{ phase: 0 }, { phase: peakPhase }] },

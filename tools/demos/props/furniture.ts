@@ -28,12 +28,17 @@ function bench(angle: number): Part[] {
     box(vector(z > 0 ? 26 : 46, 4, 6), vector(0, 2, z), 'frame'),
   ];
   if (angle < 0) {
-    const roller = (y: number, z: number) =>
-      bothWays(sign => [rod(vector(sign * 3, y, z), vector(sign * 22, y, z), 5, 'pad', 'support')]);
+    const roller = (y: number, z: number) => [
+      rod(vector(-23.5, y, z), vector(23.5, y, z), 1.6, 'frame', 'soft'),
+      ...bothWays(sign => [rod(vector(sign * 3, y, z), vector(sign * 22, y, z), 5, 'pad', 'support')]),
+    ];
     return [
       box(vector(28, 6, 112), onBack(36, 3), 'pad', 'support', tilt),
       ...leg(10, top - 4),
-      ...leg(-70, onBack(70, 6).y),
+      box(vector(6, onBack(60, 5).y, 5), onBack(60, 5).setY(onBack(60, 5).y / 2), 'frame'),
+      box(vector(30, 4, 6), onBack(60, 5).setY(2), 'frame'),
+      box(vector(6, 4, 142), vector(0, 2, 13), 'frame'),
+      ...leg(81.5, top - 3),
       rod(vector(0, top - 6, 10), vector(0, top + 9, 39), 2, 'frame'),
       rod(vector(0, top + 9, 39), vector(0, top - 3, 81.5), 2, 'frame'),
       ...roller(top + 9, 39),

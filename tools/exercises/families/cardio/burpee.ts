@@ -108,7 +108,7 @@ export const family: FamilySource = {
       impact: 'low',
       position: 'standing',
       loads: ['wrist', 'shoulder'],
-      traits: [],
+      traits: ['leansLow'],
       harder: ['Step-Back Burpee'],
       steps: [
         'Face a sturdy chair that cannot slide, and put your hands on its seat.',

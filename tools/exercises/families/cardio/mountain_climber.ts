@@ -74,6 +74,7 @@ export const family: FamilySource = {
       impact: 'low',
       position: 'standing',
       loads: ['wrist'],
+      traits: ['leansLow'],
       steps: [
         'Put your hands on a sturdy chair that cannot slide, and step back until your body is straight.',
         'Bring one knee toward your chest.',

@@ -77,8 +77,8 @@ const TURNING_OVER = bar([11, -5, 25], 130, [0.6, -1, -0.1]);
 const RACKED_TALL = merge(PULL.tall, barRacked(0));
 
 const CLEANING: Timeline = [
-  [0.26, EXTENDED],
-  [0.16, merge(PULL.extended, ELBOWS_HIGH)],
+  [0.32, EXTENDED],
+  [0.2, merge(PULL.extended, ELBOWS_HIGH)],
   [0.16, merge(PULL.dropping, TURNING_OVER)],
   [0.22, merge(PULL.catching, barRacked(12))],
   [0.55, RACKED_TALL],

@@ -10,13 +10,16 @@ const HANGING = byGravity({ hand: 'fist', raise: 13, plane: 85, elbow: 8, roll: 
 const AT_SHOULDERS = byGravity(RACKED);
 const DUMBBELL_CLEAN: Timeline = [
   [0.6, merge(PULL.knees, HANGING, { y: 82 })],
-  [0.3, merge(PULL.extended, HANGING, { arms: { elbow: 30 } })],
-  [0.34, merge(PULL.catching, AT_SHOULDERS)],
+  // The arms stay long until the hips have finished.
+  [0.34, merge(PULL.extended, HANGING)],
+  [0.1, merge(PULL.extended, HANGING, { shrug: 14 })],
+  [0.2, merge(PULL.extended, HANGING, { y: 98, arms: { raise: 52, plane: 148, elbow: 108 } })],
+  [0.3, merge(PULL.catching, AT_SHOULDERS, { pitch: 6, z: -14 })],
   [0.5, merge(PULL.tall, AT_SHOULDERS)],
 ];
 const LOWERED: Timeline = [[0.65, merge(PULL.tall, HANGING)]];
 
-export const dumbbellClean = lift(FEET_NARROW, [...DUMBBELL_CLEAN, ...LOWERED], 2, DUMBBELLS, [58, 6]);
+export const dumbbellClean = lift(FEET_NARROW, [...DUMBBELL_CLEAN, ...LOWERED], 4, DUMBBELLS, [32, 6]);
 export const dumbbellCleanAndPress = lift(
   FEET_NARROW,
   [
@@ -25,9 +28,9 @@ export const dumbbellCleanAndPress = lift(
     [0.8, merge(PULL.tall, AT_SHOULDERS)],
     ...LOWERED,
   ],
-  4,
+  6,
   DUMBBELLS,
-  [52, 6],
+  [32, 6],
 );
 
 const ONE_ARM: Key = {

@@ -155,6 +155,7 @@ export const splitJack = hopBetween(
   { arms: { hand: 'open', elbow: 22, roll: 25 } },
   [scissored, mirror(scissored)],
   { seconds: 1.4, view: [72, 6] },
+  13,
 );
 
 const SKATING: Key = { pitch: 38, neck: -24, z: -18, arms: { hand: 'open', axes: 'world', elbow: 30 } };
@@ -181,7 +182,7 @@ function skate(firstHalf: Key[], middle: Key, seconds: number): Motion {
 export const skaterJump: Motion = {
   ...skate(
     [
-      skating(52, { at: [-66, 8, -62], heel: 60 }),
+      skating(52, { at: [-72, 18, -60], heel: 60 }),
       {
         x: -22,
         y: 91,
@@ -193,25 +194,48 @@ export const skaterJump: Motion = {
         armR: { raise: 38, plane: 85 },
       },
     ],
-    { air: true, y: 100, legs: { at: [26, 13, -10], heel: 30 } },
+    { air: true, y: 107, legs: { at: [26, 22, -10], heel: 30 } },
     1.9,
   ),
-  times: [0, 0.34, 0.5, 0.66, 1],
+  times: [0, 0.28, 0.5, 0.72, 1],
 };
-export const stepSkater = skate(
-  [
-    { ...skating(32, { at: [-44, 0, -60], heel: 50 }), y: 82 },
-    {
-      x: -18,
-      y: 87,
-      pitch: 28,
-      z: -14,
-      legR: { at: [32, 0, 0], out: 8 },
-      legL: { at: [0, 8, -30], heel: 28 },
-      armL: { raise: 38, plane: 5 },
-      armR: { raise: 40, plane: 85 },
-    },
+const STANDING_FOOT: Key = { legR: { at: [28, 0, 0], out: 8 } };
+const TAPPING_BEHIND = merge(skating(28, { at: [-54, 0, -46], heel: 48 }), {
+  y: 85,
+  z: -14,
+  pitch: 20,
+  neck: -12,
+});
+const STEPPING_OUT = merge(STANDING_FOOT, {
+  x: -17,
+  y: 90,
+  z: -10,
+  pitch: 14,
+  neck: -8,
+  legL: { at: [-6, 7, -28], heel: 26 },
+  armL: { raise: 38, plane: 5 },
+  armR: { raise: 40, plane: 85 },
+});
+const BOTH_FEET_DOWN: Key = {
+  y: 88,
+  neck: -8,
+  legs: { at: [28, 0, 0], out: 8 },
+  arms: { raise: 30, plane: 40 },
+};
+/** Upright, and lingering on both feet, so that it cannot be taken for a leap. */
+export const stepSkater: Motion = {
+  base: merge(SKATING, { pitch: 14, z: -12 }),
+  keys: [
+    TAPPING_BEHIND,
+    STEPPING_OUT,
+    merge(BOTH_FEET_DOWN, { x: -8 }),
+    merge(BOTH_FEET_DOWN, { x: 8 }),
+    mirror(STEPPING_OUT),
+    mirror(TAPPING_BEHIND),
   ],
-  { y: 86, legs: { at: [32, 0, 0], out: 8 } },
-  2.8,
-);
+  times: [0, 0.17, 0.34, 0.66, 0.83, 1],
+  thereAndBack: true,
+  dynamic: true,
+  seconds: 3.4,
+  view: [-8, 18],
+};

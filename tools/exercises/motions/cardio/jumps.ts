@@ -188,11 +188,11 @@ export const jumpLunge: Motion = {
   keys: [
     lunging,
     leaving,
-    { air: true, y: 114, legs: { at: [12, 15, -4], heel: 38 }, arms: { raise: 4 } },
+    { air: true, y: 121, legs: { at: [12, 24, -4], heel: 38 }, arms: { raise: 4 } },
     mirror(leaving),
     mirror(lunging),
   ],
-  times: [0, 0.3, 0.5, 0.7, 1],
+  times: [0, 0.27, 0.5, 0.73, 1],
   thereAndBack: true,
   dynamic: true,
   peak: 0,

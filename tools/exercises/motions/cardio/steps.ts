@@ -177,13 +177,13 @@ export const sideTapReach = tapOut(
 const READY: Key = merge(HANDS_AT_CHEST, { y: 84, z: -16, pitch: 26, neck: -18, arms: { to: [20, -4, 26] } });
 export const fastFeet = eachSide(
   merge(READY, { legs: { at: [28, 0, 0], heel: 16, out: 10 } }),
-  [{}, { x: -1, y: 85, legL: { at: [28, 10, 0], heel: 24 } }],
-  0.5,
+  [{}, { x: -1, y: 85, legL: { at: [28, 17, 2], heel: 24 } }],
+  0.6,
   [35, 6],
 );
 export const seatedFastFeet = eachSide(
   merge(PERCHED, { pitch: 10, legs: { at: [15, 0, 48], heel: 22 } }),
-  [pumping(0, 105), merge(pumping(24, 105), { legL: { at: [15, 8, 48] } })],
+  [pumping(0, 105), merge(pumping(24, 105), { legL: { at: [15, 13, 50] } })],
   0.6,
   [62, 8],
   CHAIR,

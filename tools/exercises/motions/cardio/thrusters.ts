@@ -13,7 +13,7 @@ function thruster(base: Key, [low, rising, top]: Key[], props?: Prop[]): Motion 
     thereAndBack: true,
     tempo: 'even',
     seconds: 2.6,
-    view: [42, 6],
+    view: [34, 6],
     props,
   };
 }
@@ -21,9 +21,9 @@ function thruster(base: Key, [low, rising, top]: Key[], props?: Prop[]): Motion 
 export const RACKED: Partial<Arm> = {
   hand: 'fist',
   axes: 'chest',
-  raise: 32,
-  plane: 28,
-  elbow: 134,
+  raise: 22,
+  plane: 42,
+  elbow: 149,
   roll: 0,
   turn: 0,
 };
@@ -37,11 +37,11 @@ export const PRESSED: Partial<Arm> = {
   turn: 0,
 };
 const NEUTRAL_PRESS: Key[] = [
-  { arms: { ...RACKED, raise: 48 } },
-  { arms: { ...RACKED, raise: 46, elbow: 122 } },
+  { arms: { ...RACKED, raise: 38 } },
+  { arms: { ...RACKED, raise: 34, elbow: 140 } },
   { arms: PRESSED },
 ];
-const BELL_RACK: Key = { arms: { ...RACKED, raise: 34, plane: 15, roll: -14 } };
+const BELL_RACK: Key = { arms: { ...RACKED, raise: 34, plane: 15, elbow: 134, roll: -14 } };
 
 export const dumbbellThruster = thruster({}, NEUTRAL_PRESS, [{ kind: 'dumbbell' }]);
 export const bandThruster = thruster(
