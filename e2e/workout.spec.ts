@@ -45,6 +45,11 @@ test('Check 5: after a squat of 100 kg × 5, the first set shows placeholders 10
   await expect(weight(page, 1)).toHaveValue('');
   await tick(page, SQUAT, 1).click();
   await expect(weight(page, 1)).toHaveValue('100');
+
+  // A tap selects the number, so typing replaces it.
+  await weight(page, 1).click();
+  await page.keyboard.type('95');
+  await expect(weight(page, 1)).toHaveValue('95');
 });
 
 test('Check 6: cardio of 600 s and 2000 m shows in Session Detail and adds no volume', async ({ page }) => {

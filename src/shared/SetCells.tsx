@@ -46,7 +46,7 @@ type CellProps = Omit<SetCellsProps, 'fields'> & { field: SetField };
 function Cell({ field, inputs, unit, setName, hint, isDone }: CellProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
-  const { onBlur, ...inputProps } = inputs.inputOf(field);
+  const { onFocus, onBlur, ...inputProps } = inputs.inputOf(field);
   const error = inputs.errorOf(field);
   const resting = isDone ? 'border-transparent' : 'border-transparent bg-recess';
   const surface = isFocused ? 'border-ember bg-panel' : resting;
@@ -66,7 +66,10 @@ function Cell({ field, inputs, unit, setName, hint, isDone }: CellProps): ReactE
         placeholder={numberText(hint?.[field], setRules(unit)[field]) || '–'}
         aria-invalid={Boolean(error)}
         accessibilityHint={error}
-        onFocus={() => setFocused(true)}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={event => {
           setFocused(false);
           onBlur?.(event);

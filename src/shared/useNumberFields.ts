@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { type NumberFault, type NumberRule, numberText, readNumber } from '@/training/numberInput';
 import { t } from '@/wording';
 
@@ -13,6 +13,12 @@ export type NumberFields<Name extends string> = {
 };
 
 const LONGEST_NUMBER = 12;
+
+// In a browser selectTextOnFocus waits for a timer, and on a busy page it then selects the first digit typed.
+const SELECT_ON_FOCUS: TextInputProps =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
+    : { selectTextOnFocus: true };
 
 function faultText(fault: NumberFault, rule: NumberRule): string {
   if (fault === 'negative' && rule.unit) return t('log.fault.negativeWeight');
@@ -53,7 +59,7 @@ export function useNumberFields<Name extends string>(
         value: typing && (typing.text !== '' || faultOf(name)) ? typing.text : stored,
         inputMode: rules[name].kind === 'decimal' ? 'decimal' : 'numeric',
         enterKeyHint: 'done',
-        selectTextOnFocus: true,
+        ...SELECT_ON_FOCUS,
         autoComplete: 'off',
         maxLength: LONGEST_NUMBER,
         onChangeText: text => {
