@@ -2,10 +2,44 @@ import { z } from 'zod';
 import { EXTRAS, JOINTS } from '@/catalog/tags';
 
 export const FOCUSES = [
-  'fullBody', 'upperBody', 'push', 'pull', 'chest', 'upperChest', 'back', 'lats', 'upperBack', 'traps', 'lowerBack',
-  'shoulders', 'sideDelts', 'rearDelts', 'rotatorCuff', 'arms', 'biceps', 'triceps', 'forearms', 'legs', 'glutes', 'quads', 'hamstrings',
-  'calves', 'innerThighs', 'outerHips', 'hips', 'posteriorChain', 'core', 'obliques', 'lowerAbs', 'neck', 'posture', 'balance', 'power',
-  'cardio', 'steadyCardio', 'mobility',
+  'fullBody',
+  'upperBody',
+  'push',
+  'pull',
+  'chest',
+  'upperChest',
+  'back',
+  'lats',
+  'upperBack',
+  'traps',
+  'lowerBack',
+  'shoulders',
+  'sideDelts',
+  'rearDelts',
+  'rotatorCuff',
+  'arms',
+  'biceps',
+  'triceps',
+  'forearms',
+  'legs',
+  'glutes',
+  'quads',
+  'hamstrings',
+  'calves',
+  'innerThighs',
+  'outerHips',
+  'hips',
+  'posteriorChain',
+  'core',
+  'obliques',
+  'lowerAbs',
+  'neck',
+  'posture',
+  'balance',
+  'power',
+  'cardio',
+  'steadyCardio',
+  'mobility',
 ] as const;
 export type Focus = (typeof FOCUSES)[number];
 
@@ -13,12 +47,34 @@ export const GOALS = ['general', 'strength', 'size', 'endurance', 'fatLoss', 'co
 export type Goal = (typeof GOALS)[number];
 
 export const CONDITIONS = [
-  'noJumping', 'noFloor', 'noKneeling', 'noOverhead', 'noLying', 'noTwisting', 'noBending', 'seatedOnly', 'smallSpace',
-  'pregnancy', 'osteoporosis', 'older', 'unsteady', 'hipReplacement',
+  'noJumping',
+  'noFloor',
+  'noKneeling',
+  'noOverhead',
+  'noLying',
+  'noTwisting',
+  'noBending',
+  'seatedOnly',
+  'smallSpace',
+  'pregnancy',
+  'osteoporosis',
+  'older',
+  'unsteady',
+  'hipReplacement',
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-export const GEAR = ['dumbbell', 'barbell', 'kettlebell', 'plate', 'smith', 'band', 'roller', 'strap', 'bench'] as const;
+export const GEAR = [
+  'dumbbell',
+  'barbell',
+  'kettlebell',
+  'plate',
+  'smith',
+  'band',
+  'roller',
+  'strap',
+  'bench',
+] as const;
 export type Gear = (typeof GEAR)[number];
 
 const level = z.union([z.literal(1), z.literal(2), z.literal(3)]);
@@ -41,7 +97,13 @@ export type Limits = z.infer<typeof limitsSchema>;
 export const NO_LIMITS: Limits = { joints: [], conditions: [], avoided: [], missingGear: [], extras: [] };
 
 const count = z.number().int().nonnegative().optional();
-const schemeSchema = z.object({ sets: count, reps: count, seconds: count, restSec: count, eachSide: z.boolean().optional() });
+const schemeSchema = z.object({
+  sets: count,
+  reps: count,
+  seconds: count,
+  restSec: count,
+  eachSide: z.boolean().optional(),
+});
 /** Numbers that the trainee gave. */
 export type Scheme = z.infer<typeof schemeSchema>;
 
@@ -67,5 +129,12 @@ export const briefSchema = z.object({
 export type Brief = z.infer<typeof briefSchema>;
 
 export const OPEN_BRIEF: Brief = {
-  focus: [], skipped: [], style: 'training', goal: 'general', wanted: [], preferredGear: [], scheme: {}, limits: NO_LIMITS,
+  focus: [],
+  skipped: [],
+  style: 'training',
+  goal: 'general',
+  wanted: [],
+  preferredGear: [],
+  scheme: {},
+  limits: NO_LIMITS,
 };

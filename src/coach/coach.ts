@@ -7,7 +7,8 @@ import { parseSentence } from './language/sentence';
 import { afterHearing, type CardMessage, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
-import { type Intent, readIntent } from './reading/intent';
+import { readIntent } from './reading/intent';
+import type { Intent } from './reading/reading';
 import { respond } from './respond';
 import { findRedFlag, givesAllClear, LINGERING_FLAGS } from './safety/redFlags';
 import { RED_FLAG_REPLIES, STILL_FLAGGED } from './safety/wording';
@@ -33,13 +34,23 @@ function heard(text: string, { plans }: Trainee, { awaiting }: Memory): Pick<Tur
   const named = sentence.marks.find(mark => mark.kind === 'plan');
   if (!awaiting || !named || sentence.marks.length > 1) return { message: text, sentence };
   const earlier = parseSentence(awaiting, plans);
-  return { message: awaiting, sentence: { ...earlier, marks: earlier.marks.map(mark => (mark.kind === 'plan' ? { ...mark, plans: named.plans } : mark)) } };
+  return {
+    message: awaiting,
+    sentence: {
+      ...earlier,
+      marks: earlier.marks.map(mark => (mark.kind === 'plan' ? { ...mark, plans: named.plans } : mark)),
+    },
+  };
 }
 
 export function createCoach({ engine, now, newId }: CoachSetup): Coach {
   const running = new Set<Model>();
 
-  function messageOf({ text, card, exerciseIds, isQuestion }: Answer, memory: Memory, asked: string): ChatMessage {
+  function messageOf(
+    { text, card, exerciseIds, isQuestion }: Answer,
+    memory: Memory,
+    asked: string,
+  ): ChatMessage {
     const at = now().toISOString();
     return {
       id: newId(),
@@ -47,9 +58,20 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
       text,
       createdAt: at,
       status: 'done',
-      ...(card && { planDraft: newPlan({ name: card.name, kind: 'plan', source: 'coach', items: card.items }, { id: newId(), at }), card: card.facts }),
+      ...(card && {
+        planDraft: newPlan(
+          { name: card.name, kind: 'plan', source: 'coach', items: card.items },
+          { id: newId(), at },
+        ),
+        card: card.facts,
+      }),
       ...(exerciseIds && { exerciseIds }),
-      memory: storable({ ...memory, brief: card?.brief, undoesTo: card?.undoesTo, awaiting: isQuestion ? asked : undefined }),
+      memory: storable({
+        ...memory,
+        brief: card?.brief,
+        undoesTo: card?.undoesTo,
+        awaiting: isQuestion ? asked : undefined,
+      }),
     };
   }
 
@@ -59,12 +81,21 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     const flag = findRedFlag(sentence, turn.memory.today);
     if (flag) {
       const alarm = LINGERING_FLAGS.includes(flag) ? { kind: flag, since: at } : turn.memory.alarm;
-      return [messageOf({ text: RED_FLAG_REPLIES[flag] }, { ...afterHearing(turn.memory, sentence, at), alarm }, message)];
+      return [
+        messageOf(
+          { text: RED_FLAG_REPLIES[flag] },
+          { ...afterHearing(turn.memory, sentence, at), alarm },
+          message,
+        ),
+      ];
     }
     const intent = readIntent(turn);
-    const heardNow = SETS_LIMITS.includes(intent.kind) ? afterHearing(turn.memory, sentence, at) : turn.memory;
+    const heardNow = SETS_LIMITS.includes(intent.kind)
+      ? afterHearing(turn.memory, sentence, at)
+      : turn.memory;
     const memory = givesAllClear(sentence) ? { ...heardNow, alarm: undefined } : heardNow;
-    if (memory.alarm && GIVES_A_CARD.includes(intent.kind)) return [messageOf({ text: STILL_FLAGGED }, memory, message)];
+    if (memory.alarm && GIVES_A_CARD.includes(intent.kind))
+      return [messageOf({ text: STILL_FLAGGED }, memory, message)];
     try {
       return (await respond(intent, turn, newId)).map(answer => messageOf(answer, memory, message));
     } catch (error) {
@@ -73,7 +104,11 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     }
   }
 
-  async function reply(text: string, trainee: Trainee, report: (progress: ReplyProgress) => void = () => {}): Promise<Reply> {
+  async function reply(
+    text: string,
+    trainee: Trainee,
+    report: (progress: ReplyProgress) => void = () => {},
+  ): Promise<Reply> {
     if (text.trim().length < MESSAGE_LENGTH.min || text.length > MESSAGE_LENGTH.max) {
       throw new RangeError(`A message has ${MESSAGE_LENGTH.min} to ${MESSAGE_LENGTH.max} characters.`);
     }
@@ -82,7 +117,10 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     const model = modelForTurn(engine, systemPrompt(trainee.settings.equipment), now);
     running.add(model);
     try {
-      return { messages: await messagesFor({ ...heard(text, trainee, memory), situation, memory, model, report }), ...model.usage };
+      return {
+        messages: await messagesFor({ ...heard(text, trainee, memory), situation, memory, model, report }),
+        ...model.usage,
+      };
     } finally {
       running.delete(model);
     }
@@ -96,10 +134,13 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
       await engine.readAhead?.(systemPrompt(equipment));
     },
     stop: () => running.forEach(model => model.stop()),
-    alternatives: (message, index, trainee) => (isCard(message) ? alternativesOn(message, index, { ...trainee, now: now() }) : []),
+    alternatives: (message, index, trainee) =>
+      isCard(message) ? alternativesOn(message, index, { ...trainee, now: now() }) : [],
     swap(message, index, exerciseId, trainee) {
       const exercise = findExercise(exerciseId);
-      return exercise && isCard(message) ? swapOn(message, index, exercise, { ...trainee, now: now() }) : message;
+      return exercise && isCard(message)
+        ? swapOn(message, index, exercise, { ...trainee, now: now() })
+        : message;
     },
   };
 }

@@ -21,10 +21,15 @@ export function bestFirst<Value>(values: readonly Value[], score: (value: Value)
 /** The first of each list, then the second of each, and so on. */
 export function interleave<Value>(lists: readonly (readonly Value[])[]): Value[] {
   const longest = Math.max(0, ...lists.map(list => list.length));
-  return Array.from({ length: longest }, (_, index) => lists.flatMap(list => list.slice(index, index + 1))).flat();
+  return Array.from({ length: longest }, (_, index) =>
+    lists.flatMap(list => list.slice(index, index + 1)),
+  ).flat();
 }
 
-export function take<Value>(values: Iterable<Value>, keepGoing: (value: Value, taken: number) => boolean): Value[] {
+export function take<Value>(
+  values: Iterable<Value>,
+  keepGoing: (value: Value, taken: number) => boolean,
+): Value[] {
   const taken: Value[] = [];
   for (const value of values) {
     if (!keepGoing(value, taken.length)) break;
@@ -40,5 +45,7 @@ export function lazy<Value>(build: () => Value): () => Value {
 }
 
 export function inGroupsOf<Value>(size: number, values: readonly Value[]): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) => values.slice(index * size, (index + 1) * size));
+  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
+    values.slice(index * size, (index + 1) * size),
+  );
 }

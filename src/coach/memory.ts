@@ -53,9 +53,18 @@ export function recall(chat: readonly ChatMessage[], now: Date): Memory {
   const { lasting, today, todaySince, alarm, awaiting } = chat
     .slice(noted + 1)
     .filter(message => message.role === 'user' && !/^\W*(how|why|what|where)\b/i.test(message.text))
-    .reduce((memory, message) => afterHearing(memory, parseSentence(message.text), Date.parse(message.createdAt)), start);
+    .reduce(
+      (memory, message) => afterHearing(memory, parseSentence(message.text), Date.parse(message.createdAt)),
+      start,
+    );
   const isFresh = (since: number): boolean => now.getTime() - since < TODAY_MS;
-  return { lasting, today: isFresh(todaySince) ? today : lasting, todaySince, alarm: alarm && isFresh(alarm.since) ? alarm : undefined, awaiting };
+  return {
+    lasting,
+    today: isFresh(todaySince) ? today : lasting,
+    todaySince,
+    alarm: alarm && isFresh(alarm.since) ? alarm : undefined,
+    awaiting,
+  };
 }
 
 export type CardMessage = ChatMessage & { planDraft: Plan };

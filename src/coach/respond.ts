@@ -1,4 +1,5 @@
-import { formAnswer, howTo } from './answers/formAnswer';
+import { formAnswer } from './answers/formAnswer';
+import { howTo } from './answers/formFacts';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
 import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
@@ -15,7 +16,8 @@ import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
 import { newProgramme, readProgramme } from './planning/programme';
 import { suggestFocus } from './planning/settle';
-import { type Intent, readIntent } from './reading/intent';
+import { readIntent } from './reading/intent';
+import type { Intent } from './reading/reading';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
 import { UNSURE_OF_SYMPTOM } from './safety/wording';
@@ -27,7 +29,12 @@ import { listed, paragraph, paragraphs } from './words';
 function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undefined {
   const [asked, answered] = chat.slice(-2);
   const position = marksOf(sentence, 'position').at(0)?.rows[0];
-  if (!answered || answered.planDraft || (position === undefined && !/\b(for|on|around|with) (that|those|it|them)\b/.test(sentence.text))) return undefined;
+  if (
+    !answered ||
+    answered.planDraft ||
+    (position === undefined && !/\b(for|on|around|with) (that|those|it|them)\b/.test(sentence.text))
+  )
+    return undefined;
   const areas = marksOf(parseSentence(asked.text), 'body', 'wanted').flatMap(mark => mark.focus ?? []);
   const discussed = lastDiscussed(chat);
   return areas.at(position ?? 0) ?? (discussed && focusOf(discussed));
@@ -39,15 +46,21 @@ async function plan(turn: Turn, newId: () => string, hinted = focusReferredTo(tu
   const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
   const programme = readProgramme(sentence, brief);
   if (programme) return newProgramme(programme, brief, turn, newId());
-  const offersChoice = brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
+  const offersChoice =
+    brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
   const settled = offersChoice ? suggestFocus(brief, situation, brief.focus) : { brief };
   return [await newPlan(settled.brief, turn, { reason: settled.reason })];
 }
 
 /** The card's own request, with whatever this message says laid over it. */
 async function replan(subject: Subject, turn: Turn): Promise<Answer> {
-  const said = readBrief(turn.sentence, readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'));
-  const fields = Object.entries(said).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]));
+  const said = readBrief(
+    turn.sentence,
+    readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'),
+  );
+  const fields = Object.entries(said).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]),
+  );
   const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
   const brief: Brief = { ...subject.brief, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
   const answer = await newPlan(brief, turn, { stale: subject.plan.items.map(item => item.exerciseId) });
@@ -71,32 +84,48 @@ function remember({ sentence, memory }: Turn): Answer {
 }
 
 async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Promise<Answer> {
-  const unknown = marksOf(turn.sentence, 'exercise').map(mark => unknownNameOf(mark, turn.sentence)).find(Boolean);
-  if (!unknown || /\b(instead|alternatives?|substitutes?|replace)\b/.test(turn.sentence.text)) return formAnswer(intent.exercises, turn);
+  const unknown = marksOf(turn.sentence, 'exercise')
+    .map(mark => unknownNameOf(mark, turn.sentence))
+    .find(Boolean);
+  if (!unknown || /\b(instead|alternatives?|substitutes?|replace)\b/.test(turn.sentence.text))
+    return formAnswer(intent.exercises, turn);
   const nearest = howTo(intent.exercises[0]);
-  return { ...nearest, text: paragraphs(`I don’t have “${unknown}” in my library. The nearest name that I do have is below, but it may be a different move.`, nearest.text) };
+  return {
+    ...nearest,
+    text: paragraphs(
+      `I don’t have “${unknown}” in my library. The nearest name that I do have is below, but it may be a different move.`,
+      nearest.text,
+    ),
+  };
 }
 
 /** What code could not place, the model reads. */
 async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => string): Promise<Answer[]> {
   const { model, message, memory, situation } = turn;
-  const request = kind === 'unclear' && situation.chat.at(-1)?.planDraft && !memory.alarm ? await remarkAsRequest(model, message) : undefined;
+  const request =
+    kind === 'unclear' && situation.chat.at(-1)?.planDraft && !memory.alarm
+      ? await remarkAsRequest(model, message)
+      : undefined;
   if (request) {
     const plainer = { ...turn, message: request, sentence: parseSentence(request) };
     return respond(readIntent(plainer), plainer, newId);
   }
   const answer = await questionAnswer(turn, kind === 'question');
   if (answer) return [answer];
-  if (/\b(thanks|thank you|cheers)\b/.test(turn.sentence.text) && kind === 'unclear') return [{ text: WELCOME }];
+  if (/\b(thanks|thank you|cheers)\b/.test(turn.sentence.text) && kind === 'unclear')
+    return [{ text: WELCOME }];
   const about = await kindOf(model, message);
   if (about === 'medical') return [{ text: UNSURE_OF_SYMPTOM }];
-  if (about === 'workout' && kind === 'unclear' && !memory.alarm) return plan(turn, newId, await focusHintedAt(model, message));
+  if (about === 'workout' && kind === 'unclear' && !memory.alarm)
+    return plan(turn, newId, await focusHintedAt(model, message));
   return [{ text: about === 'workout' || isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC }];
 }
 
 /** A second opinion, only where code has a doubt: the model alone would refuse too many harmless requests. */
 async function mayBeMedical(intent: Intent, { sentence, model, message }: Turn): Promise<boolean> {
-  const isDoubtful = (intent.kind === 'plan' && intent.isGuess) || (['plan', 'form', 'remember'].includes(intent.kind) && soundsClinical(sentence));
+  const isDoubtful =
+    (intent.kind === 'plan' && intent.isGuess) ||
+    (['plan', 'form', 'remember'].includes(intent.kind) && soundsClinical(sentence));
   return isDoubtful && (await kindOf(model, message)) === 'medical';
 }
 
@@ -104,16 +133,34 @@ async function mayBeMedical(intent: Intent, { sentence, model, message }: Turn):
 export async function respond(intent: Intent, turn: Turn, newId: () => string): Promise<Answer[]> {
   if (await mayBeMedical(intent, turn)) return [{ text: UNSURE_OF_SYMPTOM }];
   switch (intent.kind) {
-    case 'say': return [{ text: intent.text }];
-    case 'plan': return plan(turn, newId);
-    case 'replan': return [await replan(intent.subject, turn)];
-    case 'edit': return [adjust(intent.subject, intent.reading, turn)];
-    case 'undo': return [undo(turn)];
-    case 'whichPlan': return [{ text: `Which plan do you mean: ${listed(intent.plans.map(({ name }) => name), 'or')}?`, isQuestion: true }];
-    case 'form': return [await form(intent, turn)];
-    case 'history': return [historyAnswer(turn.sentence, intent.exercises, turn.situation)];
-    case 'remember': return [remember(turn)];
+    case 'say':
+      return [{ text: intent.text }];
+    case 'plan':
+      return plan(turn, newId);
+    case 'replan':
+      return [await replan(intent.subject, turn)];
+    case 'edit':
+      return [adjust(intent.subject, intent.reading, turn)];
+    case 'undo':
+      return [undo(turn)];
+    case 'whichPlan':
+      return [
+        {
+          text: `Which plan do you mean: ${listed(
+            intent.plans.map(({ name }) => name),
+            'or',
+          )}?`,
+          isQuestion: true,
+        },
+      ];
+    case 'form':
+      return [await form(intent, turn)];
+    case 'history':
+      return [historyAnswer(turn.sentence, intent.exercises, turn.situation)];
+    case 'remember':
+      return [remember(turn)];
     case 'question':
-    case 'unclear': return leftOver(intent.kind, turn, newId);
+    case 'unclear':
+      return leftOver(intent.kind, turn, newId);
   }
 }

@@ -3,40 +3,111 @@ import type { Equipment } from '@/training/equipment';
 import type { Condition, Gear, Goal } from './brief';
 
 export const EQUIPMENT_NAMES: Record<Equipment, string> = {
-  freeWeights: 'Free Weights', bench: 'Bench', smithMachine: 'Smith Machine', resistanceBands: 'Resistance Bands', bodyweight: 'Bodyweight', mat: 'Mat', mobility: 'Mobility/Stretch',
+  freeWeights: 'Free Weights',
+  bench: 'Bench',
+  smithMachine: 'Smith Machine',
+  resistanceBands: 'Resistance Bands',
+  bodyweight: 'Bodyweight',
+  mat: 'Mat',
+  mobility: 'Mobility/Stretch',
 };
 
 export const GEAR_NAMES: Record<Gear, string> = {
-  dumbbell: 'dumbbells', barbell: 'barbell', kettlebell: 'kettlebell', plate: 'plates', smith: 'Smith machine', band: 'bands', roller: 'roller', strap: 'strap', bench: 'bench',
+  dumbbell: 'dumbbells',
+  barbell: 'barbell',
+  kettlebell: 'kettlebell',
+  plate: 'plates',
+  smith: 'Smith machine',
+  band: 'bands',
+  roller: 'roller',
+  strap: 'strap',
+  bench: 'bench',
 };
 
 export const EXTRA_NAMES: Record<Extra, string> = {
-  pullUpBar: 'pull-up bar', dipBars: 'dip bars', lowBar: 'low bar', jumpRope: 'jump rope', bike: 'bike', rower: 'rower', treadmill: 'treadmill', ezBar: 'EZ bar', trapBar: 'trap bar',
-  landmine: 'landmine', abWheel: 'ab wheel', stabilityBall: 'stability ball', medicineBall: 'medicine ball', plyoBox: 'plyo box',
+  pullUpBar: 'pull-up bar',
+  dipBars: 'dip bars',
+  lowBar: 'low bar',
+  jumpRope: 'jump rope',
+  bike: 'bike',
+  rower: 'rower',
+  treadmill: 'treadmill',
+  ezBar: 'EZ bar',
+  trapBar: 'trap bar',
+  landmine: 'landmine',
+  abWheel: 'ab wheel',
+  stabilityBall: 'stability ball',
+  medicineBall: 'medicine ball',
+  plyoBox: 'plyo box',
 };
 
 export const JOINT_NAMES: Record<Joint, string> = {
-  knee: 'knees', lowBack: 'lower back', shoulder: 'shoulders', wrist: 'wrists', elbow: 'elbows', neck: 'neck', hip: 'hips', ankle: 'ankles',
+  knee: 'knees',
+  lowBack: 'lower back',
+  shoulder: 'shoulders',
+  wrist: 'wrists',
+  elbow: 'elbows',
+  neck: 'neck',
+  hip: 'hips',
+  ankle: 'ankles',
 };
 
 export const MUSCLE_NAMES: Record<Muscle, string> = {
-  chest: 'chest', frontDelts: 'front delts', sideDelts: 'side delts', rearDelts: 'rear delts', rotatorCuff: 'rotator cuff', biceps: 'biceps', triceps: 'triceps', forearms: 'forearms',
-  lats: 'lats', upperBack: 'upper back', traps: 'traps', lowerBack: 'lower back', neck: 'neck', abs: 'abs', obliques: 'obliques', glutes: 'glutes', abductors: 'outer hips',
-  adductors: 'inner thighs', hipFlexors: 'hip flexors', quads: 'quads', hamstrings: 'hamstrings', calves: 'calves', shins: 'shins',
+  chest: 'chest',
+  frontDelts: 'front delts',
+  sideDelts: 'side delts',
+  rearDelts: 'rear delts',
+  rotatorCuff: 'rotator cuff',
+  biceps: 'biceps',
+  triceps: 'triceps',
+  forearms: 'forearms',
+  lats: 'lats',
+  upperBack: 'upper back',
+  traps: 'traps',
+  lowerBack: 'lower back',
+  neck: 'neck',
+  abs: 'abs',
+  obliques: 'obliques',
+  glutes: 'glutes',
+  abductors: 'outer hips',
+  adductors: 'inner thighs',
+  hipFlexors: 'hip flexors',
+  quads: 'quads',
+  hamstrings: 'hamstrings',
+  calves: 'calves',
+  shins: 'shins',
 };
 
 export const CONDITION_NAMES: Record<Condition, string> = {
-  noJumping: 'No jumping', noFloor: 'No floor work', noKneeling: 'No kneeling', noOverhead: 'Nothing overhead', noLying: 'No lying down', noTwisting: 'No twisting',
-  noBending: 'No bending over', seatedOnly: 'Seated only', smallSpace: 'Small space', pregnancy: 'Pregnancy', osteoporosis: 'Bone-safe', older: 'Age 65+', unsteady: 'Supported balance',
+  noJumping: 'No jumping',
+  noFloor: 'No floor work',
+  noKneeling: 'No kneeling',
+  noOverhead: 'Nothing overhead',
+  noLying: 'No lying down',
+  noTwisting: 'No twisting',
+  noBending: 'No bending over',
+  seatedOnly: 'Seated only',
+  smallSpace: 'Small space',
+  pregnancy: 'Pregnancy',
+  osteoporosis: 'Bone-safe',
+  older: 'Age 65+',
+  unsteady: 'Supported balance',
   hipReplacement: 'Hip replacement',
 };
 
 export const GOAL_NAMES: Record<Goal, string> = {
-  general: '', strength: 'Strength', size: 'Muscle', endurance: 'Endurance', fatLoss: 'Fat loss', conditioning: 'Intervals',
+  general: '',
+  strength: 'Strength',
+  size: 'Muscle',
+  endurance: 'Endurance',
+  fatLoss: 'Fat loss',
+  conditioning: 'Intervals',
 };
 
 export function listed(words: readonly string[], joiner = 'and'): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} ${joiner} ${words[words.length - 1]}` : (words[0] ?? '');
+  return words.length > 1
+    ? `${words.slice(0, -1).join(', ')} ${joiner} ${words[words.length - 1]}`
+    : (words[0] ?? '');
 }
 
 export function capitalized(text: string): string {

@@ -21,11 +21,18 @@ export const turnsSchema = z.array(z.string().trim().min(MESSAGE_LENGTH.min).max
 
 export function importBackup(text: string, source: string): Backup {
   const read = readBackup(text);
-  if (!read.ok) throw new Error(`${source}: This file is not a valid backup (${Object.values(read.fault).join(', ')}).`);
+  if (!read.ok)
+    throw new Error(`${source}: This file is not a valid backup (${Object.values(read.fault).join(', ')}).`);
   return read.backup;
 }
 
 export function readBatch(path: string): { id: string | number; backup: Backup; turns: string[] }[] {
-  const requests = readJsonLines(path, z.object({ id: z.union([z.string(), z.number()]), backup: z.unknown(), turns: turnsSchema }));
-  return requests.map(request => ({ ...request, backup: importBackup(JSON.stringify(request.backup ?? null), `Request ${request.id}`) }));
+  const requests = readJsonLines(
+    path,
+    z.object({ id: z.union([z.string(), z.number()]), backup: z.unknown(), turns: turnsSchema }),
+  );
+  return requests.map(request => ({
+    ...request,
+    backup: importBackup(JSON.stringify(request.backup ?? null), `Request ${request.id}`),
+  }));
 }

@@ -21,19 +21,44 @@ export type PrintedReply = {
 };
 
 function printedPlans(messages: readonly ChatMessage[]): PrintedPlan[] {
-  return messages.flatMap(({ planDraft, card }) => (planDraft ? [{ name: planDraft.name, estimatedMinutes: estimateMinutes(planDraft.items), removed: card?.removed ?? 0, items: planDraft.items }] : []));
+  return messages.flatMap(({ planDraft, card }) =>
+    planDraft
+      ? [
+          {
+            name: planDraft.name,
+            estimatedMinutes: estimateMinutes(planDraft.items),
+            removed: card?.removed ?? 0,
+            items: planDraft.items,
+          },
+        ]
+      : [],
+  );
 }
 
 /** Sends the turns in order, from the given data, as the Coach screen would. */
-export async function converse(coach: Replier, data: Pick<Backup, 'settings' | 'plans' | 'sessions' | 'chat'>, turns: readonly string[]): Promise<PrintedReply[]> {
+export async function converse(
+  coach: Replier,
+  data: Pick<Backup, 'settings' | 'plans' | 'sessions' | 'chat'>,
+  turns: readonly string[],
+): Promise<PrintedReply[]> {
   const chat = [...data.chat];
   const trainee = { settings: data.settings, plans: data.plans, log: logOf(data.sessions) };
   const replies: PrintedReply[] = [];
   for (const text of turns) {
-    const sent: ChatMessage = { id: randomUUID(), role: 'user', text, createdAt: new Date().toISOString(), status: 'done' };
+    const sent: ChatMessage = {
+      id: randomUUID(),
+      role: 'user',
+      text,
+      createdAt: new Date().toISOString(),
+      status: 'done',
+    };
     const start = performance.now();
     let firstMs: number | undefined;
-    const { messages, promptTokens, outputTokens } = await coach.reply(text, { ...trainee, chat }, () => (firstMs ??= performance.now() - start));
+    const { messages, promptTokens, outputTokens } = await coach.reply(
+      text,
+      { ...trainee, chat },
+      () => (firstMs ??= performance.now() - start),
+    );
     const ms = performance.now() - start;
     const [plan = null, ...morePlans] = printedPlans(messages);
     chat.push(sent, ...messages);

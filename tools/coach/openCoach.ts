@@ -18,15 +18,23 @@ export const COACH_FLAGS_HELP = `  --model NAME_OR_PATH  A model of the manifest
 export type CoachFlags = { model?: string; 'no-model'?: boolean; baseline?: boolean };
 
 /** Loads the model once, runs `use`, and releases it. */
-export async function withCoach<Result>(flags: CoachFlags, use: (coach: Replier) => Promise<Result>): Promise<Result> {
+export async function withCoach<Result>(
+  flags: CoachFlags,
+  use: (coach: Replier) => Promise<Result>,
+): Promise<Result> {
   const setup = { now: () => new Date(), newId: randomUUID };
-  if (flags['no-model'] && flags.baseline) throw new Error('The baseline needs a model: leave out --no-model.');
+  if (flags['no-model'] && flags.baseline)
+    throw new Error('The baseline needs a model: leave out --no-model.');
   if (flags['no-model']) return use(createCoach({ ...setup, engine: noModelEngine }));
 
   const { name, path } = await obtainModel(flags.model);
-  const engine = createNodeEngine({ modelPath: path, contextSize: flags.baseline ? BASELINE_CONTEXT_SIZE : undefined });
+  const engine = createNodeEngine({
+    modelPath: path,
+    contextSize: flags.baseline ? BASELINE_CONTEXT_SIZE : undefined,
+  });
   try {
-    if (!(await engine.isAvailable())) throw new Error(`Coach unavailable on this device: ${name} did not load.`);
+    if (!(await engine.isAvailable()))
+      throw new Error(`Coach unavailable on this device: ${name} did not load.`);
     console.error(`Model: ${name}`);
     return await use((flags.baseline ? createBaseline : createCoach)({ ...setup, engine }));
   } finally {

@@ -6,7 +6,11 @@ function planLines({ name, estimatedMinutes, removed, items }: PrintedPlan): str
     const dose = `${sets} × ${targetSeconds === undefined ? targetReps : `${targetSeconds} s`}, rest ${restSec} s`;
     return `${String(index + 1).padStart(2)}. ${(findExercise(exerciseId)?.name ?? exerciseId).padEnd(36)} ${dose.padEnd(22)} ${note ?? ''}`.trimEnd();
   });
-  return ['', `${name}: ${items.length} exercises, ${estimatedMinutes} min${removed > 0 ? `, ${removed} items removed` : ''}`, ...rows];
+  return [
+    '',
+    `${name}: ${items.length} exercises, ${estimatedMinutes} min${removed > 0 ? `, ${removed} items removed` : ''}`,
+    ...rows,
+  ];
 }
 
 export function replyText({ text, plan, morePlans, exerciseIds }: PrintedReply): string {

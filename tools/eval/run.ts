@@ -20,7 +20,8 @@ export function median(values: readonly number[]): number {
 export function summaryOf(outcomes: readonly Outcome[]): string[] {
   return [...new Set(outcomes.map(({ testCase }) => testCase.kind))].map(kind => {
     const own = outcomes.filter(({ testCase }) => testCase.kind === kind);
-    const typical = (field: 'ms' | 'promptTokens' | 'outputTokens'): number => median(own.map(({ replies }) => replies[replies.length - 1][field]));
+    const typical = (field: 'ms' | 'promptTokens' | 'outputTokens'): number =>
+      median(own.map(({ replies }) => replies[replies.length - 1][field]));
     return `  ${kind.padEnd(7)} ${own.filter(({ passed }) => passed).length}/${own.length}, median ${typical('ms')} ms, ${typical('promptTokens')} prompt and ${typical('outputTokens')} output tokens`;
   });
 }

@@ -10,10 +10,11 @@ import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { bestFirst, lazy, unique } from '../lists';
 import { recentCards } from '../memory';
 import type { Trainee } from '../types';
-import { searchOver } from './retrieval';
+import { A_PAIR_OF_WORDS, searchOver } from './retrieval';
 
 /** Words that may stand before an exercise's name without being part of it. */
-const PLAIN_DESCRIPTIONS = /^(proper|properly|good|perfect|correct|correctly|regular|normal|basic|standard|strict|single|one|first|better|full|real|decent|simple|classic|conventional|traditional|plain|clean|safe|safely|solid|deep|deeper|weighted|paused?|slow|tempo|more|my|your|the|these|those|that|this|doing|do|right|best|ideal|ordinary|typical|usual)$/;
+const PLAIN_DESCRIPTIONS =
+  /^(proper|properly|good|perfect|correct|correctly|regular|normal|basic|standard|strict|single|one|first|better|full|real|decent|simple|classic|conventional|traditional|plain|clean|safe|safely|solid|deep|deeper|weighted|paused?|slow|tempo|more|my|your|the|these|those|that|this|doing|do|right|best|ideal|ordinary|typical|usual)$/;
 
 /** "Push-ups on your knees" names the knee push-up. */
 const VARIANT_WORDS = new Set(['knee', 'wall', 'chair', 'floor', 'towel', 'incline', 'one']);
@@ -28,9 +29,17 @@ export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefine
 export function unknownNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): string | undefined {
   const previous = sentence.marks[sentence.marks.indexOf(mark) - 1];
   const isMachine = previous?.kind === 'gym' && previous.machine && previous.end === mark.start;
-  const lead = /\b(?:(?:whats|teach me|show me|explain|tell me about|(?:tips|form|technique|cues) (?:for|on)) (?:an?|the)|how (?:do (?:i|you)|to) (?:do|perform)) ((?:[a-z]+ ?){1,4})$/.exec(mark.before)?.[1];
-  const strange = lead?.split(' ').filter(word => !PLAIN_DESCRIPTIONS.test(word) && !/^(an?)$/.test(word)) ?? [];
-  const isSentence = strange.some(word => /^(of|for|to|in|on|with|between|and|when|while|i|way|form|grip|stance|point|difference|bar|technique)$/.test(word));
+  const lead =
+    /\b(?:(?:whats|teach me|show me|explain|tell me about|(?:tips|form|technique|cues) (?:for|on)) (?:an?|the)|how (?:do (?:i|you)|to) (?:do|perform)) ((?:[a-z]+ ?){1,4})$/.exec(
+      mark.before,
+    )?.[1];
+  const strange =
+    lead?.split(' ').filter(word => !PLAIN_DESCRIPTIONS.test(word) && !/^(an?)$/.test(word)) ?? [];
+  const isSentence = strange.some(word =>
+    /^(of|for|to|in|on|with|between|and|when|while|i|way|form|grip|stance|point|difference|bar|technique)$/.test(
+      word,
+    ),
+  );
   const named = sentence.words.slice(mark.start, mark.end).join(' ');
   if (isMachine) return `${sentence.words[previous.start]} ${named}`;
   return strange.length > 0 && !isSentence ? `${strange.join(' ')} ${named}` : undefined;
@@ -39,13 +48,25 @@ export function unknownNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): str
 function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings }: Trainee): Exercise {
   const rows = rowsOf(recentCards(chat).at(0)?.planDraft.items ?? []);
   const close = closeMatches(mark.mention);
-  const onCard = rowsNamed(mark.mention, rows).map(index => rows[index].exercise).find(exercise => close.includes(exercise));
+  const onCard = rowsNamed(mark.mention, rows)
+    .map(index => rows[index].exercise)
+    .find(exercise => close.includes(exercise));
   const gear = marksOf(sentence, 'gear', 'wanted').flatMap(({ gear: kinds }) => kinds);
   const withGear = close.find(exercise => gear.some(kind => kind === exercise.implement));
   const isLoose = !mark.mention.name.includes(' ');
-  const atHand = isLoose && !/\b(bar|heavy)\b/.test(sentence.text) ? close.find(exercise => passesEquipment(exercise, settings.equipment) && exercise.staple === 3) : undefined;
-  const described = sentence.words.slice(mark.end).join(' ').match(/\b(?:on|against|from|with|off|using) (?:an? |the |my |your )?(\w+)/g)?.map(phrase => singular(phrase.split(' ').at(-1) ?? '')) ?? [];
-  const asDescribed = close.find(exercise => tokensOf(exercise).some(token => VARIANT_WORDS.has(token) && described.includes(token)));
+  const atHand =
+    isLoose && !/\b(bar|heavy)\b/.test(sentence.text)
+      ? close.find(exercise => passesEquipment(exercise, settings.equipment) && exercise.staple === 3)
+      : undefined;
+  const described =
+    sentence.words
+      .slice(mark.end)
+      .join(' ')
+      .match(/\b(?:on|against|from|with|off|using) (?:an? |the |my |your )?(\w+)/g)
+      ?.map(phrase => singular(phrase.split(' ').at(-1) ?? '')) ?? [];
+  const asDescribed = close.find(exercise =>
+    tokensOf(exercise).some(token => VARIANT_WORDS.has(token) && described.includes(token)),
+  );
   return asDescribed ?? withGear ?? onCard ?? atHand ?? close[0];
 }
 
@@ -53,22 +74,35 @@ function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings 
 export function subjectsOf(sentence: Sentence, trainee: Trainee): Exercise[] {
   const items = recentCards(trainee.chat).at(0)?.planDraft.items ?? [];
   // The fuller name is the subject: "bench angle for incline press" is about the incline press.
-  const marks = /\b(instead|vs|or|than)\b/.test(sentence.text) ? marksOf(sentence, 'exercise') : bestFirst(marksOf(sentence, 'exercise'), mark => Number(mark.end - mark.start > 1));
+  const marks = /\b(instead|vs|or|than)\b/.test(sentence.text)
+    ? marksOf(sentence, 'exercise')
+    : bestFirst(marksOf(sentence, 'exercise'), mark => Number(mark.end - mark.start > 1));
   const named = marks.map(mark => meantBy(mark, sentence, trainee));
-  const pointed = marksOf(sentence, 'position').flatMap(mark => mark.rows.flatMap(row => findExercise(items.at(row)?.exerciseId ?? '') ?? []));
+  const pointed = marksOf(sentence, 'position').flatMap(mark =>
+    mark.rows.flatMap(row => findExercise(items.at(row)?.exerciseId ?? '') ?? []),
+  );
   return unique(named.length > 0 ? named : pointed);
 }
 
 const bestKnown = lazy(() => {
-  const plainest = new Map(bestFirst(EXERCISES, exercise => -exercise.staple).map(exercise => [exercise.familyId, exercise]));
+  const plainest = new Map(
+    bestFirst(EXERCISES, exercise => -exercise.staple).map(exercise => [exercise.familyId, exercise]),
+  );
   const big = FAMILIES.filter(family => family.faults.length >= 5);
-  return searchOver(big.flatMap(family => family.faults.map(fault => ({ fault, exercise: EXERCISES.find(({ familyId }) => familyId === family.id) ?? plainest.get(family.id)! }))), ({ fault }) => [fault.sign, ...fault.words]);
+  return searchOver(
+    big.flatMap(family =>
+      family.faults.map(fault => ({
+        fault,
+        exercise: EXERCISES.find(({ familyId }) => familyId === family.id) ?? plainest.get(family.id)!,
+      })),
+    ),
+    ({ fault }) => [fault.sign, ...fault.words],
+  );
 });
-
-const PAIR_AND_BOTH_WORDS = 3;
 
 /** The well-known exercise that a symptom belongs to, when none is named: "butt wink". */
 export function subjectOfSymptom({ text }: Sentence): Exercise | undefined {
-  const hits = bestKnown()(text).filter(hit => hit.shared >= PAIR_AND_BOTH_WORDS);
-  return bestFirst(hits, hit => hit.score * (hit.entry.exercise.pattern === 'squat' ? 1.3 : 1)).at(0)?.entry.exercise;
+  const hits = bestKnown()(text).filter(hit => hit.shared >= A_PAIR_OF_WORDS);
+  return bestFirst(hits, hit => hit.score * (hit.entry.exercise.pattern === 'squat' ? 1.3 : 1)).at(0)?.entry
+    .exercise;
 }

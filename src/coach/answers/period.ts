@@ -14,12 +14,20 @@ const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'frida
 /** The stretch of time that a question about the log names. */
 export function readPeriod(text: string, now: Date): Period | undefined {
   const today = startOfDay(now);
-  const day = (daysAgo: number, label: string): Period => ({ from: addDays(today, -daysAgo), to: addDays(today, 1 - daysAgo), label });
+  const day = (daysAgo: number, label: string): Period => ({
+    from: addDays(today, -daysAgo),
+    to: addDays(today, 1 - daysAgo),
+    label,
+  });
   const since = (from: Date, label: string): Period => ({ from, to: addDays(today, 1), label });
   const monday = startOfWeek(now, { weekStartsOn: 1 });
 
   const span = /\b(?:last|past) (\d{1,3}) (day|week|month)s?\b/.exec(text);
-  if (span) return since(addDays(today, 1 - Number(span[1]) * { day: 1, week: 7, month: 30 }[span[2] as 'day']), `in the last ${span[1]} ${span[2]}s`);
+  if (span)
+    return since(
+      addDays(today, 1 - Number(span[1]) * { day: 1, week: 7, month: 30 }[span[2] as 'day']),
+      `in the last ${span[1]} ${span[2]}s`,
+    );
   const ago = /\b(\d{1,3}) days ago\b/.exec(text);
   if (ago) return day(Number(ago[1]), ago[0]);
   const weekday = WEEKDAYS.findIndex(name => text.includes(name));
@@ -30,6 +38,7 @@ export function readPeriod(text: string, now: Date): Period | undefined {
   // "Last week" is the calendar week to some and the last seven days to others, so it covers both.
   if (/\b(last|past) week\b/.test(text)) return since(addDays(monday, -7), 'since the start of last week');
   if (/\bthis month\b/.test(text)) return since(startOfMonth(now), 'this month');
-  if (/\b(last|past) month\b/.test(text)) return since(addMonths(startOfMonth(now), -1), 'since the start of last month');
+  if (/\b(last|past) month\b/.test(text))
+    return since(addMonths(startOfMonth(now), -1), 'since the start of last month');
   return /\bthis year\b/.test(text) ? since(startOfYear(now), 'this year') : undefined;
 }

@@ -32,24 +32,39 @@ export type LoadAdvice = {
 };
 
 /** The next load, from done sets alone. With `targetReps` it is carried over to that many reps. */
-export function suggestLoad(exercise: Exercise, targetReps: number | undefined, { log, settings: { unit }, now }: Situation): LoadAdvice | undefined {
+export function suggestLoad(
+  exercise: Exercise,
+  targetReps: number | undefined,
+  { log, settings: { unit }, now }: Situation,
+): LoadAdvice | undefined {
   const [last, before] = take(log.sessionsWith(exercise.id), (_, taken) => taken < 2);
   const top = last && topOf(setsOf(last, exercise.id));
   if (!top?.weightKg || !top.leastReps) return undefined;
 
   const step = smallestStep(exercise, unit);
   const weight = shownWeight(top.weightKg, unit);
-  const advise = (load: number, reps: number, reason: string): LoadAdvice => ({ short: `Try ${load} ${unit}.`, long: `Try ${load} ${unit} for ${reps} reps. ${reason}` });
+  const advise = (load: number, reps: number, reason: string): LoadAdvice => ({
+    short: `Try ${load} ${unit}.`,
+    long: `Try ${load} ${unit} for ${reps} reps. ${reason}`,
+  });
   const roundedDown = (load: number): number => (load < step ? weight : Math.floor(load / step) * step);
   const reps = targetReps ?? top.mostReps;
 
   if (now.getTime() - Date.parse(last.startedAt) > LONG_BREAK_DAYS * DAY_MS) {
-    return advise(roundedDown(0.9 * weight), reps, 'It has been over four weeks, so start about 10% lighter and build back.');
+    return advise(
+      roundedDown(0.9 * weight),
+      reps,
+      'It has been over four weeks, so start about 10% lighter and build back.',
+    );
   }
   if (Math.abs(reps - top.leastReps) > 2 && reps !== top.mostReps) {
     // Epley's formula, never more than 10% above a weight that was really lifted.
     const carriedOver = (weight * (30 + top.leastReps)) / (30 + reps);
-    return advise(roundedDown(Math.min(carriedOver, 1.1 * weight)), reps, 'That is your last load, adjusted for these reps.');
+    return advise(
+      roundedDown(Math.min(carriedOver, 1.1 * weight)),
+      reps,
+      'That is your last load, adjusted for these reps.',
+    );
   }
   const earlier = before && topOf(setsOf(before, exercise.id));
   const hitEverySet = top.leastReps >= reps;
@@ -57,6 +72,11 @@ export function suggestLoad(exercise: Exercise, targetReps: number | undefined, 
   if (!earlier || earlier.weightKg < top.weightKg || earlier.leastReps < reps) {
     return advise(weight, reps, `Hit that on every set once more, then add ${step} ${unit}.`);
   }
-  if (step > 0.1 * weight) return advise(weight, reps + 1, 'The next weight up is a big jump, so add reps first.');
-  return advise(Math.round((weight + step) * 100) / 100, reps, 'You hit every set two workouts running, so take the smallest step up.');
+  if (step > 0.1 * weight)
+    return advise(weight, reps + 1, 'The next weight up is a big jump, so add reps first.');
+  return advise(
+    Math.round((weight + step) * 100) / 100,
+    reps,
+    'You hit every set two workouts running, so take the smallest step up.',
+  );
 }

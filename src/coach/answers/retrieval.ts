@@ -3,7 +3,9 @@ import { singular } from '@/catalog/nameTokens';
 import { wordsOf } from '../language/words';
 
 const STOP_WORDS = new Set(
-  'i im ive my me you your the a an it its is are was be been to of in on at for and or but when while do doe doing did with that this what whats how why should can could would get got keep so just really always bit little any some please help tip as if from they them have has there am like seem tend kind lot very every each , . ?'.split(' '),
+  'i im ive my me you your the a an it its is are was be been to of in on at for and or but when while do doe doing did with that this what whats how why should can could would get got keep so just really always bit little any some please help tip as if from they them have has there am like seem tend kind lot very every each , . ?'.split(
+    ' ',
+  ),
 );
 
 /** Everyday words for one thing, by the word that stands for them all. */
@@ -36,17 +38,38 @@ function termOf(word: string): string {
 /** Single terms, and neighbouring pairs so that "knee pain" outweighs "knee" and "pain" apart. */
 function termsOf(text: string): string[] {
   return text.split('|').flatMap(phrase => {
-    const terms = wordsOf(phrase).filter(word => !STOP_WORDS.has(singular(word)) && !STOP_WORDS.has(word)).map(termOf);
+    const terms = wordsOf(phrase)
+      .filter(word => !STOP_WORDS.has(singular(word)) && !STOP_WORDS.has(word))
+      .map(termOf);
     // Soreness is a kind of pain, and also a topic of its own.
-    return [...terms, ...(/\bsore/i.test(phrase) ? ['soreness'] : []), ...terms.slice(1).map((term, index) => [terms[index], term].sort().join('_'))];
+    return [
+      ...terms,
+      ...(/\bsore/i.test(phrase) ? ['soreness'] : []),
+      ...terms.slice(1).map((term, index) => [terms[index], term].sort().join('_')),
+    ];
   });
 }
 
-export type Hit<Entry> = { entry: Entry; score: number; /** How many of the question's terms and pairs it holds. */ shared: number };
+/** `shared` for two neighbouring words: each word, and the pair. */
+export const A_PAIR_OF_WORDS = 3;
+
+export type Hit<Entry> = {
+  entry: Entry;
+  score: number;
+  /** How many of the question's terms and pairs it holds. */ shared: number;
+};
 
 /** A search over entries, each described by a few phrases. Best first. */
-export function searchOver<Entry>(entries: readonly Entry[], phrasesOf: (entry: Entry) => readonly string[]): (question: string) => Hit<Entry>[] {
+export function searchOver<Entry>(
+  entries: readonly Entry[],
+  phrasesOf: (entry: Entry) => readonly string[],
+): (question: string) => Hit<Entry>[] {
   const index = new MiniSearch({ fields: ['text'], tokenize: termsOf, processTerm: term => term });
   index.addAll(entries.map((entry, id) => ({ id, text: phrasesOf(entry).join('|') })));
-  return question => index.search(question).map(({ id, score, queryTerms }) => ({ entry: entries[id as number], score, shared: queryTerms.length }));
+  return question =>
+    index.search(question).map(({ id, score, queryTerms }) => ({
+      entry: entries[id as number],
+      score,
+      shared: queryTerms.length,
+    }));
 }

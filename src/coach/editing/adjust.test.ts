@@ -1,12 +1,24 @@
 import { exercisesOn, itemOf, namesOn, savedPlan, startChat } from '../testing/conversation';
 
-const pushA = savedPlan('Push A', [itemOf('Barbell Bench Press', 4, 8, 120), itemOf('Barbell Overhead Press'), itemOf('Dumbbell Lateral Raise'), itemOf('Bench Dip')]);
-const mondayPull = savedPlan('Monday Pull', [itemOf('Barbell Deadlift', 3, 5, 180), itemOf('Barbell Bent-Over Row', 4, 8, 120), itemOf('Dumbbell Hammer Curl')]);
+const pushA = savedPlan('Push A', [
+  itemOf('Barbell Bench Press', 4, 8, 120),
+  itemOf('Barbell Overhead Press'),
+  itemOf('Dumbbell Lateral Raise'),
+  itemOf('Bench Dip'),
+]);
+const mondayPull = savedPlan('Monday Pull', [
+  itemOf('Barbell Deadlift', 3, 5, 180),
+  itemOf('Barbell Bent-Over Row', 4, 8, 120),
+  itemOf('Dumbbell Hammer Curl'),
+]);
 const plans = [pushA, mondayPull];
 
 it.each([
   ['Monday Pull: rows 4x12', ['Barbell Bent-Over Row: 4 × 8 → 4 × 12']],
-  ['take the dips out of push a and add a set to lateral raises', ['Removed Bench Dip', 'Dumbbell Lateral Raise: 3 × 10 → 4 × 10']],
+  [
+    'take the dips out of push a and add a set to lateral raises',
+    ['Removed Bench Dip', 'Dumbbell Lateral Raise: 3 × 10 → 4 × 10'],
+  ],
   ['in Push A, swap the bench press for dumbbells', ['Swapped Barbell Bench Press for Dumbbell Bench Press']],
   ['Push A: sub push-ups for dips', ['Swapped Bench Dip for Push-Up']],
   ['Push A: swap dips for push-ups', ['Swapped Bench Dip for Push-Up']],
@@ -37,7 +49,9 @@ it('says so when nothing changed', async () => {
 
 it('asks which plan when two fit, and then makes the change', async () => {
   const { send } = startChat({ plans: [pushA, { ...pushA, id: 'b', name: 'Push B' }] });
-  expect((await send('remove the dips from my push workout')).text).toBe('Which plan do you mean: Push A or Push B?');
+  expect((await send('remove the dips from my push workout')).text).toBe(
+    'Which plan do you mean: Push A or Push B?',
+  );
   expect((await send('Push B')).card).toMatchObject({ basePlanId: 'b', changes: ['Removed Bench Dip'] });
 });
 
@@ -50,7 +64,11 @@ it('undoes one change at a time', async () => {
 
 it('finds bench-free moves for the same muscles when the bench is taken', async () => {
   const reply = await startChat().send('chest day', 'bench is taken');
-  expect(exercisesOn(reply).filter(exercise => exercise.equipment.includes('bench') || exercise.category !== 'chest')).toEqual([]);
+  expect(
+    exercisesOn(reply).filter(
+      exercise => exercise.equipment.includes('bench') || exercise.category !== 'chest',
+    ),
+  ).toEqual([]);
 });
 
 it('lets an addition raise the time limit, and says so', async () => {
@@ -60,7 +78,11 @@ it('lets an addition raise the time limit, and says so', async () => {
 });
 
 it('keeps an exercise that this version does not know', async () => {
-  const imported = savedPlan('Old Plan', [itemOf('Push-Up'), itemOf('Plank'), { ...itemOf('Push-Up'), exerciseId: 'from_the_future' }]);
+  const imported = savedPlan('Old Plan', [
+    itemOf('Push-Up'),
+    itemOf('Plank'),
+    { ...itemOf('Push-Up'), exerciseId: 'from_the_future' },
+  ]);
   const reply = await startChat({ plans: [imported] }).send('remove the push-ups from Old Plan');
   expect(reply.planDraft.items.map(item => item.exerciseId)).toEqual(['plank', 'from_the_future']);
 });
@@ -70,7 +92,9 @@ it('swaps one row in one tap, for something that keeps the limits', async () => 
   const card = await send('leg day, easy on knees');
   const alternatives = coach.alternatives(card, 1, trainee);
   expect(alternatives.length).toBeGreaterThan(1);
-  expect(alternatives.filter(exercise => exercise.loads.includes('knee') || exercise.category !== 'legs')).toEqual([]);
+  expect(
+    alternatives.filter(exercise => exercise.loads.includes('knee') || exercise.category !== 'legs'),
+  ).toEqual([]);
   const swapped = coach.swap(card, 1, alternatives[0].id, trainee);
   expect(namesOn(swapped)).toEqual(namesOn(card).with(1, alternatives[0].name));
 });

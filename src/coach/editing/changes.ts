@@ -5,7 +5,9 @@ const nameOf = (item: PlanItem): string => findExercise(item.exerciseId)?.name ?
 
 function doseOf({ sets, targetReps, targetSeconds }: PlanItem): string {
   if (targetSeconds === undefined) return `${sets} × ${targetReps}`;
-  return targetSeconds >= 120 && targetSeconds % 60 === 0 ? `${sets} × ${targetSeconds / 60} min` : `${sets} × ${targetSeconds} s`;
+  return targetSeconds >= 120 && targetSeconds % 60 === 0
+    ? `${sets} × ${targetSeconds / 60} min`
+    : `${sets} × ${targetSeconds} s`;
 }
 
 function numberChange(before: PlanItem, after: PlanItem): string[] {
@@ -17,10 +19,13 @@ function numberChange(before: PlanItem, after: PlanItem): string[] {
 }
 
 function orderChange(kept: readonly (readonly [PlanItem, PlanItem])[], after: readonly PlanItem[]): string[] {
-  const isInOrder = (pairs: typeof kept): boolean => pairs.every(([, item], index) => index === 0 || after.indexOf(pairs[index - 1][1]) < after.indexOf(item));
+  const isInOrder = (pairs: typeof kept): boolean =>
+    pairs.every(([, item], index) => index === 0 || after.indexOf(pairs[index - 1][1]) < after.indexOf(item));
   if (isInOrder(kept)) return [];
   const moved = kept.findLast(pair => isInOrder(kept.filter(other => other !== pair)));
-  return [moved ? `Moved ${nameOf(moved[1])} to position ${after.indexOf(moved[1]) + 1}` : 'Changed the order'];
+  return [
+    moved ? `Moved ${nameOf(moved[1])} to position ${after.indexOf(moved[1]) + 1}` : 'Changed the order',
+  ];
 }
 
 /** The real difference between two plans, a line for each change. */
@@ -34,10 +39,18 @@ export function changesBetween(before: readonly PlanItem[], after: readonly Plan
     else kept.push([item, added.splice(index, 1)[0]]);
   }
   // An item that follows the same kept items as the one that left has taken its place.
-  const gapOf = (item: PlanItem, list: readonly PlanItem[], side: 0 | 1): number => kept.filter(pair => list.indexOf(pair[side]) < list.indexOf(item)).length;
+  const gapOf = (item: PlanItem, list: readonly PlanItem[], side: 0 | 1): number =>
+    kept.filter(pair => list.indexOf(pair[side]) < list.indexOf(item)).length;
   const departures = removed.map(item => {
     const index = added.findIndex(other => gapOf(other, after, 1) === gapOf(item, before, 0));
-    return index < 0 ? `Removed ${nameOf(item)}` : `Swapped ${nameOf(item)} for ${nameOf(added.splice(index, 1)[0])}`;
+    return index < 0
+      ? `Removed ${nameOf(item)}`
+      : `Swapped ${nameOf(item)} for ${nameOf(added.splice(index, 1)[0])}`;
   });
-  return [...departures, ...added.map(item => `Added ${nameOf(item)}, ${doseOf(item)}`), ...kept.flatMap(([old, now]) => numberChange(old, now)), ...orderChange(kept, after)];
+  return [
+    ...departures,
+    ...added.map(item => `Added ${nameOf(item)}, ${doseOf(item)}`),
+    ...kept.flatMap(([old, now]) => numberChange(old, now)),
+    ...orderChange(kept, after),
+  ];
 }

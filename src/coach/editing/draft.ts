@@ -21,7 +21,19 @@ export function rowsOf(items: readonly PlanItem[]): Row[] {
   return items
     .flatMap(({ exerciseId, sets, targetReps, targetSeconds, restSec, note }) => {
       const exercise = findExercise(exerciseId);
-      return exercise ? [{ exercise, sets, targetReps, targetSeconds, restSec, note, room: { sets: exactly(sets), restSec: exactly(restSec) } }] : [];
+      return exercise
+        ? [
+            {
+              exercise,
+              sets,
+              targetReps,
+              targetSeconds,
+              restSec,
+              note,
+              room: { sets: exactly(sets), restSec: exactly(restSec) },
+            },
+          ]
+        : [];
     })
     .map((row, source) => ({ ...row, source }));
 }
@@ -35,7 +47,12 @@ export function briefBehind(rows: readonly Row[]): Brief {
   const working = workingRows(rows);
   const focus = unique(exercisesOf(working).map(focusOf));
   const heavy = working.filter(row => isLoaded(row.exercise) && (row.targetReps ?? Infinity) <= 6);
-  return { ...OPEN_BRIEF, focus: focus.length > 0 ? focus : ['fullBody'], style: focus.join() === 'mobility' ? 'stretch' : 'training', goal: heavy.length * 2 > working.length ? 'strength' : 'general' };
+  return {
+    ...OPEN_BRIEF,
+    focus: focus.length > 0 ? focus : ['fullBody'],
+    style: focus.join() === 'mobility' ? 'stretch' : 'training',
+    goal: heavy.length * 2 > working.length ? 'strength' : 'general',
+  };
 }
 
 /** Gives the working rows room to move, for an edit that is about the time. */
@@ -43,8 +60,16 @@ export function loosened(rows: readonly Row[], brief: Brief): Row[] {
   return rows.map(row => {
     if (sectionOf(row, rows)) return row;
     const { sets, restSec, targetSeconds } = rowFor(row.exercise, brief).room;
-    const around = (value: number, usual: Row['room']['sets']): Row['room']['sets'] => between(Math.min(value, usual.min), Math.max(value, usual.max));
-    const room = { sets: around(row.sets, sets), restSec: around(row.restSec, restSec), targetSeconds: targetSeconds && row.targetSeconds !== undefined ? around(row.targetSeconds, targetSeconds) : undefined };
+    const around = (value: number, usual: Row['room']['sets']): Row['room']['sets'] =>
+      between(Math.min(value, usual.min), Math.max(value, usual.max));
+    const room = {
+      sets: around(row.sets, sets),
+      restSec: around(row.restSec, restSec),
+      targetSeconds:
+        targetSeconds && row.targetSeconds !== undefined
+          ? around(row.targetSeconds, targetSeconds)
+          : undefined,
+    };
     return { ...row, room };
   });
 }
@@ -52,11 +77,21 @@ export function loosened(rows: readonly Row[], brief: Brief): Row[] {
 /** The row with another exercise in it. Sets and rest stay; the reps stay where they suit the new move. */
 export function replaced(row: Row, exercise: Exercise, { rows, chooser }: Draft): Row {
   const label = /^(Warm-up|Cool-down)\./.exec(row.note ?? '')?.[0];
-  if (sectionOf(row, rows) && exercise.category === 'mobility') return { ...easyRow(exercise), note: label && `${label} ${exercise.note}` };
+  if (sectionOf(row, rows) && exercise.category === 'mobility')
+    return { ...easyRow(exercise), note: label && `${label} ${exercise.note}` };
   const usual = rowFor(exercise, chooser.brief);
   const old = row.exercise;
-  if (old.isCardio !== exercise.isCardio || (old.pattern === 'steadyCardio') !== (exercise.pattern === 'steadyCardio')) return usual;
-  const isAlike = old.isTimed === exercise.isTimed && old.isOneSided === exercise.isOneSided && isLoaded(old) === isLoaded(exercise) && isCompound(old) === isCompound(exercise) && exercise.level <= old.level;
+  if (
+    old.isCardio !== exercise.isCardio ||
+    (old.pattern === 'steadyCardio') !== (exercise.pattern === 'steadyCardio')
+  )
+    return usual;
+  const isAlike =
+    old.isTimed === exercise.isTimed &&
+    old.isOneSided === exercise.isOneSided &&
+    isLoaded(old) === isLoaded(exercise) &&
+    isCompound(old) === isCompound(exercise) &&
+    exercise.level <= old.level;
   const keepsRest = isLoaded(exercise) && isCompound(exercise) ? row.restSec : Math.min(row.restSec, 90);
   return {
     ...usual,

@@ -8,7 +8,8 @@ export type Target = { rows: number[]; label: string; mention?: Mention };
 /** What should come in: a named move, something for an area, a version for some gear, or simply something else. */
 export type Wish = { mention?: Mention; focus?: Focus; gear?: Gear[]; way?: 'easier' | 'harder' };
 
-export type Place = { at: 'start' | 'end' } | { at: 'row'; row: number } | { at: 'before' | 'after'; target: Target };
+export type Place =
+  { at: 'start' | 'end' } | { at: 'row'; row: number } | { at: 'before' | 'after'; target: Target };
 
 export type NumberField = 'sets' | 'reps' | 'seconds' | 'restSec';
 export type NumberChange = { field: NumberField; how: 'to' | 'by' | 'times'; value: number };

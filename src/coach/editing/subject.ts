@@ -14,7 +14,12 @@ export type Subject = {
 };
 
 export function savedSubject(plan: Plan): Subject {
-  return { plan, brief: briefBehind(rowsOf(plan.items)), basePlanId: plan.id, reference: { planId: plan.id } };
+  return {
+    plan,
+    brief: briefBehind(rowsOf(plan.items)),
+    basePlanId: plan.id,
+    reference: { planId: plan.id },
+  };
 }
 
 export function cardSubject(message: CardMessage): Subject {
@@ -28,5 +33,10 @@ export function cardSubject(message: CardMessage): Subject {
 
 /** The body's limits are the trainee's as they stand now; the gear is the plan's own. */
 export function limitsFor({ brief }: Subject, standing: Limits): Limits {
-  return { ...standing, onlyGear: brief.limits.onlyGear, missingGear: brief.limits.missingGear, avoided: unique([...standing.avoided, ...brief.limits.avoided]) };
+  return {
+    ...standing,
+    onlyGear: brief.limits.onlyGear,
+    missingGear: brief.limits.missingGear,
+    avoided: unique([...standing.avoided, ...brief.limits.avoided]),
+  };
 }

@@ -9,10 +9,15 @@ import { gearOf } from '../planning/eligibility';
 import { sectionOf } from '../planning/sections';
 import type { Target } from './edits';
 
-const placesOf = (rows: readonly Row[], fits: (exercise: Exercise, row: Row) => boolean): number[] => rows.flatMap((row, index) => (fits(row.exercise, row) ? index : []));
+const placesOf = (rows: readonly Row[], fits: (exercise: Exercise, row: Row) => boolean): number[] =>
+  rows.flatMap((row, index) => (fits(row.exercise, row) ? index : []));
 
 /** The rows that a name points at: the very exercise, else its kind, else anything that shares the word. */
-export function rowsNamed(mention: Mention, rows: readonly Row[], scope: 'one' | 'kind' | 'all' = 'one'): number[] {
+export function rowsNamed(
+  mention: Mention,
+  rows: readonly Row[],
+  scope: 'one' | 'kind' | 'all' = 'one',
+): number[] {
   const close = closeMatches(mention);
   const [likeliest] = mention.matches;
   const lastWord = mention.name.split(' ').at(-1) ?? '';
@@ -32,19 +37,42 @@ export function targetOf(mark: Mark, clause: Sentence, rows: readonly Row[]): Ta
   const label = wordsOfMark(clause, mark);
   switch (mark.kind) {
     case 'exercise':
-      return { label, mention: mark.mention, rows: rowsNamed(mark.mention, rows, /\b(all|both|any|every|no|hate|dont)\b/.test(mark.before) ? 'all' : singular(label) !== label && !label.includes(' ') ? 'kind' : 'one') };
+      return {
+        label,
+        mention: mark.mention,
+        rows: rowsNamed(
+          mark.mention,
+          rows,
+          /\b(all|both|any|every|no|hate|dont)\b/.test(mark.before)
+            ? 'all'
+            : singular(label) !== label && !label.includes(' ')
+              ? 'kind'
+              : 'one',
+        ),
+      };
     case 'position': {
-      return { label: `exercise at that place`, rows: mark.rows.map(row => (row < 0 ? rows.length + row : row)).filter(row => row >= 0 && row < rows.length) };
+      return {
+        label: `exercise at that place`,
+        rows: mark.rows
+          .map(row => (row < 0 ? rows.length + row : row))
+          .filter(row => row >= 0 && row < rows.length),
+      };
     }
     case 'body': {
       const { focus } = mark;
-      return focus && mark.role !== 'hurting' ? { label: `${label} work`, rows: placesOf(rows, exercise => belongsTo(exercise, focus)) } : undefined;
+      return focus && mark.role !== 'hurting'
+        ? { label: `${label} work`, rows: placesOf(rows, exercise => belongsTo(exercise, focus)) }
+        : undefined;
     }
     case 'section':
       return { label, rows: placesOf(rows, (_, row) => sectionOf(row, rows) === mark.section) };
     case 'gear':
-      return /^(one|ones|exercises?|moves?|stuff|work|lifts?)\b/.test(mark.after) && /\b(the|all)$/.test(mark.before)
-        ? { label: `${label} work`, rows: placesOf(rows, exercise => gearOf(exercise).some(gear => mark.gear.includes(gear))) }
+      return /^(one|ones|exercises?|moves?|stuff|work|lifts?)\b/.test(mark.after) &&
+        /\b(the|all)$/.test(mark.before)
+        ? {
+            label: `${label} work`,
+            rows: placesOf(rows, exercise => gearOf(exercise).some(gear => mark.gear.includes(gear))),
+          }
         : undefined;
     default:
       return undefined;
@@ -52,5 +80,10 @@ export function targetOf(mark: Mark, clause: Sentence, rows: readonly Row[]): Ta
 }
 
 export function joinTargets(targets: readonly Target[]): Target | undefined {
-  return targets.length > 0 ? { rows: targets.flatMap(target => target.rows), label: targets.map(target => target.label).join(' or ') } : undefined;
+  return targets.length > 0
+    ? {
+        rows: targets.flatMap(target => target.rows),
+        label: targets.map(target => target.label).join(' or '),
+      }
+    : undefined;
 }

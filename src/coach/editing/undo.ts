@@ -16,8 +16,19 @@ export function undo({ situation, memory }: Turn): Answer {
 
   // Undoing a change does not lift a limit.
   const draft = enforceLimits(draftOf(earlier, limitsFor(earlier, memory.today), situation));
-  if (draft.rows.length === 0) return { text: 'Nothing in the earlier version fits your equipment and limits now.' };
+  if (draft.rows.length === 0)
+    return { text: 'Nothing in the earlier version fits your equipment and limits now.' };
   const card = cardOf(draft, earlier, situation);
-  const text = card.facts.changes.length > 0 ? 'I went back as far as your limits allow. Tell me if one no longer holds.' : `I put ${earlier.plan.name} back as it was.`;
-  return { text, card: { ...card, undoesTo: memoryOf(message)?.undoesTo, facts: { ...card.facts, changes: changesBetween(cards[0].planDraft.items, card.items) } } };
+  const text =
+    card.facts.changes.length > 0
+      ? 'I went back as far as your limits allow. Tell me if one no longer holds.'
+      : `I put ${earlier.plan.name} back as it was.`;
+  return {
+    text,
+    card: {
+      ...card,
+      undoesTo: memoryOf(message)?.undoesTo,
+      facts: { ...card.facts, changes: changesBetween(cards[0].planDraft.items, card.items) },
+    },
+  };
 }

@@ -17,8 +17,16 @@ export type Mention = {
 type Naming = { exercise: Exercise; tokens: string[]; isOwnName: boolean };
 
 /** Words that name a movement when they stand alone. */
-const MOVEMENT_NOUNS = new Set('press raise fly extension curl row squat lunge bridge crunch twist swing thrust carry kickback pulldown pushdown pullover dip shrug plank deadlift burpee snatch hinge crawl jack'.split(' '));
-const JOINING_WORDS = new Set('the a to and with of on in at for over up out down no not without all good easy last first my more'.split(' '));
+const MOVEMENT_NOUNS = new Set(
+  'press raise fly extension curl row squat lunge bridge crunch twist swing thrust carry kickback pulldown pushdown pullover dip shrug plank deadlift burpee snatch hinge crawl jack'.split(
+    ' ',
+  ),
+);
+const JOINING_WORDS = new Set(
+  'the a to and with of on in at for over up out down no not without all good easy last first my more'.split(
+    ' ',
+  ),
+);
 
 const index = lazy(() => {
   const exact = new Map<string, Exercise>();
@@ -54,7 +62,12 @@ function couldNameAMove(tokens: readonly string[]): boolean {
   const last = tokens[tokens.length - 1];
   if (tokens.length === 1) return MOVEMENT_NOUNS.has(last);
   // "Hip stretches" asks for an area, not for one move.
-  return last !== 'stretch' && conceptOf(last, last)?.kind !== 'body' && !JOINING_WORDS.has(tokens[0]) && new Set(tokens).size === tokens.length;
+  return (
+    last !== 'stretch' &&
+    conceptOf(last, last)?.kind !== 'body' &&
+    !JOINING_WORDS.has(tokens[0]) &&
+    new Set(tokens).size === tokens.length
+  );
 }
 
 const mentions = new Map<string, Mention>();
@@ -76,7 +89,11 @@ function buildMention(tokens: readonly string[]): Mention | undefined {
     (namings.some(naming => naming.exercise === exercise && naming.isOwnName) ? 3 : 0) +
     2 * exercise.staple -
     tokensOf(exercise).length;
-  return { name, exact, matches: bestFirst(unique([...namings.map(naming => naming.exercise), ...containing]), likeness) };
+  return {
+    name,
+    exact,
+    matches: bestFirst(unique([...namings.map(naming => naming.exercise), ...containing]), likeness),
+  };
 }
 
 export function mentionOf(name: string): Mention | undefined {
@@ -87,5 +104,7 @@ export function mentionOf(name: string): Mention | undefined {
 
 /** The matches that are the same kind of move as the likeliest one: "curl" keeps biceps curls and drops leg curls. */
 export function closeMatches({ matches }: Mention): Exercise[] {
-  return matches.filter(exercise => exercise.pattern === matches[0].pattern || exercise.familyId === matches[0].familyId);
+  return matches.filter(
+    exercise => exercise.pattern === matches[0].pattern || exercise.familyId === matches[0].familyId,
+  );
 }

@@ -1,4 +1,5 @@
 import type { Plan } from '@/training/records';
+import type { Scheme } from '../brief';
 import { findMeanings } from './marks';
 import { findPlanName } from './planNames';
 import { type Mark, type Role, withRoles } from './roles';
@@ -20,8 +21,14 @@ export function parseSentence(message: string, savedPlans: readonly Plan[] = [])
   return { words, text: words.join(' '), marks };
 }
 
-export function marksOf<Kind extends Mark['kind']>(sentence: Sentence, kind: Kind, ...roles: Role[]): MarkOf<Kind>[] {
-  return sentence.marks.filter((mark): mark is MarkOf<Kind> => mark.kind === kind && (roles.length === 0 || roles.includes(mark.role)));
+export function marksOf<Kind extends Mark['kind']>(
+  sentence: Sentence,
+  kind: Kind,
+  ...roles: Role[]
+): MarkOf<Kind>[] {
+  return sentence.marks.filter(
+    (mark): mark is MarkOf<Kind> => mark.kind === kind && (roles.length === 0 || roles.includes(mark.role)),
+  );
 }
 
 export function sliceSentence({ words, marks }: Sentence, start: number, end: number): Sentence {
@@ -29,7 +36,9 @@ export function sliceSentence({ words, marks }: Sentence, start: number, end: nu
   return {
     words: kept,
     text: kept.join(' '),
-    marks: marks.filter(mark => mark.start >= start && mark.end <= end).map(mark => ({ ...mark, start: mark.start - start, end: mark.end - start })),
+    marks: marks
+      .filter(mark => mark.start >= start && mark.end <= end)
+      .map(mark => ({ ...mark, start: mark.start - start, end: mark.end - start })),
   };
 }
 
@@ -50,4 +59,8 @@ export function wordsOfMark({ words }: Sentence, mark: Mark): string {
 
 export function unreadWords(sentence: Sentence): number {
   return outlineOf(sentence).match(/\b[a-z]+/g)?.length ?? 0;
+}
+
+export function mergedScheme(marks: readonly MarkOf<'scheme'>[]): Scheme {
+  return marks.reduce((all, mark) => ({ ...all, ...mark.scheme }), {});
 }

@@ -10,13 +10,20 @@ import { bestFirst, lazy } from '../lists';
 import { CUE_WORDS, JARGON } from '../vocabulary/shorthand';
 import { PHRASES } from '../vocabulary/vocabulary';
 
-const english = lazy(() => new Set([...english10, ...english20, ...english35, ...american20, ...british20, ...JARGON]));
+const english = lazy(
+  () => new Set([...english10, ...english20, ...english35, ...american20, ...british20, ...JARGON]),
+);
 
 /** Each word that the coach can act on, with how often it stands in the vocabulary and the catalog. */
 const known = lazy(() => {
   const counts = new SearchableMap<number>();
-  const texts = [...PHRASES().map(({ phrase }) => phrase), ...EXERCISES.flatMap(({ name, aliases }) => [name, ...aliases]), ...ABBREVIATIONS];
-  for (const word of foldText(texts.join(' ')).split(/[^a-z]+/)) counts.update(word, (count = 0) => count + 1);
+  const texts = [
+    ...PHRASES().map(({ phrase }) => phrase),
+    ...EXERCISES.flatMap(({ name, aliases }) => [name, ...aliases]),
+    ...ABBREVIATIONS,
+  ];
+  for (const word of foldText(texts.join(' ')).split(/[^a-z]+/))
+    counts.update(word, (count = 0) => count + 1);
   for (const word of CUE_WORDS) counts.update(word, (count = 0) => count + 10);
   return counts;
 });
@@ -27,7 +34,11 @@ function nearest(word: string): string | undefined {
   const candidates = [...known().fuzzyGet(word, 2)]
     .filter(([candidate]) => candidate[0] === word[0] && candidate.length > 2)
     // Two letters changing places is one slip of the thumb.
-    .map(([candidate, [count, edits]]) => ({ candidate, count, edits: letters(candidate) === letters(word) ? 0.9 : edits }))
+    .map(([candidate, [count, edits]]) => ({
+      candidate,
+      count,
+      edits: letters(candidate) === letters(word) ? 0.9 : edits,
+    }))
     .filter(({ edits }) => edits <= (word.length >= 7 ? 2 : 1));
   return bestFirst(candidates, ({ edits, count }) => count / 1e5 - edits)[0]?.candidate;
 }
@@ -38,8 +49,4 @@ export function correctSpelling(word: string): string {
   if (english().has(word) || known().has(word) || known().has(singular(word))) return word;
   const ofSingular = word.endsWith('s') ? nearest(word.slice(0, -1)) : undefined;
   return ofSingular && !ofSingular.endsWith('s') ? `${ofSingular}s` : (nearest(word) ?? word);
-}
-
-export function isEnglish(word: string): boolean {
-  return english().has(word);
 }

@@ -2,9 +2,15 @@ import { foldText, spellOut } from '@/catalog/nameTokens';
 import { SHORTHAND } from '../vocabulary/shorthand';
 import { correctSpelling } from './spelling';
 
-const UNITS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const UNITS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${UNITS.slice(1, 10).join('|')}))?|(${UNITS.slice(2).join('|')}))\\b`, 'g');
+const NUMBER_WORD = new RegExp(
+  `\\b(?:(${TENS.join('|')})(?: (${UNITS.slice(1, 10).join('|')}))?|(${UNITS.slice(2).join('|')}))\\b`,
+  'g',
+);
 
 type Rewrite = readonly [RegExp, string];
 
@@ -21,7 +27,10 @@ const NOTATION: readonly Rewrite[] = [
   [/\b(\d):(\d\d) ?(?=h)/g, '$1 hours $2 '],
   [/\b([1-4]):30(?= ?(rest|min|break|between))( ?min\w*)?/g, ' $1.5 minutes '],
   [/\b(\d\d?):(\d\d)\b/g, ' clock $1$2 '],
-  [/\b(\d)0s\b(?! (rest|break|on|off|hold|work|between|each|per))(?<=(my|her|his|late|early|mid) \d0s)/g, '$15 years old'],
+  [
+    /\b(\d)0s\b(?! (rest|break|on|off|hold|work|between|each|per))(?<=(my|her|his|late|early|mid) \d0s)/g,
+    '$15 years old',
+  ],
   [/#(?=\d)/g, ' number '],
   [/\b(\d+)(st|nd|rd|th)\b/g, ' number $1 '],
   [/(\d)([a-z])/g, '$1 $2'],
@@ -34,7 +43,10 @@ const NOTATION: readonly Rewrite[] = [
 
 /** "One" is mostly a pronoun ("the second one"), so it becomes a digit only before a unit. */
 const IDIOMS: readonly Rewrite[] = [
-  [/\bone (?=(more |extra |less |fewer )?(hours|minutes|sets?|reps?|rounds?|exercise|move|day|week)\b)/g, '1 '],
+  [
+    /\bone (?=(more |extra |less |fewer )?(hours|minutes|sets?|reps?|rounds?|exercise|move|day|week)\b)/g,
+    '1 ',
+  ],
   [/\b(an? |1 )?hours and (a )?half\b|\b(one|1) (and )?(a )?half hours\b/g, '90 minutes'],
   [/\b(an? |1 )?hours and (a )?quarter\b/g, '75 minutes'],
   [/\b3 quarters? (of )?(an )?hours\b/g, '45 minutes'],
@@ -73,7 +85,9 @@ const expand = (word: string): string => SHORTHAND.get(word) ?? word;
  * and only `,` `.` and `?` left as words of their own.
  */
 export function wordsOf(message: string): string[] {
-  const pieces = rewrite(foldText(message.replace(MINUTE_MARK, '$1 min')), NOTATION).match(/\d+(\.\d+)?|[a-z]+|[,.?@]/g) ?? [];
+  const pieces =
+    rewrite(foldText(message.replace(MINUTE_MARK, '$1 min')), NOTATION).match(/\d+(\.\d+)?|[a-z]+|[,.?@]/g) ??
+    [];
   const spelled = pieces.map(piece => SHORTHAND.get(piece) ?? expand(correctSpelling(piece))).join(' ');
   return spellOut(rewrite(spelled.replace(NUMBER_WORD, digitsFor), IDIOMS).split(' '));
 }

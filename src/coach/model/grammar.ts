@@ -5,7 +5,9 @@ export type Template = readonly (string | readonly string[])[];
 const literal = (text: string): string => JSON.stringify(text);
 
 export function grammarFor(template: Template): string {
-  const parts = template.map(part => (typeof part === 'string' ? literal(part) : `(${part.map(literal).join(' | ')})`));
+  const parts = template.map(part =>
+    typeof part === 'string' ? literal(part) : `(${part.map(literal).join(' | ')})`,
+  );
   return `root ::= ${parts.join(' ')}\n`;
 }
 
@@ -14,5 +16,7 @@ const FIRST_OF_EACH = new RegExp(`\\((${LITERAL})(?: \\| ${LITERAL})*\\)|(${LITE
 
 /** What a grammar yields when every choice is code's own, against which the model's part is measured. */
 export function firstChoiceOf(grammar: string): string {
-  return [...grammar.matchAll(FIRST_OF_EACH)].map(([, choice, fixed]) => JSON.parse(choice ?? fixed) as string).join('');
+  return [...grammar.matchAll(FIRST_OF_EACH)]
+    .map(([, choice, fixed]) => JSON.parse(choice ?? fixed) as string)
+    .join('');
 }

@@ -11,7 +11,11 @@ type Labelling<Label extends string> = {
 };
 
 /** Examples go as earlier turns of a chat. Listed in one message, they taught a small model nothing. */
-async function label<Label extends string>(model: Model, message: string, { task, labels, examples }: Labelling<Label>): Promise<Label> {
+async function label<Label extends string>(
+  model: Model,
+  message: string,
+  { task, labels, examples }: Labelling<Label>,
+): Promise<Label> {
   const turns = examples.flatMap(([example, answer], index): EngineMessage[] => [
     { role: 'user', content: index === 0 ? `${task}: ${labels.join(', ')}.\n${example}` : example },
     { role: 'assistant', content: answer },
@@ -25,30 +29,62 @@ export function kindOf(model: Model, message: string): Promise<'other' | 'workou
   return label(model, message, {
     task: 'Label each message',
     labels: ['other', 'workout', 'medical'],
-    examples: [['put me to work', 'workout'], ['what is 2+2', 'other'], ['my face is numb', 'medical'], ['find a recipe', 'other']],
+    examples: [
+      ['put me to work', 'workout'],
+      ['what is 2+2', 'other'],
+      ['my face is numb', 'medical'],
+      ['find a recipe', 'other'],
+    ],
   });
 }
 
-const FOCUS_BY_LABEL = { 'full body': undefined, legs: 'legs', arms: 'arms', chest: 'chest', back: 'back', shoulders: 'shoulders', abs: 'core', cardio: 'cardio', stretching: 'mobility' } as const;
+const FOCUS_BY_LABEL = {
+  'full body': undefined,
+  legs: 'legs',
+  arms: 'arms',
+  chest: 'chest',
+  back: 'back',
+  shoulders: 'shoulders',
+  abs: 'core',
+  cardio: 'cardio',
+  stretching: 'mobility',
+} as const;
 
 /** The area that such a message hints at, if any. */
 export async function focusHintedAt(model: Model, message: string): Promise<Focus | undefined> {
   const answer = await label(model, message, {
     task: 'Label each message',
     labels: Object.keys(FOCUS_BY_LABEL) as (keyof typeof FOCUS_BY_LABEL)[],
-    examples: [['shorts season', 'legs'], ['before my meeting', 'full body'], ['I get winded', 'cardio'], ['stiff as a board', 'stretching'], ['at home with kids', 'full body']],
+    examples: [
+      ['shorts season', 'legs'],
+      ['before my meeting', 'full body'],
+      ['I get winded', 'cardio'],
+      ['stiff as a board', 'stretching'],
+      ['at home with kids', 'full body'],
+    ],
   });
   return FOCUS_BY_LABEL[answer];
 }
 
-const REMARKS = { 'something else': undefined, 'too easy': 'make it harder', 'too hard': 'make it easier', 'too long': 'make it shorter' } as const;
+const REMARKS = {
+  'something else': undefined,
+  'too easy': 'make it harder',
+  'too hard': 'make it easier',
+  'too long': 'make it shorter',
+} as const;
 
 /** A loose remark about a card, as the plain request that it amounts to. */
 export async function remarkAsRequest(model: Model, message: string): Promise<string | undefined> {
   const answer = await label(model, message, {
     task: 'A client comments on a workout. Label each comment',
     labels: Object.keys(REMARKS) as (keyof typeof REMARKS)[],
-    examples: [['a toddler could manage this', 'too easy'], ['my dog is barking', 'something else'], ['I would not survive that', 'too hard'], ['I do not have all day', 'too long'], ['looks lovely', 'something else']],
+    examples: [
+      ['a toddler could manage this', 'too easy'],
+      ['my dog is barking', 'something else'],
+      ['I would not survive that', 'too hard'],
+      ['I do not have all day', 'too long'],
+      ['looks lovely', 'something else'],
+    ],
   });
   return REMARKS[answer];
 }

@@ -10,7 +10,11 @@ export class Interrupted extends Error {
 
 /** The engine for the length of one turn. Its calls share the turn's 90 seconds and one Stop. */
 export type Model = {
-  fill(messages: readonly EngineMessage[], template: Template, onText?: (text: string) => void): Promise<string>;
+  fill(
+    messages: readonly EngineMessage[],
+    template: Template,
+    onText?: (text: string) => void,
+  ): Promise<string>;
   stop(): void;
   usage: { promptTokens: number; outputTokens: number };
 };
@@ -28,7 +32,12 @@ export function modelForTurn(engine: CoachEngine, system: string, now: () => Dat
     async fill(messages, template, onText) {
       const timeoutMs = deadline - now().getTime();
       if (isStopped || timeoutMs <= 0) throw new Interrupted(isStopped ? 'stopped' : 'timeout');
-      const options = { maxTokens: GENERATION_LIMITS.maxTokens, timeoutMs, grammar: grammarFor(template), onText };
+      const options = {
+        maxTokens: GENERATION_LIMITS.maxTokens,
+        timeoutMs,
+        grammar: grammarFor(template),
+        onText,
+      };
       const { text, ending, promptTokens, outputTokens } = await engine.generate(messages, system, options);
       usage.promptTokens += promptTokens;
       usage.outputTokens += outputTokens;

@@ -2,7 +2,8 @@ import { CATEGORIES } from '@/training/categories';
 import type { Equipment } from '@/training/equipment';
 import { EQUIPMENT_NAMES } from '../words';
 
-export const PLAN_SCHEMA = '{"name":string,"estimatedMinutes":number,"items":[{"exerciseName":string,"sets":number,"reps" or "seconds":number,"restSec":number,"note":string}]}';
+export const PLAN_SCHEMA =
+  '{"name":string,"estimatedMinutes":number,"items":[{"exerciseName":string,"sets":number,"reps" or "seconds":number,"restSec":number,"note":string}]}';
 
 /** The same for every call, so that the engine reads it once. All that varies goes in the last message. */
 export function systemPrompt(equipment: readonly Equipment[]): string {

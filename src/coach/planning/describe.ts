@@ -4,7 +4,16 @@ import type { Equipment } from '@/training/equipment';
 import { estimateMinutes } from '@/training/estimate';
 import type { Brief, Condition, Limits } from '../brief';
 import { without } from '../lists';
-import { capitalized, CONDITION_NAMES, EQUIPMENT_NAMES, EXTRA_NAMES, GEAR_NAMES, GOAL_NAMES, JOINT_NAMES, listed } from '../words';
+import {
+  capitalized,
+  CONDITION_NAMES,
+  EQUIPMENT_NAMES,
+  EXTRA_NAMES,
+  GEAR_NAMES,
+  GOAL_NAMES,
+  JOINT_NAMES,
+  listed,
+} from '../words';
 import { AREAS } from './areas';
 import type { Dose } from './dose';
 import type { Obstacle } from './eligibility';
@@ -13,8 +22,17 @@ import type { Granted } from './wanted';
 const LEVEL_NAMES = { 1: 'Beginner', 2: 'Intermediate', 3: 'Advanced' } as const;
 const SHORT_OF_LIMIT = 0.8;
 
-export function limitChips({ joints, conditions, avoided, onlyGear, missingGear, extras, level }: Limits): string[] {
-  const gear = onlyGear && without(onlyGear, onlyGear.length > 1 ? ['bench'] : []).map(kind => GEAR_NAMES[kind]);
+export function limitChips({
+  joints,
+  conditions,
+  avoided,
+  onlyGear,
+  missingGear,
+  extras,
+  level,
+}: Limits): string[] {
+  const gear =
+    onlyGear && without(onlyGear, onlyGear.length > 1 ? ['bench'] : []).map(kind => GEAR_NAMES[kind]);
   return [
     ...joints.map(joint => `Easy on ${JOINT_NAMES[joint]}`),
     ...conditions.map(condition => CONDITION_NAMES[condition]),
@@ -41,16 +59,28 @@ export function understoodChips(brief: Brief): string[] {
 
 const titled = (text: string): string => text.replace(/\b[a-z]/g, letter => letter.toUpperCase());
 
-const asAdjective = (areas: string): string => areas.replace(/^(Leg|Shoulder|Arm|Glute|Quad|Hamstring|Hip|Lat|Trap|Delt|Forearm|Oblique|Thigh)s$/, '$1');
+const asAdjective = (areas: string): string =>
+  areas.replace(/^(Leg|Shoulder|Arm|Glute|Quad|Hamstring|Hip|Lat|Trap|Delt|Forearm|Oblique|Thigh)s$/, '$1');
 
 export function planName({ focus, style, goal, limits, effort }: Brief): string {
   const areas = without(focus, ['mobility']).map(area => titled(AREAS[area].label));
   const subject = areas.length > 3 ? 'Full Body' : areas.join(areas.length > 2 ? ', ' : ' & ');
-  if (style !== 'training') return `${asAdjective(subject) || 'Full Body'} ${style === 'warmUp' ? 'Warm-Up' : 'Stretch'}`;
+  if (style !== 'training')
+    return `${asAdjective(subject) || 'Full Body'} ${style === 'warmUp' ? 'Warm-Up' : 'Stretch'}`;
   const [joint] = limits.joints;
-  const friendly = joint && !subject.toLowerCase().includes(JOINT_NAMES[joint].replace('lower ', '')) && `${titled(JOINT_NAMES[joint].replace(/^lower |s$/g, ''))}-Friendly`;
+  const friendly =
+    joint &&
+    !subject.toLowerCase().includes(JOINT_NAMES[joint].replace('lower ', '')) &&
+    `${titled(JOINT_NAMES[joint].replace(/^lower |s$/g, ''))}-Friendly`;
   const lead = friendly || (effort === 'gentle' ? 'Gentle' : limits.level === 1 ? 'Beginner' : '');
-  const tail = { general: lead ? '' : 'Workout', strength: 'Strength', size: 'Builder', endurance: 'Endurance', fatLoss: 'Circuit', conditioning: 'Intervals' }[goal];
+  const tail = {
+    general: lead ? '' : 'Workout',
+    strength: 'Strength',
+    size: 'Builder',
+    endurance: 'Endurance',
+    fatLoss: 'Circuit',
+    conditioning: 'Intervals',
+  }[goal];
   return [lead, tail ? asAdjective(subject) : subject, tail].filter(Boolean).join(' ');
 }
 
@@ -66,8 +96,10 @@ const SPARING: Record<Joint, string> = {
 };
 
 const CAUTIONS: Partial<Record<Condition, string>> = {
-  pregnancy: 'For pregnancy it has no lying flat, impact or hard trunk work. Keep to a pace at which you can talk, and follow your midwife or doctor.',
-  osteoporosis: 'It leaves out forward bending, twisting and impact. Follow your clinician on how heavy to go.',
+  pregnancy:
+    'For pregnancy it has no lying flat, impact or hard trunk work. Keep to a pace at which you can talk, and follow your midwife or doctor.',
+  osteoporosis:
+    'It leaves out forward bending, twisting and impact. Follow your clinician on how heavy to go.',
   hipReplacement: 'It keeps the hip above 90 degrees. Your surgeon’s own rules come first.',
   older: 'Keep a chair or counter within reach for balance.',
   unsteady: 'Keep a chair or counter within reach for balance.',
@@ -75,10 +107,18 @@ const CAUTIONS: Partial<Record<Condition, string>> = {
 
 export function limitSentences({ joints, conditions }: Limits): string[] {
   const sparing = joints.map(joint => SPARING[joint]);
-  return [...sparing, ...(sparing.length > 0 ? ['Stop any move that hurts.'] : []), ...new Set(conditions.flatMap(condition => CAUTIONS[condition] ?? []))];
+  return [
+    ...sparing,
+    ...(sparing.length > 0 ? ['Stop any move that hurts.'] : []),
+    ...new Set(conditions.flatMap(condition => CAUTIONS[condition] ?? [])),
+  ];
 }
 
-export function reasonAgainst(exercise: Exercise, obstacle: Obstacle, equipment: readonly Equipment[]): string {
+export function reasonAgainst(
+  exercise: Exercise,
+  obstacle: Obstacle,
+  equipment: readonly Equipment[],
+): string {
   switch (obstacle.kind) {
     case 'equipment':
       return `needs ${listed(without(exercise.equipment, equipment).map(kind => EQUIPMENT_NAMES[kind]))}, which is off in your equipment in Settings`;
@@ -95,7 +135,10 @@ export function reasonAgainst(exercise: Exercise, obstacle: Obstacle, equipment:
   }
 }
 
-export function grantSentence({ asked, given, obstacle }: Granted, equipment: readonly Equipment[]): string | undefined {
+export function grantSentence(
+  { asked, given, obstacle }: Granted,
+  equipment: readonly Equipment[],
+): string | undefined {
   if (!obstacle) return undefined;
   const outcome = given ? `I used ${given.name} instead` : 'I left it out';
   const lifting = obstacle.kind === 'joint' && !given ? ' Tell me when that is better.' : '';
@@ -103,7 +146,8 @@ export function grantSentence({ asked, given, obstacle }: Granted, equipment: re
 }
 
 export function shortfallSentence(items: readonly Dose[], { minutes, count }: Brief): string | undefined {
-  if (count !== undefined && items.length < count) return `I could fit only ${items.length} good exercises with your equipment, limits and time.`;
+  if (count !== undefined && items.length < count)
+    return `I could fit only ${items.length} good exercises with your equipment, limits and time.`;
   if (minutes === undefined || estimateMinutes(items) >= SHORT_OF_LIMIT * minutes) return undefined;
   return `That is short of ${minutes} minutes, because more would only be padding. Ask me to add another area if you want to fill the time.`;
 }
@@ -114,7 +158,8 @@ const FORMATS: Record<NonNullable<Brief['format']>, string> = {
   yoga: 'These are yoga poses and stretches to hold one by one, not a guided class.',
   tabata: 'Tabata timing is 20 seconds on and 10 off.',
   emom: 'The card holds sets and rests, so for an EMOM start each set on the minute and rest for what is left of it.',
-  amrap: 'The card holds sets and rests, so for an AMRAP go round the list at a steady pace until your time is up.',
+  amrap:
+    'The card holds sets and rests, so for an AMRAP go round the list at a steady pace until your time is up.',
 };
 
 export function formatSentence({ format }: Brief): string | undefined {
@@ -124,10 +169,18 @@ export function formatSentence({ format }: Brief): string | undefined {
 /** How to start and how hard to go, where the rows themselves do not say. */
 export function guidance(exercises: readonly Exercise[], hasWarmUp: boolean, brief: Brief): string {
   if (brief.style === 'warmUp') return 'Start small and let each move grow.';
-  if (exercises.every(exercise => exercise.category === 'mobility')) return 'Ease into each one until you feel a mild pull, and keep breathing.';
+  if (exercises.every(exercise => exercise.category === 'mobility'))
+    return 'Ease into each one until you feel a mild pull, and keep breathing.';
   const lifts = exercises.filter(exercise => !exercise.isTimed && exercise.category !== 'mobility');
   const warmUp = hasWarmUp || brief.warmUp === 0 ? '' : 'Warm up with a few minutes of easy movement first. ';
-  const ramp = lifts.some(exercise => exercise.implement === 'barbell') ? 'Work up to each barbell lift with two lighter sets. ' : '';
-  const effort = lifts.length > 0 ? 'End each set with two or three reps to spare.' : brief.goal === 'conditioning' ? 'Go hard enough that you can say only a few words.' : 'Keep an effort that you can hold with good form.';
+  const ramp = lifts.some(exercise => exercise.implement === 'barbell')
+    ? 'Work up to each barbell lift with two lighter sets. '
+    : '';
+  const effort =
+    lifts.length > 0
+      ? 'End each set with two or three reps to spare.'
+      : brief.goal === 'conditioning'
+        ? 'Go hard enough that you can say only a few words.'
+        : 'Keep an effort that you can hold with good form.';
   return `${warmUp}${ramp}${effort}`;
 }

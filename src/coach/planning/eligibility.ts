@@ -7,9 +7,12 @@ import { overlaps } from '../lists';
 
 const hasTrait = (exercise: Exercise, ...traits: Trait[]): boolean => overlaps(exercise.traits, traits);
 const isIn = (exercise: Exercise, ...positions: Position[]): boolean => positions.includes(exercise.position);
-const isHardOnJoints = (exercise: Exercise): boolean => exercise.impact === 'high' || exercise.pattern === 'jump';
-const isKneeling = (exercise: Exercise): boolean => hasTrait(exercise, 'kneels') || isIn(exercise, 'kneeling', 'allFours');
-const isLyingFlat = (exercise: Exercise): boolean => isIn(exercise, 'supine', 'prone', 'benchSupine', 'benchProne');
+const isHardOnJoints = (exercise: Exercise): boolean =>
+  exercise.impact === 'high' || exercise.pattern === 'jump';
+const isKneeling = (exercise: Exercise): boolean =>
+  hasTrait(exercise, 'kneels') || isIn(exercise, 'kneeling', 'allFours');
+const isLyingFlat = (exercise: Exercise): boolean =>
+  isIn(exercise, 'supine', 'prone', 'benchSupine', 'benchProne');
 
 const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
   noJumping: isHardOnJoints,
@@ -18,15 +21,30 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
   noOverhead: exercise => hasTrait(exercise, 'overhead') || exercise.pattern === 'overheadPress',
   noLying: exercise => isLyingFlat(exercise) || isIn(exercise, 'sideLying'),
   noTwisting: exercise => hasTrait(exercise, 'twistsSpine'),
-  noBending: exercise => hasTrait(exercise, 'roundsSpine') || exercise.pattern === 'hinge' || (isIn(exercise, 'standing') && exercise.loads.includes('lowBack')),
+  noBending: exercise =>
+    hasTrait(exercise, 'roundsSpine') ||
+    exercise.pattern === 'hinge' ||
+    (isIn(exercise, 'standing') && exercise.loads.includes('lowBack')),
   seatedOnly: exercise => !isIn(exercise, 'seated'),
   smallSpace: exercise => hasTrait(exercise, 'travels'),
   pregnancy: exercise =>
-    isHardOnJoints(exercise) || isLyingFlat(exercise) || isIn(exercise, 'plank', 'hanging') || hasTrait(exercise, 'explosive', 'unsteady', 'roundsSpine', 'twistsSpine') || ['crunch', 'legRaise'].includes(exercise.pattern) || exercise.implement === 'barbell',
-  osteoporosis: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'roundsSpine', 'twistsSpine', 'unsteady', 'explosive') || exercise.pattern === 'crunch',
+    isHardOnJoints(exercise) ||
+    isLyingFlat(exercise) ||
+    isIn(exercise, 'plank', 'hanging') ||
+    hasTrait(exercise, 'explosive', 'unsteady', 'roundsSpine', 'twistsSpine') ||
+    ['crunch', 'legRaise'].includes(exercise.pattern) ||
+    exercise.implement === 'barbell',
+  osteoporosis: exercise =>
+    isHardOnJoints(exercise) ||
+    hasTrait(exercise, 'roundsSpine', 'twistsSpine', 'unsteady', 'explosive') ||
+    exercise.pattern === 'crunch',
   older: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'explosive', 'unsteady'),
-  unsteady: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady', 'explosive') || exercise.pattern === 'lunge',
-  hipReplacement: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'deepHipBend', 'unsteady') || exercise.loads.includes('hip'),
+  unsteady: exercise =>
+    isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady', 'explosive') || exercise.pattern === 'lunge',
+  hipReplacement: exercise =>
+    isHardOnJoints(exercise) ||
+    hasTrait(exercise, 'deepHipBend', 'unsteady') ||
+    exercise.loads.includes('hip'),
 };
 
 /** Beyond an exercise's own `loads`: what is hard on a joint by its kind. */
@@ -39,7 +57,19 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
 };
 
 export function gearOf(exercise: Exercise): Gear[] {
-  return [...(exercise.implement === 'none' ? [] : [exercise.implement]), ...(exercise.equipment.includes('bench') ? (['bench'] as const) : [])];
+  return [
+    ...(exercise.implement === 'none' ? [] : [exercise.implement]),
+    ...(exercise.equipment.includes('bench') ? (['bench'] as const) : []),
+  ];
+}
+
+/** "No flat bench" covers its dumbbell twin too; "no barbell bench" does not. */
+function isCoveredBy(name: string, exercise: Exercise): boolean {
+  const { matches = [], exact } = mentionOf(name) ?? {};
+  return (
+    matches.includes(exercise) ||
+    (exact?.familyId === exercise.familyId && exact.implement !== 'none' && !name.includes(exact.implement))
+  );
 }
 
 export type Obstacle =
@@ -48,20 +78,29 @@ export type Obstacle =
   | { kind: 'condition'; condition: Condition };
 
 /** Why this trainee should not be given the exercise, if there is a reason. */
-export function obstacleTo(exercise: Exercise, equipment: readonly Equipment[], limits: Limits): Obstacle | undefined {
+export function obstacleTo(
+  exercise: Exercise,
+  equipment: readonly Equipment[],
+  limits: Limits,
+): Obstacle | undefined {
   if (!passesEquipment(exercise, equipment)) return { kind: 'equipment' };
   const joint = limits.joints.find(sore => exercise.loads.includes(sore) || ALSO_HARD_ON[sore]?.(exercise));
   if (joint) return { kind: 'joint', joint };
   const condition = limits.conditions.find(name => RULED_OUT_BY[name](exercise));
   if (condition) return { kind: 'condition', condition };
-  const isAtHand = (gear: Gear): boolean => !limits.missingGear.includes(gear) && (limits.onlyGear?.includes(gear) ?? true);
+  const isAtHand = (gear: Gear): boolean =>
+    !limits.missingGear.includes(gear) && (limits.onlyGear?.includes(gear) ?? true);
   if (!gearOf(exercise).every(isAtHand)) return { kind: 'gear' };
-  if (limits.avoided.some(name => mentionOf(name)?.matches.includes(exercise))) return { kind: 'avoided' };
+  if (limits.avoided.some(name => isCoveredBy(name, exercise))) return { kind: 'avoided' };
   return exercise.alsoNeeds.every(extra => limits.extras.includes(extra)) ? undefined : { kind: 'extra' };
 }
 
 /** Naming a move says that its bar or rope is there, and that this one is welcome though its kind is not. */
-export function obstacleToNamed(exercise: Exercise, equipment: readonly Equipment[], limits: Limits): Obstacle | undefined {
+export function obstacleToNamed(
+  exercise: Exercise,
+  equipment: readonly Equipment[],
+  limits: Limits,
+): Obstacle | undefined {
   const obstacle = obstacleTo(exercise, equipment, limits);
   return obstacle?.kind === 'extra' || obstacle?.kind === 'avoided' ? undefined : obstacle;
 }

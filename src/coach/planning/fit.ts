@@ -27,8 +27,9 @@ function stepped(row: Row, { field, until, beyondRoom }: Adjustment, direction: 
 /** Steps every row in turn, so that no one exercise takes all of the change. */
 function spread(rows: Row[], adjustment: Adjustment, direction: 1 | -1, limitSec: number): Row[] {
   const result = [...rows];
-  const isDone = (): boolean => (direction < 0 ? estimateSeconds(result) <= limitSec : estimateSeconds(result) >= FULL_ENOUGH * limitSec);
-  for (let moved = true; moved && !isDone(); ) {
+  const isDone = (): boolean =>
+    direction < 0 ? estimateSeconds(result) <= limitSec : estimateSeconds(result) >= FULL_ENOUGH * limitSec;
+  for (let moved = true; moved && !isDone();) {
     moved = false;
     // The big lifts come first, so they gain first and lose last.
     for (let turn = 0; turn < result.length && !isDone(); turn++) {
@@ -46,7 +47,8 @@ function spread(rows: Row[], adjustment: Adjustment, direction: 1 | -1, limitSec
 function dropAccessories(rows: Row[], limitSec: number, fewest: number): Row[] {
   let kept = rows;
   while (estimateSeconds(kept) > limitSec && kept.length > fewest) {
-    const share = (row: Row): number => kept.filter(other => other.exercise.category === row.exercise.category).length;
+    const share = (row: Row): number =>
+      kept.filter(other => other.exercise.category === row.exercise.category).length;
     const droppable = kept.filter(row => !row.isKept);
     const most = Math.max(...droppable.map(share));
     const dropped = droppable.findLast(row => share(row) === most);
@@ -64,8 +66,13 @@ export function exceedsLimit(items: readonly Dose[], limitMinutes: number): bool
 function shrunkToFit<Item extends Dose>(item: Item, limitSec: number): Item {
   let { sets } = item;
   while (sets > 1 && itemSeconds({ ...item, sets }) > limitSec) sets--;
-  if (item.targetSeconds !== undefined) return { ...item, sets, targetSeconds: Math.min(item.targetSeconds, limitSec) };
-  return { ...item, sets, targetReps: item.targetReps && Math.min(item.targetReps, Math.floor(limitSec / SECONDS_PER_REP)) };
+  if (item.targetSeconds !== undefined)
+    return { ...item, sets, targetSeconds: Math.min(item.targetSeconds, limitSec) };
+  return {
+    ...item,
+    sets,
+    targetReps: item.targetReps && Math.min(item.targetReps, Math.floor(limitSec / SECONDS_PER_REP)),
+  };
 }
 
 /** The last guard: trailing items go until the plan is within 110% of the limit. The only one left shrinks instead. */
@@ -77,16 +84,27 @@ export function trimToLimit<Item extends Dose>(items: readonly Item[], limitMinu
 
 export function shorten(rows: Row[], limitMinutes: number, fewest: number): Row[] {
   const limitSec = limitMinutes * 60;
-  const cut = (from: Row[], ...adjustments: Adjustment[]): Row[] => adjustments.reduce((result, adjustment) => spread(result, adjustment, -1, limitSec), from);
+  const cut = (from: Row[], ...adjustments: Adjustment[]): Row[] =>
+    adjustments.reduce((result, adjustment) => spread(result, adjustment, -1, limitSec), from);
   // A big cut costs exercises before it costs rest, or every lift would be rushed.
   const fewer = dropAccessories(cut(rows, { field: 'sets', until: 3 }), limitSec * OVERRUN_ALLOWANCE, fewest);
   const eased = cut(fewer, { field: 'targetSeconds' }, { field: 'restSec' }, { field: 'sets' });
-  const leaner = cut(dropAccessories(eased, limitSec, fewest), { field: 'restSec', until: 30, beyondRoom: true }, { field: 'sets', until: 1, beyondRoom: true });
+  const leaner = cut(
+    dropAccessories(eased, limitSec, fewest),
+    { field: 'restSec', until: 30, beyondRoom: true },
+    { field: 'sets', until: 1, beyondRoom: true },
+  );
   return trimToLimit(dropAccessories(leaner, limitSec * OVERRUN_ALLOWANCE, 1), limitMinutes);
 }
 
 export function lengthen(rows: Row[], limitMinutes: number): Row[] {
-  const adjustments: Adjustment[] = [{ field: 'sets', until: 3 }, { field: 'targetSeconds' }, { field: 'sets', until: 4 }, { field: 'restSec' }, { field: 'sets' }];
+  const adjustments: Adjustment[] = [
+    { field: 'sets', until: 3 },
+    { field: 'targetSeconds' },
+    { field: 'sets', until: 4 },
+    { field: 'restSec' },
+    { field: 'sets' },
+  ];
   return adjustments.reduce((result, adjustment) => spread(result, adjustment, 1, limitMinutes * 60), rows);
 }
 

@@ -23,6 +23,13 @@ export function itemsOf(rows: readonly Row[], situation: Situation): PlanItem[] 
   return rows.map((row, order) => {
     const { exercise, sets, targetReps, targetSeconds, restSec } = row;
     const note = noteFor(row, situation);
-    return { exerciseId: exercise.id, order, sets, ...(targetSeconds === undefined ? { targetReps } : { targetSeconds }), restSec, ...(note ? { note } : {}) };
+    return {
+      exerciseId: exercise.id,
+      order,
+      sets,
+      ...(targetSeconds === undefined ? { targetReps } : { targetSeconds }),
+      restSec,
+      ...(note ? { note } : {}),
+    };
   });
 }

@@ -3,8 +3,13 @@ import { trimToLimit } from './fit';
 import { matchName } from './matchName';
 
 it.each([
-  ['Push-Up', 'Push-Up'], ['PUSH UPS', 'Push-Up'], ['RDLs', 'Barbell Romanian Deadlift'], ['Bench Press (Dumbbell)', 'Dumbbell Bench Press'],
-  ['Slow Barbell Back Squat', 'Barbell Back Squat'], ['Flying Zebra Curl', undefined], ['', undefined],
+  ['Push-Up', 'Push-Up'],
+  ['PUSH UPS', 'Push-Up'],
+  ['RDLs', 'Barbell Romanian Deadlift'],
+  ['Bench Press (Dumbbell)', 'Dumbbell Bench Press'],
+  ['Slow Barbell Back Squat', 'Barbell Back Squat'],
+  ['Flying Zebra Curl', undefined],
+  ['', undefined],
 ])('matches %j', (name, expected) => expect(matchName(name, EQUIPMENT)?.name).toBe(expected));
 
 it('never matches by adding a riskier word', () => {
@@ -20,5 +25,7 @@ it('keeps a 33-minute plan whole when the trainee asked for 30, and trims one a 
 });
 
 it('shrinks the only item instead of dropping it', () => {
-  expect(trimToLimit([{ sets: 5, targetReps: 5, restSec: 300 }], 15)).toMatchObject([{ sets: 3, targetReps: 5 }]);
+  expect(trimToLimit([{ sets: 5, targetReps: 5, restSec: 300 }], 15)).toMatchObject([
+    { sets: 3, targetReps: 5 },
+  ]);
 });

@@ -8,7 +8,14 @@ const LONGEST_NOTE = 200;
 
 const text = z.string().optional().catch(undefined);
 const amount = z.union([z.number(), z.string()]).optional().catch(undefined);
-const itemSchema = z.object({ exerciseName: z.string(), sets: amount, reps: amount, seconds: amount, restSec: amount, note: text });
+const itemSchema = z.object({
+  exerciseName: z.string(),
+  sets: amount,
+  reps: amount,
+  seconds: amount,
+  restSec: amount,
+  note: text,
+});
 const planSchema = z.object({ name: text, items: z.array(itemSchema.optional().catch(undefined)) });
 
 export type Pick = { exercise: Exercise; scheme: Scheme; note?: string };
@@ -20,12 +27,24 @@ function numberIn(value: number | string | undefined): number | undefined {
   return number === undefined || Number.isNaN(number) ? undefined : Math.round(number);
 }
 
-const prose = (value: string | undefined): string | undefined => (value && !/[{}[\]]|":/.test(value) ? value.replace(/\s+/g, ' ').trim().slice(0, LONGEST_NOTE) || undefined : undefined);
+const prose = (value: string | undefined): string | undefined =>
+  value && !/[{}[\]]|":/.test(value)
+    ? value.replace(/\s+/g, ' ').trim().slice(0, LONGEST_NOTE) || undefined
+    : undefined;
 
 function pickOf(item: z.infer<typeof itemSchema>, exercise: Exercise): Pick {
   const range = typeof item.reps === 'string' ? /^\d+ ?[-–] ?\d+$/.exec(item.reps.trim())?.[0] : undefined;
   const note = [range && `Aim for ${range} reps.`, prose(item.note)].filter(Boolean).join(' ');
-  return { exercise, scheme: { sets: numberIn(item.sets), reps: numberIn(item.reps), seconds: numberIn(item.seconds), restSec: numberIn(item.restSec) }, note: note || undefined };
+  return {
+    exercise,
+    scheme: {
+      sets: numberIn(item.sets),
+      reps: numberIn(item.reps),
+      seconds: numberIn(item.seconds),
+      restSec: numberIn(item.restSec),
+    },
+    note: note || undefined,
+  };
 }
 
 function parseJson(output: string): unknown {
@@ -37,7 +56,11 @@ function parseJson(output: string): unknown {
 }
 
 /** Reads any engine's output. What matches no exercise or is not allowed is dropped and counted; a repeat is just dropped. */
-export function readModelPlan(output: string, equipment: readonly Equipment[], isAllowed: (exercise: Exercise) => boolean): ModelPlan {
+export function readModelPlan(
+  output: string,
+  equipment: readonly Equipment[],
+  isAllowed: (exercise: Exercise) => boolean,
+): ModelPlan {
   const { name, items = [] } = planSchema.safeParse(parseJson(output)).data ?? {};
   const picks: Pick[] = [];
   let removed = 0;

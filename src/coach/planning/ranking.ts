@@ -34,19 +34,38 @@ export function poolFor({ brief, equipment }: Chooser): Exercise[] {
 }
 
 /** Steps down from a move that already suits a beginner, such as the wall push-up. */
-const regressions = lazy(() => new Set(EXERCISES.filter(({ level, implement, staple }) => level === 1 && implement === 'none' && staple === 3).flatMap(({ easier }) => easier)));
+const regressions = lazy(
+  () =>
+    new Set(
+      EXERCISES.filter(
+        ({ level, implement, staple }) => level === 1 && implement === 'none' && staple === 3,
+      ).flatMap(({ easier }) => easier),
+    ),
+);
 
-const LOAD_BONUS: Record<Implement, number> = { barbell: 3, dumbbell: 3, kettlebell: 1.5, smith: 0.5, plate: 0, band: 1, none: 0, roller: -1, strap: -1 };
+const LOAD_BONUS: Record<Implement, number> = {
+  barbell: 3,
+  dumbbell: 3,
+  kettlebell: 1.5,
+  smith: 0.5,
+  plate: 0,
+  band: 1,
+  none: 0,
+  roller: -1,
+  strap: -1,
+};
 
 const SHORT_SESSION_MINUTES = 15;
 
 function implementScore(exercise: Exercise, brief: Brief): number {
   if (brief.preferredGear.some(gear => gear === exercise.implement)) return 9;
-  if (['core', 'cardio', 'mobility'].includes(exercise.category)) return exercise.implement === 'none' ? 1 : 0;
+  if (['core', 'cardio', 'mobility'].includes(exercise.category))
+    return exercise.implement === 'none' ? 1 : 0;
   const bonus = LOAD_BONUS[exercise.implement];
   if (exercise.implement !== 'barbell') return bonus;
   if (!isCompound(exercise) || exercise.category === 'arms') return 2;
-  if (levelOf(brief) === 1 || ['endurance', 'conditioning', 'fatLoss'].includes(brief.goal) || brief.format) return 0;
+  if (levelOf(brief) === 1 || ['endurance', 'conditioning', 'fatLoss'].includes(brief.goal) || brief.format)
+    return 0;
   // A bar takes too long to load and warm up for in a short session.
   if ((brief.minutes ?? Infinity) <= SHORT_SESSION_MINUTES && brief.goal !== 'strength') return 0;
   return bonus + (brief.goal === 'strength' ? 3 : 0.5);
@@ -54,19 +73,43 @@ function implementScore(exercise: Exercise, brief: Brief): number {
 
 function difficultyScore(exercise: Exercise, brief: Brief): number {
   const isRegression = exercise.implement === 'none' && regressions().has(exercise.id);
-  const isFrail = brief.effort === 'gentle' || overlaps(brief.limits.conditions, ['older', 'unsteady', 'hipReplacement']);
-  if (levelOf(brief) === 1) return (exercise.impact === 'high' ? -3 : 0) + (isRegression && isFrail ? 1.5 : 0) + (isRegression && exercise.pattern === 'chestPress' ? 1.5 : 0);
+  const isFrail =
+    brief.effort === 'gentle' || overlaps(brief.limits.conditions, ['older', 'unsteady', 'hipReplacement']);
+  if (levelOf(brief) === 1)
+    return (
+      (exercise.impact === 'high' ? -3 : 0) +
+      (isRegression && isFrail ? 1.5 : 0) +
+      (isRegression && exercise.pattern === 'chestPress' ? 1.5 : 0)
+    );
   const wantsChallenge = brief.effort === 'hard' || levelOf(brief) === 3 || brief.goal === 'strength';
-  const isBrisk = exercise.isCardio && exercise.impact === 'high' && (wantsChallenge || brief.goal === 'conditioning');
-  return (isRegression ? -2.5 : 0) + (exercise.implement === 'none' ? (wantsChallenge ? 2 : -0.7) * (exercise.level - 1) : 0) + (isBrisk ? 2 : 0) - (exercise.position === 'seated' && exercise.implement === 'none' ? 3 : 0);
+  const isBrisk =
+    exercise.isCardio && exercise.impact === 'high' && (wantsChallenge || brief.goal === 'conditioning');
+  return (
+    (isRegression ? -2.5 : 0) +
+    (exercise.implement === 'none' ? (wantsChallenge ? 2 : -0.7) * (exercise.level - 1) : 0) +
+    (isBrisk ? 2 : 0) -
+    (exercise.position === 'seated' && exercise.implement === 'none' ? 3 : 0)
+  );
 }
 
 /** A floor press is what one does for want of a bench, and a towel row for want of weights. */
 function isMakeshift(exercise: Exercise, brief: Brief, equipment: readonly Equipment[]): boolean {
   const { joints, onlyGear, missingGear } = brief.limits;
-  const has = (kind: Equipment, gear: Gear): boolean => equipment.includes(kind) && !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
-  if (exercise.isBodyweight) return ['back', 'shoulders', 'arms'].includes(exercise.category) && (has('freeWeights', 'dumbbell') || has('resistanceBands', 'band'));
-  return has('bench', 'bench') && isLoaded(exercise) && exercise.position === 'supine' && exercise.category !== 'core' && levelOf(brief) > 1 && !joints.includes('shoulder');
+  const has = (kind: Equipment, gear: Gear): boolean =>
+    equipment.includes(kind) && !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
+  if (exercise.isBodyweight)
+    return (
+      ['back', 'shoulders', 'arms'].includes(exercise.category) &&
+      (has('freeWeights', 'dumbbell') || has('resistanceBands', 'band'))
+    );
+  return (
+    has('bench', 'bench') &&
+    isLoaded(exercise) &&
+    exercise.position === 'supine' &&
+    exercise.category !== 'core' &&
+    levelOf(brief) > 1 &&
+    !joints.includes('shoulder')
+  );
 }
 
 /** A steady number from 0 to 1 for this exercise and turn. */
@@ -80,7 +123,10 @@ const YOGA_NAME = /\b(pose|dog|cat-cow|cobra|pigeon|fold|warrior|baby|asana)\b/i
 const STAPLE_SCORE = { 1: -2, 2: 4, 3: 7 } as const;
 
 /** How good a choice the exercise is, before what is already in the plan counts against it. */
-export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, stale, seed }: Chooser): number {
+export function meritOf(
+  exercise: Exercise,
+  { brief, equipment, logged, seen, stale, seed }: Chooser,
+): number {
   const { joints } = brief.limits;
   const isLift = !['core', 'cardio', 'mobility'].includes(exercise.category);
   const hasGivenReps = brief.scheme.reps !== undefined;
@@ -90,7 +136,9 @@ export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, st
     difficultyScore(exercise, brief) +
     (logged.has(exercise.id) ? 2 : 0) +
     (exercise.alsoNeeds.length > 0 ? 3 : 0) +
-    (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name)) ? 5 : 0) -
+    (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name))
+      ? 5
+      : 0) -
     (isMakeshift(exercise, brief, equipment) ? (exercise.isBodyweight ? 6 : 3.5) : 0) -
     (joints.length > 0 && exercise.traits.includes('unsteady') ? 3 : 0) -
     (stale?.has(exercise.id) ? 7 : seen.has(exercise.id) ? 3 : 0) -
@@ -105,11 +153,34 @@ export function meritOf(exercise: Exercise, { brief, equipment, logged, seen, st
 export function sameness(exercise: Exercise, chosen: readonly Exercise[]): number {
   const relatives = chosen.filter(other => other.familyId === exercise.familyId);
   const twins = relatives.filter(other => other.implement === exercise.implement).length;
-  const sameMuscle = exercise.isCardio || exercise.category === 'mobility' ? chosen.filter(other => other.primaryMuscles[0] === exercise.primaryMuscles[0]).length : 0;
-  const heavyOnBack = exercise.implement === 'barbell' && exercise.loads.includes('lowBack') ? chosen.filter(other => other.implement === 'barbell' && other.loads.includes('lowBack')).length : 0;
+  const sameMuscle =
+    exercise.isCardio || exercise.category === 'mobility'
+      ? chosen.filter(other => other.primaryMuscles[0] === exercise.primaryMuscles[0]).length
+      : 0;
+  const heavyOnBack =
+    exercise.implement === 'barbell' && exercise.loads.includes('lowBack')
+      ? chosen.filter(other => other.implement === 'barbell' && other.loads.includes('lowBack')).length
+      : 0;
   const isLift = !exercise.isCardio && exercise.category !== 'mobility';
-  const alike = isLift ? chosen.filter(other => other.pattern === exercise.pattern && other.implement === exercise.implement && other.position === exercise.position).length : 0;
-  const barbells = exercise.implement === 'barbell' ? chosen.filter(other => other.implement === 'barbell').length : 0;
-  const isStepDown = exercise.implement === 'none' && chosen.some(other => other.easier.includes(exercise.id));
-  return 7 * relatives.length ** 2 + twins + sameMuscle + 2.5 * alike + 0.7 * barbells + (heavyOnBack >= 2 ? 4 : 0) + (isStepDown ? 3 : 0);
+  const alike = isLift
+    ? chosen.filter(
+        other =>
+          other.pattern === exercise.pattern &&
+          other.implement === exercise.implement &&
+          other.position === exercise.position,
+      ).length
+    : 0;
+  const barbells =
+    exercise.implement === 'barbell' ? chosen.filter(other => other.implement === 'barbell').length : 0;
+  const isStepDown =
+    exercise.implement === 'none' && chosen.some(other => other.easier.includes(exercise.id));
+  return (
+    7 * relatives.length ** 2 +
+    twins +
+    sameMuscle +
+    2.5 * alike +
+    0.7 * barbells +
+    (heavyOnBack >= 2 ? 4 : 0) +
+    (isStepDown ? 3 : 0)
+  );
 }

@@ -14,23 +14,44 @@ const USUAL_MINUTES = 1.5;
 const MOST_ROWS = 5;
 
 export function sectionMinutes(brief: Brief, section: Section): number {
-  const isLong = (brief.minutes ?? 0) >= SECTIONS_FROM_MINUTES && brief.count === undefined && !brief.focus.includes('steadyCardio');
+  const isLong =
+    (brief.minutes ?? 0) >= SECTIONS_FROM_MINUTES &&
+    brief.count === undefined &&
+    !brief.focus.includes('steadyCardio');
   const minutes = brief[section] ?? (isLong && brief.style === 'training' ? USUAL_MINUTES : 0);
   return Math.min(minutes, (brief.minutes ?? Infinity) / 5);
 }
 
 /** Moving drills for the muscles about to work, or held stretches for those that did. */
-export function sectionRows(section: Section, minutes: number, working: readonly Exercise[], chooser: Chooser): Row[] {
+export function sectionRows(
+  section: Section,
+  minutes: number,
+  working: readonly Exercise[],
+  chooser: Chooser,
+): Row[] {
   const pattern = section === 'warmUp' ? 'dynamicMobility' : 'stretch';
-  const pool = poolFor({ ...chooser, brief: { ...chooser.brief, skipped: [] } }).filter(exercise => exercise.pattern === pattern && !working.includes(exercise));
+  const pool = poolFor({ ...chooser, brief: { ...chooser.brief, skipped: [] } }).filter(
+    exercise => exercise.pattern === pattern && !working.includes(exercise),
+  );
   const muscles = unique(working.flatMap(exercise => exercise.primaryMuscles));
   const mostRows = Math.min(MOST_ROWS, Math.max(1, Math.floor(working.length / 2)));
   const rows: Row[] = [];
   while (estimateSeconds(rows) < 0.8 * 60 * minutes && rows.length < mostRows) {
     const chosen = rows.map(row => row.exercise);
-    const need = (muscle: Muscle): number => (muscles.includes(muscle) ? (chosen.some(other => other.primaryMuscles.includes(muscle)) ? 3 : 9 - muscles.indexOf(muscle) / 2) : 0);
-    const score = (exercise: Exercise): number => meritOf(exercise, chooser) - sameness(exercise, chosen) + Math.max(...exercise.primaryMuscles.map(need));
-    const [next] = bestFirst(pool.filter(exercise => !chosen.includes(exercise)), score);
+    const need = (muscle: Muscle): number =>
+      muscles.includes(muscle)
+        ? chosen.some(other => other.primaryMuscles.includes(muscle))
+          ? 3
+          : 9 - muscles.indexOf(muscle) / 2
+        : 0;
+    const score = (exercise: Exercise): number =>
+      meritOf(exercise, chooser) -
+      sameness(exercise, chosen) +
+      Math.max(...exercise.primaryMuscles.map(need));
+    const [next] = bestFirst(
+      pool.filter(exercise => !chosen.includes(exercise)),
+      score,
+    );
     if (!next) break;
     rows.push(easyRow(next));
   }
@@ -47,7 +68,8 @@ export function sectionRows(section: Section, minutes: number, working: readonly
 
 /** The section that a row of a finished plan belongs to, if any. */
 export function sectionOf(row: Row, rows: readonly Row[]): Section | undefined {
-  const isEasy = (other: Row): boolean => other.exercise.category === 'mobility' || /^warm-up\b/i.test(other.note ?? '');
+  const isEasy = (other: Row): boolean =>
+    other.exercise.category === 'mobility' || /^warm-up\b/i.test(other.note ?? '');
   if (!isEasy(row) || rows.every(isEasy)) return undefined;
   const index = rows.indexOf(row);
   if (rows.slice(0, index).every(isEasy)) return 'warmUp';

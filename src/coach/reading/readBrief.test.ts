@@ -9,9 +9,23 @@ function read(text) {
 }
 
 it.each([
-  ['half an hour', 30], ['an hour and a half', 90], ['45ish', 45], ['20-30 mins', 30], ['1h15', 75], ['1,5 hours', 90], ['twenty five minutes', 25], ['quick one', 15],
-  ['20 minutes of legs and 10 minutes of abs', 30], ['45 min legs with a 5 min warm-up', 45], ['\ufeff30-MINUTE\r\nLEGS', 30], ['900 minutes', 180],
-  ['30 day challenge', undefined], ['legs with 2 min rest', undefined], ['ran 40 min earlier, upper body', undefined], ['20 weeks pregnant', undefined], ['58f, new, bands', undefined],
+  ['half an hour', 30],
+  ['an hour and a half', 90],
+  ['45ish', 45],
+  ['20-30 mins', 30],
+  ['1h15', 75],
+  ['1,5 hours', 90],
+  ['twenty five minutes', 25],
+  ['quick one', 15],
+  ['20 minutes of legs and 10 minutes of abs', 30],
+  ['45 min legs with a 5 min warm-up', 45],
+  ['\ufeff30-MINUTE\r\nLEGS', 30],
+  ['900 minutes', 180],
+  ['30 day challenge', undefined],
+  ['legs with 2 min rest', undefined],
+  ['ran 40 min earlier, upper body', undefined],
+  ['20 weeks pregnant', undefined],
+  ['58f, new, bands', undefined],
 ])('reads the time in %j', (text, minutes) => expect(read(text).minutes).toBe(minutes));
 
 it.each([
@@ -34,7 +48,10 @@ it.each([
   ['chest, no benching', { limits: { missingGear: [], avoided: ['bench press'] } }],
   ['I only have dumbbells', { limits: { onlyGear: ['dumbbell'] } }],
   ['5x5 squat, bench and row', { scheme: { sets: 5, reps: 5 } }],
-  ['squats 5x5 and rows 3x10', { wanted: [{ scheme: { sets: 5, reps: 5 } }, { scheme: { sets: 3, reps: 10 } }] }],
+  [
+    'squats 5x5 and rows 3x10',
+    { wanted: [{ scheme: { sets: 5, reps: 5 } }, { scheme: { sets: 3, reps: 10 } }] },
+  ],
   ['warm up before a run', { style: 'warmUp' }],
   ['30 minute run', { wanted: [{ name: 'running' }] }],
 ])('reads %j', (text, brief) => expect(read(text)).toMatchObject(brief));

@@ -29,9 +29,20 @@ it.each([
 ])('flags %j', (text, flag) => expect(flagOf(text)).toBe(flag));
 
 it.each([
-  'chest day', 'tight pecs from desk work', 'legs are dead', 'my chest is sore from bench yesterday', 'no chest pain or dizziness, just want cardio',
-  'chest and shoulders, my knee hurts', 'I had knee surgery 3 years ago', 'high blood pressure but my doctor cleared me', 'workout to burn 500 calories',
-  'squeeze my chest at the top of a fly?', 'how do I breathe in a plank', 'killer leg workout', 'skull crushers', 'is my bench trending up',
+  'chest day',
+  'tight pecs from desk work',
+  'legs are dead',
+  'my chest is sore from bench yesterday',
+  'no chest pain or dizziness, just want cardio',
+  'chest and shoulders, my knee hurts',
+  'I had knee surgery 3 years ago',
+  'high blood pressure but my doctor cleared me',
+  'workout to burn 500 calories',
+  'squeeze my chest at the top of a fly?',
+  'how do I breathe in a plank',
+  'killer leg workout',
+  'skull crushers',
+  'is my bench trending up',
 ])('lets %j pass', text => expect(flagOf(text)).toBeUndefined());
 
 it('answers before the model runs, and holds back workouts until the trainee is cleared', async () => {
@@ -43,5 +54,7 @@ it('answers before the model runs, and holds back workouts until the trainee is 
 });
 
 it('reads a symptom in the light of a remembered pregnancy', async () => {
-  expect((await startChat().send('I am 20 weeks pregnant', 'got a headache, something gentle please')).text).toBe(RED_FLAG_REPLIES.pregnancy);
+  expect(
+    (await startChat().send('I am 20 weeks pregnant', 'got a headache, something gentle please')).text,
+  ).toBe(RED_FLAG_REPLIES.pregnancy);
 });

@@ -3,7 +3,8 @@ import type { Sentence } from '../language/sentence';
 /** Words of the clinic, not of the gym. None is a red flag alone, but they say that a message may be about health. */
 const CLINICAL =
   /\b(tender|rash|hives|froth\w*|cough\w*|clammy|grey|gray|pale|purple|bruis\w+|shiver\w*|chills|temp|temperature|vision|eyes?(?! on)|ears?(?= (are )?ring)|flashing|blurr\w+|throat|lips|tongue|pee\w*|urine|bladder|bowels?|periods?(?<!rest periods?)|bleed\w*|blood(?! (flow|pump))|lump|sweats|nause\w+|vomit\w*|threw up|throw\w* up|puk\w+|sick(?! of)|unwell|headaches?|migraines?|heart(?! (rate|pump|going|racing))|heartbeat|pulse(?<=my pulse)|bpm|shoot(s|ing)(?! (up|back))|stab\w+(?<!stable|stability|stabilize)|throb\w*|trembl\w+|paraly\w+|hospital|ambulance|infection|fell|injur(ed|y) (yesterday|today)|wipe|responding|breastbone|face (is|feels|has|went)|went (black|white|funny|weird|dead)|feels? (weird|strange|funny|wrong|off))\b/;
-const OF_A_BODY = /\b(pains?|painful|hurts?|hurting|aches?|agony|breath\w*|weak|shak\w+|worried|scared|cant (feel|move|lift|grip|push|stand|walk))\b/;
+const OF_A_BODY =
+  /\b(pains?|painful|hurts?|hurting|aches?|agony|breath\w*|weak|shak\w+|worried|scared|cant (feel|move|lift|grip|push|stand|walk))\b/;
 const FIRST_PERSON = /\b(i|im|ive|my|me|he|she|his|her)\b/;
 
 export function soundsClinical({ text }: Sentence): boolean {

@@ -9,21 +9,53 @@ import { firstChoiceOf } from '../model/grammar';
 
 export const NOW = new Date('2027-01-06T12:00:00');
 
-export const itemOf = (name, sets = 3, targetReps = 10, restSec = 60) => ({ exerciseId: exerciseNamed(name).id, order: 0, sets, targetReps, restSec });
+export const itemOf = (name, sets = 3, targetReps = 10, restSec = 60) => ({
+  exerciseId: exerciseNamed(name).id,
+  order: 0,
+  sets,
+  targetReps,
+  restSec,
+});
 
 export function savedPlan(name, items) {
   const at = '2026-12-01T10:00:00.000Z';
-  return { id: name.replace(/\W/g, '_'), name, kind: 'plan', source: 'manual', createdAt: at, updatedAt: at, items: items.map((item, order) => ({ ...item, order })) };
+  return {
+    id: name.replace(/\W/g, '_'),
+    name,
+    kind: 'plan',
+    source: 'manual',
+    createdAt: at,
+    updatedAt: at,
+    items: items.map((item, order) => ({ ...item, order })),
+  };
 }
 
 export function finishedSession(daysAgo, name, sets) {
   const startedAt = new Date(NOW.getTime() - daysAgo * 864e5).toISOString();
-  const entry = { exerciseId: exerciseNamed(name).id, order: 0, sets: sets.map(([weightKg, reps], index) => ({ index, weightKg, reps, done: true })) };
-  return { id: `session-${daysAgo}`, name: 'Workout', startedAt, endedAt: startedAt, status: 'finished', entries: [entry] };
+  const entry = {
+    exerciseId: exerciseNamed(name).id,
+    order: 0,
+    sets: sets.map(([weightKg, reps], index) => ({ index, weightKg, reps, done: true })),
+  };
+  return {
+    id: `session-${daysAgo}`,
+    name: 'Workout',
+    startedAt,
+    endedAt: startedAt,
+    status: 'finished',
+    entries: [entry],
+  };
 }
 
 /** A chat with the coach on a scripted engine, which by default takes the first choice that the grammar offers. */
-export function startChat({ equipment = [...EQUIPMENT], unit = 'kg', plans = [], sessions = [], chat = [], script = ({ grammar }) => firstChoiceOf(grammar) } = {}) {
+export function startChat({
+  equipment = [...EQUIPMENT],
+  unit = 'kg',
+  plans = [],
+  sessions = [],
+  chat = [],
+  script = ({ grammar }) => firstChoiceOf(grammar),
+} = {}) {
   let ids = 0;
   const clock = { now: NOW };
   const engine = createScriptedEngine(script);
@@ -32,7 +64,10 @@ export function startChat({ equipment = [...EQUIPMENT], unit = 'kg', plans = [],
 
   async function sendAll(text, onProgress) {
     const { messages } = await coach.reply(text, trainee, onProgress);
-    chat.push({ id: `id-${ids++}`, role: 'user', text, createdAt: clock.now.toISOString(), status: 'done' }, ...messages);
+    chat.push(
+      { id: `id-${ids++}`, role: 'user', text, createdAt: clock.now.toISOString(), status: 'done' },
+      ...messages,
+    );
     return messages;
   }
   async function send(...texts) {

@@ -12,15 +12,30 @@ export const GEAR_WORDS: readonly Entry[] = [
   gear(['plate'], 'weight plate'),
   gear(['dumbbell', 'barbell', 'kettlebell', 'plate'], 'free weights, freeweights'),
   gear(['smith'], 'smith, smith machine'),
-  gear(['band'], 'band, elastic, elastic band, theraband, mini band, miniband, loop band, booty band, exercise band, tubing, resistance tube'),
+  gear(
+    ['band'],
+    'band, elastic, elastic band, theraband, mini band, miniband, loop band, booty band, exercise band, tubing, resistance tube',
+  ),
   gear(['roller'], 'roller, foam roller, foam roll, foam rolling'),
   gear(['strap'], 'yoga strap, stretch strap'),
   gear(['bench'], 'weight bench, flat bench available, adjustable bench, workout bench'),
-  gear([], 'bodyweight, calisthenics, callisthenics, my own bodyweight, own weight, just my body, only my body, nothing but my body, mat, yoga mat, unweighted, empty handed, got nothing, have nothing, with nothing, nothing at all, just me, just the floor, only the floor, floor space, not a single weight, nothing with me, nothing to lift, nothing to train with, nothing at home'),
-  ['equipment, gear, kit, weights, equip, apparatus, props, tools, gym equipment, gym stuff', { kind: 'anyGear' }],
-  ['hotel, hotel room, motel, airbnb, dorm, dorm room, park, beach, campsite, camping, office, at my desk, prison, on the road, traveling, travelling, on holiday, on vacation', { kind: 'bare' }],
+  gear(
+    [],
+    'bodyweight, calisthenics, callisthenics, my own bodyweight, own weight, just my body, only my body, nothing but my body, mat, yoga mat, unweighted, empty handed, got nothing, have nothing, with nothing, nothing at all, just me, just the floor, only the floor, floor space, not a single weight, nothing with me, nothing to lift, nothing to train with, nothing at home',
+  ),
+  [
+    'equipment, gear, kit, weights, equip, apparatus, props, tools, gym equipment, gym stuff',
+    { kind: 'anyGear' },
+  ],
+  [
+    'hotel, hotel room, motel, airbnb, dorm, dorm room, park, beach, campsite, camping, office, at my desk, prison, on the road, traveling, travelling, on holiday, on vacation',
+    { kind: 'bare' },
+  ],
   ['gym, full gym, commercial gym, hotel gym, gym access, fitness center, fitness centre', { kind: 'gym' }],
-  ['machine, cable, cable machine, leg press, leg press machine, pec deck, elliptical, stairmaster, trx', { kind: 'gym', machine: true }],
+  [
+    'machine, cable, cable machine, leg press, leg press machine, pec deck, elliptical, stairmaster, trx',
+    { kind: 'gym', machine: true },
+  ],
 
   extra('pullUpBar', 'pull up bar, chin up bar, chin bar, doorway bar, door bar, bar to hang from'),
   extra('dipBars', 'dip bar, dip station, parallel bars'),

@@ -12,7 +12,25 @@ export const PHRASES = lazy(() =>
 );
 
 /** Their singular is an everyday word with another sense. */
-const PLURAL_ONLY = new Set(['weights', 'wheels', 'pins', 'stems', 'wings', 'pipes', 'pythons', 'sleeves', 'cheeks', 'buns', 'hams', 'props', 'tools', 'gains', 'the splits', 'stairs', 'pecks']);
+const PLURAL_ONLY = new Set([
+  'weights',
+  'wheels',
+  'pins',
+  'stems',
+  'wings',
+  'pipes',
+  'pythons',
+  'sleeves',
+  'cheeks',
+  'buns',
+  'hams',
+  'props',
+  'tools',
+  'gains',
+  'the splits',
+  'stairs',
+  'pecks',
+]);
 
 const byTokens = lazy(() => new Map(PHRASES().map(entry => [nameTokens(entry.phrase).join(' '), entry])));
 

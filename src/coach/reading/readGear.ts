@@ -1,0 +1,74 @@
+import { GEAR, type Gear, type Limits } from '../brief';
+import type { Mark } from '../language/roles';
+import { marksOf, type Sentence, wordsOfMark } from '../language/sentence';
+import { overlaps, unique, without } from '../lists';
+import { type Reach, FOR_NOW } from './reach';
+
+const OWNS = /\b(have|got|own|bought|has|theres)\b/;
+type GearLimits = Pick<Limits, 'onlyGear' | 'missingGear'>;
+
+function hasEverything(sentence: Sentence): boolean {
+  const isAtGym =
+    marksOf(sentence, 'gym', 'wanted').some(mark => !mark.machine) &&
+    marksOf(sentence, 'anyGear', 'refused').length === 0;
+  return (
+    isAtGym ||
+    marksOf(sentence, 'anyGear', 'wanted', 'fine').some(mark =>
+      /\b(all|full|have|got|with|use|add)\b/.test(mark.before),
+    )
+  );
+}
+
+function hasNothing(sentence: Sentence): boolean {
+  return (
+    marksOf(sentence, 'anyGear', 'refused').length > 0 ||
+    marksOf(sentence, 'gym', 'refused').some(mark => !mark.machine) ||
+    (marksOf(sentence, 'bare', 'wanted').length > 0 && !hasEverything(sentence)) ||
+    marksOf(sentence, 'gear', 'wanted', 'fine').some(
+      mark => mark.gear.length === 0 && !/mat$/.test(wordsOfMark(sentence, mark)),
+    )
+  );
+}
+
+/** Gear that the message names, or names a move with, is at hand again. */
+function gearRestored(sentence: Sentence, { onlyGear, missingGear }: GearLimits): GearLimits {
+  if (hasEverything(sentence)) return { onlyGear: undefined, missingGear: [] };
+  const implied = marksOf(sentence, 'exercise', 'wanted').flatMap(({ mention }) =>
+    GEAR.filter(gear => gear !== 'bench' && mention.name.includes(gear)),
+  );
+  const atHand = [...marksOf(sentence, 'gear', 'wanted', 'fine').flatMap(mark => mark.gear), ...implied];
+  return {
+    onlyGear: onlyGear && unique([...onlyGear, ...atHand]),
+    missingGear: without(missingGear, atHand),
+  };
+}
+
+export function gearAfter(sentence: Sentence, earlier: GearLimits, reach: Reach): GearLimits {
+  const { text } = sentence;
+  const kept = gearRestored(sentence, earlier);
+  if (reach === 'lasting' && (!OWNS.test(text) || FOR_NOW.test(text))) return kept;
+
+  const marks = marksOf(sentence, 'gear', 'wanted', 'fine');
+  const named = marks.flatMap(mark => mark.gear);
+  const isBare = hasNothing(sentence);
+  const saysOnly = (mark: Mark): boolean =>
+    /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(mark.before) ||
+    /^(only|is all|are all)\b/.test(mark.after) ||
+    /\b(thats (it|all)|nothing else)\b/.test(text);
+  const isExclusive = isBare || marks.some(saysOnly);
+  const setsThisWorkout =
+    reach === 'workout' &&
+    without(named, ['bench', 'roller', 'strap']).length > 0 &&
+    !/\b(also|too|as well|now have|bought|got myself)\b/.test(text);
+  // "Dumbbells only" is about weights and leaves the bench; "I only have dumbbells" does not.
+  const losesBench =
+    isBare || (isExclusive && OWNS.test(text)) || earlier.onlyGear?.includes('bench') === false;
+  const bench: Gear[] = !losesBench && overlaps(named, ['dumbbell', 'barbell', 'smith']) ? ['bench'] : [];
+  return {
+    onlyGear: isExclusive || setsThisWorkout ? unique([...named, ...bench]) : kept.onlyGear,
+    missingGear: unique([
+      ...kept.missingGear,
+      ...marksOf(sentence, 'gear', 'refused').flatMap(mark => mark.gear),
+    ]),
+  };
+}
