@@ -23,6 +23,7 @@ export const BARBELL: Prop = { kind: 'barbell' };
 export const LIGHT_BARBELL: Prop = { kind: 'barbell', plateRadius: 13 };
 export const DUMBBELLS: Prop = { kind: 'dumbbell' };
 export const KETTLEBELLS: Prop = { kind: 'kettlebell' };
+export const HANGING_KETTLEBELLS: Prop = { kind: 'kettlebell', heading: [0, -1, 0] };
 export const BAND_UNDER_FEET: Prop = { kind: 'band', anchor: 'feet' };
 
 export const sine = (degrees: number): number => Math.sin(degrees * RADIANS);

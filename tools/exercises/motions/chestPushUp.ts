@@ -34,9 +34,9 @@ export const DECLINE_PUSH_UP = pushUp({
 
 export const STAGGERED_PUSH_UP = pushUp({
   top: { hold: { elbowR: 12 }, free: ['spin'] },
-  base: { armL: { to: [28, 0, 32], fingers: [0.6, 0, 1] }, armR: { to: [28, 0, 64] } },
+  base: { armL: { to: [28, 0, 32], fingers: [0.6, 0, 1] }, armR: { to: [28, 0, 70] } },
   bottom: { hold: { 'sternum.y': 10 } },
-  view: [78, 32],
+  view: [92, 24],
 });
 
 export const SINGLE_LEG_PUSH_UP = pushUp({
@@ -72,8 +72,8 @@ const TAP: Key = {
 };
 export const SHOULDER_TAP_PUSH_UP: Motion = {
   base: merge(PLANK, { legs: { at: [20, 0, -95] }, arms: { to: [25, 0, 43] } }),
-  keys: [TOP, BOTTOM, TOP, TAP],
-  times: [0, 0.28, 0.52, 0.76],
+  keys: [TOP, BOTTOM, TOP, TAP, TAP],
+  times: [0, 0.27, 0.48, 0.67, 0.78],
   alternate: true,
   dynamic: true,
   peak: 3,

@@ -37,7 +37,7 @@ const SURFACES = {
     view: [48, 22],
   },
   incline: { ...bench(35), touch: [43, 18.5], view: [38, 14] },
-  decline: { ...bench(-21), touch: [32, 19], view: [128, 18] },
+  decline: { ...bench(-21), touch: [32, 19], view: [151, 12] },
   floor: { key: FLOOR_KEY, props: [], touch: [31, 30], view: [76, 13] },
   bridge: {
     key: merge(FLOOR_KEY, { pitch: -115, y: 28.5, z: -3, neck: 42, legs: { at: [13, 0, 46] } }),
@@ -146,7 +146,7 @@ export function squeezePress(surface: Surface, load: 'dumbbells' | 'kettlebell' 
     base: merge(key, { arms: { hand: 'fist', from: 'world', pole: [0.8, -1, -0.3], ...hand } }),
     keys: [
       { arms: { to: [width, shoulder[1] + 58, shoulder[2] + 7] }, free: ['arms.to.1'], hold: { elbowL: 14 } },
-      { arms: { to: onTrunk(key, [width, Math.max(touch[0], 35), isBell ? 39 : 30]) } },
+      { arms: { to: onTrunk(key, [width, Math.max(touch[0], 35), isBell ? 39 : 27]) } },
     ],
     seconds: 2.8,
     props: [...props, isBell ? { kind: 'oneKettlebell', grip: 'horns' } : DUMBBELLS],
@@ -156,12 +156,14 @@ export function squeezePress(surface: Surface, load: 'dumbbells' | 'kettlebell' 
 
 export function lyingFly(surface: Surface, load: Prop = DUMBBELLS): Motion {
   const { key, props } = SURFACES[surface];
+  // A bell stays on the back of the forearm only while that slopes upward.
+  const elbow = load.kind === 'kettlebell' ? 54 : 30;
   return {
     base: merge(key, {
       protract: -4,
       arms: { hand: 'fist', axes: 'world', raise: 0, plane: 84, roll: 84, thumb: NEUTRAL },
     }),
-    keys: [{ arms: { raise: 174, elbow: 16 } }, { arms: { raise: props.length ? 84 : 78, elbow: 30 } }],
+    keys: [{ arms: { raise: 174, elbow: 16 } }, { arms: { raise: props.length ? 84 : 78, elbow } }],
     seconds: 3.2,
     props: [...props, load],
     view: surface === 'flat' || surface === 'incline' ? [26, 28] : [150, 26],
@@ -169,18 +171,18 @@ export function lyingFly(surface: Surface, load: Prop = DUMBBELLS): Motion {
 }
 
 const PULLOVER_LOADS = {
-  dumbbell: { prop: { kind: 'oneDumbbell', grip: 'ends' }, width: 13.5, hand: { hand: 'open', turn: 0 } },
-  barbell: { prop: LIGHT_BARBELL, width: 23, hand: { thumb: OVERHAND } },
-  kettlebell: {
-    prop: { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
-    width: 9.5,
-    hand: { turn: 10 },
+  dumbbell: {
+    prop: { kind: 'oneDumbbell', grip: 'cupped' },
+    width: 3.5,
+    reach: 54,
+    hand: { hand: 'relaxed', palm: [-0.3, 1, 0.25], fingers: [-0.7, 0, -1] },
   },
-} satisfies Record<string, { prop: Prop; width: number; hand: Partial<Arm> }>;
+  barbell: { prop: LIGHT_BARBELL, width: 23, reach: 60, hand: { thumb: OVERHAND } },
+  kettlebell: { prop: { kind: 'oneKettlebell', grip: 'horns' }, width: 9.5, reach: 60, hand: { turn: 10 } },
+} satisfies Record<string, { prop: Prop; width: number; reach: number; hand: Partial<Arm> }>;
 
 export function pullover(load: keyof typeof PULLOVER_LOADS): Motion {
-  const { prop, width, hand } = PULLOVER_LOADS[load];
-  const reach = 60;
+  const { prop, width, reach, hand } = PULLOVER_LOADS[load];
   return {
     base: merge(onBench(0), {
       z: -8,

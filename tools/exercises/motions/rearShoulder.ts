@@ -28,7 +28,7 @@ const FLY_STATIONS = {
 export const HAND_BRACED_ON_THIGH: Partial<Arm> = {
   hand: 'open',
   from: 'knee',
-  to: [-1, 9, 5],
+  to: [-1, 10, 1],
   pole: [1, -0.6, -0.3],
   palm: [0, -0.6, -1],
   fingers: [-1, -0.4, 0.3],
@@ -101,7 +101,7 @@ export const BAND_REVERSE_FLY = openArms(
 );
 
 export function rearDeltRow(load: 'dumbbells' | 'barbell' | 'smith'): Motion {
-  const barZ = 24;
+  const barZ = 19;
   const props: Record<typeof load, Prop> = {
     dumbbells: DUMBBELLS,
     barbell: { kind: 'barbell', plateRadius: 14 },
@@ -109,10 +109,12 @@ export function rearDeltRow(load: 'dumbbells' | 'barbell' | 'smith'): Motion {
   };
   const [lowWidth, highWidth] = load === 'dumbbells' ? [22, 44] : [42, 42];
   return {
-    base: merge(BENT_OVER, { arms: { hand: 'fist', pole: [1, -0.1, -0.6], thumb: OVERHAND } }),
+    base: merge(BENT_OVER, hinged(79, 48), {
+      arms: { hand: 'fist', pole: [1, -0.1, -0.6], thumb: OVERHAND },
+    }),
     keys: [
       { protract: 6, arms: { to: [lowWidth, 48, barZ] }, free: ['arms.to.1'], hold: { elbowL: 10 } },
-      { protract: -12, arms: { to: [highWidth, 82, barZ] } },
+      { protract: -12, arms: { to: [highWidth, 77, barZ] } },
     ],
     tempo: 'liftFirst',
     seconds: 2.6,
@@ -125,7 +127,7 @@ export function facePull(stance: 'standing' | 'halfKneeling' | 'bentOver'): Moti
   const key = {
     standing: STANDING.key,
     halfKneeling: HALF_KNEELING,
-    bentOver: merge(STANDING.key, hinged(58, 30)),
+    bentOver: merge(STANDING.key, hinged(58, 44)),
   }[stance];
   const isBentOver = stance === 'bentOver';
   const anchor: Triple = stance === 'standing' ? [0, 172, 125] : [0, 140, 112];

@@ -203,13 +203,13 @@ const DIPPED: Key = { y: 83, z: -9, hold: { kneeL: 63 } };
 function driven(
   loadName: LoadName,
   sequence: (
-    keys: Record<'rack' | 'dip' | 'drive' | 'top' | 'lowering', Key>,
+    keys: Record<'rack' | 'dip' | 'drive' | 'top' | 'passing', Key>,
   ) => Pick<Motion, 'keys' | 'times' | 'seconds' | 'peak'> & Partial<Motion>,
 ): Motion {
   const { rack, passing, top } = pressKeys(loadName);
-  const [width, , forward] = rack.arms!.to!;
-  const lowering = merge(passing ?? merge(rack, { arms: { to: [width + 7, 32, forward - 5] } }), TALL);
-  const drive = merge(lowering, { legs: { heel: 14 } });
+  const [width, height, forward] = rack.arms!.to!;
+  // The legs straighten before the arms press.
+  const drive = merge(rack, TALL, { legs: { heel: 10 }, arms: { to: [width, height + 6, forward] } });
   return {
     base: merge(LEGS, GRIPPING),
     view: [44, 6],
@@ -218,7 +218,7 @@ function driven(
       dip: merge(rack, DIPPED),
       drive,
       top: merge(top, TALL),
-      lowering,
+      passing: merge(passing ?? merge(rack, { arms: { to: [width + 7, 32, forward - 5] } }), TALL),
     }),
     dynamic: true,
     props: LOADS[loadName].props,
@@ -226,35 +226,36 @@ function driven(
 }
 
 export function pushPress(loadName: LoadName): Motion {
-  return driven(loadName, ({ rack, dip, drive, top, lowering }) => ({
-    keys: [rack, dip, drive, top, top, lowering],
-    times: [0, 0.18, 0.32, 0.44, 0.56, 0.78],
-    peak: 3,
+  return driven(loadName, ({ rack, dip, drive, top, passing }) => ({
+    keys: [rack, dip, drive, merge(passing, { legs: { heel: 10 } }), top, top, passing],
+    times: [0, 0.18, 0.3, 0.37, 0.49, 0.58, 0.8],
+    peak: 4,
     seconds: 3,
   }));
 }
 
 export function pushJerk(loadName: LoadName): Motion {
-  return driven(loadName, ({ rack, dip, drive, top, lowering }) => {
+  return driven(loadName, ({ rack, dip, drive, top, passing }) => {
+    const dropping = merge(passing, { y: 93, z: -6, hold: { kneeL: 32 } });
     const caught = merge(top, { y: 80, z: -12, pitch: 4, hold: { kneeL: 70 } });
     return {
-      keys: [rack, dip, drive, caught, caught, top, lowering],
-      times: [0, 0.16, 0.26, 0.35, 0.48, 0.66, 0.83],
-      peak: 3,
+      keys: [rack, dip, drive, dropping, caught, caught, top, passing],
+      times: [0, 0.16, 0.26, 0.32, 0.41, 0.51, 0.67, 0.84],
+      peak: 4,
       seconds: 3.6,
     };
   });
 }
 
-export const SPLIT_JERK = driven('barbell', ({ rack, dip, drive, top, lowering }) => {
+export const SPLIT_JERK = driven('barbell', ({ rack, dip, drive, top, passing }) => {
   const overhead = (y: number, z: number, legL: Key['legL'], legR: Key['legR']) =>
     merge(top, { y, z, legL, legR, hold: { kneeL: undefined } });
   const back: Key['legR'] = { at: [16, 0, -52], heel: 48 };
-  const flying = merge(lowering, {
+  const flying = merge(passing, {
     air: true,
     y: 94,
     hold: { kneeL: undefined },
-    arms: { to: [31, 48, 3] },
+    arms: { to: [31, 36, 8] },
     legL: { at: [16, 7, 18] },
     legR: { at: [16, 7, -24], heel: 30 },
   });
@@ -271,9 +272,9 @@ export const SPLIT_JERK = driven('barbell', ({ rack, dip, drive, top, lowering }
       overhead(87, -16, { at: [16, 0, 0] }, back),
       overhead(94, -7, { at: [16, 0, 0] }, { at: [16, 7, -26], heel: 25 }),
       top,
-      lowering,
+      passing,
     ],
-    times: [0, 0.12, 0.2, 0.245, 0.29, 0.4, 0.5, 0.58, 0.67, 0.76, 0.88],
+    times: [0, 0.15, 0.23, 0.275, 0.32, 0.42, 0.51, 0.58, 0.67, 0.76, 0.88],
     peak: 4,
     view: [56, 6],
     seconds: 5,

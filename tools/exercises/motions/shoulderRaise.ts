@@ -32,7 +32,7 @@ export function lateralRaise(load?: Prop, station = STANDING): Motion {
     station,
     load,
     [
-      { raise: station === STANDING ? 13 : 17, plane: 85 },
+      { raise: station === STANDING && load?.kind !== 'kettlebell' ? 13 : 17, plane: 85 },
       { raise: 88, plane: 80, turn: 5 },
     ],
     [18, 6],
@@ -95,7 +95,12 @@ export function frontRaise(load?: Prop, palms: 'down' | 'in' = 'down', station =
 const TWO_HAND_LOADS = {
   barbell: { prop: LIGHT_BARBELL, width: 24, from: 15, hand: { thumb: OVERHAND } },
   plate: { prop: { kind: 'plate', heading: 'knuckles' }, width: 16, from: 29, hand: { turn: -35 } },
-  kettlebell: { prop: { kind: 'oneKettlebell' }, width: 4.8, from: 19, hand: { thumb: OVERHAND } },
+  kettlebell: {
+    prop: { kind: 'oneKettlebell', heading: [0, -1, 0] },
+    width: 4.8,
+    from: 23,
+    hand: { thumb: OVERHAND },
+  },
 } satisfies Record<string, { prop: Prop; width: number; from: number; hand: Partial<Arm> }>;
 
 export function twoHandFrontRaise(load: keyof typeof TWO_HAND_LOADS): Motion {
@@ -129,32 +134,24 @@ export const T_ARM_HOLD: Motion = {
   view: [16, 6],
 };
 
-/** The left side is to a wall at `wallX`, and the back of that hand presses into it. */
-function pressIntoWall(wallX: number, [resting, pressing]: Partial<Arm>[], view: Motion['view']): Motion {
+/** The right side is to a wall at `wallX`, and the back of that hand presses into it. */
+function pressIntoWall(wallX: number, arm: Partial<Arm>, view: Motion['view']): Motion {
   return {
-    base: STANDING.key,
-    keys: [{ armL: { hand: 'fist', turn: 0, ...resting } }, { armL: { hand: 'fist', turn: 0, ...pressing } }],
+    base: merge(STANDING.key, { armR: { hand: 'fist', turn: 0, ...arm } }),
+    keys: [{}],
     tempo: 'hold',
-    seconds: 4.5,
-    props: [{ kind: 'wall', x: wallX, width: 80, centre: 10 }],
-    tint: 'L',
+    seconds: 3,
+    props: [{ kind: 'wall', x: wallX, width: 80, centre: 15 }],
+    tint: 'R',
     view,
   };
 }
 
-export const WALL_LATERAL_PRESS = pressIntoWall(
-  48,
-  [{ raise: 9 }, { raise: 24, plane: 90, elbow: 4 }],
-  [-4, 6],
-);
-export const WALL_EXTERNAL_ROTATION = pressIntoWall(
-  38,
-  [
-    { raise: 8, elbow: 88, roll: -15 },
-    { raise: 8, elbow: 88, roll: 19 },
-  ],
-  [-14, 20],
-);
+export const WALL_LATERAL_PRESS = pressIntoWall(-47.5, { raise: 24, plane: 90, elbow: 4 }, [5, 6]);
+export const WALL_EXTERNAL_ROTATION: Motion = {
+  ...pressIntoWall(-46, { raise: 8, elbow: 88, roll: 33 }, [173, 22]),
+  closeUp: 'upper',
+};
 
 const ROW_LOADS = {
   barbell: { prop: { kind: 'barbell', plateRadius: 16 }, widths: [30, 30], hand: { thumb: [-1, 0.2, 0] } },
@@ -177,11 +174,13 @@ export function uprightRow(load: keyof typeof ROW_LOADS): Motion {
     band: [13, 19],
     kettlebell: [21, 22],
   }[load];
+  // The wider the grip, the sooner the elbows reach shoulder height.
+  const topY = 132 - widths[1] * 0.45;
   return {
     base: merge(STANDING.key, { arms: { hand: 'fist', pole: [1, 0.5, -0.2], ...hand } }),
     keys: [
       { arms: { to: [widths[0], load === 'kettlebell' ? 87 : 82.5, lowZ], pole: [1, 0, -0.6] } },
-      { shrug: 4, arms: { to: [widths[1], 126, highZ] } },
+      { arms: { to: [widths[1], topY, highZ] } },
     ],
     tempo: 'liftFirst',
     seconds: 2.6,
@@ -191,7 +190,7 @@ export function uprightRow(load: keyof typeof ROW_LOADS): Motion {
 }
 
 export function halo(load: 'kettlebell' | 'dumbbell'): Motion {
-  const half = load === 'kettlebell' ? 9.5 : 13.5;
+  const half = load === 'kettlebell' ? 9.5 : 12.5;
   const hands = ([x, y, z]: Triple, tilt: number, pole: Triple, farPole = pole): Key => ({
     armL: { to: [x + half * cosine(tilt), y - half * sine(tilt), z], pole },
     armR: { to: [half * cosine(tilt) - x, y + half * sine(tilt), z], pole: farPole },
@@ -204,7 +203,7 @@ export function halo(load: 'kettlebell' | 'dumbbell'): Motion {
     base: merge(STANDING.key, {
       free: ['armL.to.0', 'armL.to.1'],
       hold: { 'gripL~gripR': 2 * half },
-      arms: { hand: load === 'kettlebell' ? 'fist' : 'open', from: 'skull', turn: 0 },
+      arms: { hand: load === 'kettlebell' ? 'fist' : 'relaxed', from: 'skull', turn: 0 },
     }),
     keys: [
       hands([0, -13, 28], 0, [0.4, -1, 0.2]),

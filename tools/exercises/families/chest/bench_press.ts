@@ -220,7 +220,7 @@ export const family: FamilySource = {
         'Lower it to just below your chest with your elbows tucked.',
         PRESS_BAR,
       ],
-      motion: lyingPress('flat', 'underhandBarbell'),
+      motion: { ...lyingPress('flat', 'underhandBarbell'), view: [156, 14], closeUp: 'upper' },
     },
     {
       name: 'Barbell Larsen Press',

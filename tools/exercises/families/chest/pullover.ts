@@ -2,7 +2,8 @@ import type { FamilySource } from '../../family';
 import { pullover } from '../../motions/lyingPress';
 
 const ON_BENCH = 'Lie along a flat bench with your head supported and your feet planted.';
-const HOLD = 'Hold one dumbbell over your chest by its ends, with your elbows slightly bent.';
+const HOLD =
+  'Cup one dumbbell under its top end and hold it over your chest, with your elbows slightly bent.';
 const LOWER = 'Lower it in an arc behind your head until your upper arms are beside your ears.';
 const PULL = 'Pull it back over your chest along the same arc.';
 
@@ -88,7 +89,7 @@ export const family: FamilySource = {
       level: 2,
       steps: [
         ON_BENCH,
-        'Hold a kettlebell over your chest by the sides of its handle, with your elbows slightly bent.',
+        'Hold a kettlebell over your chest by the sides of its handle, with the bell hanging down and your elbows soft.',
         LOWER,
         PULL,
       ],

@@ -221,7 +221,7 @@ export const family: FamilySource = {
       steps: [
         'Set two flat-sided dumbbells just outside shoulder width and grip them in a high plank, palms facing.',
         BRACE,
-        'Lower until your chest is level with your hands.',
+        'Lower until your chest is just above your hands.',
         PUSH,
       ],
       motion: DUMBBELL_PUSH_UP,

@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, HANGING_KETTLEBELLS, oneArm } from '../../motions/armWork';
 import { BENT_ARM_LATERAL_RAISE, lateralRaise, LEANING_LATERAL_RAISE } from '../../motions/shoulderRaise';
 import { BAND_SNAPS_BACK, CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
 
@@ -138,7 +138,7 @@ export const family: FamilySource = {
         RAISE_ONE,
         LOWER_ONE,
       ],
-      motion: oneArm(lateralRaise(KETTLEBELLS)),
+      motion: oneArm(lateralRaise(HANGING_KETTLEBELLS)),
     },
     {
       name: 'Band Lateral Raise',

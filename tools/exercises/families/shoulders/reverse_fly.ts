@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { BAND_UNDER_FEET, DUMBBELLS, KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BAND_UNDER_FEET, DUMBBELLS, HANGING_KETTLEBELLS, oneArm } from '../../motions/armWork';
 import { BAND_REVERSE_FLY, HAND_BRACED_ON_THIGH, reverseFly } from '../../motions/rearShoulder';
 import { CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
 
@@ -127,7 +127,7 @@ export const family: FamilySource = {
         'With a soft elbow, sweep it out to shoulder level without twisting.',
         'Lower slowly. Finish your reps, then change sides.',
       ],
-      motion: oneArm(reverseFly(KETTLEBELLS), HAND_BRACED_ON_THIGH),
+      motion: oneArm(reverseFly(HANGING_KETTLEBELLS), HAND_BRACED_ON_THIGH),
     },
     {
       name: 'Standing Band Reverse Fly',

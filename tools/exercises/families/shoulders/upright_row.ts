@@ -2,7 +2,7 @@ import type { FamilySource } from '../../family';
 import { uprightRow } from '../../motions/shoulderRaise';
 import { CHECK_BAND, SWINGING } from '../../wording/pressing';
 
-const PULL = 'Lead with your elbows and pull up close to your body, to about mid-chest.';
+const PULL = 'Lead with your elbows and pull up close to your body until they are level with your shoulders.';
 const LOWER = 'Lower slowly until your arms are straight.';
 
 export const family: FamilySource = {
@@ -40,7 +40,10 @@ export const family: FamilySource = {
       text: 'A shoulder-width or wider grip is kinder to the shoulders and wrists than a narrow one.',
       only: ['barbell', 'smith'],
     },
-    { topic: 'range', text: 'Stop at about mid-chest. There is no need to reach your chin.' },
+    {
+      topic: 'range',
+      text: 'Stop around your lower chest, when your elbows reach shoulder height. There is no need to reach your chin.',
+    },
     CHECK_BAND,
   ],
   tags: {
