@@ -3,12 +3,13 @@ import { MESSAGE_LENGTH } from '@/training/limits';
 import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
-import { parseSentence } from './language/sentence';
+import { parseSentence, type Sentence } from './language/sentence';
 import { afterHearing, type CardMessage, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
 import { readIntent } from './reading/intent';
 import type { Intent } from './reading/reading';
+import { withRefusalsHeard } from './reading/secondOpinion';
 import { respond } from './respond';
 import { findRedFlag, givesAllClear, LINGERING_FLAGS } from './safety/redFlags';
 import { RED_FLAG_REPLIES, STILL_FLAGGED } from './safety/wording';
@@ -90,14 +91,18 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
       ];
     }
     const intent = readIntent(turn);
-    const heardNow = SETS_LIMITS.includes(intent.kind)
-      ? afterHearing(turn.memory, sentence, at)
-      : turn.memory;
-    const memory = givesAllClear(sentence) ? { ...heardNow, alarm: undefined } : heardNow;
+    const noted = (heardAs: Sentence): Memory => {
+      const memory = SETS_LIMITS.includes(intent.kind) ? afterHearing(turn.memory, heardAs, at) : turn.memory;
+      return givesAllClear(sentence) ? { ...memory, alarm: undefined } : memory;
+    };
+    let memory = noted(sentence);
     if (memory.alarm && GIVES_A_CARD.includes(intent.kind))
       return [messageOf({ text: STILL_FLAGGED }, memory, message)];
     try {
-      return (await respond(intent, turn, newId)).map(answer => messageOf(answer, memory, message));
+      const reread =
+        intent.kind === 'plan' ? { ...turn, sentence: await withRefusalsHeard(sentence, turn.model) } : turn;
+      memory = noted(reread.sentence);
+      return (await respond(intent, reread, newId)).map(answer => messageOf(answer, memory, message));
     } catch (error) {
       if (!(error instanceof Interrupted)) throw error;
       return [{ ...messageOf({ text: '' }, memory, message), ...UNFINISHED[error.ending] }];

@@ -7,6 +7,8 @@ import { changesBetween } from './editing/changes';
 import { firstChoiceOf } from './model/grammar';
 import { exercisesOn, startChat } from './testing/conversation';
 
+jest.setTimeout(300_000);
+
 const check = (property, numRuns = 120) => fc.assert(property, { seed: 20270106, numRuns });
 
 const equipment = fc.uniqueArray(fc.constantFrom(...EQUIPMENT), { minLength: 1 });

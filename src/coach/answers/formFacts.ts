@@ -137,7 +137,7 @@ type Asked = { asks: RegExp; answer: (exercise: Exercise, turn: Turn) => Answer 
 
 export const FACTS: readonly Asked[] = [
   {
-    asks: /\b(instead|alternatives?|substitut\w+|replace\w*|swap|in place of|similar to|sub for|other than|what else)\b/,
+    asks: /\b(instead(?! of (in )?(my |the )?(abs|glutes|chest|lats|quads|hamstrings|core|back(?! squat)|shoulders|triceps|biceps)\b(?! (fly|press|curl|extension|dip)))|alternatives?|substitut\w+|replace\w*|swap|in place of|similar to|sub for|other than|what else)\b/,
     answer: (exercise, turn) => otherVersions(exercise, 'instead', turn),
   },
   {

@@ -177,7 +177,7 @@ export function historyAnswer(
 ): Answer {
   const period = readPeriod(sentence.text, situation.now);
   const named = marksOf(sentence, 'exercise').map(mark => loggedVersion(mark, situation));
-  const records = /\b(prs|records|best lifts|maxes|heaviest lift)\b/.test(sentence.text)
+  const records = /\b(prs|records|best lifts|maxes|heaviest (lift|thing|weight))\b/.test(sentence.text)
     ? situation.log
         .exerciseIds()
         .slice(0, 4)

@@ -48,7 +48,8 @@ function isAside(mark: Mark, sentence: Sentence): boolean {
 function editsIn(clause: Clause, rows: readonly Row[]): Edit[] {
   for (const read of READERS) {
     const found = read(clause, rows);
-    if (found) return found;
+    // "Move dips to the end and do 2 sets" is one clause about one row.
+    if (found) return read === readNumbers ? [...found, ...(readMove(clause) ?? [])] : found;
   }
   return [...(readEffort(clause) ?? []), ...(readTime(clause) ?? [])];
 }

@@ -45,7 +45,7 @@ function meansThePlan(plan: Plan, message: string, words: readonly string[], sta
 
 const standsAt = (plan: Plan, words: readonly string[], start: number): boolean =>
   tokensOf(plan).length > 0 &&
-  tokensOf(plan).every((token, index) => token === singular(words[start + index] ?? ''));
+  tokensOf(plan).every((token, index) => [token, `${token}s`].includes(singular(words[start + index] ?? '')));
 
 /** The run of words at `start` that names this plan, in whole or in part: "my pull workout", "Monday's". */
 function lengthNaming(plan: Plan, message: string, words: readonly string[], start: number): number {

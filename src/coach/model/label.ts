@@ -88,3 +88,17 @@ export async function remarkAsRequest(model: Model, message: string): Promise<st
   });
   return REMARKS[answer];
 }
+
+export async function soundsNegative(model: Model, clause: string): Promise<boolean> {
+  const answer = await label(model, clause, {
+    task: 'Label the sentiment of each message',
+    labels: ['positive', 'negative'],
+    examples: [
+      ['dips are a must', 'positive'],
+      ['dips can take a hike', 'negative'],
+      ['my bands went missing', 'negative'],
+      ['time for some swings', 'positive'],
+    ],
+  });
+  return answer === 'negative';
+}

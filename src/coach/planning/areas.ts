@@ -314,5 +314,6 @@ const BY_MUSCLE: Partial<Record<Muscle, Focus>> = {
 };
 
 export function focusOf(exercise: Exercise): Focus {
+  if (exercise.category === 'shoulders' && exercise.pattern === 'rearDelt') return 'rearDelts';
   return (exercise.category === 'arms' && BY_MUSCLE[exercise.primaryMuscles[0]]) || exercise.category;
 }

@@ -56,6 +56,7 @@ function wantsOtherCard(reading: Reading, card: Subject, edits: readonly Edit[])
   const { cues, sentence } = reading;
   if (cues.asksToKnow) return false;
   if (cues.wantsAnother && !cues.namesMove && !/\badd\b/.test(sentence.text)) return true;
+  if (marksOf(sentence, 'format', 'wanted').length > 0 && IN_ITS_PLACE.test(sentence.text)) return true;
   const areas = ownAreas(reading, edits);
   const isCovered = rowsOf(card.plan.items).every(row => areas.some(area => belongsTo(row.exercise, area)));
   return areas.length > 0 && IN_ITS_PLACE.test(sentence.text) && !isCovered;

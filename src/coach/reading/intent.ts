@@ -38,7 +38,9 @@ const aWorkout: Rule = reading => {
       mark =>
         mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind),
     );
-  if (cues.asksForWorkout || cues.describesWorkout) return { kind: 'plan' };
+  const isPolite = /\bplease$/.test(sentence.text) && marksOf(sentence, 'condition').length > 0;
+  if (cues.asksForWorkout || cues.describesWorkout || isPolite || /^burn\b/.test(sentence.text))
+    return { kind: 'plan' };
   // A story that merely names a part of the body may be a symptom, and a card is the wrong answer to that.
   if (
     soundsUnwell(sentence) &&

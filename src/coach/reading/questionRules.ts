@@ -49,7 +49,8 @@ export const aboutTheLog: Rule = reading => {
 
 const SOUNDS_LIKE_PLANNING =
   /\b(accessor\w+|start with|finish with|then|plus|include|including|around|today|tonight|want|lets|stuff|focus)\b/;
-const GENERAL_QUESTION = /\b(how (many|often)|every ?day|daily|belly fat|burn fat|6 pack|lose weight)\b/;
+const GENERAL_QUESTION =
+  /\b(how (many|often)|enough (exercise|cardio|to)|every ?day|daily|belly fat|burn fat|6 pack|lose weight)\b/;
 
 function isWorkoutRequest({ cues, sentence }: Reading): boolean {
   if (cues.asksForWorkout && !/\b(instead of|alternatives?|easier|harder|substitutes?)\b/.test(sentence.text))

@@ -37,7 +37,7 @@ export function readGoal(sentence: Sentence): Goal | undefined {
   const goals = marksOf(sentence, 'goal', 'wanted').map(mark => mark.goal);
   return (
     GOAL_ORDER.find(goal => goals.includes(goal)) ??
-    (/\b(burn|lose|drop) (\S+ ){0,2}(calories|kg|lb)\b/.test(sentence.text) ? 'fatLoss' : undefined)
+    (/\b(burn|lose|drop) (\S+ ){0,3}(calories|kg|lb)\b/.test(sentence.text) ? 'fatLoss' : undefined)
   );
 }
 

@@ -3,6 +3,7 @@ import type { Focus } from '../brief';
 import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { unique, without } from '../lists';
+import { AREAS } from '../planning/areas';
 import { asksToStretch, troubledJoint } from './readLimits';
 import { stretchesAreAddedOn } from './readSections';
 
@@ -13,7 +14,14 @@ const AROUND_JOINT: Partial<Record<Joint, Focus[]>> = {
   ankle: ['calves'],
 };
 export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[]; stretches: boolean } {
-  const marks = marksOf(sentence, 'body');
+  const all = marksOf(sentence, 'body');
+  // In "my legs get enough already, upper body" the legs are only talked about.
+  const isTalkedAbout = (mark: Mark): boolean =>
+    /\bmy$/.test(mark.before) &&
+    /^(get|got|are|is|have|has|had|were)\b/.test(mark.after) &&
+    !/\b(lag|weak|small|tiny|skinny|need)/.test(mark.after);
+  const asksPlainly = all.some(mark => mark.role === 'wanted' && mark.focus && !isTalkedAbout(mark));
+  const marks = all.filter(mark => !(asksPlainly && mark.role === 'wanted' && isTalkedAbout(mark)));
   const areasOf = (mark: MarkOf<'body'>): Focus[] =>
     mark.focus ? [mark.focus] : (AROUND_JOINT[mark.joint ?? 'knee'] ?? []);
   const isTrained = (mark: MarkOf<'body'>): boolean =>
@@ -80,7 +88,9 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
               .filter(mark => stretches || (mark.role !== 'elsewhen' && !mark.stretch))
               .flatMap(mark => mark.focus),
           ),
-    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), named),
+    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), named).filter(
+      area => !named.some(wantedArea => AREAS[wantedArea].categories.join() === area),
+    ),
     stretches,
   };
 }

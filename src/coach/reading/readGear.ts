@@ -22,7 +22,9 @@ function hasEverything(sentence: Sentence): boolean {
 function hasNothing(sentence: Sentence): boolean {
   return (
     marksOf(sentence, 'anyGear', 'refused').length > 0 ||
-    marksOf(sentence, 'gym', 'refused').some(mark => !mark.machine) ||
+    marksOf(sentence, 'gym', 'refused').some(
+      mark => !mark.machine && !/\b(packed|busy|full|rammed)\b/.test(mark.after),
+    ) ||
     (marksOf(sentence, 'bare', 'wanted').length > 0 && !hasEverything(sentence)) ||
     marksOf(sentence, 'gear', 'wanted', 'fine').some(
       mark => mark.gear.length === 0 && !/mat$/.test(wordsOfMark(sentence, mark)),

@@ -16,7 +16,7 @@ const IT_IS_BETTER =
 const WANTS_GROWTH =
   /\b(lag\w*|weak|small|tiny|skinny|narrow|lacking|need\w* (more|some|work|attention)|grow\w*|bigger|wider|stronger|look\w*|flat|soft|behind|priority|focus|fresh|ready)\b/;
 const HAS_A_STORY =
-  /^(is|are|isnt|arent|was|has|have|hasnt|gets?|got|goes|went|does|doesnt|dont|did|keeps?|cant|wont|likes?|tends?|feels?|starts?|makes?|always|never|sometimes|still|really|been|a bit|\w+ed)\b/;
+  /^(is|are|isnt|arent|was|has|have|hasnt|gets?|got|goes|went|does|doesnt|dont|did|keeps?|cant|wont|likes?|tends?|feels?|starts?|makes?|always|never|sometimes|still|really|just|been|a bit|\w+ed)\b/;
 
 export function asksToStretch(sentence: Sentence): boolean {
   return (
