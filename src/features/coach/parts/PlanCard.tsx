@@ -14,6 +14,8 @@ import { CardActions } from './CardActions';
 import { CardFrame, CardRow, UnderstoodChips } from './CardFrame';
 import { ReplyText } from './ReplyText';
 
+const UNBROKEN_TIMES = '\u00a0×\u00a0';
+
 type PlanCardProps = {
   message: ChatMessage;
   plan: Plan;
@@ -30,6 +32,9 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
     t('common.exercises', { count: plan.items.length }),
     t('common.minutes', { count: Math.max(1, estimateMinutes(plan.items)) }),
   ];
+
+  // Only the opening paragraph stands above the exercises, so that they are in view at once.
+  const [opening, ...advice] = message.text.split('\n\n');
 
   const head = (
     <>
@@ -53,7 +58,7 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
 
   return (
     <CardFrame testID="plan-card" head={head}>
-      <CardNotes message={message} />
+      <CardNotes message={{ ...message, text: opening }} />
       {plan.items.map((item, index) => (
         <CardRow key={index} isFirst={index === 0}>
           <PlanItemLine
@@ -70,6 +75,11 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
           />
         </CardRow>
       ))}
+      {advice.length > 0 && (
+        <View className="mx-2.5 border-t border-rule py-3">
+          <ReplyText text={advice.join('\n\n')} status="done" />
+        </View>
+      )}
     </CardFrame>
   );
 }
@@ -95,7 +105,7 @@ function CardNotes({ message: { text, status, card } }: { message: ChatMessage }
             {t('coach.card.changes')}
           </Text>
           {changes.map((change, index) => (
-            <MarkedLine key={index} text={change} />
+            <MarkedLine key={index} text={change.replaceAll(' × ', UNBROKEN_TIMES)} />
           ))}
         </View>
       )}
