@@ -26,6 +26,16 @@ export const GRIPS = {
   neutral: { hand: 'fist', turn: 0 },
 } satisfies Record<Grip, Key['arms']>;
 
+/** Held by the horns, the bell hangs down and clear of the forearms, on the side away from the face. */
+export const BELL_BY_HORNS: Prop = { kind: 'oneKettlebell', grip: 'horns', heading: [0, -1, -0.75] };
+
+/** For moves that are told apart by the grip, or that are too small to see at full length. */
+export const closeUp = (motion: Motion, view = motion.view): Motion => ({
+  ...motion,
+  view,
+  closeUp: 'upper',
+});
+
 export const TOWEL_BETWEEN_HANDS: Prop = { kind: 'towel', through: ['gripL', 'gripR'] };
 
 export const IN_ONE_LINE: Key = { free: ['y', 'z', 'pitch'], hold: { sag: 0, kneeL: 4 } };

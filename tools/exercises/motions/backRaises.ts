@@ -53,9 +53,9 @@ export const proneBackExtension = (): Motion => ({
 });
 export const proneCobra = (): Motion => ({
   base: merge(FACE_DOWN, { arms: { raise: 22, plane: 84, roll: 70, turn: -15 } }),
-  keys: [{}, { ...CHEST_UP, protract: -14, arms: { raise: 30, plane: 135, turn: -50 } }],
+  keys: [{ ...CHEST_UP, protract: -14, arms: { raise: 30, plane: 135, turn: -50 } }],
   tempo: 'hold',
-  seconds: 5,
+  seconds: 3,
   view: [76, 22],
 });
 
@@ -79,7 +79,7 @@ const LETTERS = {
   T: [{ raise: 80, plane: 90, roll: 45, turn: -40 }, { raise: 108 }],
   W: [
     { axes: 'chest', raise: 52, plane: 78, roll: 85, elbow: 112, turn: 0 },
-    { plane: 110, roll: 118 },
+    { plane: 110, roll: 104 },
   ],
 } satisfies Record<string, Key['arms'][]>;
 
@@ -109,7 +109,7 @@ function yRaise(body: Key, [from, to]: number[], props: Motion['props'] = []): M
     view: [132, 22],
   };
 }
-export const bentOverYRaise = (): Motion => yRaise(hinged(60, 32), [8, 118]);
+export const bentOverYRaise = (): Motion => yRaise(hinged(60, 44), [8, 118]);
 export const inclineYRaise = (): Motion =>
   yRaise(chestOnBench(35), [12, 122], [{ kind: 'bench', angle: 35, turn: 180 }, { kind: 'dumbbell' }]);
 export const bandYRaise = (): Motion => ({
@@ -134,8 +134,9 @@ export const wallAngel = (): Motion => ({
     free: ['z', 'arms.plane', 'arms.roll'],
     hold: { 'upperBack.z': -25, 'elbowL.z': -19.5, 'wristL.z': -20.5 },
   },
-  props: [{ kind: 'wall', z: -25, width: 150, height: 215 }],
-  view: [28, 6],
+  props: [{ kind: 'wall', z: -25, width: 150, height: 232 }],
+  view: [28, 12],
+  closeUp: 'upper',
 });
 export const floorAngel = (): Motion => ({
   ...ANGEL,
@@ -144,7 +145,7 @@ export const floorAngel = (): Motion => ({
     free: ['arms.plane', 'arms.roll'],
     hold: { 'elbowL.y': 5, 'wristL.y': 4.5 },
   }),
-  view: [50, 46],
+  view: [138, 42],
 });
 export const reverseSnowAngel = (): Motion => ({
   ...ANGEL,
@@ -164,7 +165,8 @@ export const standingBladeSqueeze = (): Motion => ({
     { protract: 12, arms: { raise: 14, plane: 45 } },
     { protract: -20, bend: -4, arms: { raise: 30, plane: 155, elbow: 105 } },
   ],
-  view: [148, 10],
+  view: [142, 14],
+  closeUp: 'upper',
 });
 export const seatedWSqueeze = (): Motion => ({
   ...RAISE,

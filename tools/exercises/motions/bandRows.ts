@@ -12,7 +12,7 @@ import {
 import { GRIPS, leftArmOnly } from './armLoads';
 
 const ROW_KEYS: Key[] = [
-  { protract: 10, arms: { to: [15, -7, 50] } },
+  { protract: 10, arms: { to: [15, -7, 52.5] } },
   { protract: -14, arms: { to: [22, -16, 0] } },
 ];
 const ROW_ARMS: Key['arms'] = { ...GRIPS.neutral, from: 'sternum', pole: [0.25, -0.6, -1] };

@@ -106,7 +106,8 @@ export function smithBodyCurl(): Motion {
     ],
     seconds: 2.8,
     props: [{ kind: 'smith', z: 0 }],
-    view: [50, 10],
+    view: [142, 24],
+    closeUp: 'upper',
   };
 }
 
@@ -144,10 +145,12 @@ export function wallElbowPress(): Motion {
   return {
     base: merge(IN_ONE_LINE, {
       pitch: -12,
+      neck: 14,
+      curl: 4,
       z: -25,
       arms: { hand: 'fist', raise: 52, plane: 115, elbow: 95, turn: 0 },
-      free: ['arms.plane', 'arms.roll'],
-      hold: { 'elbowL.z': wallZ + 4, 'wristL-elbowL.x': 0 },
+      free: ['arms.plane', 'arms.roll', 'arms.elbow'],
+      hold: { 'elbowL.z': wallZ + 4, 'wristL-elbowL.x': 0, 'wristL-elbowL.y': 0 },
     }),
     keys: [
       { hold: { 'upperBack.z': wallZ + 0.5 } },
@@ -156,7 +159,8 @@ export function wallElbowPress(): Motion {
     seconds: 2.6,
     tempo: 'liftFirst',
     props: [{ kind: 'wall', z: wallZ, width: 90 }],
-    view: [80, 8],
+    view: [86, 8],
+    closeUp: 'upper',
   };
 }
 

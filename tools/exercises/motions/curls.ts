@@ -88,6 +88,7 @@ export const zottmanCurl = (): Motion => ({
   seconds: 4.4,
   props: [ARM_LOADS.dumbbell],
   view: [36, 6],
+  closeUp: 'upper',
 });
 
 export const kettlebellCurl = (): Motion => ({
@@ -95,13 +96,13 @@ export const kettlebellCurl = (): Motion => ({
     {
       ...CURL,
       keys: [
-        { arms: { ...armDown('underhand'), raise: 14 } },
+        { arms: { ...armDown('underhand'), raise: 19 } },
         { arms: { ...armUp('underhand'), elbow: 118 } },
       ],
     },
     HANDS_ON_HIPS.arms,
   ),
-  props: [{ kind: 'kettlebell', sides: 'L', heading: [0, -1, 0.3] }],
+  props: [{ kind: 'kettlebell', sides: 'L', heading: [0, -1, 0.06] }],
 });
 
 export const hornCurl = (): Motion => ({
@@ -177,7 +178,7 @@ export const preacherCurl = (): Motion => ({
     free: ['y', 'z'],
     hold: { 'elbowL.y': 101, 'elbowL.z': -34.5 },
   },
-  keys: [{ armL: { elbow: 16 } }, { armL: { elbow: 128 } }],
+  keys: [{ armL: { elbow: 16 } }, { armL: { elbow: 114 } }],
   tint: 'L',
   props: [
     { kind: 'bench', angle: 55, at: [19, 0] },
@@ -253,12 +254,13 @@ export const selfResistedCurl = (): Motion => ({
   base: {
     protract: 8,
     armL: { hand: 'fist', raise: 16, plane: 10, roll: -28, turn: -80 },
-    armR: { hand: 'relaxed', from: 'otherWrist', pole: [1, -0.6, 0], turn: 50 },
+    armR: { hand: 'relaxed', from: 'otherWrist', pole: [1, -0.6, 0] },
   },
   keys: [
-    { armL: { elbow: 40 }, armR: { to: [0, 3, 3] } },
-    { armL: { elbow: 120 }, armR: { to: [0, 4, -2] } },
+    { armL: { elbow: 40 }, armR: { to: [0, 2, 1.5], palm: [0.3, -0.6, -0.75], fingers: [-0.7, -0.6, 0.3] } },
+    { armL: { elbow: 120 }, armR: { to: [0, 2, -2], palm: [0, -0.85, 0.5], fingers: [-0.85, 0.25, 0.45] } },
   ],
   tint: 'L',
-  view: [34, 8],
+  view: [48, 8],
+  closeUp: 'upper',
 });

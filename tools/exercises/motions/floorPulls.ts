@@ -74,13 +74,24 @@ const RACK = [-52, 52].flatMap((x): Prop[] => [
   })),
 ]);
 
-export const barbellDeadlift = (gripX?: number): Motion => barDeadlift({ props: [FULL_SIZE_BAR], gripX });
+const SMITH_STOPS = [-60, 60].map((x): Prop => ({
+  kind: 'block',
+  at: [x, KNEE_LEVEL - 10, SMITH_Z],
+  size: [10, 6, 44],
+  colour: 'steel',
+}));
+
+export const barbellDeadlift = (): Motion => barDeadlift({ props: [FULL_SIZE_BAR] });
+export const snatchGripDeadlift = (): Motion => ({
+  ...barDeadlift({ props: [FULL_SIZE_BAR], gripX: 46 }),
+  view: [154, 14],
+});
 export const deficitDeadlift = (): Motion =>
   barDeadlift({ props: [FULL_SIZE_BAR, { kind: 'box', size: [64, 7, 48] }], platform: 7 });
 export const smithDeadlift = (): Motion => barDeadlift({ props: [SMITH_BAR], startY: 27, isOnRails: true });
 export const rackPull = (load: 'barbell' | 'smith'): Motion =>
   barDeadlift({
-    props: load === 'smith' ? [SMITH_BAR] : [FULL_SIZE_BAR, ...RACK],
+    props: load === 'smith' ? [SMITH_BAR, ...SMITH_STOPS] : [FULL_SIZE_BAR, ...RACK],
     startY: KNEE_LEVEL,
     isOnRails: load === 'smith',
   });
@@ -90,7 +101,16 @@ export function deadliftAtSides(load: 'dumbbell' | 'band'): Motion {
     base: merge(AT_SIDES, { free: ['y', 'z'], hold: { 'com.z': -1 } }),
     keys: [
       { protract: -6, hold: { kneeL: 6 } },
-      { y: 70, z: -28, pitch: 62, bend: -10, neck: -10, arms: { raise: 10 }, hold: { 'gripL.y': 30 } },
+      {
+        y: 70,
+        z: -28,
+        pitch: 62,
+        bend: -10,
+        neck: -10,
+        arms: { raise: 15, plane: 140 },
+        free: ['arms.plane'],
+        hold: { 'gripL.y': 30, 'gripL.z': 4 },
+      },
     ],
     seconds: 3.2,
     props: [loadProp(load, 0)],

@@ -30,7 +30,7 @@ export function barRow(load: 'barbell' | 'smith' | 'towel', grip: Grip = 'overha
   const onRails = load === 'smith' ? { 'gripL.z': SMITH_Z } : {};
   return {
     ...ROW,
-    base: merge(hinged(isUnderhand ? 58 : 66, 36), PROUD_CHEST, {
+    base: merge(hinged(isUnderhand ? 58 : 66, 45), PROUD_CHEST, {
       arms: { ...GRIPS[grip], from: 'shoulder', pole: isUnderhand ? ELBOWS_IN : [0.6, -0.5, -1] },
       hold: { 'gripL.x': isUnderhand ? 26 : 29, ...onRails },
     }),
@@ -56,10 +56,11 @@ const rowingArms = (grip: Grip = 'neutral'): Key['arms'] => ({
 });
 
 export function bentOverRow(load: ArmLoad, grip: Grip = 'neutral'): Motion {
-  const outward = load === 'dumbbell' && grip === 'underhand' ? 13 : load === 'kettlebell' ? 11 : 7;
+  const liesAcrossThighs = load === 'dumbbell' && grip === 'underhand';
+  const outward = liesAcrossThighs ? 16 : load === 'kettlebell' ? 11 : 7;
   return {
     ...ROW,
-    base: merge(hinged(64, 34), PROUD_CHEST, {
+    base: merge(hinged(64, liesAcrossThighs ? 39 : 46), PROUD_CHEST, {
       arms: grip === 'underhand' ? { ...rowingArms(), turn: -85 } : rowingArms(grip),
     }),
     keys: rowToWaist(outward),
@@ -171,9 +172,9 @@ export const LEANING_ON_CHAIR = {
     z: -16,
     pitch: 76,
     bend: -8,
-    legs: { at: [17, 0, -4] },
+    legs: { at: [17, 0, -12] },
     free: ['y', 'pitch'],
-    hold: { kneeL: 30, elbowR: 10 },
+    hold: { kneeL: 38, elbowR: 10 },
   },
   arm: { hand: 'flat', to: [20, CHAIR_SEAT, 42], pole: [0.4, -1, -0.3] },
   chair: { kind: 'chair', at: [-20, 54], turn: 180 },
@@ -197,9 +198,9 @@ export function splitStanceRow(load: ArmLoad): Motion {
     {
       hand: 'flat',
       from: 'thigh',
-      to: [2, 2, 14],
+      to: [1, 5, 8.5],
       palm: [0, -0.75, -0.65],
-      fingers: [-0.5, -0.55, 0.65],
+      fingers: [-0.25, -0.65, 0.72],
       pole: [1, -0.3, -0.6],
     },
     [],

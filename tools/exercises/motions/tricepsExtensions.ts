@@ -10,7 +10,7 @@ import {
   type Prop,
   SUPINE_KNEES_BENT,
 } from '../poses';
-import { ARM_LOADS, type Grip, GRIPS, leftArmOnly } from './armLoads';
+import { ARM_LOADS, BELL_BY_HORNS, type Grip, GRIPS, leftArmOnly } from './armLoads';
 import { LEANING_ON_CHAIR } from './rows';
 
 const SECONDS = 2.8;
@@ -29,9 +29,9 @@ const LYING_HOLDS = {
   kettlebell: {
     arms: { ...GRIPS.neutral, plane: -10 },
     gripX: 9.5,
-    raise: 104,
-    elbow: 96,
-    prop: { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
+    raise: 108,
+    elbow: 88,
+    prop: BELL_BY_HORNS,
   },
   band: {
     arms: { hand: 'fist', turn: 45 },
@@ -54,7 +54,7 @@ export function skullCrusher(load: keyof typeof LYING_HOLDS, surface: number | '
     seconds: SECONDS,
     tempo: 'lowerFirst',
     props: isOnFloor ? [prop] : [{ kind: 'bench', angle: surface }, prop],
-    view: load === 'barbell' || load === 'ezBar' ? [54, 18] : [68, 16],
+    view: load === 'barbell' || load === 'ezBar' ? [54, 18] : [load === 'kettlebell' ? 120 : 68, 16],
   };
 }
 
@@ -64,7 +64,7 @@ const OVERHEAD_HOLDS = {
   kettlebell: {
     arms: GRIPS.neutral,
     gripX: 9.5,
-    prop: { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
+    prop: BELL_BY_HORNS,
   },
 } satisfies Record<string, Hold>;
 const OVERHEAD = {
@@ -157,10 +157,11 @@ export const selfResistedPushdown = (): Motion => ({
   tempo: 'even',
   tint: 'L',
   view: [62, 8],
+  closeUp: 'upper',
 });
 
 export const kickback = (load: 'dumbbell' | 'band'): Motion => ({
-  base: { ...hinged(66, 34), protract: -8, arms: { ...GRIPS.neutral, raise: 20, plane: 148 } },
+  base: { ...hinged(74, 46), protract: -8, arms: { ...GRIPS.neutral, raise: 25, plane: 154 } },
   keys: [{ arms: { elbow: 92 } }, { arms: { elbow: 4 } }],
   seconds: 2.6,
   props: [ARM_LOADS[load]],

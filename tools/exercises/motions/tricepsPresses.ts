@@ -17,7 +17,7 @@ const BENCH: Prop = { kind: 'bench' };
 
 export function closeGripPress(load: 'barbell' | 'smith' | 'dumbbell', isOnFloor = false): Motion {
   const [surface, shoulderZ] = isOnFloor ? [0, -46] : [BENCH_TOP, -38];
-  const gripX = load === 'dumbbell' ? 23 : 22;
+  const gripX = load === 'dumbbell' ? 17 : 22;
   const bottomZ = shoulderZ + (isOnFloor ? 22 : 17);
   const railZ = bottomZ - 2;
   const handsAt = (y: number, z: number): Key['arms'] => ({
@@ -32,7 +32,10 @@ export function closeGripPress(load: 'barbell' | 'smith' | 'dumbbell', isOnFloor
     free: ['arms.to.1'],
     keys: [
       { arms: handsAt(70, shoulderZ + 3), hold: { elbowL: 8 } },
-      { arms: handsAt(isOnFloor ? 40 : 29, bottomZ), hold: isOnFloor ? { 'elbowL.y': 4.3 } : {} },
+      {
+        arms: handsAt(isOnFloor ? 40 : load === 'dumbbell' ? 32 : 29, bottomZ),
+        hold: isOnFloor ? { 'elbowL.y': 4.3 } : {},
+      },
     ],
     props: isOnFloor ? [loadProp(load, railZ)] : [BENCH, loadProp(load, railZ)],
     view: [load === 'dumbbell' ? 58 : 38, 22],
@@ -112,12 +115,12 @@ export const wallTricepsExtension = (): Motion =>
 export const inclineClosePushUp = (): Motion => ({
   ...leaningPress(
     48,
-    { hand: 'flat', to: [15, CHAIR_SEAT, 122], pole: [0.25, -1, -0.7] },
+    { hand: 'flat', to: [14, CHAIR_SEAT, 128], pole: [0.25, -1, -0.7] },
     104,
-    [{ kind: 'chair', at: [0, 137], turn: 180 }],
+    [{ kind: 'chair', at: [0, 144], turn: 180 }],
     46,
   ),
-  view: [100, 16],
+  view: [108, 22],
 });
 export const smithBodyExtension = (): Motion => ({
   ...leaningPress(
@@ -210,7 +213,7 @@ export function barDip(isAssisted = false): Motion {
     },
     keys: [
       { y: 136, z: -3, pitch: 4, hold: { elbowL: 8 } },
-      { y: 112, z: -2, pitch: 16, protract: -8, hold: { elbowL: 95 } },
+      { y: 106, z: 2, pitch: 20, protract: -8, hold: { elbowL: 108 } },
     ],
     props: isAssisted ? [{ kind: 'dipBars' }, band] : [{ kind: 'dipBars' }],
     view: [112, 8],

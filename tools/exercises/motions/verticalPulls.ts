@@ -16,7 +16,7 @@ import {
   type Triple,
   UNDERHAND,
 } from '../poses';
-import { type Grip, GRIPS, leftArmOnly, TOWEL_BETWEEN_HANDS } from './armLoads';
+import { BELL_BY_HORNS, type Grip, GRIPS, leftArmOnly, TOWEL_BETWEEN_HANDS } from './armLoads';
 
 const BAR: Prop = { kind: 'pullUpBar' };
 const BAR_GRIPS = {
@@ -30,7 +30,7 @@ const BAR_VIEWS: Record<BarGrip, Motion['view']> = {
   overhand: [148, 6],
   wide: [154, 6],
   underhand: [34, 6],
-  neutral: [134, 18],
+  neutral: [148, 20],
 };
 
 const STRETCHED: Key = { z: -3 };
@@ -134,7 +134,8 @@ export const scapularPullUp = (): Motion => ({
     { ...STRETCHED, shrug: -24, protract: -10, pitch: -8, bend: -6 },
   ],
   seconds: 2.6,
-  view: [160, 6],
+  view: [164, 6],
+  closeUp: 'upper',
 });
 
 const PULLDOWN = { seconds: 2.8, tempo: 'liftFirst' } satisfies Partial<Motion>;
@@ -204,15 +205,11 @@ export function latPullover(load: 'dumbbell' | 'kettlebell'): Motion {
   const hands = (y: number, z: number): Key => ({ arms: { to: [isDumbbell ? 5 : 9.5, y, z] } });
   return {
     base: merge(SUPINE_KNEES_BENT, { arms: { ...GRIPS.neutral, pole: [1, -0.3, 0.4] } }),
-    keys: [hands(71, -44), hands(58, -88), hands(isDumbbell ? 24 : 20, -107)],
+    keys: [hands(71, -44), hands(58, -88), hands(24, -107)],
     thereAndBack: true,
     seconds: 3.4,
-    props: [
-      isDumbbell
-        ? { kind: 'oneDumbbell', grip: 'cupped' }
-        : { kind: 'oneKettlebell', grip: 'horns', heading: 'knuckles' },
-    ],
-    view: [76, 20],
+    props: [isDumbbell ? { kind: 'oneDumbbell', grip: 'cupped' } : BELL_BY_HORNS],
+    view: isDumbbell ? [76, 20] : [124, 20],
   };
 }
 

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import { jmPress } from '../../motions/tricepsPresses';
 
 const LOWER = 'Fold your elbows toward your feet and lower the bar to a few inches above your chin.';
@@ -69,7 +70,7 @@ export const family: FamilySource = {
         LOWER,
         PRESS,
       ],
-      motion: jmPress('smith'),
+      motion: closeUp(jmPress('smith')),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import {
   bandOverheadExtension,
   oneArmOverheadExtension,
@@ -123,7 +124,7 @@ export const family: FamilySource = {
       steps: ['Stand holding a kettlebell overhead by the sides of its handle.', LOWER, EXTEND],
       easier: ['Wall Triceps Extension'],
       substitutes: ['Kettlebell Floor Skull Crusher', 'Dumbbell Overhead Triceps Extension'],
-      motion: overheadExtension('kettlebell'),
+      motion: closeUp(overheadExtension('kettlebell'), [112, 6]),
     },
     {
       name: 'Band Overhead Triceps Extension',

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import { barCurl, handCurl, zottmanCurl } from '../../motions/curls';
 
 const CURL = 'Curl toward your shoulders with your knuckles leading.';
@@ -53,7 +54,7 @@ export const family: FamilySource = {
       name: 'Dumbbell Reverse Curl',
       implement: 'dumbbell',
       steps: ['Stand with a dumbbell in each hand, palms facing your thighs.', CURL, LOWER],
-      motion: handCurl('dumbbell', 'overhand'),
+      motion: closeUp(handCurl('dumbbell', 'overhand')),
     },
     {
       name: 'EZ-Bar Reverse Curl',

@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { leftArmOnly } from '../../motions/armLoads';
+import { closeUp, leftArmOnly } from '../../motions/armLoads';
 import { pushdown, selfResistedPushdown } from '../../motions/tricepsExtensions';
 import { HANDS_ON_HIPS } from '../../poses';
 
@@ -83,7 +83,7 @@ export const family: FamilySource = {
       staple: 1,
       loads: ['elbow', 'wrist'],
       steps: ['Anchor a band above your head and face it with an end in each hand, palms up.', PUSH, RETURN],
-      motion: pushdown('underhand'),
+      motion: closeUp(pushdown('underhand')),
     },
     {
       name: 'Self-Resisted Triceps Pushdown',

@@ -34,7 +34,7 @@ export const family: FamilySource = {
     category: 'back',
     pattern: 'scapular',
     primaryMuscles: ['upperBack'],
-    secondaryMuscles: ['rearDelts', 'rotatorCuff'],
+    secondaryMuscles: ['traps', 'frontDelts', 'sideDelts', 'rearDelts', 'rotatorCuff'],
     position: 'standing',
     loads: ['shoulder'],
   },

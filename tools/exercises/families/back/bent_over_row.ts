@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import { barRow, bentOverRow, gorillaRow, pendlayRow, tBarRow } from '../../motions/rows';
 
 const HINGE = 'Soften your knees and hinge forward with a flat back, letting your arms hang.';
@@ -200,7 +201,7 @@ export const family: FamilySource = {
         'Pull the bar up the rails to your navel with your elbows close.',
         LOWER,
       ],
-      motion: barRow('smith', 'underhand'),
+      motion: closeUp(barRow('smith', 'underhand')),
     },
     {
       name: 'Barbell Pendlay Row',

@@ -5,6 +5,7 @@ import {
   deficitDeadlift,
   kettlebellDeadlift,
   smithDeadlift,
+  snatchGripDeadlift,
 } from '../../motions/floorPulls';
 
 const STAND_UP = 'Brace, then push the floor away until you stand tall with straight arms.';
@@ -202,7 +203,7 @@ export const family: FamilySource = {
         STAND_UP,
         LOWER_BAR,
       ],
-      motion: barbellDeadlift(46),
+      motion: snatchGripDeadlift(),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import {
   kneelingPulldown,
   oneArmPulldown,
@@ -102,7 +103,7 @@ export const family: FamilySource = {
         'Pull your elbows down in front of you to your ribs.',
         RETURN,
       ],
-      motion: kneelingPulldown('underhand'),
+      motion: closeUp(kneelingPulldown('underhand'), [104, 8]),
     },
     {
       name: 'One-Arm Band Lat Pulldown',

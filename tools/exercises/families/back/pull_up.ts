@@ -1,4 +1,5 @@
 import type { FamilySource } from '../../family';
+import { closeUp } from '../../motions/armLoads';
 import {
   assistedPullUp,
   lSitPullUp,
@@ -96,7 +97,7 @@ export const family: FamilySource = {
       easier: ['Band-Assisted Chin-Up', 'Flexed-Arm Hang', 'Underhand Inverted Row'],
       harder: ['Pull-Up', 'Weighted Pull-Up'],
       substitutes: ['Neutral-Grip Pull-Up', 'Underhand Band Lat Pulldown'],
-      motion: pullUp('underhand'),
+      motion: closeUp(pullUp('underhand')),
     },
     {
       name: 'Neutral-Grip Pull-Up',
@@ -106,7 +107,7 @@ export const family: FamilySource = {
         'Draw your shoulders down, then pull until your chin is above your hands.',
         LOWER,
       ],
-      motion: pullUp('neutral'),
+      motion: closeUp(pullUp('neutral')),
     },
     {
       name: 'Wide-Grip Pull-Up',
