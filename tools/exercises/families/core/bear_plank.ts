@@ -1,6 +1,6 @@
 import { BREATHE_BRACED, ON_ALL_FOURS, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
-import { alternating, easedHold } from '../../motions/floorWork';
+import { alternating, stillHold } from '../../motions/floorWork';
 import { ALL_FOURS, type Key, merge } from '../../poses';
 
 const HOVER = 'Tuck your toes, brace your stomach and lift your knees an inch or two off the floor.';
@@ -50,7 +50,7 @@ export const family: FamilySource = {
       aliases: ['bear hold', 'quadruped hover', 'beast hold'],
       isTimed: true,
       steps: [ON_ALL_FOURS, HOVER, 'Hold with a flat back, then lower your knees gently.'],
-      motion: easedHold(TOES_TUCKED, [{}, HOVERING], [74, 4], { seconds: 4 }),
+      motion: stillHold(merge(TOES_TUCKED, HOVERING), [74, 4]),
     },
     {
       name: 'Bear Plank Shoulder Tap',

@@ -1,6 +1,6 @@
 import { BREATHE_BRACED, WRISTS_ACHE } from '../../wording/core';
 import type { FamilySource } from '../../family';
-import { easedHold } from '../../motions/floorWork';
+import { stillHold } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';
 
 const ON_HANDS: Key = {
@@ -53,12 +53,15 @@ export const family: FamilySource = {
         'Press through your hands and heels to lift your hips until your body is straight.',
         'Hold, then lower with control.',
       ],
-      motion: easedHold(
-        merge(ON_HANDS, { hold: { kneeL: 4, elbowL: 12 } }),
-        [
-          { y: 14, z: 0, pitch: -28, legs: { at: [9, 0, 101], heel: -55 }, hold: { 'hips.y': 13 } },
-          { y: 41, z: 5, pitch: -69, neck: 14, legs: { at: [9, 0, 101], heel: -22 }, hold: { 'hips.y': 39 } },
-        ],
+      motion: stillHold(
+        merge(ON_HANDS, {
+          y: 41,
+          z: 5,
+          pitch: -69,
+          neck: 14,
+          legs: { at: [9, 0, 101], heel: -22 },
+          hold: { kneeL: 4, elbowL: 12, 'hips.y': 39 },
+        }),
         [76, 14],
       ),
     },
@@ -70,12 +73,15 @@ export const family: FamilySource = {
         'Lift your hips until your trunk and thighs are level.',
         'Hold, then lower with control.',
       ],
-      motion: easedHold(
-        merge(ON_HANDS, { legs: { at: [13, 0, 56] }, hold: { elbowL: 12 } }),
-        [
-          { y: 14, z: -6, pitch: -22, hold: { 'hips.y': 13, 'hips.z': -4 } },
-          { y: 48, z: 9, pitch: -82, neck: 24, hold: { 'hips.y': 48, 'hips.z': 9 } },
-        ],
+      motion: stillHold(
+        merge(ON_HANDS, {
+          y: 48,
+          z: 9,
+          pitch: -82,
+          neck: 24,
+          legs: { at: [13, 0, 56] },
+          hold: { elbowL: 12, 'hips.y': 48, 'hips.z': 9 },
+        }),
         [76, 14],
       ),
     },

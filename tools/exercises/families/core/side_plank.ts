@@ -1,6 +1,6 @@
 import { BREATHE_BRACED } from '../../wording/core';
 import type { FamilySource } from '../../family';
-import { easedHold, reps, stillHold } from '../../motions/floorWork';
+import { reps, stillHold } from '../../motions/floorWork';
 import { HANDS_ON_HIPS, type Key, merge, type Motion, SIDE_PLANK } from '../../poses';
 
 const SET_UP =
@@ -167,12 +167,9 @@ export const family: FamilySource = {
       secondaryMuscles: ['abs', 'sideDelts'],
       loads: ['shoulder', 'hip'],
       steps: [SET_UP, LIFT, 'Raise your top leg and reach your top arm to the ceiling.', HOLD],
-      motion: easedHold(
-        SIDE_PLANK,
-        [{ armR: { raise: 20 } }, { legR: { hipOut: 34 }, armR: { raise: 104 } }],
-        VIEW,
-        { seconds: 4.4, tint: { obliques: 'L', sideDelts: 'L' } },
-      ),
+      motion: stillHold(merge(SIDE_PLANK, { legR: { hipOut: 34 }, armR: { raise: 104 } }), VIEW, {
+        tint: { obliques: 'L', sideDelts: 'L' },
+      }),
     },
   ],
 };

@@ -101,8 +101,8 @@ export const family: FamilySource = {
       level: 2,
       steps: [LIE_KNEES_BENT, 'Hold one dumbbell against your chest with both hands.', RISE, LOWER],
       motion: sitUp(
-        merge({ arms: { pole: [0.6, -1, 0.1], hand: 'relaxed', turn: 0 } }, handsAround([0, 4, 8], 15)),
-        { props: [{ kind: 'oneDumbbell', grip: 'ends' }] },
+        merge({ arms: { pole: [0.6, -1, 0.1], hand: 'fist', turn: 0 } }, handsAround([0, 9, 7], 14)),
+        { props: [{ kind: 'oneDumbbell', grip: 'ends' }], view: [52, 26] },
       ),
     },
     {

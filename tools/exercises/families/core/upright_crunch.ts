@@ -6,7 +6,7 @@ import { HANDS_BEHIND_HEAD, type Key, merge, ON_CHAIR } from '../../poses';
 const HANDS = 'Rest your fingertips behind your head with your elbows wide.';
 
 const KNEE_UP = merge(OVER_RIGHT_FOOT, { pitch: -4, legL: { hip: 104, knee: 108, point: 25 } });
-const ACROSS: Key = { bend: 26, curl: 14, twist: 42, side: -8 };
+const ACROSS: Key = { bend: 32, curl: 16, twist: 54, side: -8, armR: { pole: [0.35, -0.1, 1], wrist: -35 } };
 
 export const family: FamilySource = {
   name: 'Upright crunch',
@@ -56,8 +56,8 @@ export const family: FamilySource = {
       ],
       motion: alternating(
         merge(FEET_CLOSE, HANDS_BEHIND_HEAD),
-        [{}, merge(KNEE_UP, ACROSS, { legL: { hipOut: -8 } })],
-        [-18, 6],
+        [{}, merge(KNEE_UP, ACROSS, { legL: { hip: 116, knee: 116, hipOut: -12 } })],
+        [4, 6],
         { seconds: 4 },
       ),
     },
@@ -107,8 +107,8 @@ export const family: FamilySource = {
       ],
       motion: alternating(
         merge(ON_CHAIR, HANDS_BEHIND_HEAD),
-        [{}, merge(ACROSS, { pitch: -8, legL: { hip: 112, knee: 108, hipOut: -5, point: 20 } })],
-        [-22, 8],
+        [{}, merge(ACROSS, { pitch: -8, legL: { hip: 118, knee: 114, hipOut: -8, point: 20 } })],
+        [6, 8],
         { seconds: 4, props: [{ kind: 'chair' }] },
       ),
     },

@@ -10,7 +10,7 @@ const sweep = (legs: Key, angle: number): Motion =>
   alternating(
     merge(legs, ARMS_WIDE, SHOULDERS_DOWN, { legs: { hipOut: -4 } }),
     [{}, { y: 15, spin: angle, twist: -angle }],
-    [30, 42],
+    [6, 36],
     { seconds: 5.2 },
   );
 

@@ -79,9 +79,14 @@ export const family: FamilySource = {
         'Reverse direction halfway through.',
       ],
       motion: {
-        keys: circleKeys((cosine, sine) => ({ shrug: 11 + 15 * sine, protract: 17 * cosine })),
+        keys: circleKeys((cosine, sine) => ({
+          shrug: 14 + 21 * sine,
+          protract: 24 * cosine,
+          curl: 6 * cosine,
+          neck: -6 * cosine,
+        })),
         seconds: 2.2,
-        view: [128, 8],
+        view: [146, 8],
         peak: 2,
         closeUp: 'upper',
       },
@@ -96,7 +101,7 @@ export const family: FamilySource = {
         'Draw big circles with your elbows, reversing halfway through.',
       ],
       motion: {
-        base: merge(ON_CHAIR, { arms: { elbow: 142, wrist: -45, turn: -70 } }),
+        base: merge(ON_CHAIR, { arms: { elbow: 151, wrist: -72, turn: -70 } }),
         keys: circleKeys((cosine, sine) => ({
           arms: { raise: 80 + 46 * sine, plane: 55 - 44 * cosine, roll: 48 - 38 * cosine },
         })),

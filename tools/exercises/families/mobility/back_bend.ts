@@ -72,7 +72,7 @@ export const family: FamilySource = {
       ],
       motion: stillHold(
         merge(HIPS_DOWN, FOREARMS_DOWN, { pitch: 84, bend: -30, neck: -22, free: ['bend'] }),
-        [76, 4],
+        [46, 5],
       ),
     },
     {

@@ -73,7 +73,16 @@ export const family: FamilySource = {
       ],
       motion: easedHold(
         { arms: { hand: 'fist', from: 'sacrum', pole: [1, 0, -0.7], turn: 10 } },
-        [{ arms: { to: [3.5, -10, -9] } }, { protract: -16, curl: -12, arms: { to: [3.5, 0, -34] } }],
+        [
+          { arms: { to: [3.5, -10, -9] } },
+          {
+            protract: -16,
+            curl: -12,
+            arms: { to: [3.5, -5, -38] },
+            hold: { elbowL: 12 },
+            free: ['arms.to.2'],
+          },
+        ],
         [64, 6],
       ),
     },

@@ -1,5 +1,5 @@
 import type { FamilySource } from '../../family';
-import { easedHold, reps } from '../../motions/floorWork';
+import { reps, stillHold } from '../../motions/floorWork';
 import { type Key, merge } from '../../poses';
 
 const STANCE: Key = {
@@ -67,7 +67,7 @@ export const family: FamilySource = {
         'Sink as low as you can with your heels down and bring your hands together.',
         'Hold with your elbows inside your knees, then stand slowly.',
       ],
-      motion: easedHold(merge(STANCE, PALMS_TOGETHER), [{}, BOTTOM], [30, 8], { seconds: 5.6 }),
+      motion: stillHold(merge(STANCE, PALMS_TOGETHER, BOTTOM), [24, 8]),
     },
     {
       name: 'Squat to Stand',
@@ -87,7 +87,7 @@ export const family: FamilySource = {
         [
           {},
           { y: 88, z: -20, pitch: 80, bend: 36, arms: { raise: -6, plane: 20 }, hold: { kneeL: 32 } },
-          merge(BOTTOM, { pitch: 26, arms: { raise: 22, plane: -14 }, hold: { kneeL: 138 } }),
+          merge(BOTTOM, { pitch: 20, arms: { raise: 13, plane: -20 }, hold: { kneeL: 138 } }),
         ],
         [52, 8],
         { tempo: 'even', seconds: 5.6 },

@@ -151,7 +151,7 @@ export const family: FamilySource = {
       name: 'Foam Roller Upper Back Roll',
       aliases: ['foam roll upper back', 'upper back roll', 'foam rolling'],
       primaryMuscles: ['upperBack'],
-      secondaryMuscles: ['traps'],
+      secondaryMuscles: ['traps', 'lats'],
       position: 'supine',
       staple: 3,
       steps: [

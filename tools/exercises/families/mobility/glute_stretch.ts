@@ -82,11 +82,11 @@ export const family: FamilySource = {
           {
             legR: { at: [8, 0, 52], heel: 0 },
             legL: { ankle: [0, 5, -10] },
-            arms: { raise: 46, plane: 25, elbow: 30 },
+            arms: { raise: 22, plane: 55, elbow: 20 },
           },
           { legR: { hip: 102, knee: 100 } },
         ],
-        [38, 30],
+        [20, 34],
         { tint: 'L', seconds: 5.6 },
       ),
     },

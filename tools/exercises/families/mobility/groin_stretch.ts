@@ -96,9 +96,17 @@ export const family: FamilySource = {
         'Bend one knee and shift your hips that way, keeping the other leg straight and both feet flat.',
         HOLD_AND_SWITCH,
       ],
-      motion: easedHold(
-        merge(HANDS_ON_HIPS, { legs: { at: [48, 0, 0], out: 16 }, hold: { kneeL: 6 }, free: ['y'] }),
-        [{ y: 88 }, { x: -24, y: 72, z: -18, pitch: 24, neck: -12 }],
+      motion: stillHold(
+        merge(HANDS_ON_HIPS, {
+          x: -26,
+          y: 70,
+          z: -18,
+          pitch: 24,
+          neck: -12,
+          legs: { at: [50, 0, 0], out: 16 },
+          hold: { kneeL: 6 },
+          free: ['y'],
+        }),
         [-8, 6],
         { tint: 'L' },
       ),
@@ -127,7 +135,7 @@ export const family: FamilySource = {
         'Ease your hips back.',
         HOLD_AND_RELEASE,
       ],
-      motion: stillHold(FROG, [142, 24]),
+      motion: stillHold(FROG, [160, 13]),
     },
   ],
 };

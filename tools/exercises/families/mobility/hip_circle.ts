@@ -4,7 +4,7 @@ import type { FamilySource } from '../../family';
 import { circleKeys, FEET_CLOSE, OVER_RIGHT_FOOT } from '../../motions/floorWork';
 import { ALL_FOURS, HANDS_ON_HIPS, type Key, merge } from '../../poses';
 
-const WIDE = merge(HANDS_ON_HIPS, { legs: { at: [20, 0, 0], out: 8 }, y: 90.5 });
+const WIDE = merge(HANDS_ON_HIPS, { legs: { at: [20, 0, 0], out: 8 }, y: 88.5 });
 const kneeUp = (hip: number, hipOut: number, knee: number): Key =>
   merge(OVER_RIGHT_FOOT, { legL: { hip, hipOut, knee, point: 15 } });
 const KNEE_CIRCLE: Key[] = [
@@ -56,14 +56,14 @@ export const family: FamilySource = {
       motion: {
         base: WIDE,
         keys: circleKeys((cosine, sine) => ({
-          x: 16 * cosine,
-          z: -5 + 12 * sine,
-          roll: -12 * cosine,
-          side: 3 * cosine,
-          pitch: 3 - 11 * sine,
+          x: 19 * cosine,
+          z: -7 + 15 * sine,
+          roll: -15 * cosine,
+          side: -2 * cosine,
+          pitch: 7 - 19 * sine,
         })),
         seconds: 2.4,
-        view: [16, 12],
+        view: [32, 12],
       },
     },
     {

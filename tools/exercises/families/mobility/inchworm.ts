@@ -23,7 +23,10 @@ function handsAt(left: number, right: number, lifted?: 'armL' | 'armR'): Key {
     legs: { heel: 6 + 66 * share },
     armL: palm('armL', left),
     armR: palm('armR', right),
-    hold: { 'shoulderL.y': left === right ? 56.5 : 55, 'shoulderL.z': middle - 7 },
+    hold: {
+      'shoulderL.y': left === right ? 56.5 : 55,
+      'shoulderL.z': middle - (middle === PLANK_HANDS ? 0 : 7),
+    },
     free: ['z', 'pitch'],
   };
 }

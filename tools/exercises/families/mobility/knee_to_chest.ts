@@ -6,7 +6,7 @@ import {
   STRETCH_HURTS,
 } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
-import { easedHold, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
+import { easedHold, SHOULDERS_DOWN, stillHold, TABLETOP } from '../../motions/floorWork';
 import { type Arm, type Leg, merge, SUPINE } from '../../poses';
 
 const ON_KNEE: Partial<Arm> = {
@@ -95,13 +95,14 @@ export const family: FamilySource = {
         'Hold your shins or ankles and ease your knees down.',
         HOLD_AND_RELEASE,
       ],
-      motion: easedHold(
-        merge(SUPINE, { y: 8.3, arms: { ...ON_KNEE, from: 'shin', to: [5, 3, 2] } }),
-        [
-          { legs: { hip: 128, hipOut: 22, knee: 84, point: 0 } },
-          { legs: { hip: 138, hipOut: 32, knee: 80, point: 0 } },
-        ],
-        [48, 22],
+      motion: stillHold(
+        merge(SUPINE, {
+          y: 8.3,
+          protract: 12,
+          legs: { hip: 144, hipOut: 30, knee: 68, point: 0 },
+          arms: { ...ON_KNEE, from: 'ankle', to: [3, -11, -2], wrist: -40 },
+        }),
+        [56, 26],
       ),
     },
   ],

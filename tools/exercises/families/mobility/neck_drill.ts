@@ -2,6 +2,7 @@ import { STAND_TALL } from '../../wording/core';
 import { BREATHE_MOVING, RANGE_FORCED, SHOULDERS_CREEP_UP } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { alternating, reps } from '../../motions/floorWork';
+import { HANDS_ON_HIPS, merge } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Neck mobility drill',
@@ -67,14 +68,28 @@ export const family: FamilySource = {
       name: 'Chin Tuck',
       aliases: ['neck retraction', 'cervical retraction'],
       steps: [
-        'Stand tall and look straight ahead.',
+        'Stand tall, look straight ahead and rest your fingertips on your chin.',
         'Glide your head straight back, as if making a double chin.',
         'Pause for a moment and release.',
       ],
-      motion: reps({}, [{ chinTuck: -14 }, { chinTuck: 16 }], [86, 4], {
-        tempo: 'liftFirst',
-        closeUp: 'upper',
-      }),
+      motion: reps(
+        merge(HANDS_ON_HIPS, {
+          armR: {
+            hand: 'relaxed',
+            from: 'chin',
+            to: [1, -8.5, 4.8],
+            pole: [0.3, -1, 0.3],
+            palm: [0, 0, -1],
+            fingers: [-0.2, 1, -0.2],
+          },
+        }),
+        [
+          { chinTuck: -26, neck: 2, curl: 4 },
+          { chinTuck: 20, neck: 4, curl: -2 },
+        ],
+        [84, 4],
+        { tempo: 'liftFirst', closeUp: 'upper' },
+      ),
     },
   ],
 };

@@ -2,7 +2,7 @@ import { LIE_KNEES_BENT } from '../../wording/core';
 import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps, SHOULDERS_DOWN } from '../../motions/floorWork';
-import { ARMS_CROSSED, merge, SUPINE_KNEES_BENT } from '../../poses';
+import { merge, SUPINE_KNEES_BENT } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Pelvic tilt',
@@ -29,6 +29,7 @@ export const family: FamilySource = {
     category: 'mobility',
     pattern: 'dynamicMobility',
     primaryMuscles: ['lowerBack', 'abs'],
+    secondaryMuscles: ['obliques'],
     position: 'supine',
     loads: [],
   },
@@ -42,13 +43,15 @@ export const family: FamilySource = {
         'Release until a small gap returns under your back.',
       ],
       motion: reps(
-        merge(SUPINE_KNEES_BENT, ARMS_CROSSED, SHOULDERS_DOWN),
+        merge(SUPINE_KNEES_BENT, SHOULDERS_DOWN, {
+          arms: { hand: 'open', from: 'lap', to: [21, 4, 3], pole: [1, 0, 0.7], turn: 20 },
+        }),
         [
-          { bend: -42, curl: 24, y: 9.2 },
-          { bend: 24, curl: -10, y: 11.5 },
+          { bend: -50, curl: 12, y: 9.2 },
+          { bend: 24, curl: -4, y: 10.8 },
         ],
-        [90, 3],
-        { tempo: 'even', seconds: 3 },
+        [90, 2],
+        { tempo: 'even', seconds: 3, closeUp: 'upper' },
       ),
     },
   ],

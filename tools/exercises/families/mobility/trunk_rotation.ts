@@ -12,8 +12,8 @@ const FISTS_UP: Key = {
 const HAND_BEHIND_HEAD = merge(ALL_FOURS, { armL: HANDS_BEHIND_HEAD.arms, armR: { to: [12, 0, 24] } });
 const BOOK_CLOSED = merge(SIDE_LYING, {
   neckSide: -26,
-  hold: { 'shoulderR.y': 6.5, 'shoulderR.z': 3 },
-  free: ['roll', 'yaw'],
+  hold: { 'shoulderR.y': 6.5, 'shoulderR.z': 3, 'ankleR.y': 5.5 },
+  free: ['roll', 'yaw', 'side'],
   legR: { hip: 78, knee: 88, hipOut: -6, roll: 4 },
   legL: { hip: 78, knee: 88, hipOut: -10, roll: -4 },
   armR: { axes: 'world', raise: 88, plane: 0, roll: 90, elbow: 4, turn: 0 },
@@ -113,7 +113,18 @@ export const family: FamilySource = {
       ],
       motion: reps(
         BOOK_CLOSED,
-        [{}, { twist: 68, neckTurn: 40, neckSide: -8, armL: { plane: 116, roll: 80 } }],
+        [
+          {},
+          {
+            twist: 68,
+            neckTurn: 40,
+            neckSide: -8,
+            neck: 20,
+            armL: { plane: 116, roll: 80 },
+            hold: { 'skull.y': 10.5 },
+            free: ['neck'],
+          },
+        ],
         [-48, 38],
         { tempo: 'even', seconds: 4.4 },
       ),
@@ -133,7 +144,7 @@ export const family: FamilySource = {
       motion: reps(
         THREADING,
         [
-          { twist: 56, neckTurn: 30, armL: { to: [30, 140, 18] } },
+          { twist: 56, neckTurn: 30, armL: { to: [16, 146, 16] }, hold: { elbowL: 10 }, free: ['armL.to.1'] },
           { twist: 20, armL: { to: [62, 60, 20] }, hold: { elbowR: 14 } },
           merge(shoulderAt(44), { twist: -16, pitch: 92, armL: { to: [8, 12, 12] } }),
           merge(shoulderAt(9), {
@@ -162,7 +173,7 @@ export const family: FamilySource = {
       motion: alternating(
         KNEES_TOGETHER,
         [{}, { y: 12, spin: 30, twist: -30, legL: { pole: [1.1, 1, 0] }, legR: { pole: [-1.1, 1, 0] } }],
-        [34, 42],
+        [8, 40],
         { seconds: 4.8 },
       ),
     },
