@@ -76,8 +76,12 @@ export const family: FamilySource = {
       aliases: ['goblet good morning'],
       implement: 'dumbbell',
       staple: 1,
-      steps: ['Stand with your feet hip-width apart, holding one dumbbell against your chest.', BOW, STAND],
-      motion: goodMorning('goblet'),
+      steps: [
+        'Stand with your feet hip-width apart, holding one dumbbell upright against your chest with both hands.',
+        BOW,
+        STAND,
+      ],
+      motion: goodMorning('huggedDumbbell'),
     },
     {
       name: 'Band Good Morning',

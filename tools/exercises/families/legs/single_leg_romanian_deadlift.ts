@@ -73,7 +73,7 @@ export const family: FamilySource = {
       steps: [
         'Stand tall with a dumbbell in each hand.',
         TIP,
-        'Let the weights hang under your shoulders until they pass your knee.',
+        'Lower the weights close to your standing leg until they pass your knee.',
         STAND,
         SWITCH_SIDES,
       ],
@@ -86,7 +86,7 @@ export const family: FamilySource = {
       steps: [
         'Hold a kettlebell on the side of the leg that will lift.',
         TIP,
-        'Let the bell hang under your shoulder until it reaches your shin.',
+        'Lower the bell close to your standing leg until it reaches your shin.',
         STAND,
         SWITCH_SIDES,
       ],

@@ -46,7 +46,7 @@ export const family: FamilySource = {
       steps: [
         'Stand with your feet hip-width apart, holding the bar overhand at your thighs.',
         FOLD,
-        'Let the bar hang under your shoulders, with the plates near the floor.',
+        'Keep the bar close to your shins until the plates are near the floor.',
         STAND,
       ],
       motion: stiffLegDeadlift('barbell'),
@@ -58,7 +58,7 @@ export const family: FamilySource = {
       steps: [
         'Stand with your feet hip-width apart and a dumbbell in each hand in front of your thighs.',
         FOLD,
-        'Let the weights hang under your shoulders, low on your shins.',
+        'Keep the weights close to your legs, down to your lower shins.',
         STAND,
       ],
       motion: stiffLegDeadlift('dumbbells'),

@@ -6,9 +6,9 @@ const ARMS_OUT: Key = { arms: { hand: 'open', raise: 42, plane: 85, elbow: 8 } }
 function oneLegStand(base: Key, raised: Key): Motion {
   return {
     base,
-    keys: [{ legs: { at: [10, 0, 0] } }, merge({ x: -8, legR: { at: [10, 0, 0] } }, raised)],
+    keys: [merge({ x: -8, legR: { at: [10, 0, 0] } }, raised)],
     tempo: 'hold',
-    seconds: 5,
+    seconds: 3,
     tint: 'R',
     view: [-58, 8],
   };
@@ -24,7 +24,7 @@ export const supportedSingleLegStand: Motion = {
 const CENTRE: Key = { y: 95, z: -6, pitch: 5, legR: { at: [10, 8, 0], heel: 15 } };
 
 export const clockReach: Motion = {
-  base: merge(HANDS_ON_HIPS, { x: 8, legL: { at: [9, 0, 0] } }),
+  base: merge(HANDS_ON_HIPS, { x: 8, legL: { at: [9, 0, 0], kneeOut: 8 } }),
   keys: [
     CENTRE,
     { y: 87, z: -13, pitch: 8, legR: { at: [5, 3, 44], heel: 12 } },

@@ -12,13 +12,13 @@ const onLap = (width: number, height: number): Key => ({
   },
 });
 const steadying = (width: number, height: number): Key =>
-  merge(onLap(width, height), { arms: { hand: 'open', turn: 30 } });
+  merge(onLap(width, height), { arms: { hand: 'relaxed', turn: 30 } });
 
 const HIP_LOADS = {
   none: { key: {}, props: [] },
   barbell: { key: onLap(32, 5), props: [{ kind: 'barbell' }] },
   smith: { key: onLap(32, 5.5), props: [{ kind: 'smith', z: 2 }] },
-  dumbbell: { key: steadying(18, 9), props: [{ kind: 'oneDumbbell', grip: 'ends' }] },
+  dumbbell: { key: steadying(15, 9), props: [{ kind: 'oneDumbbell', grip: 'ends' }] },
   kettlebell: {
     key: { arms: { hand: 'fist', from: 'lap', to: [9.5, 21, 13], turn: 10, pole: [1, 0, -0.6] } },
     props: [{ kind: 'oneKettlebell', grip: 'horns', heading: 'spine' }],
@@ -172,7 +172,7 @@ export function hipThrust(load: Exclude<keyof typeof HIP_LOADS, 'kettlebell'>): 
   });
   // The thighs push the load up the pelvis as the hips sink.
   const inHipCrease: Key =
-    load === 'none' ? {} : { arms: { to: load === 'dumbbell' ? [18, 18, 10] : [32, 15, 5.5] } };
+    load === 'none' ? {} : { arms: { to: load === 'dumbbell' ? [15, 18, 10] : [32, 15, 5.5] } };
   return {
     base: merge(load === 'none' ? ARMS_CROSSED : key, { legs: { at: [17, 0, 48], out: 8 } }),
     free: ['y', 'z'],

@@ -97,6 +97,8 @@ function seated({ key, props }: Rig, legs: Key['legs'], azimuth = 76): Motion {
     seconds: 2.4,
     tempo: 'liftFirst',
     props,
+    // A close-up would crop a load.
+    closeUp: props.length > 1 ? undefined : 'lower',
     view: [azimuth, 8],
   };
 }
@@ -145,5 +147,6 @@ export const tibialisRaise: Motion = {
   seconds: 2.4,
   tempo: 'liftFirst',
   props: [{ kind: 'wall', z: 0 }],
+  closeUp: 'lower',
   view: [66, 8],
 };

@@ -18,7 +18,7 @@ function hangingArms(width: number): Key {
 /** `clear` is how far in front of mid-foot the hands must be for the load to miss the thighs. */
 const HANGING = {
   barbell: { key: hangingArms(26), props: [{ kind: 'barbell' }], clear: 12 },
-  smith: { key: hangingArms(26), props: [{ kind: 'smith', z: 10 }], clear: 10 },
+  smith: { key: hangingArms(26), props: [{ kind: 'smith', z: 6 }], clear: 6 },
   dumbbells: { key: hangingArms(19), props: [{ kind: 'dumbbell' }], clear: 16 },
   kettlebell: { key: hangingArms(4.5), props: [{ kind: 'oneKettlebell', heading: [0, -1, 0] }], clear: 16 },
   band: { key: hangingArms(22), props: [{ kind: 'band', anchor: 'feet' }], clear: 13 },
@@ -29,14 +29,23 @@ const viewOf = (load: Load) => (load === 'barbell' || load === 'smith' ? BEHIND_
 
 function standingHinge(load: Load, bottom: Key, drift: number): Motion {
   const { key, props, clear } = HANGING[load];
-  const balance = load === 'smith' ? -3 : -2;
+  const balance = load === 'smith' ? -6 : -2;
   return {
     base: merge(key, { hold: { 'com.z': balance } }),
     free: ['y', 'z'],
     keys: [
       { hold: { kneeL: 8, 'gripL.z': clear } },
       merge(
-        { y: 92, z: -24, bend: -10, curl: -8, hold: { 'gripL.z': load === 'smith' ? clear : clear + drift } },
+        {
+          y: 92,
+          z: -24,
+          bend: -10,
+          curl: -8,
+          hold: {
+            'gripL.z': load === 'smith' ? clear : clear + drift,
+            'com.z': load === 'smith' ? 1 : balance,
+          },
+        },
         bottom,
       ),
     ],
@@ -47,16 +56,16 @@ function standingHinge(load: Load, bottom: Key, drift: number): Motion {
 }
 
 export const romanianDeadlift = (load: Load): Motion =>
-  standingHinge(load, { pitch: 82, hold: { kneeL: 28 } }, -5);
+  standingHinge(load, { pitch: 82, hold: { kneeL: 32 } }, -11);
 export const stiffLegDeadlift = (load: Load): Motion =>
-  standingHinge(load, { pitch: 95, hold: { kneeL: 12 } }, 2);
+  standingHinge(load, { pitch: 94, hold: { kneeL: 20 } }, -13);
 
 export function kickstandDeadlift(): Motion {
   const motion = withBase(romanianDeadlift('dumbbells'), {
     legR: { at: [13, 0, -30], heel: 40 },
     hold: { 'com.z': -4 },
   });
-  motion.keys[1] = merge(motion.keys[1], { pitch: 72, hold: { 'gripL.z': 13 } });
+  motion.keys[1] = merge(motion.keys[1], { pitch: 72, hold: { 'gripL.z': 8 } });
   return { ...motion, tint: 'L', view: [100, 10] };
 }
 
@@ -92,8 +101,8 @@ export function oneLegDeadlift(rig: keyof typeof ONE_LEG_RIGS): Motion {
     rig === 'chair'
       ? { armL: { raise: 3 }, armR: { pole: [0.4, -1, -0.3] } }
       : rig === 'kettlebell'
-        ? { armR: { raise: 0 } }
-        : { arms: { raise: 0 } };
+        ? { armR: { raise: -16 } }
+        : { arms: { raise: -16, plane: -10 } };
   return {
     base: merge(key, { x: 7, legL: { at: [9, 0, 0] }, hold: { 'com.z': -1 } }),
     free: ['y', 'z'],
@@ -131,7 +140,7 @@ function floorPull(rig: Rig, [floor, knees, lockout]: Key[], view: Motion['view'
 export function sumoDeadlift(load: Exclude<Load, 'dumbbells'>): Motion {
   const isBell = load === 'kettlebell';
   const start = { barbell: PLATE_RADIUS, smith: 30, kettlebell: 25.6, band: 34 }[load];
-  const line = isBell ? 4 : load === 'smith' ? 10 : 8;
+  const line = isBell ? 4 : load === 'smith' ? 6 : 8;
   const props: Prop[] =
     load === 'barbell' ? [{ kind: 'barbell', plateRadius: PLATE_RADIUS }] : HANGING[load].props;
   const key = merge(hangingArms(isBell ? 4.5 : 16), { legs: { at: [41, 0, 0], out: 36, kneeOut: 8 } });
@@ -140,7 +149,13 @@ export function sumoDeadlift(load: Exclude<Load, 'dumbbells'>): Motion {
     [
       { y: 58, z: -31, pitch: 58, neck: -18, hold: { 'gripL.y': start, 'gripL.z': line } },
       { y: 77, z: -24, pitch: 44, neck: -12, hold: { 'gripL.y': 52, 'gripL.z': line } },
-      { y: 92, z: -6, pitch: 1, bend: 0, hold: { kneeL: 6, 'gripL.z': isBell ? 13 : 10 } },
+      {
+        y: 92,
+        z: load === 'smith' ? -9 : -6,
+        pitch: 1,
+        bend: 0,
+        hold: { kneeL: 6, 'gripL.z': isBell ? 13 : load === 'smith' ? line : 10 },
+      },
     ],
     [32, 10],
   );

@@ -111,7 +111,7 @@ export const seatedAbduction: Motion = {
   keys: [{ legs: { kneeOut: -16 } }, { legs: { kneeOut: 26 } }],
   seconds: 2.6,
   props: [{ kind: 'chair' }, THIGH_BAND],
-  view: [34, 24],
+  view: [52, 22],
 };
 
 const CROUCH = merge(RIGS.none.key, { y: 85, z: -20, pitch: 28, neck: -14, legs: { out: 2, kneeOut: 12 } });
@@ -143,16 +143,16 @@ export const lateralBandWalk: Motion = {
 export const monsterWalk: Motion = {
   base: CROUCH,
   keys: [
-    { z: -20, legL: { at: [27, 0, 16] }, legR: { at: [27, 0, -16] } },
-    { x: 7, z: -4, legL: { at: [27, 0, 16] }, legR: { at: [17, 7, 16] } },
+    { z: -20, legL: { at: [25, 0, 22] }, legR: { at: [25, 0, -22] } },
+    { x: 7, z: 2, legL: { at: [25, 0, 22] }, legR: { at: [17, 10, 22] } },
   ],
   alternate: true,
-  travel: [0, 64],
+  travel: [0, 88],
   dynamic: true,
   seconds: 2,
   peak: 0,
   props: [ANKLE_BAND],
-  view: [142, 10],
+  view: [104, 14],
 };
 
 export const innerThighLift: Motion = {

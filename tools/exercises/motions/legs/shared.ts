@@ -33,6 +33,17 @@ const HIGH_ELBOWS: Key = {
   armL: { to: [-11, 11, 7] },
   armR: { to: [-11, 8, 9] },
 };
+/** The palms lie under the dumbbell's top end. */
+const CUPPED: Key = {
+  arms: {
+    hand: 'relaxed',
+    to: [6.5, 8, 11],
+    palm: [-0.8, 0.6, 0],
+    fingers: [0.5, 0.67, 0.55],
+    handAxes: 'chest',
+    pole: [0.25, -1, 0.2],
+  },
+};
 const ON_SHOULDERS: Spot = { at: 'collar', offset: [0, 6, 3] };
 
 export const RIGS = {
@@ -40,7 +51,22 @@ export const RIGS = {
   smith: { ...CARRIES.smith, key: merge(CARRIES.smith.key, { free: ['z'], hold: { 'gripL.z': 0 } }) },
   frontRack: { key: HIGH_ELBOWS, props: [{ kind: 'barbell', on: ON_SHOULDERS }] },
   smithFront: { key: HIGH_ELBOWS, props: [{ kind: 'smith', z: 0, on: ON_SHOULDERS }] },
-  goblet: { ...CARRIES.goblet, key: merge(CARRIES.goblet.key, { arms: { to: [6, 9, 13] } }) },
+  goblet: { ...CARRIES.goblet, key: merge(CARRIES.goblet.key, CUPPED) },
+  kettlebellRack: {
+    props: [
+      { kind: 'kettlebell', sides: 'L', heading: [0.78, -0.6, 0.14] },
+      { kind: 'kettlebell', sides: 'R', heading: [-0.78, -0.6, 0.14] },
+    ],
+    key: merge(CARRIES.kettlebellRack.key, { arms: { to: [8, 3, 15], pole: [0.2, -1, 0.2], turn: 35 } }),
+  },
+  huggedDumbbell: {
+    key: {
+      arms: { hand: 'fist', from: 'sternum', thumb: [0, 1, 0], handAxes: 'chest', pole: [1, -0.8, 0] },
+      armL: { to: [0, 5, 8] },
+      armR: { to: [0, -3, 8] },
+    },
+    props: [{ kind: 'oneDumbbell', grip: 'handle', heading: 'spine' }],
+  },
   kettlebellGoblet: {
     ...CARRIES.kettlebellGoblet,
     key: merge(CARRIES.kettlebellGoblet.key, { arms: { to: [9.5, 7, 15] } }),
@@ -98,4 +124,10 @@ export const withBase = (motion: Motion, key: Key): Motion => ({
   ...motion,
   base: merge(motion.base ?? {}, key),
 });
-export const held = (motion: Motion): Motion => ({ ...motion, tempo: 'hold', seconds: 5 });
+/** Only the last key is shown, since a way into it would read as a rep. */
+export const held = (motion: Motion): Motion => ({
+  ...motion,
+  keys: motion.keys.slice(-1),
+  tempo: 'hold',
+  seconds: 3,
+});
