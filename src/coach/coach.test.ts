@@ -57,7 +57,7 @@ describe('what an engine writes', () => {
     ].map(exerciseName => ({ exerciseName, sets: 5, reps: 10, restSec: 150 }));
     const { planDraft, text } = await startChat({ script: [planOf(...heavy)] }).send('legs for 20 minutes');
     expect(estimateMinutes(planDraft.items)).toBeLessThanOrEqual(22);
-    expect(text).toContain(`about ${estimateMinutes(planDraft.items)} minutes`);
+    expect(text).toContain(`${estimateMinutes(planDraft.items)}-minute`);
   });
 
   it('shows what was understood before the model writes, then the rows one by one', async () => {

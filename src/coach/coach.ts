@@ -3,6 +3,7 @@ import { MESSAGE_LENGTH } from '@/training/limits';
 import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
+import { withVerbCarriedOver } from './editing/followUp';
 import { parseSentence, type Sentence } from './language/sentence';
 import { afterHearing, type CardMessage, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
@@ -30,8 +31,12 @@ const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'undo
 const isCard = (message: ChatMessage): message is CardMessage => message.planDraft !== undefined;
 
 /** The answer to "which plan?" completes the message that it was asked about. */
-function heard(text: string, { plans }: Trainee, { awaiting }: Memory): Pick<Turn, 'message' | 'sentence'> {
-  const sentence = parseSentence(text, plans);
+function heard(
+  text: string,
+  { plans, chat }: Trainee,
+  { awaiting }: Memory,
+): Pick<Turn, 'message' | 'sentence'> {
+  const sentence = parseSentence(withVerbCarriedOver(text, chat), plans);
   const named = sentence.marks.find(mark => mark.kind === 'plan');
   if (!awaiting || !named || sentence.marks.length > 1) return { message: text, sentence };
   const earlier = parseSentence(awaiting, plans);

@@ -1,4 +1,5 @@
 import { findExercise } from '@/catalog/catalog';
+import { counted } from '@/coach/words';
 import type { PrintedPlan, PrintedReply } from './conversation';
 
 function planLines({ name, estimatedMinutes, removed, items }: PrintedPlan): string[] {
@@ -8,7 +9,7 @@ function planLines({ name, estimatedMinutes, removed, items }: PrintedPlan): str
   });
   return [
     '',
-    `${name}: ${items.length} exercises, ${estimatedMinutes} min${removed > 0 ? `, ${removed} items removed` : ''}`,
+    `${name}: ${counted(items.length, 'exercise')}, ${estimatedMinutes} min${removed > 0 ? `, ${counted(removed, 'item')} removed` : ''}`,
     ...rows,
   ];
 }

@@ -45,7 +45,7 @@ async function faultsAsked(exercise: Exercise, describesTrouble: boolean, turn: 
 const ASKS_HOW =
   /\b(how (do|does|to|should|would|can) (i |you |one |we )?(properly |correctly |actually )?(do|perform|EXERCISE)|teach|explain|walk me|talk me|run me|basics|never done|show me|demo\w*|steps|whats an?|what are|tell me about|proper|correct|form|technique|cues?|tips?|pointers|advice|guide)\b/;
 const WANTS_THE_STEPS =
-  /\b(step by step|the steps|from (the )?(start|scratch)|(supposed|meant) to (look|be done)|(should|does) \w+( \w+)* look like|never (done|tried)|(what|whats) (on earth|the \w+) (is|are))\b/;
+  /\b(step by step|(talk|walk|run|take) me through(?!.*set ?up)|no idea|faintest|the steps|from (the )?(start|scratch)|(supposed|meant) to (look|be done)|(should|does) \w+( \w+)* look like|never (done|tried)|(what|whats) (on earth|the \w+) (is|are))\b/;
 const DESCRIBES_TROUBLE =
   /\b(keeps?|always|wrong|cant|feel\w*|problem|trouble|issue|fix|stop|why|when i|whenever|during|struggl\w+|los(e|ing)|only|tends?)\b|\bmy (?!form|technique|first)/;
 const ASKS_A_DETAIL = /^(how|where|what|whats|which|should|do|does|is|are|can)\b|\?$/;

@@ -51,7 +51,9 @@ function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings 
   const onCard = rowsNamed(mark.mention, rows)
     .map(index => rows[index].exercise)
     .find(exercise => close.includes(exercise));
-  const gear = marksOf(sentence, 'gear', 'wanted').flatMap(({ gear: kinds }) => kinds);
+  const gear = marksOf(sentence, 'gear')
+    .filter(gearMark => gearMark.role === 'wanted' || /never/.test(gearMark.before))
+    .flatMap(({ gear: kinds }) => kinds);
   const withGear = close.find(exercise => gear.some(kind => kind === exercise.implement));
   const isLoose = !mark.mention.name.includes(' ');
   const atHand =

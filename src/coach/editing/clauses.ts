@@ -31,6 +31,12 @@ function continues(piece: Sentence, previous: Sentence): boolean {
     return /EXERCISE|POSITION/.test(earlier);
   if (/^(do|use|put in|give me|put) .*\binstead$|^(replace|swap) (it|them|that|those)\b/.test(outline))
     return /EXERCISE|POSITION/.test(earlier);
+  if (
+    /^(im )?not (feeling|keen on|a fan of) (it|that)$|^(give me|got|pick|try) (a different|another)/.test(
+      outline,
+    )
+  )
+    return /EXERCISE|POSITION/.test(earlier);
   const item = LIST_ITEM.exec(outline)?.[0];
   if (!item || !/(EXERCISE|BODY|POSITION|GEAR|SECTION)( (one|ones|work|stuff|exercises?))?$/.test(earlier))
     return false;

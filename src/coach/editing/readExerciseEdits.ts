@@ -181,7 +181,7 @@ export function readKeep(clause: Clause, rows: readonly Row[]): Edit[] | undefin
     mark.kind === 'position' || mark.kind === 'exercise' ? (targetOf(mark, clause, rows)?.rows ?? []) : [],
   );
   const isOnly =
-    /\b(keep (only|just)|(only|just) (keep|do|want|give me)|everything (but|except))\b|^(just|only) (the )?(POSITION|EXERCISE)( and (the )?(POSITION|EXERCISE))*$|\bkeep\b.*\bonly$/.test(
+    /\b(keep (only|just)|(only|just) (keep|do|want|give me)|everything (but|except))\b|^(just|only) (the )?(POSITION|EXERCISE)( and (the )?(POSITION|EXERCISE))*$|^(the )?POSITION only$|\bkeep\b.*\bonly$/.test(
       clause.outline,
     ) && !/SCHEME|\b(swap|replace|change)\b/.test(clause.outline);
   return isOnly && kept.length > 0

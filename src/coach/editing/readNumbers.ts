@@ -25,7 +25,13 @@ const says = (text: string, words: string): boolean => new RegExp(`\\b(${words})
 /** +1, -1, or 0 when the words ask for neither. A complaint asks for the opposite: "too long", "not enough". */
 function directionOf(text: string): number {
   if (/\btoo (long|many|much|high)\b|\bdont need (so|that|as) (much|many)\b/.test(text)) return -1;
-  if (/\btoo (short|few|little|low|quick)\b|\b(not|isnt|arent)( long)? enough\b/.test(text)) return 1;
+  if (
+    /\btoo (short|few|little|low|quick)\b|\b(not|isnt|arent)( long)? enough\b|\b(barely|cant|hardly) (get|catch) my breath/.test(
+      text,
+    )
+  )
+    return 1;
+  if (says(text, 'off|knock|shave')) return -1;
   if (says(text, 'more|extra|another|longer|add') && !says(text, 'less|fewer|shorter|no more')) return 1;
   return says(text, DOWN) ? -1 : Number(says(text, UP));
 }

@@ -27,7 +27,9 @@ function tokensOf(plan: Plan): string[] {
 /** "Leg Day" may just as well ask for a new leg day; "Push A" and "Monday Pull" cannot. */
 function isEverydayName(tokens: readonly string[]): boolean {
   const core = tokens.filter(token => !PLAN_NOUNS.has(token) && token !== 'and');
-  return conceptOf('', core.join(' ')) !== undefined || core.every(token => conceptOf('', token));
+  const isAboutTraining = (phrase: string): boolean =>
+    !['condition', 'idiom', undefined].includes(conceptOf('', phrase)?.kind);
+  return isAboutTraining(core.join(' ')) || core.every(isAboutTraining);
 }
 
 /** Whether an everyday name, standing whole at `start`, means the saved plan. */
@@ -43,9 +45,20 @@ function meansThePlan(plan: Plan, message: string, words: readonly string[], sta
   return CHANGE.test(words.join(' ')) && (start === 0 || POINTED_AT.test(before));
 }
 
+/** A longer name survives a possessive or one dropped letter. */
+function isSameWord(token: string, word: string, isLongName: boolean): boolean {
+  const dropped =
+    isLongName && token.length > 4
+      ? [...token].map((_, index) => token.slice(0, index) + token.slice(index + 1))
+      : [];
+  return [token, `${token}s`, ...dropped].includes(word);
+}
+
 const standsAt = (plan: Plan, words: readonly string[], start: number): boolean =>
   tokensOf(plan).length > 0 &&
-  tokensOf(plan).every((token, index) => [token, `${token}s`].includes(singular(words[start + index] ?? '')));
+  tokensOf(plan).every((token, index) =>
+    isSameWord(token, singular(words[start + index] ?? ''), tokensOf(plan).length > 1),
+  );
 
 /** The run of words at `start` that names this plan, in whole or in part: "my pull workout", "Monday's". */
 function lengthNaming(plan: Plan, message: string, words: readonly string[], start: number): number {
@@ -71,6 +84,15 @@ export function findPlanName(
       .map(plan => ({ plan, length: lengthNaming(plan, message, words, start) }))
       .filter(({ length }) => length > 0);
     if (named.length === 0) continue;
+    if (/\b(not|dont touch|dont change|leave|never mind)( my)?$/.test(words.slice(0, start).join(' '))) {
+      const end = start + Math.max(...named.map(entry => entry.length));
+      const other = findPlanName(
+        message,
+        words.map((word, index) => (index < end ? '' : word)),
+        plans,
+      );
+      if (other.length > 0) return [{ kind: 'idiom', start, end }, ...other];
+    }
     const whole = named.filter(({ plan }) => standsAt(plan, words, start));
     const length = Math.max(...(whole.length > 0 ? whole : named).map(entry => entry.length));
     const best = (whole.length > 0 ? whole : named).filter(entry => entry.length === length);

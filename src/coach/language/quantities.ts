@@ -94,13 +94,13 @@ const RULES: readonly Rule[] = [
     ([hours]) => minutes(60 * Number(hours)),
   ],
   [
-    `${UP_TO} (?:(?:more|extra|spare|free|quick|short) )?(?:minutes|m|minuter)(?! ago)`,
+    `${UP_TO} (?:(?:more|extra|spare|free|quick|short|gentle|easy|hard|solid|good|whole|little|quiet|sweaty) )?(?:minutes|m|minuter)(?! ago)`,
     ([value]) => minutes(Number(value)),
   ],
   [`(?:the )?(?:second (?:to |from )?last|next to last|penultimate)(?: ${ROW})?`, () => rows(-2)],
   [
-    `(first|last|final) (\\d)(?: ${ROW}s?)?(?! (?:weeks?|months?|days?|workouts|sessions|sets|reps|times))`,
-    ([end, many]) => rows(...range(Number(many), end === 'first' ? 0 : -Number(many))),
+    `(first|top|last|final|bottom) (\\d)(?: ${ROW}s?)?(?! (?:weeks?|months?|days?|workouts|sessions|sets|reps|times))`,
+    ([end, many]) => rows(...range(Number(many), end === 'first' || end === 'top' ? 0 : -Number(many))),
   ],
   [
     `${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`,

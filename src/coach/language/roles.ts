@@ -10,7 +10,7 @@ export type Mark = Found<Meaning> & { role: Role; before: string; after: string 
 const PAIN_NOUN =
   'pains?|aches?|issues?|problems?|trouble|injury|injuries|strain|sprain|niggles?|tendonitis|tendinitis|bursitis|soreness|discomfort|twinges?|spasms?|tear|surgery|doms';
 const PAIN_ADJECTIVE =
-  'bad|sore|dodgy|cranky|achy|aching|painful|injured|hurt|tweaked|tweaky|strained|sprained|twisted|rolled|wonky|janky|creaky|crunchy|clicky|gammy|busted|bum|tender|sensitive|irritated|inflamed|arthritic|torn|angry|grumpy|niggly|niggling|fragile|delicate|troublesome|unhappy|touchy|iffy|crappy|temperamental|moody|grumbly|grumbling|fussy|finicky|dicky|rubbish|knackered|shoddy|unstable|shot|messed up|banged up|jacked up|screwed up|fried|dead|toast|cooked|trashed|wrecked|destroyed|smoked|broken|dislocated|pulled';
+  'bad|sore|dodgy|cranky|achy|aching|painful|injured|hurt|tweaked|tweaky|strained|sprained|twisted|rolled|wonky|janky|creaky|crunchy|clicky|gammy|busted|bum|tender|sensitive|irritated|inflamed|arthritic|torn|angry|grumpy|niggly|niggling|fragile|delicate|troublesome|unhappy|touchy|iffy|crappy|spent|done in|pumped out|battered|hammered|ruined|temperamental|moody|grumbly|grumbling|fussy|finicky|dicky|rubbish|knackered|shoddy|unstable|shot|messed up|banged up|jacked up|screwed up|fried|dead|toast|cooked|trashed|wrecked|destroyed|smoked|broken|dislocated|pulled';
 const PAIN_VERB =
   'hurts?|hurting|aches?|kills?|killing|bothers?|bothering|acting up|acts up|playing up|plays up|flares?|flaring|flared|complains?|complaining|clicks?|pinch(?:es)?|aggravates?|irritates?|gives? me|giving me|cant (?:take|handle|cope)|dont like|doesnt like|hates?|suck|went out|gave out|seized';
 const SOFTENERS =
@@ -43,7 +43,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'hurting',
     before: leading(
-      `(?:${PAIN_ADJECTIVE}|hurts|hurting|(?:${PAIN_NOUN}|arthritis|pressure|stress|load|twinge) (?:in|with|on|to|from|during|when|when i|doing)|(?:easy|easier|gentle|gentler|kind|kinder|light|soft|safe|friendly|nice|careful|hard|tough|rough) (?:on|to|for|with|of)|spares?|sparing|protects?|protecting|saves?(?= my)|(?:doesnt|dont|wont|without|not) (?:going to )?(?:wreck|destroy|kill|murder|crush|hammer|ruin|trash|mess up|set off|upset|annoy|involve)\\w*(?= my)|mind|watch|baby|nursing|work around|aggravates?|aggravating|irritates?|stress(?:es|ing)?|strain(?:s|ing)?|bothers?|loads?|loading|threw out|did in|blew out|(?:hurts?|${PAIN_NOUN}) (?:in|during|on|when|when i|to|doing|to do))${OWNER}`,
+      `(?:${PAIN_ADJECTIVE}|hurts|hurting|(?:${PAIN_NOUN}|arthritis|pressure|stress|load|twinge) (?:in|with|on|to|from|during|when|when i|doing)|(?:easy|easier|gentle|gentler|kind|kinder|light|soft|safe|friendly|nice|careful|hard|tough|rough) (?:on|to|for|with)|careful of|spares?|sparing|protects?|protecting|saves?(?= my)|(?:doesnt|dont|wont|without|not) (?:going to )?(?:wreck|destroy|kill|murder|crush|hammer|ruin|trash|mess up|set off|upset|annoy|involve)\\w*(?= my)|mind|watch|baby|nursing|work around|aggravates?|aggravating|irritates?|stress(?:es|ing)?|strain(?:s|ing)?|bothers?|loads?|loading|threw out|did in|blew out|(?:hurts?|${PAIN_NOUN}) (?:in|during|on|when|when i|to|doing|to do))${OWNER}`,
     ),
     after: trailing(
       `${PAIN_NOUN}|${PAIN_ADJECTIVE}|${PAIN_VERB}|friendly|safe|sparing|(?:not|isnt|arent) (?:great|good|happy|right|the best|ok|fine|better)|recovering|healing|replaced|reconstructed|screaming|on fire|in bits|in pieces|needs? (?:a )?(?:rest|break)|(?:im|i am) nursing`,
@@ -76,7 +76,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
         '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )(?:give|make)|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
     after: trailing(
-      '(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|cancell?ed|rammed|in storage|at (?:my \\w+s|work|the office)$|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|shut|alone|be$|at home today',
+      '(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|fell (?:off|down|apart)|came (?:off|down)|snapped|died|cancell?ed|rammed|in storage|at (?:my \\w+s|work|the office)$|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|shut|alone|be$|at home today',
     ),
   },
 ];
@@ -212,6 +212,12 @@ function isRefusedFromAfar(
   words: readonly string[],
 ): boolean {
   const later = words.slice(mark.end).join(' ');
+  // What is turned down by name anywhere in the message is not also asked for.
+  const isTwin = (other: Mark): boolean =>
+    other.role === 'refused' &&
+    words.slice(other.start, other.end).join() === words.slice(mark.start, mark.end).join();
+  if (marks.slice(index + 1).some(isTwin) && /\b(says?|said|told|wants|suggest\w*)\b/.test(mark.before))
+    return true;
   if (mark.kind === 'body')
     return (
       TAKEN_BACK.test(later) &&

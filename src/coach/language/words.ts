@@ -60,6 +60,12 @@ const IDIOMS: readonly Rewrite[] = [
   [/\ba minutes\b/g, '1 minutes'],
   [/^good (morning|afternoon|evening)\b(?! (form|tips|vs|exercise))/g, 'hello'],
   [/\bppl(?= (keep|say|are|do|who|always|at|tell|told|think|talk|use))/g, 'people'],
+  [/\b(?:a )?(pair|set|couple) of (\d\d?) s\b/g, 'only dumbbells'],
+  [
+    /\b(clock \d+ .*\b(?:by|until|till|til|at|before)) (?<hour>\d\d?)(?= [,.?]| o ?clock| pm| am|$)/g,
+    '$1 clock $<hour>00',
+  ],
+  [/\b(?<!a )minutes and (a )?half\b/g, '90 seconds'],
   [/\btwice\b/g, '2 times'],
   [/\bdo not\b/g, 'dont'],
   [/\bcan not\b/g, 'cant'],

@@ -223,7 +223,7 @@ export async function newPlan(
   const { rows, trimmed } = assemble(plan, named, chooser);
   const items = itemsOf(rows, situation);
   const exercises = rows.map(row => row.exercise);
-  const lead = `Here is your ${brief.style === 'training' ? 'workout' : 'routine'}: ${counted(items.length, 'exercise')}, about ${counted(Math.max(1, estimateMinutes(items)), 'minute')}.`;
+  const lead = `Here is your ${Math.max(1, estimateMinutes(items))}-minute ${brief.style === 'training' ? 'workout' : 'routine'}.`;
   return {
     text: paragraphs(
       paragraph(

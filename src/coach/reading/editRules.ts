@@ -35,7 +35,7 @@ export const aboutSavedPlan: Rule = reading => {
 const ASKS_LENGTH =
   /\bhow long (will|does|is|would|should) (it|this|that|the workout)( workout| one)?( take| be| last)?( me)?( \?)?$/;
 const ADDS_TO_IT =
-  /\b(add|more|include|throw|chuck|also|extra|some|finish|end|tack|too|as well|plus|swap|replace|needs?)\b/;
+  /^and\b|\b(on top|add|more|include|throw|chuck|also|extra|some|finish|end|tack|too|as well|plus|swap|replace|needs?)\b/;
 const IN_ITS_PLACE =
   /\b(instead|make (it|this|that)|change (it|this|that)|switch|turn (it|this)|actually|rather|i meant|what about|how about|same)\b/;
 const NAMES_A_WORKOUT = /(?<!\b(?:the|this|that|my|to|in|of|from) )\bBODY (day|workout|session|routine)\b/;
@@ -65,6 +65,14 @@ function wantsOtherCard(reading: Reading, card: Subject, edits: readonly Edit[])
 function isNewRequest(reading: Reading, edits: readonly Edit[]): boolean {
   const { cues, sentence } = reading;
   const { text } = sentence;
+  if (
+    /(^|[,.] )(and|add|also|plus)\b(?! (now|then|tomorrow))|\b(to|into) (it|this|that|the (workout|plan|session|list))\b/.test(
+      text,
+    ) &&
+    edits.length > 0 &&
+    !NAMES_A_WORKOUT.test(outlineOf(sentence))
+  )
+    return false;
   if (
     NAMES_A_WORKOUT.test(outlineOf(sentence)) &&
     !/\b(add|swap|replace|remove|drop|make (it|this|that))\b/.test(text)

@@ -28,7 +28,10 @@ const aWorkout: Rule = reading => {
       ['goal', 'section', 'exercise', 'scheme', 'purpose'].includes(mark.kind),
   );
   const isStatement =
-    STATES_A_LIMIT.test(sentence.text) && !cues.asksForWorkout && marksOf(sentence, 'minutes').length === 0;
+    STATES_A_LIMIT.test(sentence.text) &&
+    !cues.asksForWorkout &&
+    !(cues.describesWorkout && cues.namesArea) &&
+    marksOf(sentence, 'minutes').length === 0;
   if (isStatement && changesLimits(reading)) return { kind: 'remember' };
   const leavesOut = marksOf(sentence, 'body', 'refused', 'stiff').some(mark => mark.focus);
   const isFragment =

@@ -75,9 +75,13 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
         ].flatMap(areasOf)
       : [];
   const named = unique([...trained, ...relieved]);
+  const isTired = /\b(spent|done in|fried|toast|cooked|dead|smoked|doms|yesterdays?)\b/.test(sentence.text);
   // A sore joint is spared, and a sore or just-trained muscle is rested.
   const rested = marks.filter(
-    mark => mark.role === 'refused' || mark.role === 'elsewhen' || (mark.role === 'hurting' && !mark.joint),
+    mark =>
+      mark.role === 'refused' ||
+      mark.role === 'elsewhen' ||
+      (mark.role === 'hurting' && (!mark.joint || isTired)),
   );
   return {
     focus:

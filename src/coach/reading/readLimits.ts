@@ -104,6 +104,8 @@ function conditionsAfter(sentence: Sentence, conditions: readonly Condition[], r
   )
     added.push('seatedOnly');
   if (/\bhips? (\w+ ){0,2}replaced\b/.test(sentence.text)) added.push('hipReplacement');
+  if (/\b(mud|muddy|wet|soaking|filthy|gravel|poo)\b/.test(sentence.text) && added.includes('noLying'))
+    added.push('noFloor');
   if (marksOf(sentence, 'age').some(({ years }) => years >= OLDER_FROM_AGE)) added.push('older');
 
   const aboutTheBody: Condition[] = ['pregnancy', 'osteoporosis', 'older', 'unsteady', 'hipReplacement'];

@@ -53,6 +53,11 @@ export function readMinutes(sentence: Sentence): number | undefined {
     return stated.reduce((sum, mark) => sum + mark.minutes, 0);
   const firm = /(?<!\d )\b([1-9][05]|5) (?:tops|max|of (?:that|it|those|BODY))\b/.exec(outlineOf(sentence));
   if (firm) return Number(firm[1]);
+  const secondThought =
+    /\b(?:no wait|wait no|actually|scratch that|sorry|make (?:it|that))\b(?: [a-z,.]+){0,5} ([1-9][05])(?: minutes)?(?= [,.]|$)/.exec(
+      sentence.text,
+    );
+  if (secondThought) return Number(secondThought[1]);
   const corrected = stated.findLast(mark =>
     /\b(only|just|actually|make (it|that)|today|now)\b/.test(mark.before),
   );
@@ -71,7 +76,7 @@ export function readMinutes(sentence: Sentence): number | undefined {
   if (until !== undefined) return (until - from + HALF_A_DAY) % HALF_A_DAY || undefined;
 
   const bare =
-    /\b(?:got|have|only|about|around|in|for|under|within|to|make it|just|like) (?:\d+ to )?([1-9]\d|5)(?: ish)?(?= [,.?]| now| today| tops| max| to spare| before| please| instead| and| so|$)|(?:^| )([1-9]\d) ish\b|(?:^| )([1-9][05])(?= [,.]|$| please)(?<!\b(?:at|im|is|of|x|by|and|@|bench|squat|deadlift|press|over|number) \d\d)/.exec(
+    /\b(?:got|have|only|another|knock|shave|about|around|in|for|under|within|to|make it|just|like) (?:\d+ to )?([1-9]\d|5)(?: ish)?(?= [,.?]| now| today| tops| max| off| to spare| before| please| instead| and| so|$)|(?:^| )([1-9]\d) ish\b|(?:^| )([1-9][05])(?= [,.]|$| please)(?<!\b(?:at|im|is|of|x|by|and|@|bench|squat|deadlift|press|over|number) \d\d)/.exec(
       sentence.text,
     );
   const start = bare && sentence.text.slice(0, bare.index + bare[0].length).split(' ').length - 1;

@@ -48,7 +48,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
     { kind: 'effort', effort: 'gentle' },
   ],
   [
-    'hard, tough, intense, brutal, killer, challenging, hardcore, savage, nasty, grueling, gruelling, destroy, wreck, annihilate, crush, strenuous, punishing, push me, kick my butt, kick my ass, vigorous',
+    'hard, tough, intense, brutal, killer, challenging, hardcore, savage, nasty, grueling, gruelling, destroy, murder, obliterate, torch, wreck, annihilate, crush, strenuous, punishing, push me, kick my butt, kick my ass, vigorous',
     { kind: 'effort', effort: 'hard' },
   ],
 
@@ -85,7 +85,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ),
   situation(
     'seatedOnly',
-    'seated, sitting down, chair workout, chair exercise, chair based, chair only, chair routine, chair yoga, chair session, from a chair, from my chair, in a chair, in my chair, wheelchair, while sitting, cant stand up',
+    'seated, sitting down, leaving my chair, leaving the chair, leaving my seat, without getting up, without standing, in my seat, sat down, chair workout, chair exercise, chair based, chair only, chair routine, chair yoga, chair session, from a chair, from my chair, in a chair, in my chair, wheelchair, while sitting, cant stand up',
   ),
   situation(
     'smallSpace',
@@ -133,7 +133,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ],
 
   [
-    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, plank of wood, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, sign me up, too short, suicide grip, suicide sprints',
+    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, plank of wood, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, stretch it out, stretch it to, stretch that to, stretch this to, back with those, sign me up, too short, suicide grip, suicide sprints',
     { kind: 'idiom' },
   ],
 ];
