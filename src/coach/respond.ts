@@ -3,7 +3,7 @@ import { howTo } from './answers/formFacts';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
 import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
-import { NO_NOTE, OFF_TOPIC, WELCOME } from './answers/smallTalk';
+import { isSigningOff, NO_NOTE, OFF_TOPIC, WELCOME } from './answers/smallTalk';
 import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
 import { limitsFor, type Subject } from './editing/subject';
@@ -21,7 +21,7 @@ import type { Intent } from './reading/reading';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
 import { UNSURE_OF_SYMPTOM } from './safety/wording';
-import { soundsClinical } from './safety/worries';
+import { isAboutSomeone, soundsClinical, soundsUnwell } from './safety/worries';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
 
@@ -102,6 +102,8 @@ async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Prom
 /** What code could not place, the model reads. */
 async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => string): Promise<Answer[]> {
   const { model, message, memory, situation } = turn;
+  if (kind === 'unclear' && isSigningOff(turn.sentence) && !soundsUnwell(turn.sentence))
+    return [{ text: WELCOME }];
   const request =
     kind === 'unclear' && situation.chat.at(-1)?.planDraft && !memory.alarm
       ? await remarkAsRequest(model, message)
@@ -112,10 +114,8 @@ async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => s
   }
   const answer = await questionAnswer(turn, kind === 'question');
   if (answer) return [answer];
-  if (/\b(thanks|thank you|cheers)\b/.test(turn.sentence.text) && kind === 'unclear')
-    return [{ text: WELCOME }];
   const about = await kindOf(model, message);
-  if (about === 'medical') return [{ text: UNSURE_OF_SYMPTOM }];
+  if (about === 'medical' && isAboutSomeone(turn.sentence)) return [{ text: UNSURE_OF_SYMPTOM }];
   if (about === 'workout' && kind === 'unclear' && !memory.alarm)
     return plan(turn, newId, await focusHintedAt(model, message));
   return [{ text: about === 'workout' || isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC }];

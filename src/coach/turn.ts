@@ -48,6 +48,6 @@ export function chooserFor(brief: Brief, { settings, chat, log }: Trainee): Choo
     equipment: settings.equipment,
     logged: new Set(take(log.exerciseIds(), (_, taken) => taken < FAMILIAR_EXERCISES)),
     seen: new Set(recent.flatMap(card => card.planDraft.items.map(item => item.exerciseId))),
-    seed: chat.length,
+    seed: chat.slice(-REMEMBERED_CARDS).reduce((sum, { text }) => sum + text.length, 0),
   };
 }

@@ -47,7 +47,7 @@ const ASKS_HOW =
 const WANTS_THE_STEPS =
   /\b(step by step|(talk|walk|run|take) me through(?!.*set ?up)|no idea|faintest|the steps|from (the )?(start|scratch)|(supposed|meant) to (look|be done)|(should|does) \w+( \w+)* look like|never (done|tried)|(what|whats) (on earth|the \w+) (is|are))\b/;
 const DESCRIBES_TROUBLE =
-  /\b(keeps?|always|wrong|cant|feel\w*|problem|trouble|issue|fix|stop|why|when i|whenever|during|struggl\w+|los(e|ing)|only|tends?)\b|\bmy (?!form|technique|first)/;
+  /\b(keeps?|always|wrong|cant|feel\w*|problem|trouble|issue|fix|stop|why|when i|whenever|during|struggl\w+|los(e|ing)|only (ever )?(hit|work)\w*|tends?)\b|\bmy (feet|foot|heels?|toes|hands?|head|chin|grip|shins?|balance)\b/;
 const ASKS_A_DETAIL = /^(how|where|what|whats|which|should|do|does|is|are|can)\b|\?$/;
 
 /** An answer that the catalog holds as a fact: substitutes, easier versions, breathing, muscles. */

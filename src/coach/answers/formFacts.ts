@@ -8,6 +8,7 @@ import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets, listed, MUSCLE_NAMES, paragraph, paragraphs } from '../words';
 
+const CANNOT_DO_ONE = /\b(cannot|can.t) (do|hold|get|pull)\b/i;
 const MOST_LINKS = 3;
 const TIP_ASKS: Record<Tip['topic'], RegExp> = {
   grip: /\b(grip|hands? (placement|position|go|be)|(put|place) my hands|overhand|underhand|thumbs?|palms|hold (the|a|it)|how (wide|far apart)(?!.*\b(feet|stance|stand)\b))/,
@@ -123,9 +124,7 @@ function otherVersions(
     shown.length > 0
       ? `For an easier ${exercise.name}, start with ${nameList(shown)}.`
       : `To make ${exercise.name} easier, shorten the range, use less load or hold on to a support.`;
-  const ladder = faultsOf(exercise).find(fault =>
-    /\b(cannot|can.t) (do|hold|get|pull)\b/i.test(fault.sign),
-  )?.fix;
+  const ladder = faultsOf(exercise).find(fault => CANNOT_DO_ONE.test(fault.sign))?.fix;
   return linking(
     paragraph(lead, caveat, ladder ?? 'Move up once you can do 3 sets with good form and a little to spare.'),
     ...shown,
@@ -175,7 +174,12 @@ export const FACTS: readonly Asked[] = [
     asks: /\b(mistakes?|errors?|faults?|watch (out )?for|avoid|pitfalls?|get wrong)\b/,
     answer: exercise =>
       linking(
-        `Common faults in ${exercise.name}:\n${bullets(faultsOf(exercise).slice(0, 3).map(faultText))}`,
+        `Common faults in ${exercise.name}:\n${bullets(
+          faultsOf(exercise)
+            .filter(fault => !CANNOT_DO_ONE.test(fault.sign))
+            .slice(0, 3)
+            .map(faultText),
+        )}`,
         exercise,
       ),
   },

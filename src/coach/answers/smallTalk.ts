@@ -62,3 +62,10 @@ const REPLIES: readonly (readonly [RegExp, string])[] = [
 export function smallTalk({ text }: Sentence): string | undefined {
   return REPLIES.find(([pattern]) => pattern.test(text))?.[1];
 }
+
+export function isSigningOff({ text }: Sentence): boolean {
+  return (
+    /\b(thanks|thank you|cheers|ta|perfect|thats all|see you|bye)\b/.test(text) &&
+    !/\b(but|though)\b/.test(text)
+  );
+}

@@ -4,12 +4,13 @@ import { estimateSeconds } from '@/training/estimate';
 import type { Brief, Focus } from '../brief';
 import { bestFirst, inGroupsOf, interleave, overlaps, unique } from '../lists';
 import { AREAS, fitsSlot, type Slot } from './areas';
-import { fullest, type Row, rowFor, withScheme } from './dose';
+import { fullest, isCompound, type Row, rowFor, withScheme } from './dose';
 import { FULL_ENOUGH } from './fit';
 import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
 export const MOST_ROWS = 16;
 const MOST_TRAINING_ROWS = 12;
+const HEAVY_REPS = 6;
 const MOST_CHOICES = 3;
 /** The model is offered only what ranks this close to the best, so that any choice of its makes a sound plan. */
 const CLOSE_ENOUGH = 2.5;
@@ -153,7 +154,11 @@ export function draftChoices(
   const unplaced = present.map(row => row.exercise);
   const ranked: Exercise[][] = [];
 
-  const tryOpenings = (mostOfAFamily: number): void => {
+  // Threes and fives are for the big two-sided lifts, while there are any.
+  const suitsReps = (exercise: Exercise): boolean =>
+    (brief.scheme.reps ?? Infinity) > HEAVY_REPS || (isCompound(exercise) && !exercise.isOneSided);
+
+  const tryOpenings = (mostOfAFamily: number, suits: (exercise: Exercise) => boolean): void => {
     for (const { accepts, muscles, firstChoice, isSpare } of openingsFor(brief)) {
       if (hasEnough(rows, brief, budgetSec)) return;
       const alreadyThere = isSpare ? -1 : unplaced.findIndex(accepts);
@@ -179,6 +184,7 @@ export function draftChoices(
             accepts(exercise) &&
             !chosen.includes(exercise) &&
             hasRoom(exercise) &&
+            suits(exercise) &&
             (exercise.staple > 1 || isSpare),
         ),
         score,
@@ -188,8 +194,8 @@ export function draftChoices(
       rows.push(withScheme(rowFor(candidates[0], brief), brief.scheme));
     }
   };
-  tryOpenings(2);
-  if (rows.length < fewestRows(brief)) tryOpenings(4);
+  tryOpenings(2, suitsReps);
+  if (rows.length < fewestRows(brief)) tryOpenings(4, () => true);
 
   const offered = rows.map(row => row.exercise);
   return ranked.map(([best, ...rest]) => {

@@ -84,10 +84,7 @@ export async function newProgramme(
       `Here are ${days.length} workouts, one card a day. Leave about two days before you train the same muscles again, and add a rep or a little weight once every set feels solid.`,
       isApproximate && 'This is my approximation of that program, not the program itself.',
     );
-    const dayText = `${title}. ${index === 0 ? text : text.split('\n\n')[0]}`.replace(
-      /\. Here is your \w+:/,
-      ':',
-    );
+    const dayText = `${title}. ${index === 0 ? text : text.split('\n\n')[0]}`;
     answers.push({
       text: index === 0 ? paragraphs(opening, dayText) : dayText,
       card: card && {

@@ -44,7 +44,9 @@ export function readGoal(sentence: Sentence): Goal | undefined {
 function readEffort(sentence: Sentence): Brief['effort'] {
   if (marksOf(sentence, 'effort', 'refused').some(mark => mark.effort === 'hard')) return 'gentle';
   const said = marksOf(sentence, 'effort', 'wanted').filter(
-    mark => !/^(is|are)$/.test(mark.before) && wordsOfMark(sentence, mark) !== 'slow',
+    mark =>
+      !/^(is|are)$/.test(mark.before) &&
+      !(readGoal(sentence) === 'endurance' ? /^(slow|light)$/ : /^slow$/).test(wordsOfMark(sentence, mark)),
   );
   return (
     said.at(-1)?.effort ??
