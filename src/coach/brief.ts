@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EXTRAS, JOINTS } from '@/catalog/tags';
+import { EXTRAS, IMPLEMENTS, JOINTS } from '@/catalog/tags';
 
 export const FOCUSES = [
   'fullBody',
@@ -64,17 +64,8 @@ export const CONDITIONS = [
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-export const GEAR = [
-  'dumbbell',
-  'barbell',
-  'kettlebell',
-  'plate',
-  'smith',
-  'band',
-  'roller',
-  'strap',
-  'bench',
-] as const;
+export const GEAR = [...IMPLEMENTS.filter(implement => implement !== 'none'), 'bench'] as const;
+
 export type Gear = (typeof GEAR)[number];
 
 const level = z.union([z.literal(1), z.literal(2), z.literal(3)]);

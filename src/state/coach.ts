@@ -121,12 +121,5 @@ export function alternativesFor(message: ChatMessage, itemIndex: number): Exerci
 }
 
 export function swapItem(message: ChatMessage, itemIndex: number, exerciseId: string): boolean {
-  const swapped = coach.swap(message, itemIndex, exerciseId, trainee());
-  const savedPlanId = message.card?.savedPlanId;
-  // A saved card now differs from its saved plan, so Save offers to update that plan.
-  const card =
-    swapped.card && savedPlanId
-      ? { ...swapped.card, savedPlanId: undefined, basePlanId: savedPlanId }
-      : swapped.card;
-  return updateMessages([{ ...swapped, card }]);
+  return updateMessages([coach.swap(message, itemIndex, exerciseId, trainee())]);
 }

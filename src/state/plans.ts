@@ -22,12 +22,6 @@ export function saveAsNewPlan(plan: Pick<Plan, 'name' | 'kind' | 'source' | 'ite
   return savePlans([newPlan(plan, newStamp())]);
 }
 
-/** False if that plan has been deleted. */
-export function updatePlan(id: string, change: Partial<Pick<Plan, 'name' | 'items'>>): boolean {
-  const plan = getPlans().find(each => each.id === id);
-  return plan !== undefined && savePlans([{ ...plan, ...change, updatedAt: new Date().toISOString() }]);
-}
-
 export function deletePlan(id: string): boolean {
   return commit(() => database.savePlans(getPlans().filter(plan => plan.id !== id)));
 }

@@ -1,5 +1,6 @@
 import { smallTalk } from '../answers/smallTalk';
 import { cardSubject } from '../editing/subject';
+import type { Mark } from '../language/roles';
 import { marksOf, unreadWords } from '../language/sentence';
 import { recentCards } from '../memory';
 import { soundsUnwell } from '../safety/worries';
@@ -10,51 +11,51 @@ import { aboutTheLog, aboutAMove, aQuestion, aSymptom } from './questionRules';
 import { type Intent, type Rule, STATES_A_LIMIT, changesLimits } from './reading';
 
 const MOST_UNREAD_WORDS = 7;
-const aWorkout: Rule = reading => {
+/** Something that a workout could be made of. "My chest feels odd" names an area without asking for it. */
+function couldBeTrained(mark: Mark): boolean {
+  if (mark.kind !== 'body')
+    return mark.role === 'wanted' && ['goal', 'section', 'exercise', 'scheme', 'purpose'].includes(mark.kind);
+  const isSpokenOf =
+    /\bmy( left| right)?$/.test(mark.before) &&
+    mark.after !== '' &&
+    !/\b(need|weak|lag|small|skinny)/.test(mark.after);
+  return (
+    mark.focus !== undefined &&
+    (mark.role === 'wanted' ? !isSpokenOf : mark.role === 'refused' || mark.role === 'stiff')
+  );
+}
+
+function plainlyAsks({ cues, sentence }: Reading): boolean {
+  const isPolite = /\bplease$/.test(sentence.text) && marksOf(sentence, 'condition').length > 0;
+  return cues.asksForWorkout || cues.describesWorkout || isPolite || /^burn\b/.test(sentence.text);
+}
+
+function onlyStatesALimit(reading: Reading): boolean {
   const { cues, sentence } = reading;
-  const wanted = sentence.marks.filter(
-    mark =>
-      mark.role === 'wanted' &&
-      !(
-        mark.kind === 'body' &&
-        /\bmy( left| right)?$/.test(mark.before) &&
-        mark.after !== '' &&
-        !/\b(need|weak|lag|small|skinny)/.test(mark.after)
-      ),
-  );
-  const describes = wanted.some(
-    mark =>
-      (mark.kind === 'body' && mark.focus) ||
-      ['goal', 'section', 'exercise', 'scheme', 'purpose'].includes(mark.kind),
-  );
-  const isStatement =
-    STATES_A_LIMIT.test(sentence.text) &&
-    !cues.asksForWorkout &&
-    !(cues.describesWorkout && cues.namesArea) &&
-    marksOf(sentence, 'minutes').length === 0;
-  if (isStatement && changesLimits(reading)) return { kind: 'remember' };
-  const leavesOut = marksOf(sentence, 'body', 'refused', 'stiff').some(mark => mark.focus);
+  const asksToo =
+    cues.asksForWorkout ||
+    (cues.describesWorkout && cues.namesArea) ||
+    marksOf(sentence, 'minutes').length > 0;
+  return STATES_A_LIMIT.test(sentence.text) && !asksToo && changesLimits(reading);
+}
+
+const aWorkout: Rule = reading => {
+  const { sentence } = reading;
+  const { marks, text } = sentence;
+  if (onlyStatesALimit(reading)) return { kind: 'remember' };
+  if (plainlyAsks(reading)) return { kind: 'plan' };
+  // A story that merely names a part of the body may be a symptom, and a card is the wrong answer to that.
+  if (soundsUnwell(sentence) && !marks.some(mark => mark.role === 'hurting' || mark.kind === 'complaint'))
+    return undefined;
+  const isAboutSelf = /\b(i|im|ive|my)\b/.test(text);
   const isFragment =
-    sentence.marks.length > 0 &&
-    !/\b(i|im|ive|my)\b/.test(sentence.text) &&
-    sentence.marks.some(
+    !isAboutSelf &&
+    marks.some(
       mark =>
         mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind),
     );
-  const isPolite = /\bplease$/.test(sentence.text) && marksOf(sentence, 'condition').length > 0;
-  if (cues.asksForWorkout || cues.describesWorkout || isPolite || /^burn\b/.test(sentence.text))
-    return { kind: 'plan' };
-  // A story that merely names a part of the body may be a symptom, and a card is the wrong answer to that.
-  if (
-    soundsUnwell(sentence) &&
-    !sentence.marks.some(mark => mark.role === 'hurting' || mark.kind === 'complaint')
-  )
-    return undefined;
-  if (describes || leavesOut || isFragment)
-    return {
-      kind: 'plan',
-      isGuess: unreadWords(sentence) > MOST_UNREAD_WORDS && /\b(my|i|im|ive)\b/.test(sentence.text),
-    };
+  if (isFragment || marks.some(couldBeTrained))
+    return { kind: 'plan', isGuess: isAboutSelf && unreadWords(sentence) > MOST_UNREAD_WORDS };
   return (changesLimits(reading) || marksOf(sentence, 'body', 'fine').length > 0) && { kind: 'remember' };
 };
 
