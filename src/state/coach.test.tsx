@@ -3,7 +3,7 @@ import { cardMessage, samplePlan, userMessage } from '@/shell/testing/samples';
 import { EQUIPMENT } from '@/training/equipment';
 import { DEFAULT_SETTINGS } from '@/training/records';
 import { deleteAllData, replaceAllData } from './allData';
-import { getChat } from './chat';
+import { chatForCoach, getChat } from './chat';
 import { saveCards } from './chatCards';
 import { alternativesFor, clearChat, sendToCoach, stopCoach, swapItem } from './coach';
 import { deletePlan, getPlans } from './plans';
@@ -54,6 +54,27 @@ describe('sending', () => {
     const before = getChat();
     updateSettings({ unit: 'lb' });
     expect(getChat()).toBe(before);
+  });
+});
+
+describe('a long chat', () => {
+  const requests = count =>
+    Array.from({ length: count }, (_, serial) => userMessage(`ask-${serial}`, 'arms'));
+
+  it('goes to the coach whole until a reply carries its memory, and then as its last 40 messages', async () => {
+    seed({ chat: requests(100) });
+    expect(chatForCoach()).toHaveLength(100);
+    await sendToCoach('I have chest pain');
+    expect(chatForCoach()).toEqual(getChat().slice(-40));
+  });
+
+  it('swaps on a card that is beyond the coach’s reach, and saves it', async () => {
+    seed({ chat: [cardMessage('card', 'Push Day'), ...requests(100)] });
+    await sendToCoach('I have chest pain');
+    const [alternative] = alternativesFor(getChat()[0], 1);
+    swapItem(getChat()[0], 1, alternative.id);
+    saveCards([getChat()[0]], 'asNew');
+    expect(getPlans().map(({ items }) => items[1].exerciseId)).toEqual([alternative.id]);
   });
 });
 

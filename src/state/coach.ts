@@ -9,7 +9,7 @@ import type { EngineStatus, ModelCard } from '@/engines/status';
 import { MESSAGE_LENGTH } from '@/training/limits';
 import type { ChatMessage, Settings } from '@/training/records';
 import { onDataSwap } from './allData';
-import { getChat } from './chat';
+import { chatForCoach } from './chat';
 import { trainingLog } from './history';
 import { appendMessages, clearMessages, updateMessages } from './messages';
 import { getPlans } from './plans';
@@ -24,7 +24,7 @@ const coach = createCoach({ engine, now: () => new Date(), newId });
 const useTurn = create<{ requestId?: string; progress: ReplyProgress }>(() => ({ progress: NO_PROGRESS }));
 
 function trainee(): Trainee {
-  return { settings: getSettings(), plans: getPlans(), chat: getChat(), log: trainingLog };
+  return { settings: getSettings(), plans: getPlans(), chat: chatForCoach(), log: trainingLog };
 }
 
 /** While the model is being copied, a request would only wait until it timed out. */
