@@ -56,7 +56,10 @@ export const kettlebellThruster = thruster(
     merge(BELL_RACK, { arms: { raise: 44 } }),
     { arms: { ...PRESSED, turn: 50 } },
   ],
-  [{ kind: 'kettlebell' }],
+  [
+    { kind: 'kettlebell', sides: 'L', heading: [0.85, -0.45, 0.2] },
+    { kind: 'kettlebell', sides: 'R', heading: [-0.85, -0.45, 0.2] },
+  ],
 );
 export const squatToReach = thruster(
   {},
