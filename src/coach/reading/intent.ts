@@ -8,7 +8,7 @@ import type { Turn } from '../turn';
 import { cuesOf } from './cues';
 import { aboutSavedPlan, aboutTheCard } from './editRules';
 import { aboutTheLog, aboutAMove, aQuestion, aSymptom } from './questionRules';
-import { type Intent, type Rule, STATES_A_LIMIT, changesLimits } from './reading';
+import { type Intent, type Reading, type Rule, STATES_A_LIMIT, changesLimits } from './reading';
 
 const MOST_UNREAD_WORDS = 7;
 /** Something that a workout could be made of. "My chest feels odd" names an area without asking for it. */
