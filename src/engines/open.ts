@@ -1,7 +1,8 @@
 import { totalMemory } from 'expo-device';
 import { initLlama, installJsi } from 'llama.rn';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { openCrashMarker } from '@/device/crashMarker';
+import { onBackground, untilForeground } from '@/device/foreground';
 import { locateModel, readModelRecord } from '@/device/modelFile';
 import { createPhoneEngine } from './phone';
 import type { AppEngine } from './status';
@@ -16,13 +17,12 @@ function openPhoneEngine(): AppEngine {
     totalMemory,
     readModelRecord,
     locateModel,
+    untilForeground,
     crashMarker: openCrashMarker(),
   });
   // The system kills the largest background apps first. The model loads again at its next use and not on
   // return, since a trainee who unlocks the phone to tick a set does not need it.
-  AppState.addEventListener('change', state => {
-    if (state === 'background') void phoneEngine.release();
-  });
+  onBackground(() => void phoneEngine.release());
   return phoneEngine;
 }
 

@@ -23,6 +23,7 @@ export type Phone = {
   totalMemory: number | null;
   readModelRecord(): Promise<ModelRecord | undefined>;
   locateModel(record: ModelRecord, onProgress: (progress: number) => void): Promise<ModelLocation>;
+  untilForeground(): Promise<void>;
   crashMarker: CrashMarker;
 };
 
@@ -65,6 +66,8 @@ async function findModel(phone: Phone, onPreparing: (progress: number) => void):
 
 async function openContext(phone: Phone, params: ContextParams): Promise<PhoneContext> {
   const onCpu = (): Promise<PhoneContext> => phone.initLlama({ ...params, ...CPU });
+  // A load in the background would undo the release. iOS also refuses Metal there, and a kill would look like a crash.
+  await phone.untilForeground();
   phone.crashMarker.set();
   try {
     // Android stays on the CPU, since llama.rn crashes at load on some Adreno GPUs.

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const RECORD = {
+const RECORD = {
   name: 'Test model',
   source: 'tests',
   licenceName: 'None',
@@ -64,6 +64,7 @@ export function fakePhone(overrides) {
     totalMemory: 6e9,
     readModelRecord: async () => RECORD,
     locateModel: async () => ({ path: 'file:///model.gguf', isBundleResource: false }),
+    untilForeground: async () => {},
     crashMarker: { isSet: () => isMarked, set: () => (isMarked = true), clear: () => (isMarked = false) },
     ...overrides,
   };
