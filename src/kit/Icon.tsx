@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { DRAWN_ICONS, STOCK_ICONS } from './icons';
-import { useColor, type ColorName } from './theme';
+import { useColor } from './palette';
+import type { ColorName } from './theme';
 
 export type IconName = keyof typeof STOCK_ICONS | keyof typeof DRAWN_ICONS;
 
@@ -11,7 +12,13 @@ type IconProps = { name: IconName; size?: number; tone?: ColorName; filled?: boo
 const isDrawn = (name: IconName): name is keyof typeof DRAWN_ICONS => name in DRAWN_ICONS;
 
 /** Decoration only: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, tone = 'strong', filled, bold }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'strong',
+  filled,
+  bold,
+}: IconProps): ReactElement {
   const color = useColor(tone);
   const pen = { fill: filled ? color : 'none', strokeWidth: bold ? 2.5 : 1.75 };
   if (isDrawn(name)) {
@@ -29,7 +36,7 @@ export function Icon({ name, size = 20, tone = 'strong', filled, bold }: IconPro
       <Stock size={size} color={color} {...pen} />
     </View>
   );
-}
+});
 
 type IconTileProps = { name: IconName; large?: boolean; danger?: boolean };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColor } from './theme';
+import { useColor } from './palette';
 
 export type InputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 

@@ -13,7 +13,7 @@ import { useKitLabels } from './labels';
 import { useOverlay } from './overlays';
 import { Text } from './Text';
 import { textRoom } from './textRoom';
-import { useColor } from './theme';
+import { useColor } from './palette';
 
 type SheetProps = {
   open: boolean;

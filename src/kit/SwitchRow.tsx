@@ -4,7 +4,7 @@ import { Switch } from 'react-native-switch';
 import type { IconName } from './Icon';
 import { RowContent } from './ListRow';
 import { Tap } from './Tap';
-import { useColor } from './theme';
+import { useColor } from './palette';
 
 type SwitchRowProps = {
   label: string;

@@ -1,5 +1,3 @@
-import { useCSSVariable } from 'uniwind';
-
 /** Written out in full, because the class compiler finds class names by reading the source. */
 export const TEXT_TONES = {
   strong: 'text-strong',
@@ -18,14 +16,11 @@ export const TEXT_TONES = {
 } as const;
 export type Tone = keyof typeof TEXT_TONES;
 
-type Fill =
-  'page' | 'recess' | 'ember' | 'edge' | 'emberWash' | 'goodWash' | 'badWash' | 'rule' | 'scrim' | 'stage';
-export type ColorName = Tone | Fill;
+const FILLS = ['page', 'ember', 'edge', 'rule', 'scrim', 'stage'] as const;
 
-/** A colour of global.css, for components that take no class names. It follows light and dark. */
-export function useColor(name: ColorName): string {
-  return String(useCSSVariable(`--color-${name}`));
-}
+/** The colours of global.css that are needed as values too. */
+export const COLOR_NAMES = [...(Object.keys(TEXT_TONES) as Tone[]), ...FILLS];
+export type ColorName = (typeof COLOR_NAMES)[number];
 
 export const FONTS = {
   regular: 'Inter_400Regular',

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { KitProvider, useColor, useKitFonts } from '@/kit';
+import { KitProvider, PaletteProvider, useColor, useKitFonts } from '@/kit';
 import { t } from '@/wording';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
@@ -19,6 +19,14 @@ const KIT_LABELS = {
 const DOCUMENT_TITLE = { formatter: () => 'Chalkline' };
 
 export function App(): ReactElement {
+  return (
+    <PaletteProvider>
+      <ThemedApp />
+    </PaletteProvider>
+  );
+}
+
+function ThemedApp(): ReactElement {
   const hasFonts = useKitFonts();
   const background = useColor('page');
   const theme = useMemo<Theme>(

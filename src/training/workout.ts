@@ -114,8 +114,10 @@ export function endRest(session: Session): Session {
   return { ...session, rest: undefined };
 }
 
+/** Never more than the whole rest, though the clock's last reading may be from just before it began. */
 export function restSecondsLeft(rest: NonNullable<Session['rest']>, nowMs: number): number {
-  return Math.max(0, Math.ceil((Date.parse(rest.endsAt) - nowMs) / 1000));
+  const fromMs = Math.max(nowMs, Date.parse(rest.startedAt));
+  return Math.max(0, Math.ceil((Date.parse(rest.endsAt) - fromMs) / 1000));
 }
 
 export function elapsedSeconds(startedAt: string, nowMs: number): number {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '@/kit';
@@ -13,14 +13,18 @@ import { nextText, progressText } from './workoutText';
 /** The workout under way, above the tabs. */
 export function ResumeBar(): ReactElement | undefined {
   const session = useWorkout();
-  if (!session) return undefined;
-  const facts = `${progressText(session)} · ${nextText(session)}`;
-  return <Bar name={session.name} startedAt={session.startedAt} rest={session.rest} facts={facts} />;
+  const isCovered = !useIsFocused();
+  return session && <Bar session={session} isCovered={isCovered} />;
 }
 
-type BarProps = Pick<Session, 'name' | 'startedAt' | 'rest'> & { facts: string };
+type BarProps = { session: Session; isCovered: boolean };
 
-const Bar = memo(function Bar({ name, startedAt, rest, facts }: BarProps): ReactElement {
+/** Under the workout's own screen it would be drawn again, unseen, at every keystroke and tick. */
+const Bar = memo(LiveBar, (_before, { isCovered }) => isCovered);
+
+function LiveBar({ session }: BarProps): ReactElement {
+  const { name, startedAt, rest } = session;
+  const facts = `${progressText(session)} · ${nextText(session)}`;
   const navigation = useNavigation();
   const now = useNow(rest?.endsAt ?? startedAt);
   const restLeft = rest ? restSecondsLeft(rest, now) : 0;
@@ -50,4 +54,4 @@ const Bar = memo(function Bar({ name, startedAt, rest, facts }: BarProps): React
       </Tap>
     </View>
   );
-});
+}

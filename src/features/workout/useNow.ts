@@ -6,13 +6,16 @@ export function useNow(phase: string): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    const renew = (): void => {
+    const schedule = (): void => {
       clearTimeout(timer);
-      setNow(Date.now());
       const intoSecond = (((Date.now() - Date.parse(phase)) % 1000) + 1000) % 1000;
       timer = setTimeout(renew, 1000 - intoSecond);
     };
-    renew();
+    const renew = (): void => {
+      setNow(Date.now());
+      schedule();
+    };
+    schedule();
     const foreground = AppState.addEventListener('change', renew);
     return () => {
       clearTimeout(timer);

@@ -7,7 +7,7 @@ jest.doMock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.doMock('uniwind', () => ({ useCSSVariable: () => '#000000' }));
+jest.doMock('uniwind', () => ({ useCSSVariable: names => names.map(() => '#000000') }));
 jest.doMock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -10,8 +10,12 @@ type ChartFrameProps = { height: number; children: (width: number) => ReactNode 
  */
 export function ChartFrame({ height, children }: ChartFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const frame = useRef<View>(null);
+  // The first layout event comes a frame late, which would show the page without its charts.
+  useLayoutEffect(() => setWidth(frame.current?.offsetWidth ?? 0), []);
   return (
     <View
+      ref={frame}
       aria-hidden
       testID="chart"
       style={{ height, pointerEvents: 'none' }}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { VictoryBar } from 'victory-native';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 import { Card, Section, Text, useColor } from '@/kit';
 import { categoryOf, workText } from '@/shared/logText';
 import { recentSessions } from '@/training/progress';

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Circle } from 'react-native-svg';
-import { VictoryArea, VictoryAxis, VictoryScatter } from 'victory-native';
+import { Circle, G, Line, Text as SvgText } from 'react-native-svg';
+// The package's root would load every kind of chart.
+import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { FONTS, Text, useColor } from '@/kit';
 import { dateText } from '@/shared/logText';
 import type { Trend } from '@/training/progress';
@@ -10,100 +11,99 @@ import { ticksFor } from '../chartScale';
 import { ChartFrame } from './ChartFrame';
 
 const HEIGHT = 180;
+const MARGIN = 10;
 const DIGIT_WIDTH = 8;
 /** With more points than this, their dots would hide the line. */
 const MOST_DOTS = 30;
 
-type DotProps = { x?: number; y?: number; index?: number; count: number; line: string; fill: string };
+/** Workouts are spaced evenly, so that two on one day stay apart. */
+export function TrendChart({ trend, unit }: { trend: Trend; unit: WeightUnit }): ReactElement {
+  const { field, points } = trend;
+  const values = points.map(({ value }) => (field === 'weightKg' ? shownWeight(value, unit) : value));
+  const ticks = ticksFor(values);
+  const left = 12 + DIGIT_WIDTH * String(ticks.at(-1)).length;
+  const isSingle = points.length === 1;
 
-/** Victory passes the position in. */
-function Dot({ x, y, index, count, line, fill }: DotProps): ReactElement | null {
-  const isLast = index === count - 1;
-  if (!isLast && count > MOST_DOTS) return null;
   return (
-    <Circle
-      testID="chart-point"
-      cx={x}
-      cy={y}
-      r={isLast ? 4.5 : 3}
-      stroke={line}
-      strokeWidth={2}
-      fill={isLast ? line : fill}
-    />
+    <View className="gap-1">
+      <ChartFrame height={HEIGHT}>
+        {width => <Plot values={values} ticks={ticks} left={left} width={width} />}
+      </ChartFrame>
+      <View
+        aria-hidden
+        className={`flex-row flex-wrap gap-x-3 ${isSingle ? 'justify-center' : 'justify-between'}`}
+        style={{ paddingLeft: left }}
+      >
+        {!isSingle && <Text variant="caption">{dateText(points[0].startedAt)}</Text>}
+        <Text variant="caption">{dateText(points[points.length - 1].startedAt)}</Text>
+      </View>
+    </View>
   );
 }
 
-/** Workouts are spaced evenly, so that two on one day stay apart. */
-export function TrendChart({ trend, unit }: { trend: Trend; unit: WeightUnit }): ReactElement {
+type PlotProps = { values: number[]; ticks: number[]; left: number; width: number };
+
+/** The grid and dots are plain shapes: Victory's axis and scatter take longer to load and lay out than the line. */
+function Plot({ values, ticks, left, width }: PlotProps): ReactElement {
   const [ember, rule, faint, panel] = [
     useColor('ember'),
     useColor('rule'),
     useColor('faint'),
     useColor('panel'),
   ];
-  const { field, points } = trend;
-  const values = points.map(({ value }) => (field === 'weightKg' ? shownWeight(value, unit) : value));
-  const ticks = ticksFor(values);
   const [floor, ceiling] = [ticks[0], ticks[ticks.length - 1]];
-  const isSingle = points.length === 1;
-  const data = values.map((y, position) => ({ x: isSingle ? 0.5 : position, y, y0: floor }));
-  const domain = {
-    x: [0, Math.max(1, points.length - 1)] as [number, number],
-    y: [floor, ceiling] as [number, number],
-  };
-  const padding = { top: 10, right: 8, bottom: 8, left: 12 + DIGIT_WIDTH * String(ceiling).length };
+  const last = values.length - 1;
+  const xOf = (position: number): number =>
+    left + (width - MARGIN - left) * (last > 0 ? position / last : 0.5);
+  const yOf = (value: number): number =>
+    MARGIN + ((HEIGHT - 2 * MARGIN) * (ceiling - value)) / (ceiling - floor);
 
   return (
-    <View className="gap-1">
-      <ChartFrame height={HEIGHT}>
-        {width => {
-          const plot = { standalone: false, width, height: HEIGHT, padding, domain };
-          return (
-            <>
-              <VictoryAxis
-                {...plot}
-                dependentAxis
-                crossAxis={false}
-                tickValues={ticks}
-                tickFormat={tick => String(tick)}
-                style={{
-                  axis: { stroke: 'none' },
-                  grid: { stroke: rule },
-                  tickLabels: { fill: faint, fontFamily: FONTS.medium, fontSize: 12, padding: 8 },
-                }}
-              />
-              {!isSingle && (
-                <VictoryArea
-                  {...plot}
-                  data={data}
-                  style={{
-                    data: {
-                      fill: ember,
-                      fillOpacity: 0.1,
-                      stroke: ember,
-                      strokeWidth: 2.6,
-                      strokeLinejoin: 'round',
-                    },
-                  }}
-                />
-              )}
-              <VictoryScatter
-                {...plot}
-                data={data}
-                dataComponent={<Dot count={data.length} line={ember} fill={panel} />}
-              />
-            </>
-          );
-        }}
-      </ChartFrame>
-      <View
-        aria-hidden
-        className={`flex-row flex-wrap gap-x-3 ${isSingle ? 'justify-center' : 'justify-between'}`}
-        style={{ paddingLeft: padding.left }}
-      >
-        {!isSingle && <Text variant="caption">{dateText(points[0].startedAt)}</Text>}
-        <Text variant="caption">{dateText(points[points.length - 1].startedAt)}</Text>
-      </View>
-    </View>
+    <>
+      {ticks.map(tick => (
+        <Fragment key={tick}>
+          <Line x1={left} x2={width - MARGIN} y1={yOf(tick)} y2={yOf(tick)} stroke={rule} />
+          <SvgText
+            x={left - 8}
+            y={yOf(tick) + 4}
+            textAnchor="end"
+            fill={faint}
+            fontFamily={FONTS.medium}
+            fontSize={12}
+          >
+            {tick}
+          </SvgText>
+        </Fragment>
+      ))}
+      {last > 0 && (
+        <VictoryArea
+          standalone={false}
+          groupComponent={<G />}
+          width={width}
+          height={HEIGHT}
+          padding={{ top: MARGIN, right: MARGIN, bottom: MARGIN, left }}
+          domain={{ x: [0, last], y: [floor, ceiling] }}
+          data={values.map((y, x) => ({ x, y, y0: floor }))}
+          style={{
+            data: { fill: ember, fillOpacity: 0.1, stroke: ember, strokeWidth: 2.6, strokeLinejoin: 'round' },
+          }}
+        />
+      )}
+      {values.map(
+        (value, position) =>
+          (position === last || values.length <= MOST_DOTS) && (
+            <Circle
+              key={position}
+              testID="chart-point"
+              cx={xOf(position)}
+              cy={yOf(value)}
+              r={position === last ? 4.5 : 3}
+              stroke={ember}
+              strokeWidth={2}
+              fill={position === last ? ember : panel}
+            />
+          ),
+      )}
+    </>
   );
 }

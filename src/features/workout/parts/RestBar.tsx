@@ -14,8 +14,10 @@ const STEP_SECONDS = 15;
 
 type RestBarProps = { rest: NonNullable<Session['rest']>; next: string };
 
+const dismiss = (): void => void changeWorkout(endRest);
+
 /** Narrower than a Button, so that the bar stays one line high with large text. */
-const Step = memo(function Step({ seconds }: { seconds: number }): ReactElement {
+function Step({ seconds }: { seconds: number }): ReactElement {
   const [direction, count] = [seconds < 0 ? 'shorter' : 'longer', Math.abs(seconds)] as const;
   const shift = (): void => {
     haptic('select');
@@ -32,14 +34,21 @@ const Step = memo(function Step({ seconds }: { seconds: number }): ReactElement 
       </Text>
     </Tap>
   );
+}
+
+const Controls = memo(function Controls(): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Step seconds={-STEP_SECONDS} />
+      <Step seconds={STEP_SECONDS} />
+      <IconButton icon="skip" kind="onSlab" label={t('workout.rest.skip')} onPress={dismiss} />
+    </View>
+  );
 });
 
 export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): ReactElement {
-  // The clock's last reading may be from just before this rest began.
-  const now = Math.max(useNow(rest.endsAt), Date.parse(rest.startedAt));
-  const left = restSecondsLeft(rest, now);
+  const left = restSecondsLeft(rest, useNow(rest.endsAt));
   const whole = restSecondsLeft(rest, Date.parse(rest.startedAt));
-  const dismiss = (): void => void changeWorkout(endRest);
 
   return (
     <View className="mx-3 my-2 overflow-hidden rounded-card bg-slab">
@@ -58,11 +67,7 @@ export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): Reac
               {clockText(left)}
             </Text>
           </View>
-          <View className="flex-row items-center gap-1.5">
-            <Step seconds={-STEP_SECONDS} />
-            <Step seconds={STEP_SECONDS} />
-            <IconButton icon="skip" kind="onSlab" label={t('workout.rest.skip')} onPress={dismiss} />
-          </View>
+          <Controls />
           <View
             className="absolute bottom-0 left-0 h-[3px] bg-onSlabEmber"
             style={{ width: `${(100 * left) / whole}%` }}
