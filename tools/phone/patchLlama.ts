@@ -5,6 +5,6 @@ export function patchLlama(): void {
   run(
     process.execPath,
     [require.resolve('patch-package/index.js'), '--error-on-fail'],
-    'llama.rn could not be patched.',
+    'llama.rn could not be patched. If it holds an earlier patch, run "npm ci" and try again.',
   );
 }

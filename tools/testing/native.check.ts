@@ -40,7 +40,9 @@ function assertHoldsModel(folder) {
   assert.equal(record.path, undefined);
 }
 
-const dependencies = Object.keys(JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8')).dependencies);
+const installed = Object.keys(
+  JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8')).packages,
+).filter(Boolean);
 
 describe('native projects', () => {
   before(() => {
@@ -77,8 +79,8 @@ describe('native projects', () => {
 
     it("of all that the app and its libraries ask for, Android's release keeps only VIBRATE", async () => {
       const main = 'android/app/src/main/AndroidManifest.xml';
-      const libraries = dependencies
-        .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      const libraries = installed
+        .map(folder => `${folder}/android/src/main/AndroidManifest.xml`)
         .filter(path => existsSync(inScratch(path)));
       assert.ok(libraries.length > 10);
       const asked = (
@@ -93,7 +95,7 @@ describe('native projects', () => {
         [...new Set(asked.filter(name => !removed.includes(name)))],
         ['android.permission.VIBRATE'],
       );
-      // Media3, under expo-video, adds these two from Maven.
+      // Media3, under expo-video, adds these two from Maven. Its version 1.9.0 plays without either.
       for (const name of ['WAKE_LOCK', 'ACCESS_NETWORK_STATE'])
         assert.ok(removed.includes(`android.permission.${name}`));
       assert.ok(!removedInDebug.includes('android.permission.INTERNET'), 'a debug build needs Metro');
@@ -131,9 +133,6 @@ describe('native projects', () => {
     });
 
     it('no update, push or telemetry module is installed', () => {
-      const installed = Object.keys(
-        JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8')).packages,
-      );
       const online =
         /expo-(updates|insights|observe|notifications|dev-client)|sentry|firebase|analytics|bugsnag/;
       assert.deepEqual(
@@ -144,6 +143,8 @@ describe('native projects', () => {
 
     it('llama.rn is compiled from source on both, and only if it is patched', () => {
       assert.match(read('android/gradle.properties'), /^rnllamaBuildFromSource=true$/m);
+      // llama.rn generates its module's Java base class only with this.
+      assert.match(read('android/gradle.properties'), /^newArchEnabled=true$/m);
       assert.match(read('ios/Podfile'), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);
       const [, gradleMark] = read('android/app/build.gradle').match(
         /rn-completion\.cpp"\)\.text\.contains\("(.+?)"/,
@@ -160,6 +161,8 @@ describe('native projects', () => {
         logLines.filter(line => /c_str\(\)/.test(line)),
         [],
       );
+      // The chat parser reads every reply.
+      assert.doesNotMatch(read('node_modules/llama.rn/cpp/common/chat.cpp'), /LOG_(INF|WRN|ERR)\(.*input/);
     });
   });
 
