@@ -15,8 +15,10 @@ export type Repository = {
 /** The hub answered that it will not serve this repository, so asking again is of no use. */
 export class HubRefusal extends Error {}
 
-export function hubAddress(): string {
-  return process.env.HF_ENDPOINT ?? 'https://huggingface.co';
+export const HUB = 'https://huggingface.co';
+
+function hubAddress(): string {
+  return (process.env.HF_ENDPOINT || HUB).replace(/\/+$/, '');
 }
 
 export async function hashFile(path: string, algorithm: string, prefix = ''): Promise<string> {

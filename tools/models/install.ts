@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, statSync, writ
 import { join } from 'node:path';
 import type { ModelCard } from '@/engines/status';
 import { CHECKPOINT_FILES, installConverter } from './converter';
-import { hashFile, hubAddress, type HubFile, openRepository, type Repository } from './hub';
+import { hashFile, HUB, type HubFile, openRepository, type Repository } from './hub';
 import type { ManifestEntry } from './manifest';
 
 export type Model = ModelCard & { path: string; bytes: number; sha256?: string };
@@ -71,7 +71,8 @@ export async function install(cacheFolder: string, entry: ManifestEntry): Promis
 
   const record: Omit<Model, 'path'> = {
     name: entry.name,
-    source: `${hubAddress()}/${entry.repository}`,
+    // Settings shows this, so it is never the builder's mirror.
+    source: `${HUB}/${entry.repository}`,
     licenceName: entry.licence,
     licenceText,
     bytes: statSync(gguf).size,

@@ -70,6 +70,12 @@ it('takes the first model that can be had, says why not the one before, and then
   expect(requests).toEqual([]);
 });
 
+it('names the hub as the source, not the mirror, whose address may end in a slash', async () => {
+  process.env.HF_ENDPOINT += '/';
+  expect((await obtainModel('Good', MODELS)).source).toBe('https://huggingface.co/maker/Good');
+  expect(requests[0].url).toBe('/api/models/maker/Good/tree/main');
+});
+
 it('does not settle for a small model that the tests left in the cache', async () => {
   await obtainModel('small', MODELS);
   expect((await obtainModel(undefined, MODELS)).name).toBe('Good');
