@@ -9,9 +9,11 @@ export function run(command: string, args: string[], failure: string, options: S
     throw new Error(failure);
 }
 
-/** Runs the Expo CLI, which otherwise reports usage and asks its servers about versions. */
+/** The Expo CLI otherwise reports usage and asks its servers about versions. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 export function expo(args: string[], options: SpawnSyncOptions = {}): void {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env };
+  const env = { ...process.env, ...EXPO_ENV, ...options.env };
   run(process.execPath, [require.resolve('expo/bin/cli'), ...args], `expo ${args[0]} failed.`, {
     ...options,
     env,

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { runCommand } from '../command';
 import { MODELS } from '../models/manifest';
 import { obtainModel } from '../models/obtain';
-import { expo, ROOT, run } from '../project';
+import { expo, EXPO_ENV, ROOT, run } from '../project';
 import { orderModel } from './orderModel';
 import { patchLlama } from './patchLlama';
 import { findAndroidSdk, type PhonePlatform, requireToolchain } from './toolchain';
@@ -32,13 +32,15 @@ function buildStoreBundle(): void {
   const isWindows = process.platform === 'win32';
   run(isWindows ? 'gradlew.bat' : './gradlew', [':app:bundleRelease'], 'Gradle failed.', {
     cwd: join(ROOT, 'android'),
-    env: { ...process.env, ANDROID_HOME: findAndroidSdk() },
+    // Gradle runs the Expo CLI to bundle the JavaScript.
+    env: { ...process.env, ...EXPO_ENV, ANDROID_HOME: findAndroidSdk() },
     shell: isWindows,
   });
   console.log('The bundle is in android/app/build/outputs/bundle/release.');
 }
 
 runCommand(HELP, OPTIONS, async ({ values, positionals }) => {
+  if (positionals.length > 1) throw new Error(`"${positionals[1]}" is not an option.\n\n${HELP}`);
   const platform = positionals[0] as PhonePlatform;
   if (values.store && platform === 'ios')
     throw new Error('--store is for Android. For iOS, archive the project in Xcode.');

@@ -29,7 +29,7 @@ async function estimateMemory({ path, bytes }: Model): Promise<number> {
 }
 
 /** Checks the file in full, since llama.rn loads damaged weights without complaint. */
-export async function recordModel(model: Model): Promise<ModelRecord> {
+async function recordModel(model: Model): Promise<ModelRecord> {
   const { path, sha256, ...facts } = model;
   if (!facts.licenceText) {
     throw new Error(

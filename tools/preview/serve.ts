@@ -6,6 +6,7 @@ import { startHost } from './host';
 import { buildWeb, WEB_FOLDER } from './webBuild';
 
 const DEFAULT_PORT = '8088';
+const HIGHEST_PORT = 65535;
 
 const HELP = `Usage: npm start [-- OPTIONS]
 
@@ -29,13 +30,15 @@ async function openEngine(nameOrPath: string | undefined): Promise<Engine | unde
 }
 
 const OPTIONS = {
-  port: { type: 'string', default: process.env.PORT ?? DEFAULT_PORT },
+  port: { type: 'string', default: process.env.PORT || DEFAULT_PORT },
   model: { type: 'string', default: process.env.CHALKLINE_MODEL },
   dir: { type: 'string' },
 } as const;
 
-runCommand(HELP, OPTIONS, async ({ values }) => {
-  if (!/^\d+$/.test(values.port)) throw new Error(`--port needs a number, not "${values.port}".`);
+runCommand(HELP, OPTIONS, async ({ values, positionals }) => {
+  if (positionals.length > 0) throw new Error(`"${positionals[0]}" is not an option.\n\n${HELP}`);
+  if (!/^\d+$/.test(values.port) || Number(values.port) > HIGHEST_PORT)
+    throw new Error(`--port needs a number up to ${HIGHEST_PORT}, not "${values.port}".`);
   const engine = await openEngine(values.model);
   if (!values.dir) buildWeb();
   const { url } = await startHost({ port: Number(values.port), folder: values.dir ?? WEB_FOLDER, engine });
