@@ -20,6 +20,7 @@ import { run } from '../project';
 
 /** Built on llama.cpp b10257; llama.rn 0.12.9 has b10256. */
 const CORE_VERSION = '1.7.15';
+const THREADS = Number(process.env.CHALKLINE_THREADS) || 2;
 
 /** Kept out of package.json, where its optional GPU builds would add 255 MB to every install. */
 function installCore() {
@@ -56,7 +57,7 @@ async function openEngine() {
   const { path } = await obtainModel(TEST_MODEL);
   return createPhoneEngine(
     fakePhone({
-      initLlama: async params => asLlamaRn(await core.loadModel({ ...params, n_threads: 2 })),
+      initLlama: async params => asLlamaRn(await core.loadModel({ ...params, n_threads: THREADS })),
       locateModel: async () => ({ path, isBundleResource: false }),
     }),
   );
