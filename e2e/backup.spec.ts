@@ -210,3 +210,35 @@ test('Settings shows the licence of the model', async ({ page }) => {
   await expect(sheet(page)).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a long import covers the app until it is done', async ({ page }) => {
+  const sessions = Array.from({ length: 60 }, (_, day) =>
+    exampleSession(daysAgo(day + 1), [[SQUAT, [lift(100, 5)]]]),
+  );
+  await openSettings(page, SOME_DATA);
+  await importFile(page, JSON.stringify(exampleBackup({ sessions })));
+  // Each write takes 20 ms, and the import makes no headway once `isHeld` is set.
+  await page.evaluate(() => {
+    const [write, later] = [Storage.prototype.setItem, setTimeout];
+    Storage.prototype.setItem = function (key, text) {
+      for (const until = Date.now() + 20; Date.now() < until;);
+      window.isHeld ??= key.includes('sessions/') || undefined;
+      write.call(this, key, text);
+    };
+    window.setTimeout = (task, ms) =>
+      window.isHeld && ms === undefined && !window.resume ? void (window.resume = task) : later(task, ms);
+  });
+  await button(sheet(page), 'Merge').click();
+  await page.waitForFunction(() => window.resume);
+  await expect(dialog(page)).toContainText('Importing your backup…');
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect(dialog(page).locator('> div')).toHaveCSS('opacity', '1');
+  await expectAccessible(page);
+  // As a launch would find it, were the app killed now.
+  expect((await allData(page)).sessions).toEqual(SOME_DATA.sessions);
+
+  await page.evaluate(() => void window.resume());
+  await expect(page.getByText('60 added, 0 skipped')).toBeVisible();
+  await expect(dialog(page)).toHaveCount(0);
+  expect((await allData(page)).sessions).toHaveLength(61);
+});

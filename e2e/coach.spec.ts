@@ -145,3 +145,29 @@ test('a long chat opens at its last turn, mounts few rows, and clears only when 
   await expect(page.getByText('What are we training today?')).toBeVisible();
   expect((await storedData(page)).chat.messages()).toEqual([]);
 });
+
+test('earlier messages load on scrolling up, in order and without a jump', async ({ page }) => {
+  const chat = Array.from({ length: 70 }, (_, turn) => [
+    userMessage(`ask${turn}`, `Question ${turn}`),
+    coachMessage(`answer${turn}`, `Answer ${turn}`),
+  ]).flat();
+  await openApp(page, { settings, chat });
+  await expect(page.getByText('Question 69')).toBeInViewport();
+  const topQuestion = () =>
+    page.getByText(/^Question \d+$/).evaluateAll(questions => {
+      const inView = questions.filter(each => each.getBoundingClientRect().top > 60);
+      return Math.min(...inView.map(each => Number(each.textContent.split(' ')[1])));
+    });
+
+  await page.mouse.move(200, 400);
+  for (let top = await topQuestion(); top > 0;) {
+    // About three turns.
+    await page.mouse.wheel(0, -400);
+    await expect.poll(topQuestion, { intervals: [50] }).toBeLessThan(top);
+    await page.waitForTimeout(100);
+    const before = top;
+    top = await topQuestion();
+    expect(before - top).toBeGreaterThan(0);
+    expect(before - top).toBeLessThanOrEqual(5);
+  }
+});

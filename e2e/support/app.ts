@@ -2,30 +2,23 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { Database } from '@/storage/database';
 import { memoryDisk } from '@/storage/memoryDisk';
-import { replaceWithBackup } from '@/storage/transfer';
 import { DEFAULT_SETTINGS } from '@/training/records';
-
-// In a browser, MMKV keeps each value in localStorage under its instance's id.
-const KEY_PREFIX = 'chalkline\\';
+import { browserStorageOf, KEY_PREFIX } from '../../tools/bench/browserStorage';
 
 /** Opens the app past first launch, on the given `{ settings, plans, sessions, chat }`. A reload keeps later changes. */
 export async function openApp(page, { settings = {}, ...records } = {}) {
-  const texts = new Map();
-  replaceWithBackup(new Database(memoryDisk(texts)), {
+  const stored = browserStorageOf({
     plans: [],
     sessions: [],
     chat: [],
     ...records,
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...settings },
   });
-  await page.addInitScript(
-    entries => {
-      if (sessionStorage.getItem('seeded')) return;
-      sessionStorage.setItem('seeded', 'yes');
-      for (const [key, text] of entries) localStorage.setItem(key, text);
-    },
-    [...texts].map(([key, text]) => [KEY_PREFIX + key, text]),
-  );
+  await page.addInitScript(entries => {
+    if (sessionStorage.getItem('seeded')) return;
+    sessionStorage.setItem('seeded', 'yes');
+    for (const { name, value } of entries) localStorage.setItem(name, value);
+  }, stored);
   await page.goto('/');
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
 }
@@ -47,10 +40,7 @@ export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('html')).toHaveClass(new RegExp(colorScheme));
-    const { violations } = await new AxeBuilder({ page })
-      // Landmarks structure a web page. A phone's screen reader has none.
-      .disableRules(['region', 'landmark-one-main'])
-      .analyze();
+    const { violations } = await new AxeBuilder({ page }).analyze();
     expect(
       violations.map(({ id, nodes }) => ({ colorScheme, id, nodes: nodes.map(({ html }) => html) })),
     ).toEqual([]);

@@ -8,7 +8,7 @@ export async function send(page, text) {
   await button(page, 'Send').click();
 }
 
-export const lastMessage = async page => (await storedData(page)).chat.messages().at(-1);
+const lastMessage = async page => (await storedData(page)).chat.messages().at(-1);
 
 /** Waits for the reply to the last request, and returns it as stored. */
 export async function reply(page, timeout = 15_000) {

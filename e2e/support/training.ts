@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { findExercise } from '@/catalog/catalog';
-import { exportBackup } from '@/storage/transfer';
+import { backupOf } from '@/storage/testing/disks';
 import { EQUIPMENT } from '@/training/equipment';
-import { MOMENT } from '@/training/testing/examples';
 import { button, openApp, openTab, storedData } from './app';
 
 export const SQUAT = 'barbell_back_squat';
@@ -65,7 +64,7 @@ export async function addExercises(page, exerciseIds) {
   await page.getByRole('button', { name: /^Add \d exercise/ }).click();
 }
 
-export const allData = async page => exportBackup(await storedData(page), MOMENT);
+export const allData = async page => backupOf(await storedData(page));
 
 export async function downloadFrom(page, control) {
   const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);

@@ -4,7 +4,6 @@ import { View, type ViewProps } from 'react-native';
 const SURFACES = {
   plain: 'border border-rule bg-panel',
   lifted: 'bg-panel shadow-row',
-  sunken: 'bg-recess',
   charcoal: 'bg-slab',
 } as const;
 

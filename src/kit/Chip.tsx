@@ -40,7 +40,6 @@ export function toggleState(isOn: boolean | undefined): Record<string, boolean |
 const FACT_KINDS = {
   sunken: { surface: 'bg-recess', tone: 'soft' },
   accent: { surface: 'bg-emberWash', tone: 'emberText' },
-  good: { surface: 'bg-goodWash', tone: 'good' },
   onSlab: { surface: 'bg-white/10', tone: 'onSlab' },
   caution: { surface: 'bg-recess', tone: 'caution' },
 } as const;

@@ -15,7 +15,7 @@ const VARIANTS = {
   tab: 'font-semibold text-[11px] leading-[14px]',
 } as const;
 
-export type TextProps = NativeTextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
+type TextProps = NativeTextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
 
 export function Text({ variant = 'body', tone, className = '', ...rest }: TextProps): ReactElement {
   const isAside = variant === 'caption' || variant === 'overline';

@@ -14,9 +14,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
@@ -24,8 +21,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
@@ -38,18 +33,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-
 import Star from 'lucide-react-native/icons/star';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Video from 'lucide-react-native/icons/video';
-import Weight from 'lucide-react-native/icons/weight';
-import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 
 export const STOCK_ICONS = {
@@ -58,11 +48,9 @@ export const STOCK_ICONS = {
   alert: TriangleAlert,
   back: ChevronLeft,
   body: PersonStanding,
-  breath: Wind,
   calendar: Calendar,
   chart: ChartLine,
   chat: MessageCircle,
-  chatOff: MessageCircleOff,
   check: Check,
   clock: Clock,
   close: X,
@@ -70,20 +58,14 @@ export const STOCK_ICONS = {
   delete: Trash,
   down: ChevronDown,
   download: Download,
-
-  easier: TrendingDown,
   edit: Pencil,
-  file: FileText,
   finish: Flag,
   forward: ChevronRight,
   grid: LayoutGrid,
   grip: GripVertical,
-  harder: TrendingUp,
   history: RotateCcwClock,
   info: Info,
   lock: Lock,
-  minus: Minus,
-  more: Ellipsis,
   noMatch: SearchX,
   pause: Pause,
   plans: ClipboardList,
@@ -97,14 +79,12 @@ export const STOCK_ICONS = {
   share: Share,
   skip: SkipForward,
   star: Star,
-
   swap: ArrowLeftRight,
   target: Target,
   timer: Timer,
   undo: Undo2,
   up: ChevronUp,
   video: Video,
-  weight: Weight,
 } as const;
 
 /** What the icon set lacks or draws too finely for small sizes, as paths on the same 24-point grid. */

@@ -22,12 +22,8 @@ const FILLS = ['page', 'ember', 'edge', 'rule', 'scrim', 'stage'] as const;
 export const COLOR_NAMES = [...(Object.keys(TEXT_TONES) as Tone[]), ...FILLS];
 export type ColorName = (typeof COLOR_NAMES)[number];
 
-export const FONTS = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;
+/** For text inside a drawing, which takes no class names. */
+export const CAPTION_FONT = 'Inter_500Medium';
 
 export const GUTTER = 20;
 export const MOTION_MS = { quick: 120, base: 200, slow: 400 } as const;

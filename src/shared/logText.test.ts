@@ -1,4 +1,4 @@
-import { clockText, conventionText, durationText, setText, volumeText } from './logText';
+import { conventionText, setText, volumeText } from './logText';
 
 it.each([
   [{ weightKg: 100, reps: 5 }, 'kg', '100 kg × 5'],
@@ -18,11 +18,6 @@ it('has no text for a volume of nothing', () => {
     '162.5 kg',
     '12,450 kg',
   ]);
-});
-
-it('writes durations and clocks', () => {
-  expect([40, 2880, 3599, 3900].map(durationText)).toEqual(['40 s', '48 min', '1 h', '1 h 5 min']);
-  expect([0, 90, 3725].map(clockText)).toEqual(['0:00', '1:30', '1:02:05']);
 });
 
 it('says how to count a dumbbell and two sides', () => {

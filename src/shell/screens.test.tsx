@@ -53,6 +53,16 @@ it('draws Library and Exercise Detail', async () => {
   expect(screen.getByText('80 kg × 5')).toBeOnTheScreen();
 });
 
+it('opens one page for a double tap on an exercise', async () => {
+  await renderFilled([]);
+  await press('Library', 'tab');
+  const [tile] = await screen.findAllByTestId('exercise-tile');
+  fireEvent.press(tile);
+  fireEvent.press(tile);
+  await press('Back');
+  expect(screen.queryByRole('heading', { name: 'Common faults', includeHiddenElements: true })).toBeNull();
+});
+
 it('draws Plans, the Builder and its picker', async () => {
   await renderFilled([]);
   await press('Plans', 'tab');

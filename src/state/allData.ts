@@ -1,33 +1,25 @@
 import { exportBackup, mergeBackup, type MergeCounts, replaceWithBackup } from '@/storage/transfer';
-import type { DataCounts } from '@/training/backup';
+import { type DataCounts, textOfBackup } from '@/training/backup';
 import type { Backup } from '@/training/records';
-import { commit, database, useStored } from './database';
+import { inSlices } from '@/training/steps';
+import { abandonReply } from './coach';
+import { announce, database, useStored } from './database';
 
-export type DataSwapListener = {
-  /** Stop whatever might still write, such as a reply being generated. */
-  before(): void;
-  /** Read the stored data again. Called even when the change failed. */
-  after(): void;
-};
-
-const listeners = new Set<DataSwapListener>();
-
-/** Listens for an import or Delete all. */
-export function onDataSwap(listener: DataSwapListener): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+/** A reply under way would land in the new data, so it is dropped first. */
+async function swapData(change: () => unknown): Promise<boolean> {
+  abandonReply();
+  try {
+    await change();
+  } catch {
+    announce('saveFailed');
+    return false;
+  }
+  database.store.scrub();
+  return true;
 }
 
-function swapData(change: () => void): boolean {
-  for (const listener of listeners) listener.before();
-  const isDone = commit(change);
-  if (isDone) database.store.scrub();
-  for (const listener of listeners) listener.after();
-  return isDone;
-}
-
-export function currentBackup(now: Date): Backup {
-  return exportBackup(database, now.toISOString());
+export async function currentBackupText(now: Date): Promise<string> {
+  return inSlices(textOfBackup(await inSlices(exportBackup(database, now.toISOString()))));
 }
 
 export function currentCounts(): DataCounts {
@@ -38,16 +30,18 @@ export function currentCounts(): DataCounts {
   };
 }
 
-export function replaceAllData(backup: Backup): boolean {
-  return swapData(() => replaceWithBackup(database, backup));
+export function replaceAllData(backup: Backup): Promise<boolean> {
+  return swapData(() => inSlices(replaceWithBackup(database, backup)));
 }
 
-export function mergeIntoData(backup: Backup): MergeCounts | undefined {
+/** Undefined if it could not be stored. */
+export async function mergeIntoData(backup: Backup): Promise<MergeCounts | undefined> {
   let counts: MergeCounts | undefined;
-  return swapData(() => (counts = mergeBackup(database, backup))) ? counts : undefined;
+  await swapData(async () => (counts = await inSlices(mergeBackup(database, backup))));
+  return counts;
 }
 
-export function deleteAllData(): boolean {
+export function deleteAllData(): Promise<boolean> {
   return swapData(() => database.store.erase());
 }
 

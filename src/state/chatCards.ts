@@ -1,6 +1,5 @@
 import { newStamp } from '@/device/ids';
-import { PLAN_LIMITS } from '@/training/limits';
-import { newPlan, withPlan } from '@/training/plans';
+import { fittedName, newPlan, withPlan } from '@/training/plans';
 import type { ChatMessage, Plan } from '@/training/records';
 import { commit, database } from './database';
 
@@ -25,10 +24,7 @@ export function basePlanOf({ card }: ChatMessage, plans: readonly Plan[]): Plan 
 function unusedName(wanted: string, others: readonly Plan[]): string {
   const taken = new Set(others.map(({ name }) => name.toLowerCase()));
   let name = wanted;
-  for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) {
-    const suffix = ` ${copy}`;
-    name = wanted.slice(0, PLAN_LIMITS.nameLength.max - suffix.length) + suffix;
-  }
+  for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) name = fittedName(wanted, ` ${copy}`);
   return name;
 }
 
@@ -58,8 +54,7 @@ function saveCard(message: ChatMessage, updatesBase: boolean): void {
 
 /** All or nothing, and once a card. `update` overwrites the plans that the cards adjust. */
 export function saveCards(cards: readonly ChatMessage[], mode: 'update' | 'asNew'): boolean {
-  const ids = new Set(cards.map(({ id }) => id));
   // Read again from the store: a second tap may arrive before the screen has redrawn.
-  const stored = database.chat.messages().filter(({ id }) => ids.has(id));
+  const stored = cards.flatMap(({ id }) => database.chat.find(id) ?? []);
   return commit(() => stored.forEach(message => saveCard(message, mode === 'update')));
 }

@@ -8,7 +8,6 @@ import { openEngine } from '@/engines/open';
 import type { EngineStatus, ModelCard } from '@/engines/status';
 import { MESSAGE_LENGTH } from '@/training/limits';
 import type { ChatMessage, Settings } from '@/training/records';
-import { onDataSwap } from './allData';
 import { chatForCoach } from './chat';
 import { trainingLog } from './history';
 import { appendMessages, clearMessages, updateMessages } from './messages';
@@ -104,12 +103,10 @@ export function stopCoach(): void {
 }
 
 /** Stops without keeping the reply, which would otherwise land in a chat that has been cleared or replaced. */
-function abandonReply(): void {
+export function abandonReply(): void {
   useTurn.setState({ requestId: undefined });
   coach.stop();
 }
-
-onDataSwap({ before: abandonReply, after: () => undefined });
 
 export function clearChat(): void {
   abandonReply();

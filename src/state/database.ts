@@ -3,12 +3,12 @@ import { create } from 'zustand';
 import { Database } from '@/storage/database';
 import { openDisk } from '@/storage/disk';
 
-export type StorageNotice = { kind: 'saveFailed' | 'damaged' };
+type StorageNotice = { kind: 'saveFailed' | 'damaged' };
 
 /** The latest thing to tell the trainee about their data. */
 export const useStorageNotice = create<{ notice?: StorageNotice }>(() => ({}));
 
-function announce(kind: StorageNotice['kind']): void {
+export function announce(kind: StorageNotice['kind']): void {
   // Damage is found during a render, when no other component may be updated.
   void Promise.resolve().then(() => useStorageNotice.setState({ notice: { kind } }));
 }

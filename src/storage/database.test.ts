@@ -108,7 +108,8 @@ it('touches as many keys with ten years of history and chat as with one', () => 
       ),
     );
     const database = new Database(disk);
-    database.chat.messages(20);
+    const [earliest] = database.chat.wholeTurns(20);
+    database.chat.update([database.chat.find(earliest.id)]);
     database.chat.append([exampleMessage('Legs')]);
     newest(database.history.sessionsWith('squat'), 40);
     database.fileWorkout(exampleSession(MOMENT, squat));

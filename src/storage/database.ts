@@ -8,8 +8,9 @@ import {
   type Settings,
   settingsSchema,
 } from '@/training/records';
+import type { Disk } from './diskType';
 import { History } from './history';
-import { type Disk, Store } from './store';
+import { Store } from './store';
 import { Thread } from './thread';
 
 const NO_PLANS: readonly Plan[] = [];

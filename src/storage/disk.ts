@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import type { Disk } from './store';
+import type { Disk } from './diskType';
 
 export function openDisk(): Disk {
   // By default MMKV discards its whole file when a checksum fails.

@@ -3,8 +3,7 @@ import { join } from 'node:path';
 import { findExercise } from '@/catalog/catalog';
 import { readBackup } from '@/training/backup';
 import { shownWeight } from '@/training/units';
-import { launch, textsHolding } from './testing/disks';
-import { exportBackup } from './transfer';
+import { backupOf, launch, textsHolding } from './testing/disks';
 
 // Version 1 of the app wrote both files. They never change, and every later version must open them whole.
 const fixture = name => readFileSync(join(__dirname, 'fixtures', name), 'utf8');
@@ -20,7 +19,7 @@ it.each([
   const { settings, plans, sessions, chat } = written;
   const { schemaVersion, ...choices } = settings;
 
-  expect(exportBackup(database, written.exportedAt)).toMatchObject({
+  expect(backupOf(database)).toMatchObject({
     settings: choices,
     plans,
     sessions,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Session, sessionSchema } from '@/training/records';
 import { wasPerformed } from '@/training/sessionFacts';
+import { atOnce, mapInSteps, type Steps } from '@/training/steps';
 import type { TrainingLog } from '@/training/trainingLog';
 import type { Store } from './store';
 
@@ -21,6 +22,8 @@ const directorySchema = z.array(z.tuple([z.string(), z.array(z.number())]));
 type Directory = z.infer<typeof directorySchema>;
 
 const yearOf = (time: number): number => new Date(time).getUTCFullYear();
+const rowOf = (session: Session): Page[number] => [Date.parse(session.startedAt), session.id];
+const descending = (first: number, second: number): number => second - first;
 const newestFirst = (first: Page[number], second: Page[number]): number =>
   second[0] - first[0] || (first[1] < second[1] ? 1 : -1);
 
@@ -67,8 +70,10 @@ export class History implements TrainingLog {
   }
 
   /** Reads every workout, in no particular order. */
-  all(): Session[] {
-    return this.store.keysUnder(SESSION_PREFIX).flatMap(key => this.store.read(key, sessionSchema) ?? []);
+  *readAll(): Steps<Session[]> {
+    const keys = this.store.keysUnder(SESSION_PREFIX);
+    const found = yield* mapInSteps(keys, key => this.store.read(key, sessionSchema));
+    return found.filter(session => session !== undefined);
   }
 
   save(session: Session): void {
@@ -76,7 +81,7 @@ export class History implements TrainingLog {
     this.store.transact(() => {
       this.remove(session.id);
       this.store.write(SESSION_PREFIX + session.id, session);
-      this.editPages(session, page => [...page, [Date.parse(session.startedAt), session.id]]);
+      this.editPages(session, page => [...page, rowOf(session)]);
     });
   }
 
@@ -89,12 +94,10 @@ export class History implements TrainingLog {
     });
   }
 
-  /** For an import, whose records are already checked: one rebuild costs less than an edit for each. */
-  addAll(sessions: readonly Session[]): void {
-    this.store.transact(() => {
-      for (const session of sessions) this.store.write(SESSION_PREFIX + session.id, session);
-      this.rebuild();
-    });
+  /** For an import's transaction, whose records are already checked: one rebuild costs less than an edit for each. */
+  *addAll(sessions: readonly Session[]): Steps {
+    for (const session of sessions) yield this.store.write(SESSION_PREFIX + session.id, session);
+    yield* this.writeLists();
   }
 
   private *walk(list: string): Generator<Session> {
@@ -131,37 +134,35 @@ export class History implements TrainingLog {
       const heads = this.headsOf(list).filter(newest => yearOf(newest) !== year);
       if (page.length > 0) heads.push(page[0][0]);
       const directory = this.directory().filter(([name]) => name !== list);
-      if (heads.length > 0) directory.push([list, heads.sort((first, second) => second - first)]);
+      if (heads.length > 0) directory.push([list, heads.sort(descending)]);
       this.store.write(pageKey(list, year), page.length > 0 ? page : undefined);
       this.store.write(DIRECTORY_KEY, directory);
     }
   }
 
   private rebuild(): void {
-    const rows = this.all()
-      .map(session => ({
-        row: [Date.parse(session.startedAt), session.id] as Page[number],
-        lists: listsOf(session),
-      }))
-      .sort((first, second) => newestFirst(first.row, second.row));
+    this.store.repair(() => atOnce(this.writeLists()));
+  }
+
+  private *writeLists(): Steps {
     const lists = new Map<string, Map<number, Page>>();
-    for (const { row, lists: names } of rows) {
+    for (const session of yield* this.readAll()) {
+      const row = rowOf(session);
       const year = yearOf(row[0]);
-      for (const name of names) {
+      for (const name of listsOf(session)) {
         const pages = lists.get(name) ?? new Map<number, Page>();
         const page = pages.get(year) ?? [];
         page.push(row);
         lists.set(name, pages.set(year, page));
       }
+      yield;
     }
-    this.store.repair(() => {
-      for (const key of this.store.keysUnder(`${DIRECTORY_KEY}/`)) this.store.write(key, undefined);
-      const directory: Directory = [];
-      for (const [name, pages] of lists) {
-        for (const [year, page] of pages) this.store.write(pageKey(name, year), page);
-        directory.push([name, [...pages.values()].map(page => page[0][0])]);
-      }
-      this.store.write(DIRECTORY_KEY, directory);
-    });
+    for (const key of this.store.keysUnder(`${DIRECTORY_KEY}/`)) this.store.write(key, undefined);
+    const directory: Directory = [];
+    for (const [name, pages] of [...lists].sort(([first], [second]) => (first < second ? -1 : 1))) {
+      for (const [year, page] of pages) yield this.store.write(pageKey(name, year), page.sort(newestFirst));
+      directory.push([name, [...pages.values()].map(page => page[0][0]).sort(descending)]);
+    }
+    this.store.write(DIRECTORY_KEY, directory);
   }
 }

@@ -1,4 +1,4 @@
-import type { Disk } from './store';
+import type { Disk } from './diskType';
 
 /** A disk for tools and tests, where MMKV cannot run. */
 export function memoryDisk(texts = new Map<string, string>()): Disk {

@@ -1,31 +1,14 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { SCHEMA_VERSION } from '@/training/records';
-
-/** The part of MMKV that the store uses. */
-export type Disk = {
-  getString(key: string): string | undefined;
-  set(key: string, text: string): void;
-  remove(key: string): unknown;
-  getAllKeys(): string[];
-  clearAll(): void;
-  trim(): void;
-};
+import { atOnce, type Steps } from '@/training/steps';
+import type { Disk } from './diskType';
+import { rollBack, UNDO_KEY, writeAll } from './journal';
+import { parseJson } from './parseJson';
 
 const VERSION_KEY = 'schemaVersion';
-const UNDO_KEY = 'undo';
 const DAMAGED_KEY = 'damaged';
 
-/** Keys with their text, or null where they hold none. */
-const textsSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
-type Texts = z.infer<typeof textsSchema>;
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
+type Changes = Map<string, unknown>;
 
 /**
  * Checked JSON values on a key-value disk, with all-or-nothing changes. A value is parsed once and then
@@ -39,7 +22,9 @@ export class Store {
   private readonly listeners = new Set<() => void>();
   /** Damaged text that there was no room to copy yet. Its key must not be overwritten until there is. */
   private readonly uncopied = new Map<string, string>();
-  private pending: Map<string, unknown> | undefined;
+  private pending: Changes | undefined;
+  /** While a change is made in steps: the former text of the keys that it writes, which is what others still read. */
+  private former: Map<string, string | null> | undefined;
 
   constructor(
     private readonly disk: Disk,
@@ -86,9 +71,13 @@ export class Store {
 
   /** Visits every key on the disk, so it is for export, import and repair alone. */
   keysUnder(prefix: string): string[] {
-    const all = new Set([...(this.isNewer ? [] : this.disk.getAllKeys()), ...(this.pending?.keys() ?? [])]);
+    const all = new Set([
+      ...(this.isNewer ? [] : this.disk.getAllKeys()),
+      ...(this.former?.keys() ?? []),
+      ...(this.pending?.keys() ?? []),
+    ]);
     const isRemoved = (key: string): boolean =>
-      !!this.pending?.has(key) && this.pending.get(key) === undefined;
+      this.pending?.has(key) ? this.pending.get(key) === undefined : this.former?.get(key) === null;
     return [...all].filter(key => key.startsWith(prefix) && key !== VERSION_KEY && !isRemoved(key));
   }
 
@@ -100,19 +89,44 @@ export class Store {
   /** Every write inside lands, or none does, even if the app dies midway. */
   transact(change: () => void): void {
     if (this.pending) return change();
-    const changes = this.collect(change);
-    this.commit(changes);
+    const changes: Changes = new Map();
+    this.collect(changes, change);
+    this.commitNow(changes);
     this.remember(changes);
     this.notify();
+  }
+
+  /** The same for a long change. Between its steps everyone else reads the data as it was, and cannot write. */
+  *transactInSteps<Result>(change: Steps<Result>): Steps<Result> {
+    this.refuseUnlessWritable();
+    this.rollBack();
+    this.former = new Map();
+    try {
+      const changes: Changes = new Map();
+      for (;;) {
+        const step = this.collect(changes, () => change.next());
+        if (step.done) {
+          yield* this.commit(changes, this.former);
+          return step.value;
+        }
+        yield;
+      }
+    } finally {
+      this.former = undefined;
+      // Also drops whatever a reader has repaired meanwhile, in memory, from the former data.
+      this.forget();
+      this.notify();
+    }
   }
 
   /** Rewrites derived values in the middle of a read, which must succeed even when the disk is full. */
   repair(change: () => void): void {
     if (this.pending) return change();
-    const changes = this.collect(change);
+    const changes: Changes = new Map();
+    this.collect(changes, change);
     this.remember(changes);
     try {
-      this.commit(changes);
+      this.commitNow(changes);
     } catch {
       // The next launch repairs them again.
     }
@@ -129,89 +143,74 @@ export class Store {
   }
 
   erase(): void {
-    this.refuseIfNewer();
+    this.refuseUnlessWritable();
     this.disk.clearAll();
-    this.cache.clear();
-    this.revisions.clear();
+    this.forget();
     this.uncopied.clear();
-    // Inside a transaction the listeners hear of it at the end.
-    if (!this.pending) this.notify();
+    this.notify();
   }
 
   private load<Value>(key: string, parse: (text: string) => Value | undefined): Value | undefined {
     if (this.pending?.has(key)) return this.pending.get(key) as Value | undefined;
     if (!this.cache.has(key)) {
-      const text = this.isNewer ? undefined : this.disk.getString(key);
+      const text = this.isNewer ? undefined : this.textOf(key);
       this.cache.set(key, text === undefined ? undefined : parse(text));
     }
     return this.cache.get(key) as Value | undefined;
   }
 
-  private collect(change: () => void): Map<string, unknown> {
-    const changes = new Map<string, unknown>();
+  private textOf(key: string): string | undefined {
+    return this.former?.has(key) ? (this.former.get(key) ?? undefined) : this.disk.getString(key);
+  }
+
+  private collect<Result>(changes: Changes, change: () => Result): Result {
     this.pending = changes;
     try {
-      change();
+      return change();
     } finally {
       this.pending = undefined;
     }
-    return changes;
   }
 
-  private commit(changes: Map<string, unknown>): void {
-    this.refuseIfNewer();
+  private commitNow(changes: Changes): void {
+    this.refuseUnlessWritable();
     this.rollBack();
-    const before: Texts = [];
-    const after: Texts = [];
+    atOnce(this.commit(changes, new Map()));
+  }
+
+  /** Fills `before` with the text that it replaces. */
+  private *commit(changes: Changes, before: Map<string, string | null>): Steps {
+    const after = new Map<string, string | null>();
     for (const [key, value] of changes) {
       this.copyDamaged(key);
-      const [oldText, newText] = [
-        this.disk.getString(key) ?? null,
-        value === undefined ? null : JSON.stringify(value),
-      ];
-      if (oldText === newText) continue;
-      before.push([key, oldText]);
-      after.push([key, newText]);
+      const oldText = this.disk.getString(key) ?? null;
+      const newText = value === undefined ? null : JSON.stringify(value);
+      if (oldText !== newText) {
+        before.set(key, oldText);
+        after.set(key, newText);
+      }
+      yield;
     }
-    if (after.length === 0) return;
+    if (after.size === 0) return;
     if (this.disk.getString(VERSION_KEY) !== String(SCHEMA_VERSION))
       this.disk.set(VERSION_KEY, String(SCHEMA_VERSION));
-    if (after.length === 1) return this.put(after);
-
-    this.disk.set(UNDO_KEY, JSON.stringify(before));
-    try {
-      this.put(after);
-      this.disk.remove(UNDO_KEY);
-    } catch (error) {
-      this.rollBack();
-      throw error;
-    }
+    yield* writeAll(this.disk, before, after);
   }
 
-  /** Removals go first, to make room on a nearly full disk. */
-  private put(texts: Texts): void {
-    for (const [key, text] of texts) if (text === null) this.disk.remove(key);
-    for (const [key, text] of texts) if (text !== null) this.disk.set(key, text);
-  }
-
-  /** Undoes a change that was cut short. It can itself be cut short and run again. */
   private rollBack(): void {
-    const text = this.disk.getString(UNDO_KEY);
-    if (text === undefined) return;
-    const before = textsSchema.safeParse(parseJson(text)).data;
-    if (!before) return this.setAside(UNDO_KEY, text, undefined);
-    for (const [key] of before) this.disk.remove(key);
-    this.put(before);
-    this.disk.remove(UNDO_KEY);
+    const unusable = atOnce(rollBack(this.disk));
+    if (unusable !== undefined) this.setAside(UNDO_KEY, unusable, undefined);
   }
 
   private setAside<Rest>(key: string, text: string, rest: Rest): Rest {
     this.uncopied.set(key, text);
     try {
+      this.refuseUnlessWritable();
       this.copyDamaged(key);
-      this.put([[key, rest === undefined ? null : JSON.stringify(rest)]]);
+      if (rest === undefined) this.disk.remove(key);
+      else this.disk.set(key, JSON.stringify(rest));
     } catch {
-      // The disk is full, so the text stays where it is.
+      // The disk is full or busy, so the text stays where it is.
     }
     this.onDamage();
     return rest;
@@ -224,18 +223,24 @@ export class Store {
     this.uncopied.delete(key);
   }
 
-  private remember(changes: Map<string, unknown>): void {
+  private remember(changes: Changes): void {
     for (const [key, value] of changes) {
       this.cache.set(key, value);
       this.revisions.delete(key.split('/', 1)[0]);
     }
   }
 
+  private forget(): void {
+    this.cache.clear();
+    this.revisions.clear();
+  }
+
   private notify(): void {
     for (const listener of this.listeners) listener();
   }
 
-  private refuseIfNewer(): void {
+  private refuseUnlessWritable(): void {
     if (this.isNewer) throw new Error('The stored data belongs to a newer version of the app.');
+    if (this.former) throw new Error('Another change is under way.');
   }
 }

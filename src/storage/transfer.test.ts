@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { readBackup } from '@/training/backup';
+import { readBackup, textOfBackup } from '@/training/backup';
+import { atOnce } from '@/training/steps';
 import { anyBackup, SEEDED } from '@/training/testing/arbitraries';
 import {
   exampleBackup,
@@ -11,13 +12,15 @@ import {
   MOMENT,
 } from '@/training/testing/examples';
 import { Database } from './database';
-import { contentsOf, dyingDisk, launch, sizeOf, smallDisk, textsHolding } from './testing/disks';
-import { exportBackup, mergeBackup, replaceWithBackup } from './transfer';
+import { backupOf, contentsOf, dyingDisk, launch, sizeOf, smallDisk, textsHolding } from './testing/disks';
+import { mergeBackup, replaceWithBackup } from './transfer';
 
 const IMPORTS = [
   ['Replace', replaceWithBackup],
   ['Merge', mergeBackup],
 ];
+const replace = (database, backup) => atOnce(replaceWithBackup(database, backup));
+const merge = (database, backup) => atOnce(mergeBackup(database, backup));
 const squat = [['squat', [lift(100, 5)]]];
 
 it('restores everything after export, delete and replace', () => {
@@ -26,15 +29,13 @@ it('restores everything after export, delete and replace', () => {
       const texts = textsHolding(original);
       const database = launch(texts);
       const before = contentsOf(database);
-      const file = JSON.stringify(exportBackup(database, MOMENT));
+      const file = atOnce(textOfBackup(backupOf(database)));
       database.store.erase();
       expect(texts.size).toBe(0);
-      replaceWithBackup(database, readBackup(file).backup);
+      replace(database, readBackup(file).backup);
 
       expect(contentsOf(database)).toEqual(before);
-      expect(JSON.stringify(exportBackup(launch(texts), MOMENT))).toBe(
-        JSON.stringify(readBackup(file).backup),
-      );
+      expect(JSON.stringify(backupOf(launch(texts)))).toBe(JSON.stringify(readBackup(file).backup));
       expect(before).toMatchObject({
         settings: original.settings,
         plans: { length: original.plans.length },
@@ -52,7 +53,7 @@ it('leaves nothing of the old data after Replace', () => {
       const texts = textsHolding(old)
         .set('damaged', 'old text')
         .set('draft', '{"name":"x","kind":"plan","rows":[]}');
-      replaceWithBackup(launch(texts), incoming);
+      replace(launch(texts), incoming);
       expect(texts).toEqual(textsHolding(incoming));
     }),
     SEEDED,
@@ -64,7 +65,7 @@ it('keeps every local record in a merge, adds the rest, and changes nothing the 
     fc.property(anyBackup, anyBackup, (own, incoming) => {
       const texts = textsHolding(own);
       const before = contentsOf(launch(texts));
-      const { added, skipped } = mergeBackup(launch(texts), incoming);
+      const { added, skipped } = merge(launch(texts), incoming);
       const after = contentsOf(launch(texts));
 
       expect(after.settings).toEqual(before.settings);
@@ -77,7 +78,7 @@ it('keeps every local record in a merge, adds the rest, and changes nothing the 
       expect(after.sessions.filter(session => session.status === 'active').length).toBeLessThanOrEqual(1);
 
       const once = new Map(texts);
-      expect(mergeBackup(launch(texts), incoming)).toEqual({ added: 0, skipped: added + skipped });
+      expect(merge(launch(texts), incoming)).toEqual({ added: 0, skipped: added + skipped });
       expect(texts).toEqual(once);
     }),
     SEEDED,
@@ -91,7 +92,7 @@ it('keeps the local workout under way, and closes one that arrives at its last s
     status: 'active',
   });
   const database = launch(textsHolding(exampleBackup({ sessions: [own] })));
-  mergeBackup(database, exampleBackup({ sessions: [begun, empty] }));
+  merge(database, exampleBackup({ sessions: [begun, empty] }));
 
   expect(database.workout()).toEqual(own);
   expect([...database.history.sessions()]).toEqual([
@@ -103,12 +104,13 @@ it('keeps the local workout under way, and closes one that arrives at its last s
 it('sorts a merged chat by time', () => {
   const [first, second, third] = [0, 1, 2].map(minute => exampleMessage('Hi', minutesAfter(MOMENT, minute)));
   const database = launch(textsHolding(exampleBackup({ chat: [first, third] })));
-  mergeBackup(database, exampleBackup({ chat: [second] }));
+  merge(database, exampleBackup({ chat: [second] }));
   expect(database.chat.messages()).toEqual([first, second, third]);
 });
 
-describe.each(IMPORTS)('%s is all or nothing', (name, runImport) => {
-  const backupOf = day =>
+describe.each(IMPORTS)('%s is all or nothing', (name, importSteps) => {
+  const runImport = (database, backup) => atOnce(importSteps(database, backup));
+  const backupOn = day =>
     exampleBackup({
       plans: [examplePlan(day, [['squat']])],
       sessions: [
@@ -117,7 +119,7 @@ describe.each(IMPORTS)('%s is all or nothing', (name, runImport) => {
       ],
       chat: [exampleMessage(day, `${day}T09:00:00Z`)],
     });
-  const [stored, incoming] = [textsHolding(backupOf('2026-02-01')), backupOf('2025-06-01')];
+  const [stored, incoming] = [textsHolding(backupOn('2026-02-01')), backupOn('2025-06-01')];
   const before = contentsOf(launch(new Map(stored)));
   const whole = launch(new Map(stored));
   runImport(whole, incoming);
@@ -140,6 +142,27 @@ describe.each(IMPORTS)('%s is all or nothing', (name, runImport) => {
       expect(contentsOf(launch(texts))).toEqual(isDone ? contentsOf(whole) : before);
     }
     expect(writes).toBeGreaterThan(8);
+  });
+
+  it('to a reader at any step, who cannot write meanwhile', () => {
+    const after = contentsOf(whole);
+    const stepCount = [...importSteps(launch(new Map(stored)), incoming)].length;
+    for (let pauseAt = 1; pauseAt <= stepCount; pauseAt++) {
+      // The reader has to repair a list, and must not write that either.
+      const texts = new Map(stored).set('index/2026/squat', '#');
+      const database = launch(texts);
+      const steps = importSteps(database, incoming);
+      for (let step = 0; step < pauseAt; step++) steps.next();
+
+      expect([database.plans(), database.workout()]).toEqual([before.plans, before.sessions[1]]);
+      expect(database.chat.messages()).toEqual(before.chat);
+      expect([...database.history.sessionsWith('squat')]).toEqual([before.sessions[0]]);
+      expect(() => database.savePlans([])).toThrow();
+      expect(contentsOf(launch(new Map(texts)))).toEqual(before);
+      atOnce(steps);
+      expect([contentsOf(database), contentsOf(launch(texts))]).toEqual([after, after]);
+    }
+    expect(stepCount).toBeGreaterThan(20);
   });
 
   it('when the disk fills up at any point', () => {

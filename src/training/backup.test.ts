@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { readBackup } from './backup';
+import { readBackup, textOfBackup } from './backup';
+import { atOnce } from './steps';
 import { anyBackup, SEEDED } from './testing/arbitraries';
 import { exampleBackup, exampleMessage, examplePlan, exampleSession, lift, MOMENT } from './testing/examples';
 
@@ -15,7 +16,7 @@ const changed = changes => JSON.stringify({ ...backup, ...changes });
 it('reads back whatever was written', () => {
   fc.assert(
     fc.property(anyBackup, written => {
-      expect(readBackup(JSON.stringify(written))).toEqual({ ok: true, backup: written });
+      expect(readBackup(atOnce(textOfBackup(written)))).toEqual({ ok: true, backup: written });
     }),
     SEEDED,
   );

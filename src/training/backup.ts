@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { inOrder } from './order';
 import {
   type Backup,
+  type ChatMessage,
   chatMessageSchema,
   type Plan,
   planSchema,
@@ -10,6 +11,7 @@ import {
   sessionSchema,
   settingsSchema,
 } from './records';
+import { atOnce, mapInSteps, type Steps } from './steps';
 
 export const MAX_BACKUP_BYTES = 200_000_000;
 
@@ -53,14 +55,15 @@ function checkList<Item extends { id: string }>(
   name: string,
   schema: z.ZodType<Item>,
   list: unknown[],
-): Item[] {
+  ordered: (item: Item) => Item,
+): Steps<Item[]> {
   const seen = new Set<string>();
-  return list.map((value, position) => {
+  return mapInSteps(list, (value, position) => {
     const item = check(schema, value, [name, position]);
     if (seen.has(item.id))
       throw new Refusal({ kind: 'repeatedId', path: `${name}[${position}]`, id: item.id });
     seen.add(item.id);
-    return item;
+    return ordered(item);
   });
 }
 
@@ -81,8 +84,10 @@ const orderedSession = (session: Session): Session => ({
   ...session,
   entries: inOrder(session.entries, 'order').map(entry => ({ ...entry, sets: inOrder(entry.sets, 'index') })),
 });
+const orderedMessage = (message: ChatMessage): ChatMessage =>
+  message.planDraft ? { ...message, planDraft: orderedPlan(message.planDraft) } : message;
 
-function toBackup(json: unknown): Backup {
+function* toBackup(json: unknown): Steps<Backup> {
   if (typeof json !== 'object' || json === null || !('schemaVersion' in json)) {
     throw new Refusal({ kind: 'notBackup' });
   }
@@ -93,22 +98,31 @@ function toBackup(json: unknown): Backup {
     schemaVersion,
     exportedAt,
     settings,
-    plans: checkList('plans', planSchema, plans).map(orderedPlan),
-    sessions: checkList('sessions', sessionSchema, sessions).map(orderedSession),
-    chat: checkList('chat', chatMessageSchema, chat).map(message =>
-      message.planDraft ? { ...message, planDraft: orderedPlan(message.planDraft) } : message,
-    ),
+    plans: yield* checkList('plans', planSchema, plans, orderedPlan),
+    sessions: yield* checkList('sessions', sessionSchema, sessions, orderedSession),
+    chat: yield* checkList('chat', chatMessageSchema, chat, orderedMessage),
   };
 }
 
 /** Checks every record of a backup file's text. */
-export function readBackup(text: string): BackupReading {
+export function* checkBackup(text: string): Steps<BackupReading> {
   try {
-    return { ok: true, backup: toBackup(parseJson(text)) };
+    return { ok: true, backup: yield* toBackup(parseJson(text)) };
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, fault: error.fault };
     throw error;
   }
+}
+
+export function readBackup(text: string): BackupReading {
+  return atOnce(checkBackup(text));
+}
+
+/** The same text as `JSON.stringify` gives, a record at a time. */
+export function* textOfBackup({ sessions, chat, ...outline }: Backup): Steps<string> {
+  const sessionTexts = yield* mapInSteps(sessions, session => JSON.stringify(session));
+  const messageTexts = yield* mapInSteps(chat, message => JSON.stringify(message));
+  return `${JSON.stringify(outline).slice(0, -1)},"sessions":[${sessionTexts.join()}],"chat":[${messageTexts.join()}]}`;
 }
 
 export type DataCounts = { plans: number; workouts: number; messages: number };

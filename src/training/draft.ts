@@ -22,7 +22,7 @@ export function draftOf(plan: Plan): Draft {
   return { planId: plan.id, name: plan.name, kind: plan.kind, rows: plan.items.map(toRow) };
 }
 
-export function isBlank(draft: Draft): boolean {
+function isBlank(draft: Draft): boolean {
   return draft.rows.length === 0 && draft.name.trim() === '';
 }
 

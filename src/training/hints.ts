@@ -1,5 +1,5 @@
 import type { Session, SessionEntry, SetLog } from './records';
-import { wasPerformed } from './sessionFacts';
+import { doneSets, wasPerformed } from './sessionFacts';
 import type { SetField, SetValues } from './setFields';
 import type { TrainingLog } from './trainingLog';
 
@@ -24,7 +24,7 @@ export function lastPerformance(log: TrainingLog, exerciseId: string): Performan
   return (
     latest && {
       startedAt: latest.startedAt,
-      sets: latest.entries.flatMap(entry => entry.sets.filter(set => set.done)),
+      sets: doneSets(latest.entries),
     }
   );
 }

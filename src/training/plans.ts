@@ -5,8 +5,8 @@ import { doneSets, wasPerformed } from './sessionFacts';
 import type { Movement } from './setFields';
 
 export const DEFAULT_REST_SEC = 60;
-export const DEFAULT_REPS = 10;
-export const DEFAULT_HOLD_SEC = 30;
+const DEFAULT_REPS = 10;
+const DEFAULT_HOLD_SEC = 30;
 const DEFAULT_SETS = 3;
 const DEFAULT_CARDIO_SEC = 600;
 

@@ -10,7 +10,7 @@ const RECENT_DAYS = 28;
 /** How many workouts the line chart opens with. */
 export const TREND_PAGE = 60;
 
-export type TrendPoint = { startedAt: string; value: number };
+type TrendPoint = { startedAt: string; value: number };
 export type Trend = { field: SetField; points: TrendPoint[] };
 
 /** The newest few, and whether there are more. Nothing past them is read. */

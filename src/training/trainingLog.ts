@@ -1,4 +1,5 @@
 import type { Session } from './records';
+import { wasPerformed } from './sessionFacts';
 
 /** Finished workouts, newest first. Readers take only as many as they need, so no read grows with the history. */
 export type TrainingLog = {
@@ -13,11 +14,10 @@ export type TrainingLog = {
 export function logOf(all: readonly Session[]): TrainingLog {
   const finished = all
     .filter(session => session.status === 'finished')
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
   const byExercise = new Map<string, Set<Session>>();
   for (const session of finished) {
-    for (const { exerciseId, sets } of session.entries) {
-      if (!sets.some(set => set.done)) continue;
+    for (const { exerciseId } of session.entries.filter(wasPerformed)) {
       byExercise.set(exerciseId, (byExercise.get(exerciseId) ?? new Set<Session>()).add(session));
     }
   }

@@ -46,9 +46,9 @@ describe('ticking a set', () => {
 
   it('counts the rest down to its end time, however long the phone was locked', () => {
     const { rest } = tickSet(start([['squat', { restSec: 90 }]]), at(0, 0), { reps: 5 }, MOMENT);
-    expect([0, 60, 120].map(locked => restSecondsLeft(rest, Date.parse(MOMENT) + locked * 1000))).toEqual([
-      90, 30, 0,
-    ]);
+    expect([-1, 0, 60, 120].map(locked => restSecondsLeft(rest, Date.parse(MOMENT) + locked * 1000))).toEqual(
+      [90, 90, 30, 0],
+    );
   });
 
   it('starts no timer for a rest of 0', () => {

@@ -169,7 +169,7 @@ export function finishSession(session: Session, at: string): Session {
 /** Closes a workout that arrives in a backup while another is under way. */
 export function closeSession(session: Session): Session {
   const finished = finishSession(session, lastActivityAt(session));
-  return doneSets(session.entries).length > 0 ? finished : { ...finished, status: 'discarded' };
+  return hasDoneSet(session) ? finished : { ...finished, status: 'discarded' };
 }
 
 /** Carries on with another routine, such as the coach's answer to "the bench is taken". No ticked or typed set is lost. */

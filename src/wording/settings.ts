@@ -13,6 +13,7 @@ export const settings = {
   exportFirst: 'Export first',
   import: 'Import backup',
   importCaption: 'Merge it in, or replace what is here',
+  busy: { export: 'Preparing your backup…', check: 'Checking the file…', import: 'Importing your backup…' },
   readFailed: 'The file could not be read',
   nothingChanged: 'Nothing was changed.',
   invalid: 'This file is not a valid backup',

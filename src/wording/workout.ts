@@ -30,7 +30,6 @@ export const workout = {
   },
   nextSet: 'Next: set {{number}}, {{name}}',
   allDone: 'All sets done',
-  resume: 'Resume',
   resumeName: 'Resume {{name}}',
   typed: {
     title_one: '{{count}} set is filled in but not ticked',

@@ -14,7 +14,7 @@ import {
   StackPage,
   SwitchRow,
 } from '@/kit';
-import { planSizeText } from '@/shared/logText';
+import { planSizeText } from '@/shared/planText';
 import type { ScreenProps } from '@/shell/routes';
 import {
   changeDraft,
@@ -110,7 +110,6 @@ export function BuilderScreen({ navigation }: ScreenProps<'Builder'>): ReactElem
         data={draft.rows}
         keyExtractor={row => String(row.key)}
         onReorder={({ from, to }) => changeDraft(current => withRowMoved(current, from, to))}
-
         panGesture={dragGesture}
         renderItem={({ item, index }) => (
           <DraftRowCard

@@ -1,10 +1,10 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { haptic } from '@/device/haptics';
+import { spokenPlanText } from '@/shared/planText';
 import { sendToCoach } from '@/state/coach';
 import type { ChatMessage } from '@/training/records';
 import { t } from '@/wording';
-import { cardSummary } from './cardSummary';
 
 /** What has been typed and not yet sent. It outlives the input, which a notice may replace. */
 export const useTypedText = create(() => '');
@@ -13,7 +13,7 @@ function announce(replies: readonly ChatMessage[]): void {
   if (replies.length === 0) return;
   haptic(replies.every(reply => reply.status === 'done') ? 'success' : 'error');
   const spoken = replies.flatMap(({ text, planDraft }) =>
-    planDraft ? [cardSummary(planDraft), text] : text,
+    planDraft ? [spokenPlanText(planDraft), text] : text,
   );
   AccessibilityInfo.announceForAccessibility(spoken.join('. '));
 }

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button, EmptyState, LIST_PROPS, PageFrame, TabHeader } from '@/kit';
 import { ListHeading } from '@/shared/ListHeading';
@@ -18,11 +18,14 @@ export function HistoryScreen(): ReactElement {
   const { sessions, hasMore } = useMemo(() => newest(log.sessions(), count), [log, count]);
   const rows = useMemo(() => historyListOf(sessions), [sessions]);
   const workouts = t('log.workouts', { count: recentSessions(log, new Date()).length });
+  const list = useRef<FlatList<(typeof rows)[number]>>(null);
+  useScrollToTop(list);
 
   return (
     <PageFrame inTabs>
       <FlatList
         {...LIST_PROPS}
+        ref={list}
         data={rows}
         initialNumToRender={5}
         maxToRenderPerBatch={4}

@@ -1,4 +1,5 @@
-import { categoryOf, durationText, volumeText } from '@/shared/logText';
+import { categoryOf, volumeText } from '@/shared/logText';
+import { durationText } from '@/shared/timeText';
 import type { Session } from '@/training/records';
 import { doneSets, durationSeconds, volumeKg } from '@/training/sessionFacts';
 import type { WeightUnit } from '@/training/units';

@@ -1,4 +1,5 @@
-import { dateText, valueText, volumeText } from '@/shared/logText';
+import { valueText, volumeText } from '@/shared/logText';
+import { dateText } from '@/shared/timeText';
 import type { Trend } from '@/training/progress';
 import type { CategoryWork } from '@/training/sessionFacts';
 import type { WeightUnit } from '@/training/units';

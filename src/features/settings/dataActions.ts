@@ -1,40 +1,48 @@
 import { haptic } from '@/device/haptics';
 import { clearSharedFiles, pickFile, shareFile } from '@/device/userFiles';
 import type { TextFile } from '@/device/userFileTypes';
-import { choose, showToast } from '@/kit';
-import { currentBackup, currentCounts, deleteAllData, mergeIntoData, replaceAllData } from '@/state/allData';
+import { choose, showToast, whileBusy } from '@/kit';
+import {
+  currentBackupText,
+  currentCounts,
+  deleteAllData,
+  mergeIntoData,
+  replaceAllData,
+} from '@/state/allData';
 import { getWorkout } from '@/state/workout';
-import { type BackupReading, MAX_BACKUP_BYTES, readBackup } from '@/training/backup';
+import { type BackupReading, checkBackup, MAX_BACKUP_BYTES } from '@/training/backup';
 import type { Backup } from '@/training/records';
+import { inSlices } from '@/training/steps';
 import { t } from '@/wording';
 import { backupFileName, contentsText } from './backupText';
 
-async function share(makeFile: () => TextFile): Promise<void> {
+async function share(file: TextFile | Promise<TextFile>): Promise<void> {
   try {
-    await shareFile(makeFile());
+    await shareFile(await file);
   } catch {
     showToast(t('settings.exportFailed'), { isError: true });
   }
 }
 
-export function exportBackup(): Promise<void> {
+async function backupFile(): Promise<TextFile> {
   const now = new Date();
-  return share(() => ({
-    name: backupFileName(now),
-    text: JSON.stringify(currentBackup(now)),
-    mimeType: 'application/json',
-  }));
+  return { name: backupFileName(now), text: await currentBackupText(now), mimeType: 'application/json' };
+}
+
+export function exportBackup(): Promise<void> {
+  return share(whileBusy(t('settings.busy.export'), backupFile));
 }
 
 export function shareDamagedText(text: string): Promise<void> {
-  return share(() => ({ name: 'chalkline-damaged-data.txt', text, mimeType: 'text/plain' }));
+  return share({ name: 'chalkline-damaged-data.txt', text, mimeType: 'text/plain' });
 }
 
 /** Undefined if no file was picked, or it could not be read. */
 export async function pickBackup(): Promise<BackupReading | undefined> {
   try {
     const file = await pickFile(MAX_BACKUP_BYTES);
-    if (file.kind === 'text') return readBackup(file.text);
+    if (file.kind === 'text')
+      return await whileBusy(t('settings.busy.check'), () => inSlices(checkBackup(file.text)));
     return file.kind === 'tooLarge' ? { ok: false, fault: { kind: 'tooLarge' } } : undefined;
   } catch {
     showToast(t('settings.readFailed'), { isError: true, detail: t('settings.nothingChanged') });
@@ -66,16 +74,17 @@ function reportErased(message: string): void {
 
 export async function askToReplace(backup: Backup): Promise<void> {
   const isSure = await confirmLoss(t('settings.replaceTitle'), t('settings.replace'));
-  if (isSure && replaceAllData(backup)) reportErased(t('settings.replaced'));
+  if (isSure && (await whileBusy(t('settings.busy.import'), () => replaceAllData(backup))))
+    reportErased(t('settings.replaced'));
 }
 
 export async function askToDeleteAll(): Promise<void> {
   const isSure = await confirmLoss(t('settings.deleteTitle'), t('settings.deleteConfirm'));
-  if (isSure && deleteAllData()) reportErased(t('settings.deleted'));
+  if (isSure && (await deleteAllData())) reportErased(t('settings.deleted'));
 }
 
-export function merge(backup: Backup): void {
-  const counts = mergeIntoData(backup);
+export async function merge(backup: Backup): Promise<void> {
+  const counts = await whileBusy(t('settings.busy.import'), () => mergeIntoData(backup));
   if (!counts) return;
   haptic('success');
   showToast(t('settings.merged'), { detail: t('settings.mergeCounts', counts) });

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '@/kit';
-import { clockText } from '@/shared/logText';
+import { clockText } from '@/shared/timeText';
 import { useWorkout } from '@/state/workout';
 import type { Session } from '@/training/records';
 import { elapsedSeconds, restSecondsLeft } from '@/training/workout';

@@ -1,7 +1,7 @@
 import { findExercise } from '@/catalog/catalog';
 import { haptic } from '@/device/haptics';
 import { choose, confirm, showToast } from '@/kit';
-import { dayText, timeText } from '@/shared/logText';
+import { dayText, timeText } from '@/shared/timeText';
 import { trainingLog } from '@/state/history';
 import { beginWorkout, changeWorkout, discardWorkout, finishWorkout, getWorkout } from '@/state/workout';
 import { hintFor, previousSets } from '@/training/hints';

@@ -23,7 +23,7 @@ jest.doMock('expo-video', () => {
   const { useState } = require('react');
   const createPlayer = setUp => {
     const player = {
-      status: 'readyToPlay',
+      status: 'loading',
       play: jest.fn(),
       pause: jest.fn(),
       addListener: () => ({ remove() {} }),

@@ -12,7 +12,7 @@ export async function renderApp({ settings = {}, ...records } = {}) {
     ...records,
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...settings },
   };
-  expect(replaceAllData(backup)).toBe(true);
+  expect(await replaceAllData(backup)).toBe(true);
   render(<App />);
   // The engine's load settles outside any event.
   await act(() => new Promise(resolve => setTimeout(resolve)));

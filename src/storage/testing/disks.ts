@@ -1,3 +1,4 @@
+import { atOnce } from '@/training/steps';
 import { MOMENT } from '@/training/testing/examples';
 import { Database } from '../database';
 import { memoryDisk } from '../memoryDisk';
@@ -8,9 +9,11 @@ export const launch = (texts, onDamage) => new Database(memoryDisk(texts), onDam
 
 export function textsHolding(backup) {
   const texts = new Map();
-  replaceWithBackup(launch(texts), backup);
+  atOnce(replaceWithBackup(launch(texts), backup));
   return texts;
 }
+
+export const backupOf = database => atOnce(exportBackup(database, MOMENT));
 
 /** Everything that a launch can see, through the lists as well as the records. */
 export function contentsOf(database) {
@@ -18,7 +21,7 @@ export function contentsOf(database) {
   const idsOf = sessions => [...sessions].map(session => session.id);
   const lists = [...history.exerciseIds()].sort().map(id => [id, idsOf(history.sessionsWith(id))]);
   return {
-    ...exportBackup(database, MOMENT),
+    ...backupOf(database),
     draft: database.draft(),
     finished: idsOf(history.sessions()),
     lists,

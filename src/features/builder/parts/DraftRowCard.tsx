@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -9,6 +8,7 @@ import { ExerciseRow } from '@/shared/ExerciseRow';
 import { exerciseName, missingEquipmentText } from '@/shared/exerciseText';
 import { conventionText } from '@/shared/logText';
 import { useNumberFields } from '@/shared/useNumberFields';
+import { useOpenExercise } from '@/shared/useOpenExercise';
 import { changeDraft } from '@/state/draft';
 import { type DraftRow, withoutRow, withRowAt, withRowChanged, withRowMoved } from '@/training/draft';
 import type { Equipment } from '@/training/equipment';
@@ -40,7 +40,7 @@ type DraftRowCardProps = {
 
 export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps): ReactElement {
   const { row, owned, invalidKeys } = props;
-  const navigation = useNavigation();
+  const openExercise = useOpenExercise();
   const { exerciseId, key } = row;
   const exercise = findExercise(exerciseId);
   const name = exerciseName(exerciseId);
@@ -64,7 +64,7 @@ export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps)
       <Card flush className="gap-2 px-4 pt-2 pb-1">
         <ExerciseRow
           exerciseId={exerciseId}
-          onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
+          onPress={() => openExercise(exerciseId)}
           trailing={<DragHandle />}
         />
         {missing && <Fact kind="caution" icon="alert" label={missing} />}
@@ -94,7 +94,6 @@ export const DraftRowCard = memo(function DraftRowCard(props: DraftRowCardProps)
             autoFocus={wantsNote && row.note === undefined}
             label={t('builder.field.note')}
             spokenLabel={t('builder.spokenField.note', { name })}
-
             value={row.note ?? ''}
             maxLength={LONGEST_NOTE}
             onChangeText={note => change({ note })}

@@ -57,7 +57,7 @@ export function Composer(): ReactElement {
           onSubmitEditing={send}
           submitBehavior="submit"
           enterKeyHint="send"
-          className="max-h-32 flex-1 py-[11px] font-regular text-body web:field-sizing-content "
+          className="max-h-32 flex-1 py-[11px] font-regular text-body web:field-sizing-content"
         />
         {isGenerating ? (
           <IconButton

@@ -4,10 +4,10 @@ import { Fact, IconButton, Text } from '@/kit';
 import { exerciseName } from '@/shared/exerciseText';
 import { MarkedLine } from '@/shared/MarkedLine';
 import { PlanItemLine } from '@/shared/PlanItemLine';
+import { planSizeText } from '@/shared/planText';
 import { useOpenExercise } from '@/shared/useOpenExercise';
 import { cardsSavedWith } from '@/state/chatCards';
 import { useSettings } from '@/state/settings';
-import { estimateMinutes } from '@/training/estimate';
 import type { ChatMessage, Plan } from '@/training/records';
 import { t } from '@/wording';
 import { CardActions } from './CardActions';
@@ -28,10 +28,6 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
   const { equipment } = useSettings();
   const openExercise = useOpenExercise();
   const days = cardsSavedWith(message, siblings);
-  const size = [
-    t('common.exercises', { count: plan.items.length }),
-    t('common.minutes', { count: Math.max(1, estimateMinutes(plan.items)) }),
-  ];
 
   // Only the opening paragraph stands above the exercises, so that they are in view at once.
   const [opening, ...advice] = message.text.split('\n\n');
@@ -48,7 +44,7 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
           {plan.name}
         </Text>
         <Text testID="plan-size" variant="label" tone="onSlabSoft">
-          {size.join('  ·  ')}
+          {planSizeText(plan.items)}
         </Text>
       </View>
       <UnderstoodChips labels={message.card?.understood ?? []} />

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ListCell, ListFrame } from '@/kit';
+import { showEarlierChat } from '@/state/chat';
 import type { ChatMessage } from '@/training/records';
 import { turnsOf, type Turn } from '../thread';
 import { SwapSheet, type SwapTarget } from './SwapSheet';
@@ -20,17 +21,18 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
   const [swapTarget, setSwapTarget] = useState<SwapTarget>();
   const isMotionReduced = useReducedMotion();
   const latest = turns.length - 1;
+  const latestId = turns[latest].id;
   const [openedAt] = useState(latest);
   const isOnScreen = useIsFocused();
   const scrolledTo = useRef<string>(undefined);
 
   useEffect(() => {
     // A covered list cannot scroll, and coming back to it must not lose the trainee's place.
-    const target = `${latest} ${viewHeight}`;
+    const target = `${latestId} ${viewHeight}`;
     if (!isOnScreen || scrolledTo.current === target) return;
     scrolledTo.current = target;
     void list.current?.scrollToIndex({ index: latest, animated: !isMotionReduced });
-  }, [latest, viewHeight, isOnScreen, isMotionReduced]);
+  }, [latest, latestId, viewHeight, isOnScreen, isMotionReduced]);
 
   return (
     <View
@@ -43,12 +45,13 @@ export function Thread({ chat }: { chat: readonly ChatMessage[] }): ReactElement
         <ListFrame>
           <FlashList
             ref={list}
-
             data={turns}
             CellRendererComponent={ListCell}
             extraData={viewHeight}
             keyExtractor={turn => turn.id}
             initialScrollIndex={Math.min(openedAt, latest)}
+            onStartReached={showEarlierChat}
+            onStartReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item: turn, index }) => (
               <View className="px-4 py-3" style={{ minHeight: index === latest ? viewHeight : 0 }}>

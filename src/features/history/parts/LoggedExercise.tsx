@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { findExercise } from '@/catalog/catalog';
 import { Card } from '@/kit';
 import { ExerciseRow } from '@/shared/ExerciseRow';
 import { exerciseName } from '@/shared/exerciseText';
 import { categoryOf, workText } from '@/shared/logText';
+import { useOpenExercise } from '@/shared/useOpenExercise';
 import { savePastSession } from '@/state/history';
 import type { Session } from '@/training/records';
 import { doneSets, volumeKg } from '@/training/sessionFacts';
@@ -26,7 +26,7 @@ export function LoggedExercise({
   unit,
   onDeleteSet,
 }: LoggedExerciseProps): ReactElement {
-  const navigation = useNavigation();
+  const openExercise = useOpenExercise();
   const entry = session.entries[entryIndex];
   const { exerciseId } = entry;
   const sets = doneSets([entry]);
@@ -35,7 +35,7 @@ export function LoggedExercise({
       <ExerciseRow
         exerciseId={exerciseId}
         caption={workText({ sets: sets.length, volumeKg: volumeKg([entry], categoryOf) }, unit)}
-        onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
+        onPress={() => openExercise(exerciseId)}
       />
       {sets.map((set, position) => {
         const place = { entryIndex, setIndex: set.index };

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/kit';
-import { planSizeText } from '@/shared/logText';
+import { planSizeText } from '@/shared/planText';
 import { PlanItemLine } from '@/shared/PlanItemLine';
+import { useOpenExercise } from '@/shared/useOpenExercise';
 import { requestWorkout } from '@/state/workout';
 import type { Equipment } from '@/training/equipment';
 import type { Plan } from '@/training/records';
@@ -18,7 +18,7 @@ type PlanPreviewSheetProps = {
 };
 
 export function PlanPreviewSheet({ plan, owned, onEdit, onClose }: PlanPreviewSheetProps): ReactElement {
-  const navigation = useNavigation();
+  const openExercise = useOpenExercise();
   const closeAnd = (act: (chosen: Plan) => unknown) => (): void => {
     onClose();
     if (plan) act(plan);
@@ -72,7 +72,7 @@ export function PlanPreviewSheet({ plan, owned, onEdit, onClose }: PlanPreviewSh
             key={item.order}
             item={item}
             owned={owned}
-            onPress={closeAnd(() => navigation.navigate('ExerciseDetail', { exerciseId: item.exerciseId }))}
+            onPress={closeAnd(() => openExercise(item.exerciseId))}
           />
         ))}
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { findExercise } from '@/catalog/catalog';
 import { Button, Card, Fact, SwipeToDelete, Tap, Text } from '@/kit';
-import { namesText, planSizeText } from '@/shared/logText';
+import { namesText, planSizeText } from '@/shared/planText';
 import { requestWorkout } from '@/state/workout';
 import { type Equipment, passesEquipment } from '@/training/equipment';
 import type { Plan } from '@/training/records';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '@/kit';
-import { dayText } from '@/shared/logText';
+import { dayText } from '@/shared/timeText';
 import { useTrainingLog } from '@/state/history';
 import { requestWorkout } from '@/state/workout';
 import { performedItems } from '@/training/plans';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 // The package's root would load every kind of chart.
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
-import { FONTS, Text, useColor } from '@/kit';
-import { dateText } from '@/shared/logText';
+import { CAPTION_FONT, Text, useColor } from '@/kit';
+import { dateText } from '@/shared/timeText';
 import type { Trend } from '@/training/progress';
 import { shownWeight, type WeightUnit } from '@/training/units';
 import { ticksFor } from '../chartScale';
@@ -68,7 +68,7 @@ function Plot({ values, ticks, left, width }: PlotProps): ReactElement {
             y={yOf(tick) + 4}
             textAnchor="end"
             fill={faint}
-            fontFamily={FONTS.medium}
+            fontFamily={CAPTION_FONT}
             fontSize={12}
           >
             {tick}

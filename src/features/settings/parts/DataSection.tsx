@@ -1,21 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { haptic } from '@/device/haptics';
-import { ListRow, Notice, RowGroup, Section, Sheet, Text } from '@/kit';
-import { dayText, timeText } from '@/shared/logText';
+import { ListRow, Notice, RowGroup, Section } from '@/kit';
 import { useDamagedText } from '@/state/allData';
-import { type BackupReading, countsOf } from '@/training/backup';
-import type { Backup } from '@/training/records';
+import type { BackupReading } from '@/training/backup';
 import { t } from '@/wording';
-import { contentsText, faultText } from '../backupText';
-import {
-  askToDeleteAll,
-  askToReplace,
-  exportBackup,
-  merge,
-  pickBackup,
-  shareDamagedText,
-} from '../dataActions';
+import { faultText } from '../backupText';
+import { askToDeleteAll, exportBackup, pickBackup, shareDamagedText } from '../dataActions';
+import { RestoreSheet } from './RestoreSheet';
 
 export function DataSection(): ReactElement {
   const damagedText = useDamagedText();
@@ -63,46 +55,5 @@ export function DataSection(): ReactElement {
       </RowGroup>
       <RestoreSheet backup={reading?.ok ? reading.backup : undefined} onClose={() => setReading(undefined)} />
     </Section>
-  );
-}
-
-function RestoreSheet({
-  backup,
-  onClose,
-}: {
-  backup: Backup | undefined;
-  onClose: () => void;
-}): ReactElement {
-  const closeAnd = (act: (chosen: Backup) => unknown) => (): void => {
-    onClose();
-    if (backup) act(backup);
-  };
-  return (
-    <Sheet
-      open={backup !== undefined}
-      onClose={onClose}
-      title={t('settings.import')}
-      caption={
-        backup &&
-        t('settings.exportedOn', { day: dayText(backup.exportedAt), time: timeText(backup.exportedAt) })
-      }
-    >
-      <Text tone="soft">{backup && t('settings.holds', { contents: contentsText(countsOf(backup)) })}</Text>
-      <RowGroup kind="plain">
-        <ListRow
-          icon="addToList"
-          label={t('settings.merge')}
-          caption={t('settings.mergeCaption')}
-          onPress={closeAnd(merge)}
-        />
-        <ListRow
-          danger
-          icon="swap"
-          label={t('settings.replace')}
-          caption={t('settings.replaceCaption')}
-          onPress={closeAnd(askToReplace)}
-        />
-      </RowGroup>
-    </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { Button, Icon, Tap, Text } from '@/kit';
 import { DemoPlayer } from '@/shared/DemoPlayer';
 import { exerciseName } from '@/shared/exerciseText';
 import { Thumbnail } from '@/shared/Thumbnail';
+import { useOpenExercise } from '@/shared/useOpenExercise';
 import { t } from '@/wording';
 
 type ExerciseBandProps = {
@@ -58,6 +59,7 @@ export const ExerciseBand = memo(function ExerciseBand(props: ExerciseBandProps)
 
 function Demo({ exerciseId }: { exerciseId: string }): ReactElement {
   const navigation = useNavigation();
+  const openExercise = useOpenExercise();
   return (
     <View className="gap-2 px-1 pb-2">
       <DemoPlayer exerciseId={exerciseId} className="aspect-[5/4] max-h-80 w-full rounded-field" />
@@ -77,7 +79,7 @@ function Demo({ exerciseId }: { exerciseId: string }): ReactElement {
           kind="sunken"
           label={t('workout.howTo')}
           className="grow"
-          onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
+          onPress={() => openExercise(exerciseId)}
         />
       </View>
     </View>

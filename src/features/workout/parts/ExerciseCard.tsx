@@ -8,6 +8,7 @@ import { exerciseName } from '@/shared/exerciseText';
 import { conventionText } from '@/shared/logText';
 import { changeWorkout } from '@/state/workout';
 import { hintFor } from '@/training/hints';
+import { DEFAULT_REST_SEC } from '@/training/plans';
 import type { SessionEntry, SetLog } from '@/training/records';
 import { fieldsOf } from '@/training/setFields';
 import type { WeightUnit } from '@/training/units';
@@ -34,7 +35,7 @@ export const ExerciseCard = memo(function ExerciseCard(props: ExerciseCardProps)
   const name = exerciseName(exerciseId);
   const fields = fieldsOf(findExercise(exerciseId), entry);
   const convention = conventionText(exerciseId, fields);
-  const dose = { ...entry, sets: entry.sets.length, restSec: entry.restSec ?? 0 };
+  const dose = { ...entry, sets: entry.sets.length, restSec: entry.restSec ?? DEFAULT_REST_SEC };
   const target = skipped
     ? t('workout.skipped')
     : [doseText(dose), restText(dose)].filter(Boolean).join(' · ');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { IconButton, Tap, Text } from '@/kit';
 import { secondsText } from '@/shared/dose';
-import { clockText } from '@/shared/logText';
+import { clockText } from '@/shared/timeText';
 import { changeWorkout } from '@/state/workout';
 import type { Session } from '@/training/records';
 import { endRest, restSecondsLeft, shiftRest } from '@/training/workout';

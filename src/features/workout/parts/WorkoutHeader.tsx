@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '@/kit';
-import { clockText } from '@/shared/logText';
+import { clockText } from '@/shared/timeText';
 import { elapsedSeconds } from '@/training/workout';
 import { t } from '@/wording';
 import { useNow } from '../useNow';
