@@ -51,7 +51,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   return (
     <StackPage
       title={isSummary ? t('history.finished') : session.name}
-      caption={when}
+      caption={isSummary ? `${session.name} · ${when}` : when}
       action={
         isSummary ? undefined : (
           <IconButton

@@ -9,7 +9,9 @@ import { useBrowser } from './useBrowser';
 export function LibraryScreen(): ReactElement {
   const browser = useBrowser();
   const openExercise = useOpenExercise();
-  const caption = t('library.shown', { shown: browser.shown.length, total: EXERCISES.length });
+  const [shown, total] = [browser.shown.length, EXERCISES.length];
+  const caption =
+    shown === total ? t('common.exercises', { count: total }) : t('library.shown', { shown, total });
   return (
     <PageFrame inTabs>
       <ExerciseGrid

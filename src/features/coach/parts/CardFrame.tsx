@@ -16,7 +16,7 @@ export function CardFrame({ head, children, testID }: CardFrameProps): ReactElem
 
 export function CardRow({ isFirst, children }: { isFirst: boolean; children: ReactNode }): ReactElement {
   return (
-    <View testID="plan-item" className={`ml-2.5 py-0.5 ${isFirst ? '' : 'border-t border-rule'}`}>
+    <View testID="plan-item" className={`mx-2.5 py-0.5 ${isFirst ? '' : 'border-t border-rule'}`}>
       {children}
     </View>
   );

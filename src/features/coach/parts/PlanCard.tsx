@@ -66,6 +66,7 @@ export function PlanCard({ message, plan, siblings, onSwap }: PlanCardProps): Re
                 icon="swap"
                 label={t('coach.swap.open', { name: exerciseName(item.exerciseId) })}
                 onPress={() => onSwap(index)}
+                className="-mr-2.5"
               />
             }
           />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Fact, Tap, Text } from '@/kit';
+import { Fact, Tap, Text, textRoom } from '@/kit';
 import { categoryOf } from '@/shared/logText';
 import { namesText } from '@/shared/planText';
 import { dayText } from '@/shared/timeText';
@@ -10,6 +10,9 @@ import { wasPerformed, workByCategory } from '@/training/sessionFacts';
 import type { WeightUnit } from '@/training/units';
 import { t } from '@/wording';
 import { sessionFigures } from '../sessionFigures';
+
+/** For duration, sets and volume, so that the tiles line up from card to card. */
+const FIGURE_WIDTHS = [100, 56, 112];
 
 type SessionCardProps = { session: Session; unit: WeightUnit };
 
@@ -45,8 +48,12 @@ export const SessionCard = memo(function SessionCard({ session, unit }: SessionC
           </Text>
         </View>
         <View className="flex-row flex-wrap gap-2">
-          {figures.map(({ label, value }) => (
-            <View key={label} className="grow rounded-tile bg-recess px-3 py-2">
+          {figures.map(({ label, value }, place) => (
+            <View
+              key={label}
+              style={textRoom(FIGURE_WIDTHS[place])}
+              className="rounded-tile bg-recess px-3 py-2"
+            >
               <Text variant="overline">{label}</Text>
               <Text variant="bodyBold" className="tabular-nums">
                 {value}

@@ -11,12 +11,15 @@ const MOST_SHOWN = 3;
 
 export function RelatedExercises({ exercise }: { exercise: Exercise }): ReactElement {
   const openExercise = useOpenExercise();
+  const { easier, harder } = exercise;
+  const substitutes = exercise.substitutes.filter(id => !easier.includes(id) && !harder.includes(id));
+  const related = { easier, harder, substitutes };
   return (
     <>
-      {RELATIONS.filter(relation => exercise[relation].length > 0).map(relation => (
+      {RELATIONS.filter(relation => related[relation].length > 0).map(relation => (
         <Section key={relation} title={t(`library.detail.${relation}`)}>
           <RowGroup>
-            {exercise[relation].slice(0, MOST_SHOWN).map(id => (
+            {related[relation].slice(0, MOST_SHOWN).map(id => (
               <View key={id} className="px-3 py-0.5">
                 <ExerciseRow exerciseId={id} onPress={() => openExercise(id)} />
               </View>

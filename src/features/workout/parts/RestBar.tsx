@@ -51,9 +51,9 @@ export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): Reac
   const whole = restSecondsLeft(rest, Date.parse(rest.startedAt));
 
   return (
-    <View className="mx-3 my-2 overflow-hidden rounded-card bg-slab">
+    <View className="mx-3 my-2 rounded-card bg-slab">
       {left > 0 ? (
-        <View className="min-h-17 flex-row flex-wrap items-center gap-1 py-2.5 pr-2 pl-4">
+        <View className="min-h-19 flex-row flex-wrap content-center items-center gap-1 pt-2.5 pr-3 pb-5 pl-4">
           <View
             accessible
             role="timer"
@@ -68,13 +68,15 @@ export const RestBar = memo(function RestBar({ rest, next }: RestBarProps): Reac
             </Text>
           </View>
           <Controls />
-          <View
-            className="absolute bottom-0 left-0 h-[3px] bg-onSlabEmber"
-            style={{ width: `${(100 * left) / whole}%` }}
-          />
+          <View className="absolute right-4 bottom-2.5 left-4 h-1 overflow-hidden rounded-full bg-white/10">
+            <View
+              className="h-full rounded-full bg-onSlabEmber"
+              style={{ width: `${(100 * left) / whole}%` }}
+            />
+          </View>
         </View>
       ) : (
-        <View className="min-h-17 flex-row items-center gap-2 py-2.5 pr-2 pl-4">
+        <View className="min-h-19 flex-row items-center gap-2 py-2.5 pr-3 pl-4">
           <View className="flex-1">
             <Text variant="heading" tone="onSlabEmber" maxFontSizeMultiplier={1.5}>
               {t('workout.rest.over')}
