@@ -59,7 +59,10 @@ function fail(message: string): void {
 function loadDemos(filters: string[]): Demo[] {
   const loaded = filters.length ? filters.map(loadMatching) : [loadSources()];
   for (const { file, message } of loaded.flatMap(sources => sources.problems)) fail(`${file} ${message}`);
-  const entries = loaded.flatMap(sources => sources.entries);
+  // Filters may overlap.
+  const entries = [
+    ...new Map(loaded.flatMap(sources => sources.entries).map(entry => [entry.exercise.id, entry])).values(),
+  ];
   const missing = entries.filter(({ variant }) => !variant.motion).map(({ exercise }) => exercise.id);
   if (missing.length)
     fail(

@@ -6,6 +6,8 @@ import { Quaternion } from 'three/src/math/Quaternion.js';
 import { Vector3 } from 'three/src/math/Vector3.js';
 
 export const RADIANS = Math.PI / 180;
+export const sine = (degrees: number): number => Math.sin(degrees * RADIANS);
+export const cosine = (degrees: number): number => Math.cos(degrees * RADIANS);
 export const vector = (x = 0, y = 0, z = 0): Vector3 => new Vector3(x, y, z);
 export const X_AXIS = vector(1, 0, 0);
 export const UP = vector(0, 1, 0);

@@ -5,7 +5,8 @@ import type { Frame } from '../pose/animation';
 import { SIDES } from '../pose/pose';
 import { flipBone } from '../rig/limb';
 import { type Bone, childBone, HAND_THUMB, inHand } from '../rig/rest';
-import { loadBody, once } from './mesh';
+import { once } from '../once';
+import { loadBody } from './mesh';
 
 /** `curl` is each finger segment's angle towards the palm; `thumb` is each thumb segment's direction. */
 const SHAPES: Record<HandShape, { curl: number[]; fan: number; thumb: Vector3[] }> = {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Vector3 } from 'three';
 import { vertexNormals } from '../draw/mesh';
 import { minus, ramp, range, vector } from '../math';
+import { once } from '../once';
 
 export type Body = {
   rest: Vector3[];
@@ -174,12 +175,6 @@ function readBody(): Body {
   };
 }
 
-/** Defers costly set-up, so that whatever needs no mesh runs without one. */
-export function once<Value>(make: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= make());
-}
-
 export const loadBody = once(readBody);
 
 /** For each vertex, how much of it belongs to the bones that match. */
@@ -189,4 +184,10 @@ export function shareOfBones(pattern: RegExp): Float32Array {
   return Float32Array.from(weights, list =>
     list.reduce((sum, [bone, weight]) => sum + (matches[bone] ? weight : 0), 0),
   );
+}
+
+/** The bone that moves a vertex most. */
+export function boneAt(vertex: number): string {
+  const { boneNames, weights } = loadBody();
+  return boneNames[weights[vertex][0][0]];
 }

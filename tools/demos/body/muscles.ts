@@ -4,8 +4,9 @@ import type { Muscle } from '@/catalog/tags';
 import type { Demo } from '../demo';
 import { PAINT_STRIDE } from '../draw/mesh';
 import { clamp, cross, direction, FORWARD, minus, plus, signedDegrees, squareTo, vector } from '../math';
+import { once } from '../once';
 import { REST } from '../rig/rest';
-import { loadBody, once, shareOfBones } from './mesh';
+import { loadBody, shareOfBones } from './mesh';
 
 type Field = (point: Vector3, vertex: number) => number;
 const OUTSIDE = -9;
@@ -67,12 +68,17 @@ const deltoid =
   (point, vertex) =>
     Math.min(10.8 - point.distanceTo(SHOULDER_CAP), part(point, vertex));
 
+const SHOULDER_BLADE = outline('back', '9,143 18,145 20,139 16,135 11,133');
+/** Where the cuff crosses the top of the joint, which is all of it that shows from the front. */
+const SHOULDER_TOP = vector(17, 148, -1.5);
+
 const FIELDS: Record<Muscle, Field> = {
   chest: outline('front', '2,142.5 10,144 16,142 18.5,138 15.5,131 10,128.5 2,130'),
   frontDelts: deltoid(({ z }) => z - 2.5),
   sideDelts: deltoid(({ x, y, z }) => Math.min(5.4 - Math.abs(z - 1.8), x + 0.6 * y - 107)),
   rearDelts: deltoid(({ z }) => 1 - z),
-  rotatorCuff: outline('back', '9,143 18,145 20,139 16,135 11,133'),
+  rotatorCuff: (point, vertex) =>
+    Math.max(SHOULDER_BLADE(point, vertex), 6.5 - point.distanceTo(SHOULDER_TOP)),
   biceps: oval('upperArm', [0.35, 0.97], 0, 62),
   triceps: oval('upperArm', [0.3, 0.95], -165, 75),
   forearms: oval('forearm', [0.06, 0.76], 0, Infinity),

@@ -1,9 +1,13 @@
+import { vertexNormals } from '../draw/mesh';
 import { FORWARD, minus, Quaternion, ramp, range, rotate, UP, vector, X_AXIS } from '../math';
+import { once } from '../once';
 import type { Frame } from '../pose/animation';
 import { SIDES } from '../pose/pose';
 import type { Bone } from '../rig/rest';
 import { fingerBones } from './fingers';
-import { loadBody, once } from './mesh';
+import { loadBody } from './mesh';
+
+export type Surface = { positions: Float32Array; normals: Float32Array };
 
 /** A bone as a dual quaternion (8 numbers), then as a matrix (12). */
 const STRIDE = 20;
@@ -101,4 +105,9 @@ export function skinOf(frame: Frame, extraBreath = 0): Float32Array {
   }
   smoothShoulders(skin, frame);
   return skin;
+}
+
+export function surfaceOf(frame: Frame, extraBreath = 0): Surface {
+  const positions = skinOf(frame, extraBreath);
+  return { positions, normals: vertexNormals(positions, loadBody().triangles) };
 }

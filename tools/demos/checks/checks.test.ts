@@ -1,7 +1,11 @@
 import { loadMatching } from '../../exercises/sources';
+import { surfaceOf } from '../body/skin';
 import { fingerprintOf } from '../demo';
 import { animate } from '../pose/animation';
 import { merge } from '../pose/pose';
+import { drapedPartsOf } from '../props/drape';
+import { partsOf } from '../props/parts';
+import { checkThinRod } from './contact';
 import { findDuplicates, traceOf } from './duplicates';
 import { checkEquipment } from './equipment';
 import { Findings } from './findings';
@@ -32,6 +36,8 @@ const SQUAT = {
   props: [{ kind: 'barbell' }],
   view: [38, 8],
 };
+// The hands are together, so the rope swings through the trunk.
+const HANDS_TOGETHER = { base: merge(SQUAT.base, { arms: { from: 'belly', to: [4, 0, 12] } }) };
 const squat = (changes = {}, tags = {}) => ({ ...exercise, ...tags, motion: { ...SQUAT, ...changes } });
 const atBottom = key => squat({ keys: [SQUAT.keys[0], merge(SQUAT.keys[1], key)] });
 
@@ -83,10 +89,32 @@ describe('checks of the skeleton', () => {
     ['floating', atBottom({ legs: { at: [22, 6, 0] } })],
     ['off-balance', atBottom({ hold: { 'gripL.z': -30 } })],
     ['inside-prop', atBottom({ arms: { to: [37, -8, 6] } })],
+    ['line-through-body', squat({ props: [{ kind: 'band', through: ['gripL', 'hips'] }] })],
+    ['line-through-body', squat({ ...HANDS_TOGETHER, props: [{ kind: 'jumpRope', underAt: 0 }] })],
     ['prop-untouched', squat({ props: [{ kind: 'barbell' }, { kind: 'chair', at: [0, -120] }] })],
     ['muscle-hidden', squat({ view: [180, 0] }, { primaryMuscles: ['abs'] })],
   ])('find %s', (rule, demo) => {
     expect(rulesBrokenBy(demo, checkSkin)).toContain(rule);
+  });
+
+  test('pass a band that would cross the body, because it is drawn round it', () => {
+    const band = {
+      kind: 'band',
+      through: [
+        [12, 70, -90],
+        [12, 70, 90],
+      ],
+    };
+    const demo = squat({ props: [{ kind: 'barbell' }, band] });
+    const animation = animate(demo.motion);
+    const frame = animation.frameAt(0);
+    const faultsOf = parts => {
+      const findings = new Findings();
+      for (const part of parts) checkThinRod(part, band, surfaceOf(frame), '', findings);
+      return findings.list();
+    };
+    expect(faultsOf(partsOf(band, frame))).toEqual([expect.stringContaining('line-through-body')]);
+    expect(faultsOf(drapedPartsOf(animation)(band, frame))).toEqual([]);
   });
 });
 

@@ -12,6 +12,7 @@ const ADVICE = {
   'bar-stretches': "hold 'gripL~x,y,z' (or 'hands~x,y,z') at one distance from the pivot",
   'through-floor': 'raise that part, or hold its height',
   'inside-prop': 'move the prop or the body apart',
+  'line-through-body': 'move its anchor or a corner, so that it can lie round the limb',
   'prop-untouched': 'bring the body onto it',
   floating: 'lower the body, or mark the top of a jump with air',
   'off-balance': "move the hips over the contacts (hold 'com.z'), or set dynamic if momentum carries it",

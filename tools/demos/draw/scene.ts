@@ -1,14 +1,14 @@
 // What stands before the camera in each frame of a demo.
 import { loadBody } from '../body/mesh';
 import { paintOf } from '../body/muscles';
-import { skinOf } from '../body/skin';
+import { skinOf, surfaceOf } from '../body/skin';
 import { type Demo, hasMat } from '../demo';
 import { about, between, RADIANS, ramp, range, spread, UP, vector } from '../math';
 import type { Animation, Frame } from '../pose/animation';
+import { drapedPartsOf } from '../props/drape';
 import { box, type Part } from '../props/part';
-import { partsOf } from '../props/parts';
 import { type Camera, fitCamera } from './camera';
-import { linearColour, type Mesh, vertexNormals } from './mesh';
+import { linearColour, type Mesh } from './mesh';
 import { partMesh } from './partMesh';
 
 export type Scene = {
@@ -66,7 +66,9 @@ function floorMarks([x, z]: number[], phase: number): Part[] {
   });
 }
 
-export function stage(demo: Demo, { motion, frameAt, keyPhases, isCycle }: Animation): Scene {
+export function stage(demo: Demo, animation: Animation): Scene {
+  const { motion, frameAt, keyPhases, isCycle } = animation;
+  const partsOf = drapedPartsOf(animation);
   const { triangles } = loadBody();
   const paint = paintOf(demo);
   const steps = range(8)
@@ -75,24 +77,29 @@ export function stage(demo: Demo, { motion, frameAt, keyPhases, isCycle }: Anima
   const mirrored = motion.alternate ? keyPhases.map(phase => phase + 0.5) : [];
   const samples = [...new Set([...keyPhases, ...mirrored, ...steps])].map(frameAt);
   const mat = hasMat(demo) ? [partMesh(matUnder(samples))] : [];
-  const propMeshes = (frame: Frame) =>
-    (motion.props ?? []).flatMap(prop => partsOf(prop, frame)).map(partMesh);
+  const props = motion.props ?? [];
+  const propMeshes = (frame: Frame) => props.flatMap(prop => partsOf(prop, frame)).map(partMesh);
+  // A Smith machine's rails may leave the picture, or the figure would be small under them.
+  const framedMeshes = (frame: Frame) =>
+    props
+      .flatMap(prop =>
+        partsOf(prop, frame).filter(({ role }) => prop.kind !== 'smith' || role !== 'backdrop'),
+      )
+      .map(partMesh);
   const { closeUp } = motion;
   const clouds = closeUp
     ? samples.map(frame => skinWithin(frame, CLOSE_UPS[closeUp]))
     : [
         ...samples.map(frame => skinOf(frame)),
-        ...[...mat, ...samples.flatMap(propMeshes)].map(mesh => mesh.positions),
+        ...[...mat, ...samples.flatMap(framedMeshes)].map(mesh => mesh.positions),
       ];
   const hasMarks = motion.travel && !motion.props?.some(prop => prop.kind === 'treadmill');
   return {
     cameraAt: view => fitCamera(clouds, view),
     meshesAt(phase, breath) {
       const frame = frameAt(phase);
-      const positions = skinOf(frame, breath);
       const figure = {
-        positions,
-        normals: vertexNormals(positions, triangles),
+        ...surfaceOf(frame, breath),
         triangles,
         colour: SKIN_COLOUR,
         gloss: 0.06,

@@ -1,10 +1,10 @@
 import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { once } from '../body/mesh';
 import { type Demo, fingerprintOf } from '../demo';
 import { Renderer } from '../draw/renderer';
 import { stage } from '../draw/scene';
 import { range } from '../math';
+import { once } from '../once';
 import type { Animation } from '../pose/animation';
 import type { Beat } from '../pose/tempo';
 import { ffmpeg } from './ffmpeg';

@@ -35,7 +35,7 @@ const EXTREMITIES: Landmark[] = [
   'toeR',
 ];
 
-export function distanceBetween(first: Skeleton, second: Skeleton): number {
+function distanceBetween(first: Skeleton, second: Skeleton): number {
   return EXTREMITIES.reduce((sum, name) => sum + first.points[name].distanceTo(second.points[name]), 0);
 }
 

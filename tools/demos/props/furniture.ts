@@ -92,13 +92,6 @@ export function furnitureParts(prop: Furniture, skeleton: Skeleton): Part[] {
       return place(prop, chair());
     case 'box':
       return place(prop, [box(vector(...prop.size), vector(0, prop.size[1] / 2, 0), 'wood', 'support')]);
-    case 'table': {
-      const { height = 75, size: [width, depth] = [110, 60] } = prop;
-      return place(prop, [
-        box(vector(width, 4, depth), vector(0, height - 2, 0), 'wood', 'support'),
-        ...fourLegs(width / 2 - 4, depth / 2 - 4, height - 3),
-      ]);
-    }
     case 'wall': {
       const { x, z = 0, centre = 0, width = 110, height = 200 } = prop;
       const isBeside = x !== undefined;

@@ -17,17 +17,14 @@ import type { Landmark, Side } from '../motion';
 import type { Frame } from '../pose/animation';
 import { SIDES } from '../pose/pose';
 import type { Skeleton } from '../rig/skeleton';
-import { along, ball, box, eachSide, handAxes, locate, type Part, polyline, rod } from './part';
-import type { Line } from './prop';
+import { along, ball, box, cord, eachSide, handAxes, locate, type Part, polyline, rod } from './part';
+import type { Colour, Line, Spot } from './prop';
+import { towelParts } from './towel';
 
-const BAND_RADIUS = 1;
+const LINE_RADIUS = 1.2;
 const LOOPS = {
   thighs: { from: 'hip', to: 'knee', share: 0.8, radius: 7.6 },
-  shins: { from: 'knee', to: 'ankle', share: 0.3, radius: 7.4 },
   ankles: { from: 'knee', to: 'ankle', share: 0.87, radius: 4.6 },
-  feet: { from: 'heel', to: 'ball', share: 0.68, radius: 5.6 },
-  forearms: { from: 'elbow', to: 'wrist', share: 0.4, radius: 5.2 },
-  wrists: { from: 'elbow', to: 'wrist', share: 0.88, radius: 3.7 },
 };
 
 function loopBand(around: keyof typeof LOOPS, { points }: Skeleton): Part[] {
@@ -56,6 +53,21 @@ function loopBand(around: keyof typeof LOOPS, { points }: Skeleton): Part[] {
   ];
 }
 
+/** A turn round each ankle that a line is tied to. */
+function cuffs(spots: Spot[], { points }: Skeleton, colour: Colour): Part[] {
+  return SIDES.filter(side => spots.includes(`ankle${side}`)).map(side => {
+    const ankle = points[`ankle${side}`];
+    return along(
+      ankle,
+      direction(ankle, points[`knee${side}`]),
+      [1, 5.5],
+      LOOPS.ankles.radius + 0.3,
+      colour,
+      'soft',
+    );
+  });
+}
+
 /** A post stands just behind the anchor, seen from the middle of the floor. */
 function anchorPost(anchor: Vector3): Part[] {
   const away = anchor.clone().setY(0);
@@ -80,18 +92,18 @@ function anchoredBand(prop: Extract<Line, { anchor: unknown }>, skeleton: Skelet
     prop.anchor !== 'feet'
       ? anchorPost(vector(...prop.anchor))
       : sides.length > 1
-        ? [rod(underFoot('L'), underFoot('R'), BAND_RADIUS, 'band', 'soft')]
+        ? [rod(underFoot('L'), underFoot('R'), LINE_RADIUS, 'band', 'soft')]
         : [];
   const ends = prop.to?.map(spot => locate(spot, skeleton)) ?? sides.map(side => points[`grip${side}`]);
   const strands = ends.map((end, index) =>
-    rod(anchorOf(sides[index % sides.length]), end, BAND_RADIUS, 'band', 'soft'),
+    rod(anchorOf(sides[index % sides.length]), end, LINE_RADIUS, 'band', 'line'),
   );
   const handles = prop.to
     ? []
     : sides.map(side =>
         along(points[`grip${side}`], handAxes(skeleton, side).thumb, [-6.5, 6.5], 1.7, 'iron', 'soft'),
       );
-  return [...fixing, ...strands, ...handles];
+  return [...fixing, ...strands, ...handles, ...cuffs(prop.to ?? [], skeleton, 'band')];
 }
 
 function jumpRope(
@@ -111,7 +123,7 @@ function jumpRope(
     return point.addScaledVector(X_AXIS, 5 * Math.sin(2 * arc)).setY(Math.max(0.8, point.y));
   });
   return [
-    ...polyline(rope, 0.7, 'band', 'soft'),
+    ...polyline(rope, 0.7, 'band', 'line'),
     ...SIDES.map(side =>
       along(points[`grip${side}`], handAxes(skeleton, side).thumb, [-6, 9], 1.5, 'iron', 'soft'),
     ),
@@ -123,10 +135,7 @@ export function lineParts(prop: Line, frame: Frame): Part[] {
   if (prop.kind === 'jumpRope') return jumpRope(prop, frame);
   if ('anchor' in prop) return anchoredBand(prop, frame.skeleton);
   const corners = prop.through.map(spot => locate(spot, frame.skeleton));
-  const radius = { band: BAND_RADIUS, strap: 1.2, towel: 2.2 }[prop.kind];
+  if (prop.kind === 'towel') return towelParts(corners, frame.skeleton);
   const colour = prop.kind === 'band' ? 'band' : 'cloth';
-  return [
-    ...polyline(corners, radius, colour, 'soft'),
-    ...corners.map(corner => ball(corner, radius, colour, 'soft')),
-  ];
+  return [...cord(corners, LINE_RADIUS, colour, 'line'), ...cuffs(prop.through, frame.skeleton, colour)];
 }

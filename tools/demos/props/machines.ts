@@ -85,8 +85,6 @@ export function machineParts({ kind }: Machine, skeleton: Skeleton): Part[] {
         along(hands, across, [-2.5, 2.5], 9, 'iron'),
         along(hands, across, [-2.8, 2.8], 6, 'band'),
       ];
-    case 'stick':
-      return [along(hands, across, [-70, 70], 1.3, 'wood', 'handle')];
     case 'bike':
       return bike(skeleton);
     case 'rower':

@@ -7,7 +7,7 @@ import { flip } from '../rig/limb';
 import type { Skeleton } from '../rig/skeleton';
 import type { Colour, Heading, Sides, Spot } from './prop';
 
-export const COLOURS: Record<Colour | 'ironFace' | 'mat' | 'floorMark', string> = {
+export const COLOURS: Record<Colour | 'ironFace' | 'stripe' | 'mat' | 'floorMark', string> = {
   iron: '#2A2A2B',
   ironFace: '#3A3A3C',
   steel: '#B4B7BA',
@@ -17,6 +17,7 @@ export const COLOURS: Record<Colour | 'ironFace' | 'mat' | 'floorMark', string> 
   wall: '#8A8680',
   band: '#4FB0A5',
   cloth: '#7FA6C9',
+  stripe: '#F2F4F6',
   mat: '#3F5553',
   floorMark: '#5B5B5B',
 };
@@ -24,10 +25,11 @@ export const COLOURS: Record<Colour | 'ironFace' | 'mat' | 'floorMark', string> 
 /**
  * A `handle` may pass through hands, and a `fixedHandle` also bears weight. A `support` bears weight and gives a little,
  * as does a weight that is `cradled` in the hands or against the body.
- * A `solid` must stay clear of the skin. `soft` things wrap round it, a `backdrop` casts no shadow, and `ground` lies flat.
+ * A `solid` must stay clear of the skin, and a `line` bends round it. `soft` things may sink into it,
+ * a `backdrop` casts no shadow, and `ground` lies flat.
  */
 export type Role =
-  'solid' | 'handle' | 'fixedHandle' | 'support' | 'cradled' | 'soft' | 'backdrop' | 'ground';
+  'solid' | 'handle' | 'fixedHandle' | 'support' | 'cradled' | 'line' | 'soft' | 'backdrop' | 'ground';
 export type Part = {
   shape: 'box' | 'rod' | 'ball';
   size: Vector3;
@@ -71,6 +73,18 @@ export function ball(at: Vector3, radius: number, colour: Part['colour'], role: 
 
 export function polyline(corners: Vector3[], radius: number, colour: Part['colour'], role: Role): Part[] {
   return corners.slice(1).map((corner, index) => rod(corners[index], corner, radius, colour, role));
+}
+
+/** A polyline with round corners. */
+export function cord(corners: Vector3[], radius: number, colour: Part['colour'], role: Role): Part[] {
+  return [
+    ...polyline(corners, radius, colour, role),
+    ...corners.map(corner => ball(corner, radius, colour, 'soft')),
+  ];
+}
+
+export function endsOf({ at, size, rotation }: Part): Vector3[] {
+  return [-0.5, 0.5].map(share => plus(at, rotate(rotation, UP), share * size.y));
 }
 
 /** A rod along an axis, between two distances from a centre. */

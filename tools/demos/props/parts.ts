@@ -3,7 +3,7 @@ import type { Frame } from '../pose/animation';
 import { furnitureParts } from './furniture';
 import { lineParts } from './lines';
 import { machineParts } from './machines';
-import { ball, box, locate, type Part, rod } from './part';
+import { box, locate, type Part, rod } from './part';
 import type { Prop } from './prop';
 import { barParts, weightParts } from './weights';
 
@@ -26,7 +26,6 @@ export function partsOf(prop: Prop, frame: Frame): Part[] {
     case 'bench':
     case 'chair':
     case 'box':
-    case 'table':
     case 'wall':
     case 'doorFrame':
     case 'pullUpBar':
@@ -45,7 +44,6 @@ export function partsOf(prop: Prop, frame: Frame): Part[] {
     case 'bike':
     case 'rower':
     case 'treadmill':
-    case 'stick':
       return machineParts(prop, skeleton);
     case 'rod':
       return [
@@ -69,15 +67,6 @@ export function partsOf(prop: Prop, frame: Frame): Part[] {
         ),
       ];
     }
-    case 'ball':
-      return [
-        ball(
-          locate(prop.at, skeleton),
-          prop.radius,
-          prop.colour ?? 'cloth',
-          prop.bearsWeight ? 'support' : 'soft',
-        ),
-      ];
     default:
       throw new Error(`there is no prop ${JSON.stringify(prop satisfies never)}`);
   }

@@ -47,7 +47,6 @@ export type Furniture =
   | ({ kind: 'chair' } & Placement)
   /** A step, a box or a counter, centred on the origin. */
   | ({ kind: 'box'; size: Triple } & Placement)
-  | ({ kind: 'table'; height?: number; size?: [width: number, depth: number] } & Placement)
   /** Give the coordinate of its face: `z` for a wall in front or behind, `x` for one at the side. */
   | { kind: 'wall'; x?: number; z?: number; centre?: number; width?: number; height?: number }
   /** Posts 10 square and 205 high, whose inner faces are `width` (84) apart. */
@@ -63,18 +62,17 @@ export type Line =
   /** From an anchor on a post, or from under the feet, to the hands (`sides`) or to other spots (`to`). */
   | { kind: 'band'; anchor: Triple | 'feet'; sides?: Sides; to?: Spot[] }
   | { kind: 'band' | 'strap' | 'towel'; through: Spot[] }
-  | { kind: 'loopBand'; around: 'thighs' | 'shins' | 'ankles' | 'feet' | 'forearms' | 'wrists' }
+  | { kind: 'loopBand'; around: 'thighs' | 'ankles' }
   /** It passes under the feet `turns` times a loop, first at phase `underAt`. */
   | { kind: 'jumpRope'; turns?: number; underAt?: number };
 
-export type Machine = { kind: 'abWheel' | 'bike' | 'rower' | 'treadmill' | 'stick' };
+export type Machine = { kind: 'abWheel' | 'bike' | 'rower' | 'treadmill' };
 
 export type Colour = 'iron' | 'steel' | 'frame' | 'pad' | 'wood' | 'wall' | 'band' | 'cloth';
 /** For whatever else a demo needs. With `bearsWeight`, the body may rest on it or hang from it. */
 export type Shape = { colour?: Colour; bearsWeight?: boolean } & (
   | { kind: 'rod'; from: Spot; to: Spot; radius?: number }
   | { kind: 'block'; at: Spot; size: Triple; pitch?: number; turn?: number }
-  | { kind: 'ball'; at: Spot; radius: number }
 );
 
 export type Prop = Weight | Furniture | Line | Machine | Shape;

@@ -66,12 +66,25 @@ function kettlebell(handle: Vector3, across: Vector3, heading: Vector3): Part[] 
   ];
 }
 
-/** A bell swings out along the fingers until the forearm rises, then comes to rest on the back of it. */
-function bellHeading(skeleton: Skeleton, side: Side): Vector3 {
+/**
+ * A bell swings out along the fingers until the forearm rises. Then its handle slips to the heel of the palm, and it
+ * rests on the back of the forearm, or on the outside of one that is folded against the chest.
+ */
+function freeBell(skeleton: Skeleton, side: Side): { handle: Vector3; heading: Vector3 } {
+  const { points, bones, readings } = skeleton;
   const { fingers, palm } = handAxes(skeleton, side);
-  const forearm = direction(skeleton.points[`elbow${side}`], skeleton.points[`wrist${side}`]);
-  const racked = plus(vector(), palm, -0.86).addScaledVector(fingers, -0.5);
-  return between(fingers, racked, ramp(0.25, 0.8, forearm.y)).normalize();
+  const forearm = direction(points[`elbow${side}`], points[`wrist${side}`]);
+  const outward = rotate(bones.spine01.rotation, vector(side === 'L' ? 1 : -1, 0, -0.15));
+  const restingSide = squareTo(
+    between(palm.clone().negate(), outward, 0.75 * ramp(85, 125, readings[`elbow${side}`])),
+    forearm,
+  );
+  const resting = plus(restingSide, forearm, -0.9).normalize();
+  const share = ramp(0.1, 0.7, forearm.y);
+  return {
+    handle: plus(points[`grip${side}`], plus(fingers, palm, 0.8), -2.6 * share),
+    heading: between(fingers, resting, share).normalize(),
+  };
 }
 
 function smithMachine(centre: Vector3, z: number): Part[] {
@@ -209,8 +222,10 @@ export function weightParts(prop: Exclude<Weight, Bar>, skeleton: Skeleton): Par
     }
     case 'kettlebell':
       return eachSide(prop.sides).flatMap(side => {
-        const heading = prop.heading ? headingOf(prop.heading, skeleton, side) : bellHeading(skeleton, side);
-        return kettlebell(points[`grip${side}`], squareTo(handAxes(skeleton, side).thumb, heading), heading);
+        const { handle, heading } = prop.heading
+          ? { handle: points[`grip${side}`], heading: headingOf(prop.heading, skeleton, side) }
+          : freeBell(skeleton, side);
+        return kettlebell(handle, squareTo(handAxes(skeleton, side).thumb, heading), heading);
       });
     case 'oneKettlebell': {
       const byHorns = prop.grip === 'horns';

@@ -47,7 +47,7 @@ export function spanOf({ upperLength, lowerLength }: LimbRest, bend: number): nu
   );
 }
 
-export function tipOf(limb: LimbRest, root: Vector3, shape: LimbShape): Vector3 {
+function tipOf(limb: LimbRest, root: Vector3, shape: LimbShape): Vector3 {
   return plus(root, shape.upper, limb.upperLength).addScaledVector(shape.lower, limb.lowerLength);
 }
 

@@ -1,21 +1,13 @@
 // Loads, grips and body lines that back and arm work share.
-import {
-  type Key,
-  KNEE_HEIGHT,
-  type Motion,
-  OVERHAND,
-  type Prop,
-  type Side,
-  TOES_POINTED,
-  UNDERHAND,
-} from '../poses';
+import { type Key, KNEE_HEIGHT, type Motion, OVERHAND, type Prop, TOES_POINTED, UNDERHAND } from '../poses';
+import { BAND_UNDER_FEET, BARBELL, DUMBBELLS, KETTLEBELLS } from './armWork';
 
 export const ARM_LOADS = {
-  barbell: { kind: 'barbell' },
+  barbell: BARBELL,
   ezBar: { kind: 'ezBar' },
-  dumbbell: { kind: 'dumbbell' },
-  kettlebell: { kind: 'kettlebell' },
-  band: { kind: 'band', anchor: 'feet' },
+  dumbbell: DUMBBELLS,
+  kettlebell: KETTLEBELLS,
+  band: BAND_UNDER_FEET,
 } satisfies Record<string, Prop>;
 export type ArmLoad = keyof typeof ARM_LOADS;
 
@@ -49,20 +41,4 @@ export const FROM_THE_KNEES: Key = {
 
 export function loadProp(load: ArmLoad | 'smith', smithZ: number): Prop {
   return load === 'smith' ? { kind: 'smith', z: smithZ } : ARM_LOADS[load];
-}
-
-/** Leaves a two-armed motion to the left arm, while the right rests as given. */
-export function leftArmOnly(motion: Motion, resting: Key['arms']): Motion {
-  const side: Side = 'L';
-  const onLeft = ({ arms, ...key }: Key): Key => ({ ...key, armL: { ...arms, ...key.armL } });
-  const takesSides = (prop: Prop) =>
-    prop.kind === 'dumbbell' || prop.kind === 'kettlebell' || 'anchor' in prop;
-  return {
-    ...motion,
-    base: { ...onLeft(motion.base ?? {}), armR: resting },
-    keys: motion.keys.map(onLeft),
-    free: motion.free?.map(path => path.replace('arms.', 'armL.')),
-    props: motion.props?.map(prop => (takesSides(prop) ? { ...prop, sides: side } : prop)),
-    tint: side,
-  };
 }

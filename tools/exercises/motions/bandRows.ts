@@ -9,7 +9,8 @@ import {
   type Prop,
   STANCES,
 } from '../poses';
-import { GRIPS, leftArmOnly } from './armLoads';
+import { GRIPS } from './armLoads';
+import { leftArmOnly } from './oneArm';
 
 const ROW_KEYS: Key[] = [
   { protract: 10, arms: { to: [15, -7, 52.5] } },

@@ -10,7 +10,8 @@ import {
   SUPINE_KNEES_BENT,
   type Triple,
 } from '../poses';
-import { FROM_THE_KNEES, type Grip, GRIPS, IN_ONE_LINE, leftArmOnly } from './armLoads';
+import { FROM_THE_KNEES, type Grip, GRIPS, IN_ONE_LINE } from './armLoads';
+import { leftArmOnly } from './oneArm';
 
 const BAR_Y = 90;
 const FOOTINGS = {
@@ -159,8 +160,7 @@ export function wallElbowPress(): Motion {
     seconds: 2.6,
     tempo: 'liftFirst',
     props: [{ kind: 'wall', z: wallZ, width: 90 }],
-    view: [86, 8],
-    closeUp: 'upper',
+    view: [76, 8],
   };
 }
 

@@ -104,10 +104,10 @@ export const BAND_PUSH_UP = pushUp({
       kind: 'band',
       through: [
         'gripL',
-        { at: 'shoulderL', offset: [9, 5, -6] },
+        { at: 'shoulderL', offset: [10, 6, -1] },
         { at: 'upperBack', offset: [14, 0, -2] },
         { at: 'upperBack', offset: [-14, 0, -2] },
-        { at: 'shoulderR', offset: [-9, 5, -6] },
+        { at: 'shoulderR', offset: [-10, 6, -1] },
         'gripR',
       ],
     },

@@ -11,7 +11,8 @@ import {
   STANCES,
   type Triple,
 } from '../poses';
-import { ARM_LOADS, type ArmLoad, type Grip, GRIPS, leftArmOnly, loadProp } from './armLoads';
+import { ARM_LOADS, type ArmLoad, type Grip, GRIPS, loadProp } from './armLoads';
+import { leftArmOnly } from './oneArm';
 
 const CURL = { seconds: 2.6, tempo: 'liftFirst', view: [44, 6] } satisfies Partial<Motion>;
 const TURNS: Record<Grip, number> = { underhand: -85, neutral: 0, overhand: 85 };

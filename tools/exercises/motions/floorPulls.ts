@@ -114,7 +114,7 @@ export function deadliftAtSides(load: 'dumbbell' | 'band'): Motion {
     ],
     seconds: 3.2,
     props: [loadProp(load, 0)],
-    view: [112, 10],
+    view: [load === 'band' ? 62 : 112, 10],
   };
 }
 

@@ -1,6 +1,15 @@
 // Pieces that the core and mobility families share.
-import { RADIANS } from '../../demos/math';
-import { ELBOW_HEIGHT, type Key, KNEE_HEIGHT, merge, type Motion, SUPINE, type Triple } from '../poses';
+import { cosine, sine } from '../../demos/math';
+import {
+  ELBOW_HEIGHT,
+  FOREARM_PLANK,
+  type Key,
+  KNEE_HEIGHT,
+  merge,
+  type Motion,
+  SUPINE,
+  type Triple,
+} from '../poses';
 
 type Settings = Partial<Motion>;
 
@@ -26,9 +35,7 @@ export function alternating(base: Key, keys: Key[], view: Motion['view'], settin
 
 /** Eight keys round a circle, from the cosine and sine of each one's angle. */
 export function circleKeys(keyAt: (cosine: number, sine: number) => Key): Key[] {
-  return [0, 45, 90, 135, 180, 225, 270, 315].map(angle =>
-    keyAt(Math.cos(angle * RADIANS), Math.sin(angle * RADIANS)),
-  );
+  return [0, 45, 90, 135, 180, 225, 270, 315].map(angle => keyAt(cosine(angle), sine(angle)));
 }
 
 /** Hands `gap` either side of a point that is measured from the breastbone, with x to the left. */
@@ -70,7 +77,7 @@ export const SHOULDERS_DOWN: Key = {
 export const ARMS_WIDE: Key = { arms: { hand: 'open', raise: 82, plane: 99, elbow: 6, turn: -75 } };
 export const FOREARMS_DOWN: Key = {
   hold: { 'elbowL.y': ELBOW_HEIGHT },
-  arms: { hand: 'fist', axes: 'world', raise: 0, plane: 0, elbow: 91, roll: -14, turn: 0 },
+  arms: FOREARM_PLANK.arms,
 };
 /** Holds for `ALL_FOURS` while the right arm and the left leg work. */
 export const ON_LEFT_HAND: Key = { hold: { elbowR: undefined, elbowL: 8, 'kneeR.y': KNEE_HEIGHT } };

@@ -14,15 +14,14 @@ import {
 import {
   arcKeys,
   BARBELL,
-  cosine,
   DUMBBELLS,
   KETTLEBELLS,
   LIGHT_BARBELL,
   onTrunk,
   pitched,
-  sine,
   type Station,
 } from './armWork';
+import { sine, cosine } from '../../demos/math';
 
 const bench = (angle: number): Station => ({ key: onBench(angle), props: [{ kind: 'bench', angle }] });
 const FLOOR_KEY: Key = { ...SUPINE_KNEES_BENT, armL: {}, armR: {} };

@@ -13,7 +13,8 @@ import {
   SIDE_LYING,
   type Triple,
 } from '../poses';
-import { CHAIR, DUMBBELLS, oneArm, STANDING, type Station } from './armWork';
+import { CHAIR, DUMBBELLS, STANDING, type Station } from './armWork';
+import { oneArm } from './oneArm';
 
 const BENT_OVER = merge(STANDING.key, hinged(82, 38), { neck: -6 });
 const FLY_STATIONS = {
@@ -70,7 +71,7 @@ const AHEAD: Key = { arms: { raise: 88, plane: 4, roll: -35, turn: 50 } };
 const WIDE: Key = { arms: { raise: 85, plane: 74, roll: -10 } };
 
 export const pullApart = (station = STANDING): Motion =>
-  openArms(station, HAND_TO_HAND, [AHEAD, WIDE], [36, 18]);
+  openArms(station, HAND_TO_HAND, [AHEAD, WIDE], [36, 14]);
 export const DIAGONAL_PULL_APART: Motion = {
   ...openArms(
     STANDING,
@@ -162,28 +163,30 @@ function rotation(base: Key, [from, to]: number[], props: Prop[], view: Motion['
   };
 }
 
+/** The forearms swing in front of the body, and the cuff shows on top of the shoulder. */
+const FRONT_ABOVE: Motion['view'] = [4, 26];
 const UPRIGHT_TUCKED = merge(STANDING.key, ELBOWS_TUCKED);
 const PALMS_UP = merge(UPRIGHT_TUCKED, { arms: { turn: -80 } });
 const HANGING_ARM: Partial<Arm> = { raise: 7, plane: 110 };
 export const BAND_EXTERNAL_ROTATION = oneArm(
-  rotation(UPRIGHT_TUCKED, [-48, 52], [{ kind: 'band', anchor: [-85, 114, 30] }], [156, 30]),
+  rotation(UPRIGHT_TUCKED, [-48, 52], [{ kind: 'band', anchor: [-85, 114, 30] }], FRONT_ABOVE),
   HANGING_ARM,
 );
 export const BAND_INTERNAL_ROTATION = oneArm(
   rotation(UPRIGHT_TUCKED, [45, -52], [{ kind: 'band', anchor: [115, 114, 8] }], [8, 20]),
   HANGING_ARM,
 );
-export const TWO_ARM_EXTERNAL_ROTATION = rotation(PALMS_UP, [-10, 58], [HAND_TO_HAND], [156, 30]);
+export const TWO_ARM_EXTERNAL_ROTATION = rotation(PALMS_UP, [-10, 58], [HAND_TO_HAND], FRONT_ABOVE);
 export const OPEN_HAND_EXTERNAL_ROTATION = rotation(
   merge(PALMS_UP, { arms: { hand: 'open' } }),
   [-4, 65],
   [],
-  [156, 30],
+  FRONT_ABOVE,
 );
 
 const KNEES_BENT: Key = { legR: { hip: 35, knee: 65 }, legL: { hip: 35, knee: 65, hipOut: -6 } };
 export const SIDE_LYING_EXTERNAL_ROTATION = oneArm(
-  rotation(merge(SIDE_LYING, KNEES_BENT, ELBOWS_TUCKED), [-40, 62], [DUMBBELLS], [-112, 34]),
+  rotation(merge(SIDE_LYING, KNEES_BENT, ELBOWS_TUCKED), [-40, 62], [DUMBBELLS], [-38, 26]),
   SIDE_LYING.armR,
 );
 
@@ -191,5 +194,5 @@ export function raisedRotation(load?: Prop): Motion {
   const base = merge(STANDING.key, {
     arms: { hand: load ? 'fist' : 'open', raise: 87, plane: 84, elbow: 90, turn: 0 },
   });
-  return rotation(base, [-4, 86], load ? [load] : [], [125, 10]);
+  return rotation(base, [-4, 86], load ? [load] : [], load?.kind === 'band' ? [112, 10] : [48, 12]);
 }

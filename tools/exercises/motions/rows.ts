@@ -10,15 +10,8 @@ import {
   type Prop,
   type Triple,
 } from '../poses';
-import {
-  ARM_LOADS,
-  type ArmLoad,
-  type Grip,
-  GRIPS,
-  leftArmOnly,
-  loadProp,
-  TOWEL_BETWEEN_HANDS,
-} from './armLoads';
+import { ARM_LOADS, type ArmLoad, type Grip, GRIPS, loadProp, TOWEL_BETWEEN_HANDS } from './armLoads';
+import { leftArmOnly } from './oneArm';
 
 const ROW = { seconds: 2.6, tempo: 'liftFirst', view: [116, 16] } satisfies Partial<Motion>;
 const ELBOWS_IN: Triple = [0.25, -0.5, -1];

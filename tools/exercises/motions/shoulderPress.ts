@@ -18,11 +18,11 @@ import {
   CHAIR,
   DUMBBELLS,
   KETTLEBELLS,
-  oneArm,
   STAGGERED,
   STANDING,
   type Station,
 } from './armWork';
+import { oneArm } from './oneArm';
 
 const PRESS_STATIONS = {
   standing: STANDING,
@@ -50,7 +50,13 @@ const PALMS_IN = {
   rack: { to: [24, 12, 16], pole: [0.2, -1, 0.5], thumb: [0, 0.15, -1] },
   top: { to: [22, 68, -3], pole: [0.4, -0.2, 1], thumb: [0, 0, -1] },
 } satisfies Omit<Load, 'props'>;
-const BAND_UNDER_SEAT: Prop = { kind: 'band', through: ['gripL', [22, 46, 4], [-22, 46, 4], 'gripR'] };
+/** The hands stay a little ahead of the elbows, so that a band from below runs clear of the arms. */
+const BAND_IN_FRONT = {
+  rack: { ...PALMS_FORWARD.rack, to: [41, 15, 11], pole: [1, -1, -0.1] },
+  passing: [43, 42, 12],
+  top: { ...PALMS_FORWARD.top, to: [34, 66, 5], pole: [1, -0.2, 0] },
+} satisfies Omit<Load, 'props'>;
+const BAND_UNDER_SEAT: Prop = { kind: 'band', through: ['gripL', [23, 46, 14], [-23, 46, 14], 'gripR'] };
 const LOADS = {
   barbell: {
     props: [BARBELL],
@@ -60,12 +66,13 @@ const LOADS = {
   },
   dumbbells: { props: [DUMBBELLS], ...PALMS_FORWARD },
   neutralDumbbells: { props: [DUMBBELLS], ...PALMS_IN },
-  band: { props: [BAND_UNDER_FEET], ...PALMS_FORWARD, top: { ...PALMS_FORWARD.top, to: [30, 68, -2] } },
-  seatBand: { props: [BAND_UNDER_SEAT], ...PALMS_FORWARD, top: { ...PALMS_FORWARD.top, to: [30, 68, -2] } },
+  band: { props: [BAND_UNDER_FEET], ...BAND_IN_FRONT },
+  seatBand: { props: [BAND_UNDER_SEAT], ...BAND_IN_FRONT },
   none: { props: [], ...PALMS_FORWARD },
   kettlebells: {
     props: [KETTLEBELLS],
-    rack: { to: [15, 3, 16], pole: [0.35, -1, 0.2], turn: 10 },
+    rack: { to: [11, 3, 14], pole: [0.25, -1, 0.2], turn: 25 },
+    passing: [31, 32, 9],
     top: { to: [24, 68, -4], pole: [1, -0.2, 0.6], turn: 30 },
   },
   bottomsUp: {

@@ -1,16 +1,8 @@
 // Raises, upright rows and halos.
 import { type Arm, type Key, merge, mirror, type Motion, OVERHAND, type Prop, type Triple } from '../poses';
-import {
-  arcKeys,
-  BAND_UNDER_FEET,
-  cosine,
-  DUMBBELLS,
-  LIGHT_BARBELL,
-  oneArm,
-  sine,
-  STANDING,
-  type Station,
-} from './armWork';
+import { arcKeys, BAND_UNDER_FEET, DUMBBELLS, LIGHT_BARBELL, STANDING, type Station } from './armWork';
+import { oneArm } from './oneArm';
+import { sine, cosine } from '../../demos/math';
 
 function raise(
   station: Station,
@@ -147,9 +139,9 @@ function pressIntoWall(wallX: number, arm: Partial<Arm>, view: Motion['view']): 
   };
 }
 
-export const WALL_LATERAL_PRESS = pressIntoWall(-47.5, { raise: 24, plane: 90, elbow: 4 }, [5, 6]);
+export const WALL_LATERAL_PRESS = pressIntoWall(-47.5, { raise: 24, plane: 90, elbow: 4 }, [28, 6]);
 export const WALL_EXTERNAL_ROTATION: Motion = {
-  ...pressIntoWall(-46, { raise: 8, elbow: 88, roll: 33 }, [173, 22]),
+  ...pressIntoWall(-46, { raise: 8, elbow: 88, roll: 33 }, [22, 24]),
   closeUp: 'upper',
 };
 

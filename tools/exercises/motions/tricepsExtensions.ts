@@ -10,8 +10,9 @@ import {
   type Prop,
   SUPINE_KNEES_BENT,
 } from '../poses';
-import { ARM_LOADS, BELL_BY_HORNS, type Grip, GRIPS, leftArmOnly } from './armLoads';
+import { ARM_LOADS, BELL_BY_HORNS, type Grip, GRIPS } from './armLoads';
 import { LEANING_ON_CHAIR } from './rows';
+import { leftArmOnly } from './oneArm';
 
 const SECONDS = 2.8;
 type Hold = { arms: Key['arms']; gripX?: number; prop: Prop };
@@ -68,7 +69,7 @@ const OVERHEAD_HOLDS = {
   },
 } satisfies Record<string, Hold>;
 const OVERHEAD = {
-  keys: [{ arms: { raise: 168, elbow: 10 } }, { arms: { raise: 164, elbow: 116 } }],
+  keys: [{ arms: { raise: 168, elbow: 10 } }, { arms: { raise: 166, elbow: 126 } }],
   seconds: SECONDS,
   tempo: 'lowerFirst',
   view: [66, 6],
@@ -85,7 +86,7 @@ export function overheadExtension(load: keyof typeof OVERHEAD_HOLDS, isSeated = 
     keys: [
       [60, 8],
       [46, -19],
-      [16, -21],
+      [11, -19],
     ].map(([y, z]): Key => ({ arms: { to: [gripX!, y, z] } })),
     thereAndBack: true,
     props: isSeated ? [prop, { kind: 'chair' }] : [prop],
@@ -113,7 +114,7 @@ export const bandOverheadExtension = (): Motion => ({
     legR: { at: [7, 0, -28] },
     arms: { hand: 'fist', plane: 0, roll: -12, turn: 30 },
   },
-  keys: [{ arms: { raise: 178, elbow: 10 } }, { arms: { raise: 170, elbow: 116 } }],
+  keys: [{ arms: { raise: 178, elbow: 10 } }, { arms: { raise: 172, elbow: 134 } }],
   props: [
     {
       kind: 'band',

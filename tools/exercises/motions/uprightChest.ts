@@ -1,23 +1,16 @@
 // Chest work done standing or sitting.
 import { SIDES } from '../../demos/pose/pose';
 import { type Arm, merge, type Motion, type Prop, type Side, type Spot, type Triple } from '../poses';
-import { DUMBBELLS, oneArm, STAGGERED, STANDING, type Station } from './armWork';
+import { DUMBBELLS, STAGGERED, STANDING, type Station } from './armWork';
+import { oneArm } from './oneArm';
 
 const outward = (side: Side, [x, y, z]: Triple): Triple => [side === 'L' ? x : -x, y, z];
 
-/** A band from behind bends round the body at `beside`, where a straight one would pass through it. */
-function bandFromBehind(height: number, beside: (side: Side) => Spot, sides: Side[]): Prop[] {
-  return [
-    { kind: 'band', anchor: [0, height, -95], to: sides.map(beside) },
-    ...sides.map((side): Prop => ({ kind: 'band', through: [beside(side), `grip${side}`] })),
-  ];
-}
-
 const PRESS_LINES = {
-  level: { anchor: 126, start: 0, end: [15, 12, 47], drop: -9 },
-  incline: { anchor: 50, start: 3, end: [15, 42, 38], drop: -24 },
-  decline: { anchor: 195, start: 0, end: [15, -22, 36], drop: 4 },
-} satisfies Record<string, { anchor: number; start: number; end: Triple; drop: number }>;
+  level: { anchor: 126, start: 0, end: [15, 12, 47] },
+  incline: { anchor: 50, start: 3, end: [15, 42, 38] },
+  decline: { anchor: 195, start: 0, end: [15, -22, 36] },
+} satisfies Record<string, { anchor: number; start: number; end: Triple }>;
 
 function pressForward(station: Station, line: keyof typeof PRESS_LINES, bands: Prop[]): Motion {
   const { start, end } = PRESS_LINES[line];
@@ -35,18 +28,8 @@ function pressForward(station: Station, line: keyof typeof PRESS_LINES, bands: P
   };
 }
 
-export function anchoredPress(line: keyof typeof PRESS_LINES, sides = SIDES): Motion {
-  const { anchor, drop } = PRESS_LINES[line];
-  const beside = (side: Side): Spot => ({
-    at: `grip${side}`,
-    towards: `shoulder${side}`,
-    share: 0.6,
-    offset: outward(side, [5, drop, 0]),
-    z: -2,
-  });
-  const motion = pressForward(STAGGERED, line, bandFromBehind(anchor, beside, sides));
-  return sides.length === 1 ? oneArm(motion) : motion;
-}
+export const anchoredPress = (line: keyof typeof PRESS_LINES): Motion =>
+  pressForward(STAGGERED, line, [{ kind: 'band', anchor: [0, PRESS_LINES[line].anchor, -95] }]);
 
 export function wrapAroundPress(station: Station): Motion {
   const round = (side: Side): Spot[] => [

@@ -16,7 +16,8 @@ import {
   type Triple,
   UNDERHAND,
 } from '../poses';
-import { BELL_BY_HORNS, type Grip, GRIPS, leftArmOnly, TOWEL_BETWEEN_HANDS } from './armLoads';
+import { BELL_BY_HORNS, type Grip, GRIPS, TOWEL_BETWEEN_HANDS } from './armLoads';
+import { leftArmOnly } from './oneArm';
 
 const BAR: Prop = { kind: 'pullUpBar' };
 const BAR_GRIPS = {
@@ -186,7 +187,7 @@ export function standingPulldown(load: 'band' | 'towel'): Motion {
       { protract: -12, arms: { to: [bottomX, 146, 17] } },
     ],
     props: [load === 'band' ? { kind: 'band', through: ['gripL', 'gripR'] } : TOWEL_BETWEEN_HANDS],
-    view: [140, 8],
+    view: [38, 4],
   };
 }
 

@@ -35,7 +35,7 @@ export const ARMS_CROSSED: Key = {
   armL: { to: [-12, 9, -3] },
   armR: { to: [-12, 9, 1] },
 };
-export const BACK_RACK: Key = {
+const BACK_RACK: Key = {
   protract: -8,
   arms: {
     hand: 'fist',
@@ -47,36 +47,24 @@ export const BACK_RACK: Key = {
     wrist: 20,
   },
 };
-export const FRONT_RACK: Key = {
-  protract: 6,
-  arms: {
-    hand: 'fist',
-    from: 'collar',
-    to: [29, 3, 4],
-    pole: [0.65, -0.6, 1],
-    palm: [0, 0.75, 0.66],
-    fingers: [0, 0.66, -0.75],
-    handAxes: 'chest',
-  },
-};
 /** Arms that hang by gravity, clear of the thighs. */
 export const AT_SIDES: Key = {
   arms: { hand: 'fist', axes: 'world', raise: 13, plane: 90, elbow: 5, turn: 0 },
 };
-export const GOBLET: Key = {
+const GOBLET: Key = {
   arms: { hand: 'open', from: 'sternum', to: [6, 4, 13], pole: [0.35, -1, 0.1], turn: 0, wrist: 35 },
 };
-export const BY_THE_HORNS: Key = {
+const BY_THE_HORNS: Key = {
   arms: { hand: 'fist', from: 'sternum', to: [9.5, 2, 15], pole: [0.35, -1, 0], turn: 0 },
 };
-/** Dumbbells at the shoulders, palms facing each other. */
+/** Fists at the shoulders, palms facing each other. */
 export const AT_SHOULDERS: Key = {
   arms: { hand: 'fist', from: 'collar', to: [23, 8, 12], pole: [0.2, -1, 0.5], turn: 0 },
 };
 export const KETTLEBELL_RACK: Key = {
-  arms: { hand: 'fist', from: 'collar', to: [11, 0, 16], pole: [0.35, -1, 0.2], turn: 10 },
+  arms: { hand: 'fist', from: 'collar', to: [9, 3, 14], pole: [0.2, -1, 0.2], turn: 25 },
 };
-export const BAR_OVERHEAD: Key = {
+const BAR_OVERHEAD: Key = {
   arms: { hand: 'fist', axes: 'world', raise: 158, plane: 95, elbow: 4, roll: 90, thumb: OVERHAND },
 };
 
@@ -85,10 +73,8 @@ export const CARRIES = {
   hips: { key: HANDS_ON_HIPS, props: [] },
   barbell: { key: BACK_RACK, props: [{ kind: 'barbell' }] },
   smith: { key: BACK_RACK, props: [{ kind: 'smith', z: 0 }] },
-  frontRack: { key: FRONT_RACK, props: [{ kind: 'barbell' }] },
   overheadBar: { key: BAR_OVERHEAD, props: [{ kind: 'barbell' }] },
   dumbbells: { key: AT_SIDES, props: [{ kind: 'dumbbell' }] },
-  shoulderDumbbells: { key: AT_SHOULDERS, props: [{ kind: 'dumbbell' }] },
   goblet: { key: GOBLET, props: [{ kind: 'oneDumbbell', grip: 'cupped', heading: 'spine' }] },
   kettlebells: { key: { arms: { ...AT_SIDES.arms, raise: 15 } }, props: [{ kind: 'kettlebell' }] },
   kettlebellGoblet: {

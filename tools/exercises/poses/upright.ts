@@ -1,5 +1,5 @@
 // Standing, sitting, lying on a bench and hanging.
-import { RADIANS } from '../../demos/math';
+import { cosine, sine } from '../../demos/math';
 import type { Key, Triple } from '../../demos/motion';
 import { BENCH_TOP, CHAIR_SEAT, DECLINE_TOP, PULL_UP_BAR_HEIGHT } from '../../demos/props/furniture';
 import { OVERHAND } from './carries';
@@ -21,17 +21,16 @@ export function hinged(pitch: number, knee = 30): Key {
 /** Back on the pad of `{ kind: 'bench', angle }`: 0 is flat, 85 upright, and below 0 a decline. */
 export function onBench(angle: number): Key {
   const hipsOverPad = 9;
-  const [cosine, sine] = [Math.cos(angle * RADIANS), Math.sin(angle * RADIANS)];
   if (angle < 0) {
     return {
       pitch: angle - 90,
-      y: DECLINE_TOP + hipsOverPad * cosine,
-      z: hipsOverPad * sine + 4,
+      y: DECLINE_TOP + hipsOverPad * cosine(angle),
+      z: hipsOverPad * sine(angle) + 4,
       neck: -4,
       legs: { ankle: [12, DECLINE_TOP - 11, 73], point: 0 },
     };
   }
-  const z = angle ? (hipsOverPad - hipsOverPad * cosine) / sine : 8;
+  const z = angle ? (hipsOverPad - hipsOverPad * cosine(angle)) / sine(angle) : 8;
   return {
     pitch: angle - 90,
     y: BENCH_TOP + hipsOverPad,
@@ -43,12 +42,11 @@ export function onBench(angle: number): Key {
 
 /** Chest on the pad of `{ kind: 'bench', angle, turn: 180 }`, for angles of 25 to 45, with the toes on the floor. */
 export function chestOnBench(angle: number): Key {
-  const [cosine, sine] = [Math.cos(angle * RADIANS), Math.sin(angle * RADIANS)];
   const [alongPad, overPad] = [44, 13.5];
-  const z = alongPad * cosine - overPad * sine;
+  const z = alongPad * cosine(angle) - overPad * sine(angle);
   return {
     pitch: 88 - angle,
-    y: BENCH_TOP + alongPad * sine + overPad * cosine,
+    y: BENCH_TOP + alongPad * sine(angle) + overPad * cosine(angle),
     z,
     legs: { at: [26, 0, z - 48], heel: 45 },
   };

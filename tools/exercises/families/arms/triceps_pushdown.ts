@@ -1,7 +1,8 @@
 import type { FamilySource } from '../../family';
-import { closeUp, leftArmOnly } from '../../motions/armLoads';
+import { closeUp } from '../../motions/armLoads';
 import { pushdown, selfResistedPushdown } from '../../motions/tricepsExtensions';
 import { HANDS_ON_HIPS } from '../../poses';
+import { leftArmOnly } from '../../motions/oneArm';
 
 const PUSH = 'Keep your elbows by your sides and push down until your arms are straight.';
 const RETURN = 'Let your hands rise slowly to your lower chest.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { leftArmOnly } from '../../motions/armLoads';
 import { straightArmPulldown } from '../../motions/verticalPulls';
 import { HANDS_ON_HIPS } from '../../poses';
+import { leftArmOnly } from '../../motions/oneArm';
 
 export const family: FamilySource = {
   name: 'Straight-arm pulldown',

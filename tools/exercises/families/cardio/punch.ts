@@ -116,7 +116,7 @@ export const family: FamilySource = {
       pattern: 'conditioning',
       loads: ['shoulder'],
       steps: [
-        'Anchor a band behind you at chest height, and hold an end in each hand.',
+        'Anchor a band behind you at about knee height, and hold an end in each hand with the band under your arms.',
         'Step forward into a split stance with your fists up.',
         'Punch forward with one hand after the other, controlling the return.',
       ],

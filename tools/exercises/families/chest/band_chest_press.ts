@@ -2,6 +2,7 @@ import type { FamilySource } from '../../family';
 import { CHAIR, STANDING } from '../../motions/armWork';
 import { anchoredPress, wrapAroundPress } from '../../motions/uprightChest';
 import { BAND_SNAPS_BACK, CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const STEP_OUT =
   'Face away with an end in each hand beside your chest, and step into a staggered stance until the band is taut.';
@@ -91,7 +92,7 @@ export const family: FamilySource = {
         'Press straight ahead without letting your body turn.',
         'Return slowly. Finish your reps, then change arms.',
       ],
-      motion: anchoredPress('level', ['L']),
+      motion: oneArm(anchoredPress('level')),
     },
     {
       name: 'Standing Band Incline Press',

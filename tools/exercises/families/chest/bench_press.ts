@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { alternating, oneArm } from '../../motions/armWork';
 import { HAND_ON_STOMACH, lyingPress } from '../../motions/lyingPress';
 import { BENCH_FAULTS, BENCH_SAFETY, LIFTING_HIPS, PRESS_BREATHING } from '../../wording/pressing';
+import { oneArm, alternating } from '../../motions/oneArm';
 
 const LIE_UNDER_BAR =
   'Lie on a flat bench with your eyes under the bar, feet planted and shoulder blades pulled back.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { oneArm } from '../../motions/armWork';
 import { ARM_ON_FLOOR, lyingPress } from '../../motions/lyingPress';
 import { BENT_WRISTS, CHECK_BAND, LOPSIDED_PRESS, PRESS_BREATHING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const LIE_DOWN = 'Lie on the floor with your knees bent and your feet flat.';
 const LOWER = 'Lower until your upper arms rest lightly on the floor, about 45 degrees from your sides.';

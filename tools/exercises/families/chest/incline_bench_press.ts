@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { oneArm } from '../../motions/armWork';
 import { HAND_ON_STOMACH, lyingPress } from '../../motions/lyingPress';
 import { BENCH_FAULTS, BENCH_SAFETY, LIFTING_HIPS, PRESS_BREATHING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const SET_BENCH =
   'Set a bench to 30 to 45 degrees and lie back with your feet planted and shoulder blades pulled back.';

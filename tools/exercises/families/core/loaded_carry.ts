@@ -137,10 +137,7 @@ export const family: FamilySource = {
         WALK,
         SET_DOWN,
       ],
-      motion: walk(
-        merge(KETTLEBELL_RACK, { arms: { to: [15, 3, 14], pole: [0.15, -1, 0.5], turn: 10, wrist: 26 } }),
-        { kind: 'kettlebell' },
-      ),
+      motion: walk(KETTLEBELL_RACK, { kind: 'kettlebell' }),
     },
     {
       name: 'Dumbbell Overhead Carry',

@@ -64,8 +64,11 @@ export const family: FamilySource = {
       ],
       motion: alternating(
         merge(SUPINE_KNEES_BENT, HANDS_BEHIND_HEAD, LOW_BACK_DOWN),
-        [{ neck: 16, curl: 4 }, TURNED_LEFT],
-        [70, 34],
+        [
+          { neck: 16, curl: 4 },
+          merge(TURNED_LEFT, { bend: 24, curl: 38, twist: 46, hold: { 'midBack.y': 6 } }),
+        ],
+        [70, 24],
       ),
     },
     {

@@ -118,7 +118,7 @@ export const family: FamilySource = {
         'Step your feet away from the wall, one in front of the other, so you lean in a straight line.',
         HOLD,
       ],
-      motion: stillHold(merge(AGAINST_WALL, TOP_HAND_ON_HIP), [-8, 5], {
+      motion: stillHold(merge(AGAINST_WALL, TOP_HAND_ON_HIP), [-14, 5], {
         tint: 'L',
         props: [{ kind: 'wall', x: 86, width: 90 }],
       }),

@@ -7,11 +7,11 @@ const WIDE: Key = {
   y: 93,
   z: -6,
   legs: { at: [26, 0, 0], out: 12 },
-  arms: { hand: 'fist', pole: [1, -0.8, -0.3], turn: 0 },
+  arms: { hand: 'fist', pole: [0.6, -1, -0.3], turn: 0 },
 };
 const LOW: Triple = [0, -32, 24];
-const LEVEL: Triple = [0, 2, 43];
-const HIGH: Triple = [0, 46, 30];
+const LEVEL: Triple = [0, 2, 47];
+const HIGH: Triple = [0, 51, 29];
 /** Turned to the left (1) or right (-1), with the trailing foot pivoting. */
 const turned = (side: number): Key => ({
   x: 4 * side,
@@ -127,9 +127,9 @@ export const family: FamilySource = {
       ],
       motion: reps(
         merge(WIDE, handsAround(LEVEL)),
-        [{ yaw: -14, twist: -30 }, turned(1)],
-        [6, 14],
-        bandFrom([-110, 134, 85]),
+        [{ yaw: -14, twist: -30 }, merge(turned(1), { yaw: 16, twist: 30 })],
+        [0, 22],
+        bandFrom([-105, 126, 85]),
       ),
     },
   ],

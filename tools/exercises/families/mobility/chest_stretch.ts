@@ -58,7 +58,7 @@ export const family: FamilySource = {
           free: ['x', 'z'],
         },
         [{ armL: { plane: 92, roll: 90 } }, { pitch: 3, yaw: -6, twist: -14, neckTurn: -14 }],
-        [-12, 6],
+        [-24, 6],
         { tint: 'L', props: [{ kind: 'doorFrame' }] },
       ),
     },

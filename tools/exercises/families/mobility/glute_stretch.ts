@@ -99,7 +99,7 @@ export const family: FamilySource = {
         'Cross one ankle over the other thigh and lean forward with a long back.',
         HOLD_AND_SWITCH,
       ],
-      motion: easedHold(CROSSED_SEATED, [{}, { pitch: 24, neck: -6 }], [80, 26], {
+      motion: easedHold(CROSSED_SEATED, [{}, { pitch: 24, neck: -6 }], [72, 14], {
         tint: 'L',
         props: [{ kind: 'chair' }],
       }),

@@ -135,7 +135,7 @@ export const family: FamilySource = {
         'Ease your hips back.',
         HOLD_AND_RELEASE,
       ],
-      motion: stillHold(FROG, [160, 13]),
+      motion: stillHold(FROG, [166, 26]),
     },
   ],
 };

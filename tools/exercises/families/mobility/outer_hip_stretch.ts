@@ -62,7 +62,7 @@ export const family: FamilySource = {
       motion: easedHold(
         CROSSED,
         [{}, { x: 7, y: 89.5, roll: -3, side: -26, armL: { raise: 176, elbow: 26 } }],
-        [28, 6],
+        [20, 6],
         { tint: 'L' },
       ),
     },

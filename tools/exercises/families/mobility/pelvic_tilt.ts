@@ -2,7 +2,7 @@ import { LIE_KNEES_BENT } from '../../wording/core';
 import { RANGE_FORCED } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
 import { reps, SHOULDERS_DOWN } from '../../motions/floorWork';
-import { merge, SUPINE_KNEES_BENT } from '../../poses';
+import { ARMS_CROSSED, merge, SUPINE_KNEES_BENT } from '../../poses';
 
 export const family: FamilySource = {
   name: 'Pelvic tilt',
@@ -43,15 +43,13 @@ export const family: FamilySource = {
         'Release until a small gap returns under your back.',
       ],
       motion: reps(
-        merge(SUPINE_KNEES_BENT, SHOULDERS_DOWN, {
-          arms: { hand: 'open', from: 'lap', to: [21, 4, 3], pole: [1, 0, 0.7], turn: 20 },
-        }),
+        merge(SUPINE_KNEES_BENT, SHOULDERS_DOWN, ARMS_CROSSED),
         [
           { bend: -50, curl: 12, y: 9.2 },
           { bend: 24, curl: -4, y: 10.8 },
         ],
         [90, 2],
-        { tempo: 'even', seconds: 3, closeUp: 'upper' },
+        { tempo: 'even', seconds: 3 },
       ),
     },
   ],

@@ -70,9 +70,9 @@ export const family: FamilySource = {
         BY_WALL,
         [
           { pitch: 5, legL: { hip: 7, knee: 140, point: 40 } },
-          { pitch: 1, legL: { hip: -8, knee: 146, point: 45 } },
+          { pitch: 1, legL: { hip: -8, knee: 155, point: 45 } },
         ],
-        [62, 6],
+        [76, 6],
         { tint: 'L', props: [{ kind: 'wall', x: -66 }] },
       ),
     },
@@ -89,7 +89,7 @@ export const family: FamilySource = {
         merge(SIDE_LYING, HOLDING_ANKLE, { armL: { to: [-2, 5, -2] } }),
         [
           { legL: { hip: 9, knee: 140, point: 40, hipOut: 2 } },
-          { legL: { hip: -14, knee: 142, point: 45, hipOut: 2 } },
+          { legL: { hip: -14, knee: 153, point: 45, hipOut: 2 } },
         ],
         [4, 52],
         { tint: 'L' },
@@ -109,7 +109,7 @@ export const family: FamilySource = {
         FACE_DOWN,
         [
           { legL: { knee: 85, point: 35 }, armL: { to: [24, 34, 62] } },
-          { legL: { knee: 130, point: 35 }, armL: { to: [24, 28, 84] } },
+          { legL: { knee: 145, point: 35 }, armL: { to: [24, 28, 88] } },
         ],
         [84, 10],
         { tint: 'L', props: [{ kind: 'strap', through: ['ankleL', 'gripL'] }] },

@@ -61,7 +61,7 @@ export const family: FamilySource = {
       motion: reps(
         merge(HANDS_AHEAD, { legL: { at: [91, 0, -24], heel: 0, toes: 1, out: 10, pole: [0, 0.4, 1] } }),
         [backBy(0), merge(backBy(28), { y: 39, z: -53 })],
-        [28, 8],
+        [48, 14],
         { tempo: 'even', seconds: 3.2, tint: 'L' },
       ),
     },

@@ -7,18 +7,16 @@ import {
   STRETCH_HURTS,
 } from '../../wording/mobility';
 import type { FamilySource } from '../../family';
-import { ARMS_WIDE, easedHold, SHOULDERS_DOWN, TABLETOP } from '../../motions/floorWork';
-import { type Key, merge, ON_CHAIR } from '../../poses';
+import { ARMS_WIDE, easedHold, SHOULDERS_DOWN } from '../../motions/floorWork';
+import { type Key, merge, ON_CHAIR, SUPINE } from '../../poses';
 
-const KNEES_DOWN: Key = {
-  y: 15.5,
-  spin: 72,
-  twist: -70,
-  neckTurn: -45,
-  legs: { hip: 82 },
-  legL: { hipOut: 9, roll: -12 },
-  legR: { hipOut: -20, roll: 10 },
-};
+const KNEE_IN_HAND = merge(SUPINE, ARMS_WIDE, SHOULDERS_DOWN, {
+  legL: { ankle: [8, 8, 88], point: 25 },
+  legR: { hip: 88, knee: 95, point: 25 },
+  armL: { hand: 'open', from: 'otherKnee', to: [-3, 8, -6], pole: [1, -0.5, -0.2], turn: 70 },
+});
+const KNEE_ON_ITS_WAY: Key = { y: 13, spin: 42, twist: -42, neckTurn: -25, legR: { hipOut: -16 } };
+const KNEE_ACROSS: Key = { y: 15.5, spin: 70, twist: -68, neckTurn: -55, legR: { hipOut: -28, roll: 22 } };
 const TURNED: Key = {
   twist: 54,
   neckTurn: 30,
@@ -60,11 +58,12 @@ export const family: FamilySource = {
       staple: 3,
       traits: ['twistsSpine', 'deepHipBend'],
       steps: [
-        'Lie on your back with your arms out wide and your knees bent over your hips.',
-        'Lower both knees to one side, keeping your shoulders down.',
+        'Lie on your back with one leg long and the other knee bent over your hip.',
+        'Guide that knee across your body with the opposite hand.',
+        'Reach the other arm out wide and look toward it, keeping both shoulders down.',
         HOLD_AND_SWITCH,
       ],
-      motion: easedHold(merge(TABLETOP, ARMS_WIDE, SHOULDERS_DOWN), [{}, KNEES_DOWN], [48, 48]),
+      motion: easedHold(KNEE_IN_HAND, [KNEE_ON_ITS_WAY, KNEE_ACROSS], [62, 52]),
     },
     {
       name: 'Chair Spinal Twist',

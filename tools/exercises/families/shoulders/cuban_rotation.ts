@@ -1,8 +1,9 @@
 import type { FamilySource } from '../../family';
-import { DUMBBELLS, oneArm } from '../../motions/armWork';
+import { DUMBBELLS } from '../../motions/armWork';
 import { raisedRotation } from '../../motions/rearShoulder';
 import { CHECK_BAND, LEANING_BACK, SHRUGGING } from '../../wording/pressing';
 import { TURN_HURTS } from '../../wording/rotatorCuff';
+import { oneArm } from '../../motions/oneArm';
 
 const TURN = 'Keeping your elbows still, turn your forearms up until they point at the ceiling.';
 const RETURN = 'Turn them slowly back to level.';

@@ -1,7 +1,8 @@
 import type { FamilySource } from '../../family';
-import { alternating, BAND_UNDER_FEET, CHAIR, DUMBBELLS } from '../../motions/armWork';
+import { BAND_UNDER_FEET, CHAIR, DUMBBELLS } from '../../motions/armWork';
 import { frontRaise, twoHandFrontRaise } from '../../motions/shoulderRaise';
 import { CHECK_BAND, LEANING_BACK, SHRUGGING, SWINGING } from '../../wording/pressing';
+import { alternating } from '../../motions/oneArm';
 
 const RAISE = 'With soft elbows, lift your arms forward to shoulder height.';
 const LOWER = 'Lower them slowly.';

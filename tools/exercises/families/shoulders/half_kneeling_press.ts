@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { oneArm } from '../../motions/armWork';
 import { shoulderPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, OVERHEAD_PINCH, PRESS_BREATHING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const KNEEL = 'Kneel on one knee with the other foot flat in front.';
 const PRESS = 'Squeeze the glute on that side and press until your arm is beside your ear.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { oneArm } from '../../motions/armWork';
 import { pushJerk, SPLIT_JERK } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESSING_FORWARD } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const RACK = 'Stand with the bar at the front of your shoulders and your hands just outside them.';
 const DRIVE = 'Dip a few inches with an upright chest, then drive up hard with your legs.';

@@ -1,7 +1,8 @@
 import type { FamilySource } from '../../family';
-import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, HANGING_KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BAND_UNDER_FEET, CHAIR, DUMBBELLS, HANGING_KETTLEBELLS } from '../../motions/armWork';
 import { BENT_ARM_LATERAL_RAISE, lateralRaise, LEANING_LATERAL_RAISE } from '../../motions/shoulderRaise';
 import { BAND_SNAPS_BACK, CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const RAISE = 'With soft elbows, lift your arms out to the sides until they are level with your shoulders.';
 const LOWER = 'Lower them slowly.';

@@ -1,5 +1,4 @@
 import type { FamilySource } from '../../family';
-import { alternating, oneArm } from '../../motions/armWork';
 import { shoulderPress, smithShoulderPress } from '../../motions/shoulderPress';
 import {
   BENT_WRISTS,
@@ -10,6 +9,7 @@ import {
   PRESS_BREATHING,
   PRESSING_FORWARD,
 } from '../../wording/pressing';
+import { oneArm, alternating } from '../../motions/oneArm';
 
 const BRACE = 'Squeeze your glutes and brace your stomach.';
 const PRESS = 'Press up until your arms are straight and beside your ears.';

@@ -1,7 +1,7 @@
 import type { FamilySource } from '../../family';
-import { oneArm } from '../../motions/armWork';
 import { pushPress } from '../../motions/shoulderPress';
 import { LEANING_BACK, PRESSING_FORWARD } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const DIP = 'Dip a few inches by bending your knees, keeping your chest upright.';
 const DRIVE = 'Straighten your legs fast and carry that drive into a press overhead.';

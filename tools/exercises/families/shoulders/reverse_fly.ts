@@ -1,7 +1,8 @@
 import type { FamilySource } from '../../family';
-import { BAND_UNDER_FEET, DUMBBELLS, HANGING_KETTLEBELLS, oneArm } from '../../motions/armWork';
+import { BAND_UNDER_FEET, DUMBBELLS, HANGING_KETTLEBELLS } from '../../motions/armWork';
 import { BAND_REVERSE_FLY, HAND_BRACED_ON_THIGH, reverseFly } from '../../motions/rearShoulder';
 import { CHECK_BAND, SHRUGGING, SWINGING } from '../../wording/pressing';
+import { oneArm } from '../../motions/oneArm';
 
 const HINGE = 'Push your hips back and lean until your flat back is nearly level with the floor.';
 const OPEN = 'With soft elbows, sweep your arms out to the sides until they are level with your shoulders.';

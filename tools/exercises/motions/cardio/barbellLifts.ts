@@ -1,6 +1,7 @@
 // Cleans, snatches and high pulls with a bar. The hands roll round it, so each key gives their angle.
-import { RADIANS } from '../../../demos/math';
+import { cosine, sine } from '../../../demos/math';
 import { type Key, merge, type Motion, type Prop, type Triple } from '../../poses';
+import { pitched } from '../armWork';
 
 const PLATE_RADIUS = 22.5;
 
@@ -10,8 +11,9 @@ export function holdingBar(gripX = 31): Key {
 
 /** `roll` is 0 with the knuckles down, 90 with them forward and 180 with them up. */
 function bar(to: Triple, roll: number, pole: Triple): Key {
-  const [sine, cosine] = [Math.sin(roll * RADIANS), Math.cos(roll * RADIANS)];
-  return { arms: { to, pole, fingers: [0, -cosine, sine], palm: [0, -sine, -cosine] } };
+  return {
+    arms: { to, pole, fingers: [0, -cosine(roll), sine(roll)], palm: [0, -sine(roll), -cosine(roll)] },
+  };
 }
 
 const onLongArms = (z: number, roll = 0): Key =>
@@ -22,11 +24,10 @@ const onLongArms = (z: number, roll = 0): Key =>
 
 /** On the front of the shoulders of a trunk that leans by `pitch`. */
 export function barRacked(pitch: number): Key {
-  const [sine, cosine] = [Math.sin(pitch * RADIANS), Math.cos(pitch * RADIANS)];
-  return merge(
-    bar([11, 6.5 * cosine - 8.5 * sine, 8.5 * cosine + 6.5 * sine], 229 - pitch, [0.65, -0.6, 1]),
-    { protract: 6, chinTuck: 10 },
-  );
+  return merge(bar(pitched([11, 9, 2], pitch), 304 - pitch, [-0.05, -0.3, 1]), {
+    protract: 16,
+    chinTuck: 10,
+  });
 }
 export const barPressing = merge(bar([11, 30, 15], 200, [0.7, -0.8, 0.7]), { chinTuck: 16, pitch: -3 });
 export const barOverhead = bar([11, 61, 1], 190, [1, -0.2, 0.4]);
@@ -74,17 +75,20 @@ const AT_THIGHS = merge(PULL.tall, onLongArms(13, 10));
 const EXTENDED = merge(PULL.extended, onLongArms(16, 15));
 const ELBOWS_HIGH = bar([11, -24, 20], 28, [0.75, 0.25, -0.8]);
 const TURNING_OVER = bar([11, -5, 25], 130, [0.6, -1, -0.1]);
+const ELBOWS_THROUGH = merge(bar([11, 4, 13], 210, [0.5, -0.8, 0.7]), { chinTuck: 8 });
 const RACKED_TALL = merge(PULL.tall, barRacked(0));
 
 const CLEANING: Timeline = [
   [0.32, EXTENDED],
   [0.2, merge(PULL.extended, ELBOWS_HIGH)],
   [0.16, merge(PULL.dropping, TURNING_OVER)],
-  [0.22, merge(PULL.catching, barRacked(12))],
+  [0.13, merge(PULL.dropping, ELBOWS_THROUGH, { y: 86, z: -14, pitch: 7 })],
+  [0.15, merge(PULL.catching, barRacked(12))],
   [0.55, RACKED_TALL],
 ];
 const TO_THIGHS: Timeline = [
-  [0.4, merge(PULL.tall, TURNING_OVER)],
+  [0.3, merge(PULL.tall, ELBOWS_THROUGH)],
+  [0.18, merge(PULL.tall, TURNING_OVER)],
   [0.2, merge(PULL.tall, ELBOWS_HIGH)],
   [0.34, AT_THIGHS],
 ];
@@ -103,14 +107,14 @@ const PRESSING: Timeline = [
 export const powerClean = lift(
   holdingBar(),
   [...FROM_FLOOR, ...CLEANING, ...TO_THIGHS, [0.45, AT_KNEES]],
-  6,
+  7,
   BARBELL,
 );
-export const hangClean = lift(holdingBar(), [[0.65, AT_KNEES], ...CLEANING, ...TO_THIGHS], 4, BARBELL);
+export const hangClean = lift(holdingBar(), [[0.65, AT_KNEES], ...CLEANING, ...TO_THIGHS], 5, BARBELL);
 export const cleanAndPress = lift(
   holdingBar(),
   [...FROM_FLOOR, ...CLEANING, ...PRESSING, ...TO_THIGHS, [0.45, AT_KNEES]],
-  9,
+  10,
   BARBELL,
 );
 export const barbellHighPull = lift(

@@ -1,13 +1,13 @@
 // Cleans, snatches and high pulls with dumbbells and kettlebells.
 import { type Arm, type Key, merge, type Motion, type Prop, STANCES, type Triple } from '../../poses';
 import { lift, PULL, type Timeline } from './barbellLifts';
-import { PRESSED, RACKED } from './thrusters';
+import { ON_SHOULDERS, PRESSED } from './thrusters';
 
 const DUMBBELLS: Prop[] = [{ kind: 'dumbbell' }];
 const FEET_NARROW: Key = { legs: { at: [13, 0, 0], out: 4 } };
 const byGravity = (arm: Partial<Arm>): Key => ({ arms: { ...arm, axes: 'world' } });
 const HANGING = byGravity({ hand: 'fist', raise: 13, plane: 85, elbow: 8, roll: 0, turn: 0 });
-const AT_SHOULDERS = byGravity(RACKED);
+const AT_SHOULDERS = byGravity(ON_SHOULDERS);
 const DUMBBELL_CLEAN: Timeline = [
   [0.6, merge(PULL.knees, HANGING, { y: 82 })],
   // The arms stay long until the hips have finished.
@@ -62,7 +62,7 @@ function swungTo(keys: Key[], times: number[], seconds: number): Motion {
     view: [62, 6],
   };
 }
-const RACK = merge(TALL, left([-9, 3, 22], [0.35, -1, 0.2], 10));
+const RACK = merge(TALL, left([-12, 4, 19], [0.25, -1, 0.2], 25));
 export const kettlebellClean = swungTo(
   [merge(TALL, left([-8, -24, 38], [0.4, -1, -0.5], 25)), RACK, RACK],
   [0, 0.38, 0.58, 0.85, 1],

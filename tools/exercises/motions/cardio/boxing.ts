@@ -1,5 +1,5 @@
 import { type Arm, type Key, merge, mirror, type Motion, type Prop, STANCES } from '../../poses';
-import { CHAIR, PERCHED, pumping } from './footwork';
+import { CHAIR, eachSide, PERCHED, pumping } from './footwork';
 
 const GUARD: Key = {
   neck: 4,
@@ -11,17 +11,8 @@ const STRAIGHT: Partial<Arm> = { to: [-8, 6, 62], pole: [1, -0.7, 0], turn: 45 }
 const turned = (degrees: number): Key => ({ twist: -degrees, neckTurn: degrees * 0.8 });
 const LEFT_PUNCH = merge(turned(28), { armL: STRAIGHT });
 
-function eachSide(base: Key, keys: Key[], seconds: number, view: Motion['view'], props?: Prop[]): Motion {
-  return {
-    base: merge(GUARD, base),
-    keys: [{}, ...keys],
-    thereAndBack: true,
-    alternate: true,
-    dynamic: true,
-    seconds,
-    view,
-    props,
-  };
+function fromGuard(base: Key, keys: Key[], seconds: number, view: Motion['view'], props?: Prop[]): Motion {
+  return eachSide(merge(GUARD, base), [{}, ...keys], seconds, view, props);
 }
 
 function fromSplitStance(props?: Prop[]): Motion {
@@ -45,19 +36,19 @@ function fromSplitStance(props?: Prop[]): Motion {
 
 export const jabCross = fromSplitStance();
 export const bandPunch: Motion = {
-  ...fromSplitStance([{ kind: 'band', anchor: [0, 128, -105] }]),
+  ...fromSplitStance([{ kind: 'band', anchor: [0, 62, -80] }]),
   seconds: 2,
   view: [-64, 8],
 };
-export const seatedPunch = eachSide(PERCHED, [LEFT_PUNCH], 1.5, [52, 8], CHAIR);
-export const dumbbellPunch = eachSide(
+export const seatedPunch = fromGuard(PERCHED, [LEFT_PUNCH], 1.5, [52, 8], CHAIR);
+export const dumbbellPunch = fromGuard(
   merge(SQUARE_STANCE, { arms: { to: [-2, 8, 31] } }),
   [LEFT_PUNCH],
   2,
   [52, 6],
   [{ kind: 'dumbbell' }],
 );
-export const hook = eachSide(
+export const hook = fromGuard(
   SQUARE_STANCE,
   [
     merge(turned(-8), { armL: { to: [16, 4, 38], pole: [1, -0.3, -0.3], turn: 10 } }),
@@ -70,7 +61,7 @@ export const hook = eachSide(
   2,
   [22, 14],
 );
-export const uppercut = eachSide(
+export const uppercut = fromGuard(
   SQUARE_STANCE,
   [
     merge(turned(-10), { y: 86, pitch: 14, armL: { to: [0, -24, 32], pole: [0.3, -1, -0.5], turn: -60 } }),
@@ -86,7 +77,7 @@ export const uppercut = eachSide(
 );
 
 const ON_TWO_FEET: Key = { y: 95, legs: { at: [12, 0, 0] } };
-export const frontKick = eachSide(
+export const frontKick = fromGuard(
   ON_TWO_FEET,
   [
     { x: -7, y: 95.5, pitch: -3, legL: { at: [8, 40, 28], heel: 22 } },
@@ -95,7 +86,7 @@ export const frontKick = eachSide(
   2.8,
   [66, 6],
 );
-export const sideKick = eachSide(
+export const sideKick = fromGuard(
   ON_TWO_FEET,
   [
     { x: -9, y: 95, roll: -12, side: 4, legL: { hip: 78, hipOut: 14, knee: 105, point: 0 } },
@@ -105,7 +96,7 @@ export const sideKick = eachSide(
   [14, 6],
 );
 export const seatedKick: Motion = {
-  ...eachSide(
+  ...fromGuard(
     PERCHED,
     [
       merge(pumping(0), {

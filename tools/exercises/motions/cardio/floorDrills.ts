@@ -136,14 +136,16 @@ const LOADED_ARMS: Key = { ...CLIMBING, free: ['pitch'] };
 export const mountainClimber: Motion = {
   base: LOADED_ARMS,
   keys: [
-    { bend: 12, protract: 5, legL: { at: [10, 5, -30], heel: 56 } },
+    { bend: 14, protract: 5, legL: { at: [10, 5, -26], heel: 56 } },
+    { bend: 12, protract: 5, legL: { at: [10, 6, -31], heel: 58 } },
     { air: true, protract: 5, y: 56, bend: 10, legs: { at: [9, 11, -66], heel: 76 } },
   ],
+  times: [0, 0.44, 0.74],
   alternate: true,
   dynamic: true,
   peak: 0,
-  seconds: 1,
-  view: [62, 4],
+  seconds: 1.4,
+  view: [76, 4],
 };
 export const crossClimber: Motion = {
   base: LOADED_ARMS,

@@ -1,6 +1,6 @@
 import { interpolate } from '../../../demos/pose/interpolate';
 import { toPose } from '../../../demos/pose/pose';
-import { type Key, merge, type Motion, type Side } from '../../poses';
+import { type Key, merge, type Motion, type Prop, type Side } from '../../poses';
 
 /** The key halfway between two others, with the stepping feet lifted clear of the floor. */
 export function midStep(base: Key, from: Key, to: Key, feet: Side[], lift = 7): Key {
@@ -13,21 +13,32 @@ export function midStep(base: Key, from: Key, to: Key, feet: Side[], lift = 7): 
   return merge(middle, ...lifted);
 }
 
+/** Briskly there and back on the left, then on the right. */
+export const eachSide = (
+  base: Key,
+  keys: Key[],
+  seconds: number,
+  view: Motion['view'],
+  props?: Prop[],
+): Motion => ({
+  base,
+  keys,
+  seconds,
+  view,
+  props,
+  thereAndBack: true,
+  alternate: true,
+  dynamic: true,
+});
+
 /** The left foot steps out and back, then the right. */
 export function tapOut(
   base: Key,
   rest: Key,
   out: Key,
-  settings: Pick<Motion, 'seconds' | 'view' | 'props'>,
+  { seconds, view, props }: Pick<Motion, 'seconds' | 'view' | 'props'>,
 ): Motion {
-  return {
-    base,
-    keys: [rest, midStep(base, rest, out, ['L']), out],
-    thereAndBack: true,
-    alternate: true,
-    dynamic: true,
-    ...settings,
-  };
+  return eachSide(base, [rest, midStep(base, rest, out, ['L']), out], seconds, view, props);
 }
 
 /** Bent arms swinging against the legs: the right one is forward when `swing` is positive. */

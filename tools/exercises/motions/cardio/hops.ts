@@ -41,7 +41,7 @@ export const doubleUnder = skipping(20, 0.84, [{ kind: 'jumpRope', turns: 2, und
 export const shadowRope = skipping(8, 0.58);
 export const alternateFootRope: Motion = {
   ...runOnSpot({ y: 18, z: 4, heel: 36 }, share => turningRope(20 * share - 10), 1.17, [
-    { kind: 'jumpRope', turns: 2, underAt: 0.4 },
+    { kind: 'jumpRope', turns: 2, underAt: 0.25 },
   ]),
   view: [42, 6],
 };

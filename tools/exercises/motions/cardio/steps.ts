@@ -1,6 +1,6 @@
 // Marching, stepping and running on the spot.
 import { HANDS_AT_CHEST, type Key, type Leg, merge, mirror, type Motion, type Prop } from '../../poses';
-import { CHAIR, midStep, PERCHED, pumping, tapOut } from './footwork';
+import { CHAIR, eachSide, midStep, PERCHED, pumping, tapOut } from './footwork';
 
 const FEET_UNDER_HIPS: Key = { y: 95.5, legs: { at: [10, 0, 0], out: 2 } };
 const HANDS_AT_SHOULDERS: Key = {
@@ -25,15 +25,15 @@ export function runOnSpot(
   return {
     base: { ...FEET_UNDER_HIPS, z: -1, pitch: 3 },
     keys: [
-      merge(arms(0.6), { y: 98, legL: lifted(0.62), legR: { heel: 22 } }),
       merge(arms(1), { y: 96, legL: lifted(1), legR: { heel: 12 } }),
       merge(arms(0.6), { y: 100, legL: lifted(0.62), legR: { heel: 28 } }),
       merge(arms(0), { air: true, y: 103, legs: lifted(0.2) }),
+      mirror(merge(arms(0.6), { y: 98, legL: lifted(0.62), legR: { heel: 22 } })),
     ],
-    times: [0, 0.3, 0.6, 0.8],
+    times: [0, 0.3, 0.5, 0.7],
     alternate: true,
     dynamic: true,
-    peak: 1,
+    peak: 0,
     seconds,
     props,
     view: [62, 6],
@@ -41,22 +41,12 @@ export function runOnSpot(
 }
 
 export const jogInPlace = runOnSpot({ y: 15, z: -8, heel: 48 }, share => pumping(26 * share), 0.84);
-export const highKnees = runOnSpot({ y: 40, z: 34, heel: 26 }, share => pumping(44 * share), 0.92);
+export const highKnees = runOnSpot({ y: 46, z: 34, heel: 26 }, share => pumping(44 * share), 0.92);
 export const buttKick: Motion = {
-  ...runOnSpot({ y: 80, z: -54, heel: 178 }, share => pumping(26 * share), 1.17),
+  ...runOnSpot({ y: 89, z: -49, heel: 192 }, share => pumping(26 * share), 1.25),
   view: [100, 6],
 };
 
-const eachSide = (base: Key, keys: Key[], seconds: number, view: Motion['view'], props?: Prop[]): Motion => ({
-  base,
-  keys,
-  seconds,
-  view,
-  props,
-  thereAndBack: true,
-  alternate: true,
-  dynamic: true,
-});
 const KNEE_UP: Key = { x: -4, y: 96.4, legL: { at: [10, 38, 36], heel: 14 } };
 
 export const march = eachSide(FEET_UNDER_HIPS, [pumping(0), merge(pumping(38), KNEE_UP)], 1.4, [58, 6]);
@@ -106,7 +96,7 @@ export const stepButtKick = eachSide(
   [
     { arms: { to: [0, -12, 56] } },
     { x: -13, y: 94, pitch: 4, legL: { at: [16, 24, -54], heel: 92, toes: 0.3 }, arms: { to: [4, -20, 38] } },
-    { x: -18, y: 95, pitch: 6, legL: { at: [8, 74, -58], heel: 168, toes: 0 }, arms: { to: [8, -28, 18] } },
+    { x: -18, y: 95, pitch: 6, legL: { at: [8, 86, -48], heel: 188, toes: 0 }, arms: { to: [8, -28, 18] } },
   ],
   1.9,
   [118, 6],

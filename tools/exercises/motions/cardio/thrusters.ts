@@ -18,7 +18,7 @@ function thruster(base: Key, [low, rising, top]: Key[], props?: Prop[]): Motion 
   };
 }
 
-export const RACKED: Partial<Arm> = {
+const RACKED: Partial<Arm> = {
   hand: 'fist',
   axes: 'chest',
   raise: 22,
@@ -26,6 +26,15 @@ export const RACKED: Partial<Arm> = {
   elbow: 149,
   roll: 0,
   turn: 0,
+};
+/** One end of a dumbbell rests on the shoulder, with the elbow ahead of it. */
+export const ON_SHOULDERS: Partial<Arm> = {
+  ...RACKED,
+  raise: 52,
+  plane: 26,
+  elbow: 151,
+  roll: 14,
+  wristSide: 15,
 };
 export const PRESSED: Partial<Arm> = {
   hand: 'fist',
@@ -43,10 +52,19 @@ const NEUTRAL_PRESS: Key[] = [
 ];
 const BELL_RACK: Key = { arms: { ...RACKED, raise: 34, plane: 15, elbow: 134, roll: -14 } };
 
-export const dumbbellThruster = thruster({}, NEUTRAL_PRESS, [{ kind: 'dumbbell' }]);
-export const bandThruster = thruster(
+export const dumbbellThruster = thruster(
   {},
-  NEUTRAL_PRESS.map(key => merge(key, { arms: { plane: 42, turn: 40 } })),
+  [{ arms: { ...ON_SHOULDERS, raise: 68 } }, { arms: ON_SHOULDERS }, { arms: PRESSED }],
+  [{ kind: 'dumbbell' }],
+);
+/** The hands stay wide of the shoulders and a little ahead, so that the band runs clear of the arms. */
+export const bandThruster = thruster(
+  { arms: { hand: 'fist', from: 'shoulder', pole: [0.6, -1, -0.1], thumb: [-1, 0, -0.4] } },
+  [
+    { arms: { to: [17, 6, 22] } },
+    { arms: { to: [17, 14, 19] } },
+    { arms: { to: [14, 60, 10], pole: [1, -0.3, -0.2] } },
+  ],
   [{ kind: 'band', anchor: 'feet' }],
 );
 export const kettlebellThruster = thruster(
@@ -56,10 +74,7 @@ export const kettlebellThruster = thruster(
     merge(BELL_RACK, { arms: { raise: 44 } }),
     { arms: { ...PRESSED, turn: 50 } },
   ],
-  [
-    { kind: 'kettlebell', sides: 'L', heading: [0.85, -0.45, 0.2] },
-    { kind: 'kettlebell', sides: 'R', heading: [-0.85, -0.45, 0.2] },
-  ],
+  [{ kind: 'kettlebell' }],
 );
 export const squatToReach = thruster(
   {},
@@ -70,13 +85,14 @@ export const squatToReach = thruster(
 export const barbellThruster: Motion = {
   ...thruster(holdingBar(), [{}, {}, {}], [{ kind: 'barbell' }]),
   keys: [
-    merge(BOTTOM, barRacked(27)),
+    merge(BOTTOM, barRacked(18), { pitch: 18, z: -20 }),
     merge(NEARLY_UP, barRacked(4)),
     merge(TALL, barPressing),
     merge(TALL, barOverhead),
   ],
   times: [0, 0.5, 0.74, 1],
   seconds: 3,
+  view: [44, 6],
 };
 
 export const ballSlam: Motion = {

@@ -137,7 +137,7 @@ export const smithSeatedCalfRaise = seated(
     props: [{ kind: 'bench' }, { kind: 'smith', z: 52 }],
   },
   { heel: HEEL_TOP },
-  128,
+  52,
 );
 
 export const tibialisRaise: Motion = {

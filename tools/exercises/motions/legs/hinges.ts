@@ -206,7 +206,7 @@ export function goodMorning(rig: RigName, lean = 76): Motion {
     ],
     seconds: 3.2,
     props: RIGS[rig].props,
-    view: hasBar ? BEHIND_PLATES : [104, 8],
+    view: hasBar ? BEHIND_PLATES : [rig === 'huggedDumbbell' ? 68 : 104, 8],
   };
 }
 

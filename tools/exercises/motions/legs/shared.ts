@@ -29,7 +29,7 @@ export function bandUnderFoot(side: Side): Prop {
 /** The crossed-arm front rack, with the bar over mid-foot. */
 const HIGH_ELBOWS: Key = {
   hold: { 'collar.z': -3 },
-  arms: { hand: 'relaxed', from: 'collar', pole: [0.25, -0.1, 1], turn: 35 },
+  arms: { hand: 'relaxed', from: 'collar', pole: [0.25, 0.16, 1], turn: 35 },
   armL: { to: [-11, 11, 7] },
   armR: { to: [-11, 8, 9] },
 };
@@ -52,12 +52,20 @@ export const RIGS = {
   frontRack: { key: HIGH_ELBOWS, props: [{ kind: 'barbell', on: ON_SHOULDERS }] },
   smithFront: { key: HIGH_ELBOWS, props: [{ kind: 'smith', z: 0, on: ON_SHOULDERS }] },
   goblet: { ...CARRIES.goblet, key: merge(CARRIES.goblet.key, CUPPED) },
-  kettlebellRack: {
-    props: [
-      { kind: 'kettlebell', sides: 'L', heading: [0.78, -0.6, 0.14] },
-      { kind: 'kettlebell', sides: 'R', heading: [-0.78, -0.6, 0.14] },
-    ],
-    key: merge(CARRIES.kettlebellRack.key, { arms: { to: [8, 3, 15], pole: [0.2, -1, 0.2], turn: 35 } }),
+  shoulderDumbbells: {
+    key: {
+      arms: {
+        hand: 'fist',
+        axes: 'world',
+        raise: 66,
+        plane: 20,
+        elbow: 151,
+        roll: 20,
+        turn: 0,
+        wristSide: 12,
+      },
+    },
+    props: [{ kind: 'dumbbell' }],
   },
   huggedDumbbell: {
     key: {

@@ -34,9 +34,7 @@ export const dumbbellSquat = squat('dumbbells', {
   knee: 114,
 });
 export const smithSquat = squat('smith', { stance: { legs: { at: [22, 0, 12], out: 18 } }, knee: 114 });
-export const dumbbellFrontSquat = withBase(squat('shoulderDumbbells', { lean: 24 }), {
-  arms: { to: [19, 12, 6], pole: [0.15, -0.5, 1] },
-});
+export const dumbbellFrontSquat = squat('shoulderDumbbells', { lean: 18, bottom: { arms: { raise: 60 } } });
 
 export const lowBarSquat = withBase(
   squat('barbell', {
