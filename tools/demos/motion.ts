@@ -27,7 +27,8 @@ export type ArmLandmark = 'shoulder' | 'elbow' | 'wrist' | 'grip';
 /** `hips` lies between the hip joints, `hands` between the grips, and `com` is the centre of mass. */
 export type Landmark = TrunkLandmark | 'hips' | 'hands' | 'com' | `${LegLandmark | ArmLandmark}${Side}`;
 
-export type HandShape = 'relaxed' | 'open' | 'fist' | 'flat';
+/** 'cupped' wraps something too thick for a fist: a limb, or the other hand. */
+export type HandShape = 'relaxed' | 'open' | 'cupped' | 'fist' | 'flat';
 
 /** Posed by angles, or by a target once `to` is given. A later key that gives `raise` goes back to angles. */
 export type Arm = {
@@ -157,8 +158,8 @@ export type Motion = {
   props?: Prop[];
   /** Azimuth 0 is from the front, 90 from the figure's left. */
   view: [azimuth: number, elevation: number];
-  /** Fills the picture with the body above the waist, arms included, or with the body below it. */
-  closeUp?: 'upper' | 'lower';
+  /** Fills the picture with the body above the waist, arms included, with the body below it, or with the hips, trunk and head. */
+  closeUp?: 'upper' | 'lower' | 'trunk';
   /** Tints one side only: of every muscle, or of those named. */
   tint?: Side | Partial<Record<Muscle, Side>>;
   /** The key shown in the thumbnail. By default, the one furthest from the first. */

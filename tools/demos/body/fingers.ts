@@ -25,6 +25,11 @@ const SHAPES: Record<HandShape, { curl: number[]; fan: number; thumb: Vector3[] 
     fan: 0.13,
     thumb: [inHand(0.6, 0.8, 0.2), inHand(0.8, 0.6, 0.15), inHand(0.85, 0.5, 0.1)],
   },
+  cupped: {
+    curl: [36, 82, 112],
+    fan: 0,
+    thumb: [inHand(0.6, 0.65, 0.4), inHand(0.8, 0.45, 0.45), inHand(0.8, 0.2, 0.6)],
+  },
   fist: {
     curl: [58, 142, 195],
     fan: 0,

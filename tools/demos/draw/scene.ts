@@ -18,7 +18,7 @@ export type Scene = {
 
 const SKIN_COLOUR = linearColour('#D6D3CE');
 /** The stretch of the standing figure's height that each close-up shows. */
-const CLOSE_UPS = { upper: [98, Infinity], lower: [-Infinity, 104] };
+const CLOSE_UPS = { upper: [98, Infinity], lower: [-Infinity, 104], trunk: [76, Infinity] };
 
 function skinWithin(frame: Frame, [lowest, highest]: number[]): Float32Array {
   const { rest } = loadBody();

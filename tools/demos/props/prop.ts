@@ -14,6 +14,9 @@ export type Heading = Triple | 'knuckles' | 'spine' | 'chest';
 /** Where furniture stands on the floor, how far it is turned to the left, and how high it is raised. */
 export type Placement = { at?: [x: number, z: number]; turn?: number; lift?: number };
 
+/** Where a swung kettlebell comes to rest on the forearm. */
+export type Catch = 'shoulder' | 'overhead';
+
 /** Held weights are placed from the hands, so they cannot leave them. `on` rests one on the body instead. */
 export type Weight =
   /** Plates have a radius of 19 unless told; full-size ones, which put the bar at deadlift height, 22.5. */
@@ -25,8 +28,11 @@ export type Weight =
   | { kind: 'dumbbell'; sides?: Sides }
   /** 'cupped' hangs from its top end along `heading` (down), 'ends' spans the hands, 'handle' is centred on them. */
   | { kind: 'oneDumbbell'; grip?: 'cupped' | 'ends' | 'handle'; heading?: Heading; on?: Spot }
-  /** One in each named hand. It follows the fingers, and rolls onto the back of a raised forearm, unless given a heading. */
-  | { kind: 'kettlebell'; sides?: Sides; heading?: Heading }
+  /**
+   * One in each named hand. It follows the fingers, and rolls onto the back of a raised forearm, unless given a heading.
+   * One that is swung trails the hand until just before it is `caught`.
+   */
+  | { kind: 'kettlebell'; sides?: Sides; heading?: Heading; caught?: Catch }
   /** By the top of the handle or by its horns. The bell lies along `heading`: the fingers, or down for the horns. */
   | { kind: 'oneKettlebell'; grip?: 'handle' | 'horns'; heading?: Heading }
   /** By its rim in both hands, its face towards `heading` (the chest's way); pressed between the palms; or pinched at the sides. */

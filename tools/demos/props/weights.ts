@@ -1,5 +1,5 @@
 import type { Vector3 } from 'three';
-import { between, direction, FORWARD, plus, ramp, rotate, squareTo, vector, X_AXIS } from '../math';
+import { between, direction, FORWARD, minus, plus, ramp, rotate, squareTo, vector, X_AXIS } from '../math';
 import type { Side } from '../motion';
 import type { Skeleton } from '../rig/skeleton';
 import {
@@ -15,7 +15,7 @@ import {
   polyline,
   rod,
 } from './part';
-import type { Weight } from './prop';
+import type { Catch, Weight } from './prop';
 
 function plate(centre: Vector3, axis: Vector3, radius: number, role?: Part['role']): Part[] {
   return [
@@ -66,11 +66,14 @@ function kettlebell(handle: Vector3, across: Vector3, heading: Vector3): Part[] 
   ];
 }
 
+/** The heights of the grip above the shoulder between which a swung bell rolls round the wrist. */
+const TURNOVER: Record<Catch, [from: number, to: number]> = { shoulder: [-20, 2], overhead: [44, 61] };
+
 /**
  * A bell swings out along the fingers until the forearm rises. Then its handle slips to the heel of the palm, and it
  * rests on the back of the forearm, or on the outside of one that is folded against the chest.
  */
-function freeBell(skeleton: Skeleton, side: Side): { handle: Vector3; heading: Vector3 } {
+function freeBell(skeleton: Skeleton, side: Side, caught?: Catch): { handle: Vector3; heading: Vector3 } {
   const { points, bones, readings } = skeleton;
   const { fingers, palm } = handAxes(skeleton, side);
   const forearm = direction(points[`elbow${side}`], points[`wrist${side}`]);
@@ -80,10 +83,18 @@ function freeBell(skeleton: Skeleton, side: Side): { handle: Vector3; heading: V
     forearm,
   );
   const resting = plus(restingSide, forearm, -0.9).normalize();
-  const share = ramp(0.1, 0.7, forearm.y);
+  const reach = minus(points[`grip${side}`], points[`shoulder${side}`]);
+  const share = caught ? ramp(...TURNOVER[caught], reach.y) : ramp(0.1, 0.7, forearm.y);
+  // A swung bell pulls away from the shoulder, and lags once the hand is above that.
+  const flying = caught
+    ? reach
+        .clone()
+        .setY(Math.min(reach.y, reach.y / 5))
+        .normalize()
+    : fingers;
   return {
     handle: plus(points[`grip${side}`], plus(fingers, palm, 0.8), -2.6 * share),
-    heading: between(fingers, resting, share).normalize(),
+    heading: between(flying, resting, share).normalize(),
   };
 }
 
@@ -224,7 +235,7 @@ export function weightParts(prop: Exclude<Weight, Bar>, skeleton: Skeleton): Par
       return eachSide(prop.sides).flatMap(side => {
         const { handle, heading } = prop.heading
           ? { handle: points[`grip${side}`], heading: headingOf(prop.heading, skeleton, side) }
-          : freeBell(skeleton, side);
+          : freeBell(skeleton, side, prop.caught);
         return kettlebell(handle, squareTo(handAxes(skeleton, side).thumb, heading), heading);
       });
     case 'oneKettlebell': {

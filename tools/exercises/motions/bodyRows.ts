@@ -155,12 +155,13 @@ export function wallElbowPress(): Motion {
     }),
     keys: [
       { hold: { 'upperBack.z': wallZ + 0.5 } },
-      { protract: -16, arms: { plane: 140 }, hold: { 'upperBack.z': wallZ + 13 } },
+      { protract: -16, arms: { plane: 140 }, hold: { 'upperBack.z': wallZ + 16 } },
     ],
     seconds: 2.6,
     tempo: 'liftFirst',
     props: [{ kind: 'wall', z: wallZ, width: 90 }],
-    view: [76, 8],
+    view: [88, 14],
+    closeUp: 'upper',
   };
 }
 

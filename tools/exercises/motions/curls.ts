@@ -255,7 +255,7 @@ export const selfResistedCurl = (): Motion => ({
   base: {
     protract: 8,
     armL: { hand: 'fist', raise: 16, plane: 10, roll: -28, turn: -80 },
-    armR: { hand: 'relaxed', from: 'otherWrist', pole: [1, -0.6, 0] },
+    armR: { hand: 'cupped', from: 'otherWrist', pole: [1, -0.6, 0] },
   },
   keys: [
     { armL: { elbow: 40 }, armR: { to: [0, 2, 1.5], palm: [0.3, -0.6, -0.75], fingers: [-0.7, -0.6, 0.3] } },

@@ -127,23 +127,30 @@ export const T_ARM_HOLD: Motion = {
 };
 
 /** The right side is to a wall at `wallX`, and the back of that hand presses into it. */
-function pressIntoWall(wallX: number, arm: Partial<Arm>, view: Motion['view']): Motion {
+function pressIntoWall(wallX: number, arms: Partial<Arm>[], view: Motion['view']): Motion {
   return {
-    base: merge(STANDING.key, { armR: { hand: 'fist', turn: 0, ...arm } }),
-    keys: [{}],
+    base: merge(STANDING.key, { armR: { hand: 'fist', turn: 0 } }),
+    // The way to the wall shows which way the hand presses.
+    keys: arms.map(armR => ({ armR })),
     tempo: 'hold',
-    seconds: 3,
+    seconds: 4.5,
+    closeUp: 'upper',
     props: [{ kind: 'wall', x: wallX, width: 80, centre: 15 }],
     tint: 'R',
     view,
   };
 }
 
-export const WALL_LATERAL_PRESS = pressIntoWall(-47.5, { raise: 24, plane: 90, elbow: 4 }, [28, 6]);
-export const WALL_EXTERNAL_ROTATION: Motion = {
-  ...pressIntoWall(-46, { raise: 8, elbow: 88, roll: 33 }, [22, 24]),
-  closeUp: 'upper',
-};
+export const WALL_LATERAL_PRESS = pressIntoWall(
+  -57,
+  [9, 34].map(raise => ({ raise, plane: 90, elbow: 4 })),
+  [6, 6],
+);
+export const WALL_EXTERNAL_ROTATION = pressIntoWall(
+  -46,
+  [-20, 33].map(roll => ({ raise: 8, elbow: 88, roll })),
+  [8, 28],
+);
 
 const ROW_LOADS = {
   barbell: { prop: { kind: 'barbell', plateRadius: 16 }, widths: [30, 30], hand: { thumb: [-1, 0.2, 0] } },

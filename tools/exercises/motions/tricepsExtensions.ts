@@ -148,11 +148,14 @@ export const selfResistedPushdown = (): Motion => ({
   base: {
     protract: 8,
     armL: { hand: 'fist', raise: 18, plane: -25, roll: -32, turn: 0 },
-    armR: { hand: 'relaxed', from: 'otherGrip', pole: [1, -0.8, 0], turn: -70 },
+    armR: { hand: 'cupped', from: 'otherWrist', pole: [1, -0.8, 0] },
   },
   keys: [
-    { armL: { elbow: 112 }, armR: { to: [0, -5, 2] } },
-    { armL: { elbow: 24 }, armR: { to: [2, -2, -4] } },
+    { armL: { elbow: 112 }, armR: { to: [-1, 0, 2], palm: [0, 0.77, -0.64], fingers: [-0.8, 0.38, 0.46] } },
+    {
+      armL: { elbow: 34 },
+      armR: { to: [0, 0, -3.5], palm: [-0.75, 0.55, 0.35], fingers: [-0.5, -0.75, 0.35] },
+    },
   ],
   seconds: 4,
   tempo: 'even',

@@ -95,7 +95,7 @@ const SVEND_HANDS = {
     hand: { hand: 'fist', thumb: [0, 1, 0] },
     props: [{ kind: 'oneDumbbell', grip: 'handle' }],
   },
-  none: { width: 0.3, hand: PALMS_IN, props: [] },
+  none: { width: 0.8, hand: PALMS_IN, props: [] },
 } satisfies Record<string, { width: number; hand: Partial<Arm>; props: Prop[] }>;
 
 export function svendPress(load: keyof typeof SVEND_HANDS): Motion {
@@ -115,10 +115,10 @@ export function svendPress(load: keyof typeof SVEND_HANDS): Motion {
 
 export function palmSqueeze({ key, props }: Station): Motion {
   return {
-    base: merge(key, { arms: { hand: 'flat', from: 'sternum', palm: [-1, 0, 0], fingers: [0, 1, 0.5] } }),
+    base: merge(key, { arms: { hand: 'flat', from: 'sternum', palm: [-1, 0, 0], fingers: [0, 1, 0.8] } }),
     keys: [
-      { arms: { to: [0.4, 3, 14], pole: [0.7, -1, 0] } },
-      { arms: { to: [0.2, 1, 15], pole: [1, -0.3, 0] } },
+      { arms: { to: [0.8, 5, 15], pole: [0.7, -1, 0] } },
+      { arms: { to: [0.7, 4, 17], pole: [1, -0.3, 0] } },
     ],
     tempo: 'hold',
     seconds: 4,

@@ -16,12 +16,30 @@ export const BREATHE_CURLING = 'Breathe out as you curl up and in as you lower.'
 export const HIPS_SAG: Fault = {
   sign: 'Your hips sag or your lower back aches.',
   fix: 'Squeeze your glutes and tuck your tailbone, as if pulling your belt buckle toward your ribs. End the set when you can no longer hold that line.',
-  words: ['sag', 'hips drop', 'lower back hurts', 'back arches', 'back pain', 'dip'],
+  words: [
+    'sag',
+    'hips drop',
+    'lower back hurts',
+    'back arches',
+    'back pain',
+    'dip',
+    'banana',
+    'hammock',
+    'belly drops',
+  ],
 };
 export const BACK_LIFTS: Fault = {
   sign: 'Your lower back arches off the surface or aches.',
   fix: 'Breathe out, press your lower back down and move only as far as you can keep it there. Bending your knees more makes that easier.',
-  words: ['back arches', 'lower back hurts', 'back lifts', 'back pain', 'gap under back'],
+  words: [
+    'back arches',
+    'lower back hurts',
+    'back lifts',
+    'back pain',
+    'gap under back',
+    'banana',
+    'ribs flare',
+  ],
 };
 export const NECK_STRAINS: Fault = {
   sign: 'You feel it in your neck.',
@@ -41,12 +59,12 @@ export const WRISTS_ACHE: Fault = {
 export const HIPS_ROCK: Fault = {
   sign: 'Your hips rock or tip as you move.',
   fix: 'Widen your base, slow down and make the movement smaller. Imagine a glass of water standing on your lower back.',
-  words: ['hips rock', 'wobble', 'sway', 'hips twist', 'lose balance'],
+  words: ['hips rock', 'wobble', 'sway', 'hips twist', 'lose balance', 'rocking', 'seesaw'],
 };
 export const MOMENTUM: Fault = {
   sign: 'You swing or jerk to get through the reps.',
   fix: 'Take about two seconds each way and come to a stop between reps. Do fewer reps or an easier version if you need to.',
-  words: ['momentum', 'swinging', 'jerking', 'too fast', 'rushing'],
+  words: ['momentum', 'swinging', 'jerking', 'too fast', 'rushing', 'rocking', 'cheating'],
 };
 export const BREATH_HELD: Fault = {
   sign: 'You hold your breath.',

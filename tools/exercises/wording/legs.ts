@@ -1,6 +1,6 @@
-import type { Fault } from '@/catalog/exercise';
+import type { Fault, Tip } from '@/catalog/exercise';
 
-// Steps and faults that several leg families share word for word.
+// Steps, faults and tips that several leg families share word for word.
 
 export const BAR_ON_BACK =
   'Take the bar from a rack onto the muscles of your upper back, below your neck, and step back.';
@@ -27,7 +27,16 @@ export const LOOP_AT_ANKLES = 'Put a loop band around your ankles.';
 export const KNEES_CAVE: Fault = {
   sign: 'Your knees cave in on the way up.',
   fix: 'Keep your big toe, little toe and heel down and press your knees out in line with your toes. If they still drop in, make the set lighter or shallower.',
-  words: ['knees cave', 'valgus', 'buckle', 'collapse inward', 'knees go in', 'knock knees'],
+  words: [
+    'knees cave',
+    'valgus',
+    'buckle',
+    'collapse inward',
+    'knees go in',
+    'knock knees',
+    'knees kiss',
+    'x shape',
+  ],
 };
 
 export const HEELS_LIFT: Fault = {
@@ -69,7 +78,7 @@ export const FRONT_HEEL_LIFTS: Fault = {
 export const LUNGE_WOBBLE: Fault = {
   sign: 'You wobble or lose your balance.',
   fix: 'Keep your feet hip-width apart, as if on train tracks, and look at one spot ahead. Practice with no weight and a hand on a wall until you are steady.',
-  words: ['lose balance', 'wobble', 'fall over', 'unsteady', 'tip sideways'],
+  words: ['lose balance', 'wobble', 'fall over', 'unsteady', 'tip sideways', 'tightrope'],
 };
 
 export const BACK_KNEE_BANGS: Fault = {
@@ -81,7 +90,16 @@ export const BACK_KNEE_BANGS: Fault = {
 export const HINGE_BACK_ROUNDS: Fault = {
   sign: 'Your back rounds as you bend over.',
   fix: 'Keep your chest long and your stomach braced, and stop as soon as your hips can go no farther back. Any depth past that point comes from your spine.',
-  words: ['back rounds', 'rounded back', 'hunch', 'spine curves', "can't keep back straight"],
+  words: [
+    'back rounds',
+    'rounded back',
+    'hunch',
+    'spine curves',
+    "can't keep back straight",
+    'scared cat',
+    'turtle',
+    'question mark',
+  ],
 };
 
 export const HINGE_BECOMES_SQUAT: Fault = {
@@ -144,4 +162,14 @@ export const CALF_CRAMP: Fault = {
   sign: 'Your calves or arches cramp.',
   fix: 'Stop and stretch gently, then go on with fewer reps and your toes relaxed.',
   words: ['cramp', 'foot cramp', 'spasm', 'arch hurts'],
+};
+
+export const WEIGHT_ON_FRONT_LEG: Tip = {
+  topic: 'stance',
+  text: 'Keep most of your weight, about three quarters, on your front leg, through the heel and middle of that foot. The back leg is mainly for balance.',
+};
+
+export const LUNGE_LEAN: Tip = {
+  topic: 'path',
+  text: 'Keep your torso upright or lean a little forward from your hips with a flat back. More lean uses more glute.',
 };

@@ -18,7 +18,15 @@ export const BENCH_FAULTS: Fault[] = [
   {
     sign: 'Your elbows flare out level with your shoulders.',
     fix: 'Bring your elbows in to about 45 to 60 degrees from your sides and keep them under your wrists. Lowering the weight a little farther down your chest helps.',
-    words: ['elbows flare', 'elbows out', 'flaring', 'elbows wide', 'tuck elbows'],
+    words: [
+      'elbows flare',
+      'elbows out',
+      'flaring',
+      'elbows wide',
+      'tuck elbows',
+      'chicken wings',
+      't shape',
+    ],
   },
   {
     sign: 'Your shoulders hurt or do the work instead of your chest.',
@@ -37,7 +45,15 @@ export const BENCH_FAULTS: Fault[] = [
   {
     sign: 'The bar bounces off your chest.',
     fix: 'Take about two seconds to lower it, touch lightly and then press. If you need the bounce, take some weight off.',
-    words: ['bounce', 'bouncing', 'drops too fast', 'crashes', 'stuck at the bottom'],
+    words: [
+      'bounce',
+      'bouncing',
+      'drops too fast',
+      'crashes',
+      'stuck at the bottom',
+      'trampoline',
+      'cheating',
+    ],
     only: ['barbell', 'smith'],
   },
 ];
@@ -45,7 +61,15 @@ export const BENCH_FAULTS: Fault[] = [
 export const LIFTING_HIPS: Fault = {
   sign: 'Your hips lift off the bench or your lower back aches.',
   fix: 'Keep your glutes on the pad and let the arch come from your upper back. Brace your stomach, and lower the weight if your hips still rise.',
-  words: ['butt lifts', 'hips come up', 'arching', 'lower back hurts', 'back arch', 'glutes off the bench'],
+  words: [
+    'butt lifts',
+    'hips come up',
+    'arching',
+    'lower back hurts',
+    'back arch',
+    'glutes off the bench',
+    'bridging',
+  ],
 };
 
 export const BENCH_SAFETY: Tip[] = [
@@ -69,7 +93,16 @@ export const BENCH_SAFETY: Tip[] = [
 export const LEANING_BACK: Fault = {
   sign: 'You lean back, and your lower back arches or aches.',
   fix: 'Brace your stomach and pull your ribs down before each rep. If you have to lean to finish, use less resistance.',
-  words: ['lower back hurts', 'arching', 'lean back', 'back pain', 'ribs flare', 'back arches'],
+  words: [
+    'lower back hurts',
+    'arching',
+    'lean back',
+    'back pain',
+    'ribs flare',
+    'back arches',
+    'banana',
+    'limbo',
+  ],
 };
 
 export const OVERHEAD_PINCH: Fault = {
@@ -100,7 +133,7 @@ export const SHRUGGING: Fault = {
 export const SWINGING: Fault = {
   sign: 'You swing or rock to get your arms up.',
   fix: 'Brace your stomach, start each rep from a standstill and take two seconds to lower. If you still swing, use less resistance.',
-  words: ['swinging', 'momentum', 'rocking', 'cheating', 'jerking', 'too heavy'],
+  words: ['swinging', 'momentum', 'rocking', 'cheating', 'jerking', 'too heavy', 'flapping'],
 };
 
 export const BAND_SNAPS_BACK: Fault = {
@@ -136,6 +169,9 @@ export const PUSH_UP_FAULTS: Fault[] = [
       'belly touches first',
       'worming',
       'banana back',
+      'worm',
+      'snake',
+      'hammock',
     ],
   },
   {
@@ -148,12 +184,23 @@ export const PUSH_UP_FAULTS: Fault[] = [
       'shoulder pain',
       'feel it in my shoulders',
       "can't feel my chest",
+      'chicken wings',
+      't shape',
     ],
   },
   {
     sign: 'Your head pokes forward before your chest gets low.',
     fix: 'Keep your chin gently tucked and lead with your chest. Use an easier version if you can manage only half the depth.',
-    words: ['head drops', 'neck hurts', 'half reps', "can't go low", 'not deep enough', 'chin pokes'],
+    words: [
+      'head drops',
+      'neck hurts',
+      'half reps',
+      "can't go low",
+      'not deep enough',
+      'chin pokes',
+      'pecking',
+      'turtle neck',
+    ],
   },
   SORE_WRISTS_ON_PALMS,
 ];

@@ -19,12 +19,21 @@ export const family: FamilySource = {
     {
       sign: 'You swing or lean back.',
       fix: 'Go lighter and tighten your glutes and belly. Sitting down or standing against a wall keeps you honest.',
-      words: ['swinging', 'momentum', 'cheating', 'lower back hurts', 'rocking'],
+      words: [
+        'swinging',
+        'momentum',
+        'cheating',
+        'lower back hurts',
+        'rocking',
+        'body english',
+        'heaving',
+        'using my back',
+      ],
     },
     {
       sign: 'Your elbows drift forward.',
       fix: 'Keep them under your shoulders, and end the rep when your forearms cannot rise any more.',
-      words: ['elbows move', 'feel it in my shoulders', 'elbows flare'],
+      words: ['elbows move', 'feel it in my shoulders', 'elbows flare', 'chicken wings'],
     },
     {
       sign: 'Your wrists or forearms hurt.',
@@ -56,6 +65,15 @@ export const family: FamilySource = {
     { topic: 'range', text: 'Go from straight arms until your hands are near your shoulders.' },
     { topic: 'tempo', text: 'Lift in about one second and lower in two or three.' },
     { topic: 'path', text: 'Your hands travel in an arc around elbows that stay put.' },
+    {
+      topic: 'stance',
+      text: 'When you stand, set your feet hip-width apart with soft knees, and keep your torso upright and still.',
+    },
+    {
+      topic: 'grip',
+      text: 'Finish with your palms up and your wrists straight.',
+      only: ['dumbbell', 'band'],
+    },
   ],
   tags: {
     category: 'arms',

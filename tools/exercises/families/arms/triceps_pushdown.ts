@@ -91,7 +91,7 @@ export const family: FamilySource = {
       aliases: ['manual resistance pushdown'],
       isOneSided: true,
       steps: [
-        'Stand with one elbow bent at your side, and cup that fist from below with your other hand.',
+        'Stand with one elbow bent at your side, and cup that wrist from below with your other hand.',
         'Push the fist down for three seconds while the lower hand resists.',
         'Let the lower hand lift it back as you resist.',
         'Finish your reps, then change sides.',

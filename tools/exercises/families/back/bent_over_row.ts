@@ -22,12 +22,22 @@ export const family: FamilySource = {
     {
       sign: 'Your lower back rounds or aches.',
       fix: 'Bend your knees more, push your hips back and go lighter. If it still aches, change to a chest-supported or one-arm row.',
-      words: ['rounding', 'back hurts', 'back pain', 'hunch', 'lower back tired'],
+      words: ['rounding', 'back hurts', 'back pain', 'hunch', 'lower back tired', 'turtle', 'cat back'],
     },
     {
       sign: 'You stand up or jerk to finish the rep.',
       fix: 'Use a load that you can pause at the top while your trunk stays still.',
-      words: ['swinging', 'momentum', 'cheating', 'heaving', 'too upright'],
+      words: [
+        'swinging',
+        'momentum',
+        'cheating',
+        'heaving',
+        'too upright',
+        'rocking',
+        'bobbing',
+        'bouncing',
+        'yanking',
+      ],
     },
     {
       sign: 'You feel it mostly in your biceps.',
@@ -68,6 +78,11 @@ export const family: FamilySource = {
       topic: 'safety',
       text: 'Hinge to pick the load up and put it down, and end the set when you cannot hold your back flat.',
     },
+    {
+      topic: 'setup',
+      text: 'Hinge until your torso is between 45 degrees and level with the floor, and hold that angle for the whole set. Look at the floor a little ahead of you.',
+    },
+    { topic: 'tempo', text: 'Pull in about a second, pause briefly and lower in two.' },
   ],
   tags: {
     category: 'back',

@@ -27,7 +27,18 @@ export const family: FamilySource = {
     {
       sign: 'Your lower back rounds or hurts.',
       fix: 'Go lighter, brace, and lift your chest until your back is flat before you pull. If you cannot get flat at the bottom, start from a higher point, and stop if the pain is sharp.',
-      words: ['rounding', 'back hurts', 'back pain', 'hunch', 'cat back', 'sore lower back'],
+      words: [
+        'rounding',
+        'back hurts',
+        'back pain',
+        'hunch',
+        'cat back',
+        'sore lower back',
+        'scared cat',
+        'turtle',
+        'question mark',
+        'fishing rod',
+      ],
     },
     {
       sign: 'Your hips shoot up before your chest.',
@@ -80,6 +91,14 @@ export const family: FamilySource = {
     {
       topic: 'safety',
       text: 'End the set when your back starts to round. Lower the load with the same care that you lifted it.',
+    },
+    {
+      topic: 'setup',
+      text: 'Start with your hips above your knees and below your shoulders, and your arms straight. Look at the floor a few steps ahead.',
+    },
+    {
+      topic: 'tempo',
+      text: 'Build tension and lift smoothly instead of yanking. Lower in a second or two, and reset before each rep.',
     },
   ],
   tags: {

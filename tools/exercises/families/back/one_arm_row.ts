@@ -22,7 +22,7 @@ export const family: FamilySource = {
     {
       sign: 'Your trunk twists as you pull.',
       fix: 'Go lighter and keep your chest facing the floor. Press firmly through your supporting arm.',
-      words: ['rotating', 'twisting', 'lawnmower', 'momentum', 'jerking'],
+      words: ['rotating', 'twisting', 'lawnmower', 'momentum', 'jerking', 'cheating', 'rocking', 'yanking'],
     },
     {
       sign: 'You feel it mostly in your biceps.',
@@ -56,6 +56,15 @@ export const family: FamilySource = {
       text: 'Keep your palm facing your body and your wrist straight.',
       only: ['dumbbell', 'kettlebell', 'band'],
     },
+    {
+      topic: 'stance',
+      text: 'Keep your torso close to level with the floor, with a base wide enough that your hips stay square.',
+    },
+    {
+      topic: 'path',
+      text: 'Keep your elbow close to your side, and bring your hand toward your lower ribs or hip.',
+    },
+    { topic: 'tempo', text: 'Pull in about a second, pause briefly and lower in two.' },
   ],
   tags: {
     category: 'back',

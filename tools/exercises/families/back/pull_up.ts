@@ -33,7 +33,16 @@ export const family: FamilySource = {
     {
       sign: 'You swing or kick.',
       fix: 'Squeeze your legs together, tighten your belly and come to a stop at the bottom of each rep.',
-      words: ['kipping', 'swinging', 'momentum', 'legs flail'],
+      words: [
+        'kipping',
+        'swinging',
+        'momentum',
+        'legs flail',
+        'pendulum',
+        'like a fish',
+        'cheating',
+        'rocking',
+      ],
     },
     {
       sign: 'You crane your neck to clear the bar.',
@@ -64,6 +73,11 @@ export const family: FamilySource = {
     { topic: 'range', text: 'A full rep runs from straight arms to your chin above the bar.' },
     { topic: 'path', text: 'Keep the bar in front of your face, never behind your neck.' },
     { topic: 'safety', text: 'Check that the bar is fixed firmly, and step down instead of dropping.' },
+    { topic: 'tempo', text: 'Pull up smoothly and take about two seconds to lower.' },
+    {
+      topic: 'stance',
+      text: 'Keep your legs together and slightly in front of you. Bend your knees if the bar is low.',
+    },
   ],
   tags: {
     category: 'back',

@@ -89,9 +89,9 @@ export const family: FamilySource = {
       level: 1,
       secondaryMuscles: ['hipFlexors'],
       steps: [
-        'Sit tall near the front of a sturdy chair, with your feet flat.',
-        'Lift your heels and lean slightly forward.',
-        'Patter your feet as fast as you can while you pump your arms.',
+        'Sit tall near the front of a sturdy chair, with your feet wide.',
+        'Lift your heels, lean forward and hold your hands up.',
+        'Patter your feet as fast as you can and keep them close to the floor.',
       ],
       motion: seatedFastFeet,
     },

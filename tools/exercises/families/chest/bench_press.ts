@@ -58,6 +58,12 @@ export const family: FamilySource = {
       text: 'Lift your chest and tuck your shoulder blades under you. A small arch is normal as long as your hips stay on the bench.',
     },
     ...BENCH_SAFETY,
+    {
+      topic: 'path',
+      text: 'Keep your elbows about 45 to 60 degrees from your sides, with your forearms upright.',
+    },
+    { topic: 'tempo', text: 'Lower in about two seconds, and press up firmly without a bounce.' },
+    { topic: 'setup', text: 'Lie with your eyes under the racked bar.', only: ['barbell'] },
   ],
   tags: {
     category: 'chest',

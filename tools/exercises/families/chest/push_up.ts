@@ -41,7 +41,7 @@ export const family: FamilySource = {
     {
       sign: 'Your hips stick up in the air.',
       fix: 'Bring your shoulders forward over your hands and squeeze your glutes until your body is straight.',
-      words: ['butt in the air', 'hips too high', 'piking', 'bum up'],
+      words: ['butt in the air', 'hips too high', 'piking', 'bum up', 'tent', 'triangle'],
     },
   ],
   tips: [
@@ -60,6 +60,10 @@ export const family: FamilySource = {
     },
     { topic: 'setup', text: 'Raise your hands to make it easier, or your feet to make it harder.' },
     { topic: 'safety', text: 'Use flat-sided dumbbells that cannot roll.', only: ['dumbbell'] },
+    {
+      topic: 'tempo',
+      text: 'Lower in about two seconds and press up in one. Look at the floor just ahead of your hands.',
+    },
   ],
   tags: {
     category: 'chest',

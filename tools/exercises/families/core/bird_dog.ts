@@ -41,11 +41,22 @@ export const family: FamilySource = {
     {
       sign: 'Your lower back arches as the leg lifts.',
       fix: 'Stop the leg in line with your trunk and push your heel away from you.',
-      words: ['back arches', 'lower back hurts', 'leg too high'],
+      words: ['back arches', 'lower back hurts', 'leg too high', 'banana', 'hammock'],
     },
     WRISTS_ACHE,
   ],
-  tips: [{ topic: 'tempo', text: 'Pause for a second or two at full reach.' }],
+  tips: [
+    { topic: 'tempo', text: 'Pause for a second or two at full reach.' },
+    {
+      topic: 'setup',
+      text: 'On all fours, put your hands under your shoulders and your knees under your hips, and look at the floor.',
+    },
+    { topic: 'range', text: 'Lift your arm or leg only until it is in line with your trunk.' },
+    {
+      topic: 'path',
+      text: 'When an arm and a leg lift together, they are from opposite sides. Reach straight ahead and straight back.',
+    },
+  ],
   tags: {
     category: 'core',
     pattern: 'plank',

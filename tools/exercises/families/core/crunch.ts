@@ -54,6 +54,7 @@ export const family: FamilySource = {
       text: 'Lifting your shoulder blades just clear of the floor, about 30 degrees, is the full range.',
     },
     { topic: 'grip', text: 'If your hands are behind your head, they only cradle it. They never pull.' },
+    { topic: 'tempo', text: 'Take about two seconds each way, with a short pause at the top.' },
   ],
   tags: {
     category: 'core',

@@ -36,6 +36,15 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Reach only as far as you can without your back lifting. The range grows with practice.',
     },
+    {
+      topic: 'setup',
+      text: 'Start with your hips and knees bent to right angles, and your lower back resting on the floor.',
+    },
+    {
+      topic: 'path',
+      text: 'When arms and legs both move, lower the opposite arm and leg together and keep the other two still.',
+    },
+    { topic: 'tempo', text: 'Take two or three seconds to reach out, and as long to return.' },
   ],
   tags: {
     category: 'core',

@@ -48,7 +48,7 @@ export const family: FamilySource = {
     {
       sign: 'Your hips ride up high.',
       fix: 'Lower them until they line up with your shoulders and legs. If that is too hard, take an easier version instead of piking.',
-      words: ['butt up', 'hips too high', 'pike', 'bum in the air'],
+      words: ['butt up', 'hips too high', 'pike', 'bum in the air', 'tent', 'mountain', 'triangle'],
     },
     {
       sign: 'Your shoulders tire or ache first.',
@@ -58,7 +58,7 @@ export const family: FamilySource = {
     {
       sign: 'You shake or can only hold for a few seconds.',
       fix: 'Shaking is normal. Do several tidy holds of 10 to 15 seconds, or plank from your knees or against a wall.',
-      words: ['shaking', 'cannot hold', 'too hard', 'trembling', 'collapse'],
+      words: ['shaking', 'cannot hold', 'too hard', 'trembling', 'collapse', 'jelly', 'like a leaf'],
     },
     {
       sign: 'Your head drops or cranes up.',
@@ -80,6 +80,14 @@ export const family: FamilySource = {
     {
       topic: 'setup',
       text: 'Your upper arms should be at right angles to your body, about shoulder-width apart.',
+    },
+    {
+      topic: 'range',
+      text: 'Hold your hips in line with your shoulders and legs, neither sagging nor raised.',
+    },
+    {
+      topic: 'grip',
+      text: 'On your forearms, put your elbows under your shoulders, with your hands flat or in loose fists. On straight arms, put your wrists under your shoulders.',
     },
   ],
   tags: {

@@ -50,7 +50,7 @@ export const family: FamilySource = {
     {
       sign: 'Your hips sag toward the supporting side.',
       fix: 'Push away through your arm and lift your waist. Use shorter sets or work from your knees until you can keep the line.',
-      words: ['hips drop', 'sag', 'cannot hold', 'too hard'],
+      words: ['hips drop', 'sag', 'cannot hold', 'too hard', 'banana', 'hammock'],
     },
     {
       sign: 'Your supporting shoulder hurts.',
@@ -60,7 +60,7 @@ export const family: FamilySource = {
     {
       sign: 'You roll forward or fold at the hips.',
       fix: 'Squeeze your glutes and imagine your back is against a pane of glass.',
-      words: ['roll forward', 'butt sticks out', 'twisting'],
+      words: ['roll forward', 'butt sticks out', 'twisting', 'rocking'],
     },
     {
       sign: 'You lose your balance.',
@@ -73,6 +73,9 @@ export const family: FamilySource = {
       topic: 'tempo',
       text: 'Start with 15 to 30 seconds a side, and match your stronger side to your weaker one.',
     },
+    { topic: 'setup', text: 'On the floor, put your supporting elbow or hand straight under your shoulder.' },
+    { topic: 'stance', text: 'Stack your feet, or put the top one in front for a steadier base.' },
+    { topic: 'range', text: 'Lift your hips until they line up with your shoulders and legs.' },
   ],
   tags: {
     category: 'core',

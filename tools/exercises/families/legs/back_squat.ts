@@ -42,6 +42,8 @@ export const family: FamilySource = {
         'good morning squat',
         'chest drops',
         'fold over',
+        'folding chair',
+        'taco',
       ],
     },
     SQUAT_KNEES_ACHE,
@@ -81,6 +83,14 @@ export const family: FamilySource = {
     {
       topic: 'safety',
       text: 'Set the safety arms or stops just below your lowest bar position. If you get stuck, sit down until they take the bar.',
+    },
+    {
+      topic: 'setup',
+      text: 'A high bar sits on top of your traps and keeps you more upright. A low bar sits two inches lower and needs more forward lean. Look ahead or slightly down.',
+    },
+    {
+      topic: 'tempo',
+      text: 'Go down under control in about two seconds, then stand up as fast as you can keep your shape.',
     },
   ],
   tags: {

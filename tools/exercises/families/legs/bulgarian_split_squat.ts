@@ -55,6 +55,10 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Lower until your front thigh is about level and your back knee is a few inches from the floor.',
     },
+    {
+      topic: 'path',
+      text: 'Lean your torso a little forward and travel straight down and up. The front leg takes nearly all of your weight.',
+    },
   ],
   tags: {
     category: 'legs',

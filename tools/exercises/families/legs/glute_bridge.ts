@@ -28,12 +28,12 @@ export const family: FamilySource = {
     {
       sign: 'You feel it in your lower back.',
       fix: 'Flatten your lower back toward the floor before you lift, and stop lower. The height should come from your hips, not an arch.',
-      words: ['lower back hurts', 'back arches', 'back pain', "can't feel glutes"],
+      words: ['lower back hurts', 'back arches', 'back pain', "can't feel glutes", 'banana', 'ribs flare'],
     },
     {
       sign: 'Your hamstrings cramp or take over.',
       fix: 'Bring your heels closer to your hips and squeeze your glutes before you lift.',
-      words: ['cramp', 'feel it in my hamstrings', 'back of thigh'],
+      words: ['cramp', 'feel it in my hamstrings', 'back of thigh', 'charley horse'],
     },
     {
       sign: 'You feel it in your thighs or knees.',
@@ -57,6 +57,11 @@ export const family: FamilySource = {
       text: 'In the basic bridge your feet are hip-width apart and close enough that your shins are upright at the top.',
     },
     { topic: 'range', text: 'Lift until your body is straight from shoulders to knees, and no higher.' },
+    { topic: 'tempo', text: 'Lift in about a second, squeeze for one or two and lower slowly.' },
+    {
+      topic: 'setup',
+      text: 'Rest your head and shoulder blades on the floor, and press through your heels.',
+    },
   ],
   tags: {
     category: 'legs',

@@ -59,6 +59,11 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Go down until your thighs are level or your elbows reach the inside of your knees, as long as your heels stay down.',
     },
+    {
+      topic: 'path',
+      text: 'Keep your torso nearly upright, with the weight against your chest and over the middle of your feet.',
+    },
+    { topic: 'tempo', text: 'Take about two seconds to go down and one to stand.' },
   ],
   tags: {
     category: 'legs',

@@ -26,7 +26,7 @@ export const family: FamilySource = {
     {
       sign: 'You feel it in your lower back.',
       fix: 'Look forward, keep your ribs down and tuck your tailbone at the top. Stop when your trunk is level, and go lighter if you have to arch to get there.',
-      words: ['lower back hurts', 'back arches', 'back pain', 'overextend'],
+      words: ['lower back hurts', 'back arches', 'back pain', 'overextend', 'banana', 'ribs flare'],
     },
     {
       sign: 'Your thighs or hamstrings take over.',
@@ -69,6 +69,11 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Lower until your hips are near the floor, and rise until you are level from shoulders to knees.',
     },
+    {
+      topic: 'path',
+      text: 'Your head and ribs move as one piece: look forward at the top, not at the ceiling.',
+    },
+    { topic: 'tempo', text: 'Drive up in about a second, squeeze for one and lower in two.' },
   ],
   tags: {
     category: 'legs',

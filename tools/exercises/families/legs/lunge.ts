@@ -10,6 +10,8 @@ import {
   FRONT_KNEE_CAVES,
   HANDS_AT_CHEST,
   LUNGE_WOBBLE,
+  LUNGE_LEAN,
+  WEIGHT_ON_FRONT_LEG,
 } from '../../wording/legs';
 
 const STEP_AND_LOWER = 'Take a long step forward and lower until your back knee is just above the floor.';
@@ -36,6 +38,8 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Lower until your back knee is an inch or two above the floor. Your front knee may pass your toes if the heel stays down.',
     },
+    WEIGHT_ON_FRONT_LEG,
+    LUNGE_LEAN,
   ],
   tags: {
     category: 'legs',

@@ -17,6 +17,8 @@ import {
   LUNGE_WOBBLE,
   SMITH_BAR_ON_BACK,
   SWITCH_SIDES,
+  LUNGE_LEAN,
+  WEIGHT_ON_FRONT_LEG,
 } from '../../wording/legs';
 
 const STEP_BACK = 'Take a long step back and lower until your back knee is just above the floor.';
@@ -50,6 +52,8 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Lower until your back knee is an inch or two above the floor, or as far as is comfortable.',
     },
+    WEIGHT_ON_FRONT_LEG,
+    LUNGE_LEAN,
   ],
   tags: {
     category: 'legs',

@@ -69,6 +69,10 @@ export const family: FamilySource = {
       topic: 'safety',
       text: 'Pick the load up and put it down with bent knees and a flat back, and end the set when your back starts to round.',
     },
+    {
+      topic: 'setup',
+      text: 'Start from standing tall. Keep your neck in line with your back, so that you look at the floor at the bottom.',
+    },
   ],
   tags: {
     category: 'legs',

@@ -11,6 +11,8 @@ import {
   LUNGE_WOBBLE,
   SMITH_BAR_ON_BACK,
   SWITCH_SIDES,
+  LUNGE_LEAN,
+  WEIGHT_ON_FRONT_LEG,
 } from '../../wording/legs';
 
 const STRIDE = 'Stand in a long stride with your front foot flat and your back heel lifted.';
@@ -38,6 +40,8 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Lower until your back knee is an inch or two above the floor, or as far as is comfortable.',
     },
+    WEIGHT_ON_FRONT_LEG,
+    LUNGE_LEAN,
   ],
   tags: {
     category: 'legs',

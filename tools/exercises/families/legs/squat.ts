@@ -43,6 +43,16 @@ export const family: FamilySource = {
       topic: 'range',
       text: 'Aim for thighs level with the floor, or as low as you can go comfortably. It is fine for your knees to pass your toes.',
     },
+    {
+      topic: 'path',
+      text: 'Some forward lean is normal, and more with long thighs. Keep your back flat and your weight over the middle of your feet.',
+    },
+    { topic: 'grip', text: 'Reach your arms ahead for balance, or clasp your hands at your chest.' },
+    { topic: 'tempo', text: 'Take about two seconds to go down and one to stand, without bouncing.' },
+    {
+      topic: 'setup',
+      text: 'Look at a spot on the floor a few steps ahead, so that your neck stays in line with your back.',
+    },
   ],
   tags: {
     category: 'legs',

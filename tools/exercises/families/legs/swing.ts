@@ -53,6 +53,10 @@ export const family: FamilySource = {
       topic: 'safety',
       text: 'Learn the Romanian deadlift first, and keep the space in front of you and behind you clear.',
     },
+    {
+      topic: 'range',
+      text: 'The weight floats to about chest height. At the bottom your hips are well back and your knees only a little bent.',
+    },
   ],
   tags: {
     category: 'legs',

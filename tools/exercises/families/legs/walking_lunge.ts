@@ -10,6 +10,8 @@ import {
   GRIP_GIVES_OUT,
   HANDS_AT_CHEST,
   LUNGE_WOBBLE,
+  LUNGE_LEAN,
+  WEIGHT_ON_FRONT_LEG,
 } from '../../wording/legs';
 
 const STEP_AND_LOWER = 'Take a long step forward and lower until your back knee is just above the floor.';
@@ -42,6 +44,8 @@ export const family: FamilySource = {
     },
     { topic: 'range', text: 'Lower until your back knee is an inch or two above the floor.' },
     { topic: 'setup', text: 'Clear a path of at least six long steps, and turn around standing tall.' },
+    WEIGHT_ON_FRONT_LEG,
+    LUNGE_LEAN,
   ],
   tags: {
     category: 'legs',

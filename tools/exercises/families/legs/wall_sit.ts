@@ -24,19 +24,28 @@ export const family: FamilySource = {
     {
       sign: 'Your feet slide or you sink.',
       fix: "Wear shoes that grip and end the hold when you can't keep your height.",
-      words: ['sliding', 'slip', "can't hold", 'legs shake'],
+      words: ['sliding', 'slip', "can't hold", 'legs shake', 'jelly legs'],
     },
     {
       sign: 'You prop yourself up on your thighs.',
       fix: 'Keep your back on the wall and sit higher, so that your legs can hold you unaided.',
-      words: ['hands on knees', 'lean forward', 'cheat'],
+      words: ['hands on knees', 'lean forward', 'cheat', 'cheating'],
     },
   ],
   tips: [
     {
       topic: 'range',
-      text: 'Level thighs are the full version. A higher seat is easier and gentler on your knees.',
+      text: 'Level thighs, with your knees bent to 90 degrees, are the full version. A higher seat is easier and gentler on your knees.',
     },
+    {
+      topic: 'stance',
+      text: 'Set your feet hip-width apart and about two feet from the wall, with your toes forward and your knees over your ankles.',
+    },
+    {
+      topic: 'setup',
+      text: 'Keep your hips, back and shoulders against the wall, and your hands off your thighs.',
+    },
+    { topic: 'tempo', text: 'Start with holds of 20 to 30 seconds and build toward a minute.' },
   ],
   tags: {
     category: 'legs',

@@ -121,13 +121,13 @@ export const family: FamilySource = {
       motion: easedHold(
         {
           y: 96,
-          armL: { ...palmOnSideWall([66, 132, -40]), fingers: [0, 0.2, -1], pole: [0, -1, 0] },
+          armL: { ...palmOnSideWall([48, 132, -58]), fingers: [0, 0.2, -1], pole: [0, -1, 0] },
           hold: { elbowL: 8 },
           free: ['z'],
         },
-        [{ twist: 14 }, { twist: -18, neckTurn: -25 }],
-        [-2, 20],
-        { tint: 'L', props: [{ kind: 'wall', x: 66, centre: -50, width: 60 }] },
+        [{ twist: 24 }, { twist: -12, neckTurn: -35 }],
+        [-100, 24],
+        { tint: 'L', props: [{ kind: 'wall', x: 48, centre: -35, width: 110 }] },
       ),
     },
   ],

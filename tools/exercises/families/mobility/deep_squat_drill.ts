@@ -12,7 +12,7 @@ const PALMS_TOGETHER: Key = {
   arms: {
     hand: 'flat',
     from: 'sternum',
-    to: [0.3, 16, 25],
+    to: [0.8, 16, 25],
     palm: [-1, 0, 0],
     fingers: [0, 1, 0.5],
     handAxes: 'chest',

@@ -100,7 +100,7 @@ export const family: FamilySource = {
           y: 8.3,
           protract: 12,
           legs: { hip: 144, hipOut: 30, knee: 68, point: 0 },
-          arms: { ...ON_KNEE, from: 'ankle', to: [3, -11, -2], wrist: -40 },
+          arms: { ...ON_KNEE, hand: 'cupped', from: 'ankle', to: [3, -9, 1], wrist: -20 },
         }),
         [56, 26],
       ),

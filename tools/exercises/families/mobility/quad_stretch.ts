@@ -10,7 +10,7 @@ import { easedHold, palmOnSideWall } from '../../motions/floorWork';
 import { type Key, merge, PRONE, SIDE_LYING } from '../../poses';
 
 const HOLDING_ANKLE: Key = {
-  armL: { hand: 'fist', from: 'ankle', to: [4, 2, -2], pole: [1, 0, -0.6], turn: 10 },
+  armL: { hand: 'cupped', from: 'ankle', to: [3.5, 1.5, -3], pole: [1, 0, -0.6], turn: 10 },
 };
 const BY_WALL = merge(HOLDING_ANKLE, {
   x: -8,
@@ -69,7 +69,7 @@ export const family: FamilySource = {
       motion: easedHold(
         BY_WALL,
         [
-          { pitch: 5, legL: { hip: 7, knee: 140, point: 40 } },
+          { pitch: 5, legL: { hip: 7, knee: 143, point: 40 } },
           { pitch: 1, legL: { hip: -8, knee: 155, point: 45 } },
         ],
         [76, 6],
@@ -86,7 +86,7 @@ export const family: FamilySource = {
         HOLD_AND_SWITCH,
       ],
       motion: easedHold(
-        merge(SIDE_LYING, HOLDING_ANKLE, { armL: { to: [-2, 5, -2] } }),
+        merge(SIDE_LYING, HOLDING_ANKLE, { armL: { to: [-2, 4.5, -2] } }),
         [
           { legL: { hip: 9, knee: 140, point: 40, hipOut: 2 } },
           { legL: { hip: -14, knee: 153, point: 45, hipOut: 2 } },

@@ -11,7 +11,14 @@ import { type Key } from '../../poses';
 
 const HELD_ACROSS: Key = {
   armL: { hand: 'open', raise: 84, plane: -24, elbow: 6, roll: -50 },
-  armR: { from: 'otherElbow', to: [-6, 0, 4], pole: [0.3, -1, 0.4], turn: -30, wrist: -20 },
+  armR: {
+    hand: 'cupped',
+    from: 'otherElbow',
+    to: [-5, 3, 3],
+    pole: [0.3, -1, 0.4],
+    palm: [-0.5, 0.2, -0.85],
+    fingers: [-0.4, 1, 0.45],
+  },
 };
 
 export const family: FamilySource = {
@@ -52,7 +59,14 @@ export const family: FamilySource = {
       ],
       motion: easedHold(
         HELD_ACROSS,
-        [{}, { protract: 8, armL: { plane: -64, roll: -80 }, armR: { to: [-3, 1, 6] } }],
+        [
+          {},
+          {
+            protract: 8,
+            armL: { plane: -64, roll: -80 },
+            armR: { to: [-3, 3, 4], palm: [-0.35, 0.2, -1], fingers: [-0.3, 1, 0.3] },
+          },
+        ],
         [34, 10],
         { tint: 'L' },
       ),

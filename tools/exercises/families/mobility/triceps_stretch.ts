@@ -50,7 +50,14 @@ export const family: FamilySource = {
       ],
       motion: easedHold(
         merge(ELBOW_UP, {
-          armR: { from: 'otherElbow', to: [-2, 6, 1], pole: [0.6, 1, 0.3], turn: 10, wrist: -30 },
+          armR: {
+            hand: 'cupped',
+            from: 'otherElbow',
+            to: [-3, 2.5, 0],
+            pole: [0.6, 1, 0.3],
+            palm: [0, -1, 0],
+            fingers: [-1, 0, 0],
+          },
         }),
         [{}, { side: -5, armL: { raise: 184, plane: 50, roll: 20, elbow: 128 } }],
         [30, 8],

@@ -6,16 +6,38 @@ import {
   SHOULDERS_CREEP_UP,
   STRETCH_HURTS,
 } from '../../wording/mobility';
+import { cosine, sine } from '../../../demos/math';
 import type { FamilySource } from '../../family';
 import { easedHold } from '../../motions/floorWork';
-import { type Key, merge } from '../../poses';
+import { type Key, type Triple } from '../../poses';
 
 const ARM_OUT: Key = {
-  twist: 12,
+  twist: 16,
   neckTurn: -12,
-  armL: { hand: 'open', raise: 76, plane: -28, elbow: 4, roll: -20 },
-  armR: { from: 'otherGrip', pole: [0.6, -1, 0], turn: 10, wrist: -25 },
+  armL: { hand: 'open', raise: 82, plane: -34, elbow: 4, roll: -20 },
+  armR: { hand: 'cupped', from: 'otherGrip', pole: [0.8, -1, 0], fingers: [-0.94, 0, 0.35] },
 };
+
+/** The left fingers point `tilt` degrees above level. The right hand wraps them, or the back of a hand that drops. */
+function bentWrist(tilt: number): Key {
+  // Along the fingers, out of the palm and towards the far edge of the left hand, in the right arm's axes.
+  const inLeftHand = (along: number, out: number, across = 0): Triple => {
+    const ahead = along * cosine(tilt) + out * sine(tilt);
+    return [
+      0.35 * ahead - 0.94 * across,
+      along * sine(tilt) - out * cosine(tilt),
+      0.94 * ahead + 0.35 * across,
+    ];
+  };
+  const mirrored = ([x, y, z]: Triple): Triple => [-x, y, z];
+  return {
+    armL: { fingers: mirrored(inLeftHand(1, 0)), palm: mirrored(inLeftHand(0, 1)) },
+    armR:
+      tilt > 0
+        ? { to: inLeftHand(4.5, -2, 3.5), palm: inLeftHand(0, -1) }
+        : { to: inLeftHand(-0.5, -3.6, 3.5), palm: inLeftHand(0, 1) },
+  };
+}
 
 export const family: FamilySource = {
   name: 'Wrist stretch',
@@ -51,15 +73,7 @@ export const family: FamilySource = {
         'Use your other hand to ease the fingers and palm back toward you.',
         HOLD_AND_SWITCH,
       ],
-      motion: easedHold(
-        merge(ARM_OUT, { armR: { to: [0, 5, 2] } }),
-        [
-          { armL: { palm: [0, -0.7, 0.7], fingers: [0, 0.7, 0.7] } },
-          { armL: { palm: [0, 0, 1], fingers: [0, 1, 0] } },
-        ],
-        [72, 8],
-        { tint: 'L', closeUp: 'upper' },
-      ),
+      motion: easedHold(ARM_OUT, [bentWrist(44), bentWrist(70)], [72, 8], { tint: 'L', closeUp: 'upper' }),
     },
     {
       name: 'Wrist Extensor Stretch',
@@ -69,15 +83,7 @@ export const family: FamilySource = {
         'Use your other hand to ease the back of that hand toward you.',
         HOLD_AND_SWITCH,
       ],
-      motion: easedHold(
-        merge(ARM_OUT, { armR: { to: [0, 0, 7] } }),
-        [
-          { armL: { palm: [0, -0.6, -0.8], fingers: [0, -0.8, 0.6] } },
-          { armL: { palm: [0, 0, -1], fingers: [0, -1, 0] } },
-        ],
-        [72, 8],
-        { tint: 'L', closeUp: 'upper' },
-      ),
+      motion: easedHold(ARM_OUT, [bentWrist(-35), bentWrist(-72)], [72, 8], { tint: 'L', closeUp: 'upper' }),
     },
     {
       name: 'Prayer Stretch',
@@ -98,7 +104,7 @@ export const family: FamilySource = {
             pole: [1, -0.7, 0.2],
           },
         },
-        [{ arms: { to: [0.3, 17, 17] } }, { arms: { to: [0.3, -4, 16] } }],
+        [{ arms: { to: [0.8, 19, 17] } }, { arms: { to: [0.8, 2, 17] } }],
         [24, 6],
         { closeUp: 'upper' },
       ),

@@ -53,6 +53,10 @@ export const family: FamilySource = {
     },
     { topic: 'setup', text: 'Choose a resistance that you can lift 12 to 15 times without swinging.' },
     CHECK_BAND,
+    {
+      topic: 'tempo',
+      text: 'Lift in about a second and lower in two, with a slight, fixed bend in your elbows.',
+    },
   ],
   tags: {
     category: 'shoulders',

@@ -76,6 +76,7 @@ export const family: FamilySource = {
       text: 'Check the space above you, and end the set when you have to lean back to finish a rep.',
     },
     CHECK_BAND,
+    { topic: 'tempo', text: 'Press in about a second and lower in two, with no dip of your knees.' },
   ],
   tags: {
     category: 'shoulders',

@@ -132,7 +132,10 @@ export const barbellHighPull = lift(
 
 const WIDE_PULL = bar([26, -16, 20], 35, [0.6, 0.5, -0.8]);
 const WIDE_TURN = bar([26, 24, 24], 150, [0.9, -0.8, 0]);
-const WIDE_OVERHEAD = bar([26, 56, -1], 192, [1, -0.6, 0.2]);
+const WIDE_OVERHEAD = merge(bar([26, 58, -1], 192, [1, -0.6, 0.2]), {
+  free: ['arms.to.1'],
+  hold: { elbowL: 10 },
+});
 export const powerSnatch = lift(
   holdingBar(46),
   [

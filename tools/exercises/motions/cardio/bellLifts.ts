@@ -1,4 +1,5 @@
 // Cleans, snatches and high pulls with dumbbells and kettlebells.
+import type { Catch } from '../../../demos/props/prop';
 import { type Arm, type Key, merge, type Motion, type Prop, STANCES, type Triple } from '../../poses';
 import { lift, PULL, type Timeline } from './barbellLifts';
 import { ON_SHOULDERS, PRESSED } from './thrusters';
@@ -47,9 +48,8 @@ const HIKED = merge(
 );
 const PASSING = merge({ y: 94, z: -9, pitch: 10 }, left([-15, -54, 26], [0.8, -0.4, -0.6], 50));
 const OVERHEAD = left([0, 62, 1], [1, -0.2, 0.6], 40);
-const BELL: Prop[] = [{ kind: 'kettlebell', sides: 'L' }];
 
-function swungTo(keys: Key[], times: number[], seconds: number): Motion {
+function swungTo(caught: Catch, keys: Key[], times: number[], seconds: number): Motion {
   return {
     base: ONE_ARM,
     keys: [HIKED, PASSING, ...keys],
@@ -58,25 +58,32 @@ function swungTo(keys: Key[], times: number[], seconds: number): Motion {
     dynamic: true,
     tint: ONE_SIDED,
     seconds,
-    props: BELL,
+    props: [{ kind: 'kettlebell', sides: 'L', caught }],
     view: [62, 6],
   };
 }
 const RACK = merge(TALL, left([-12, 4, 19], [0.25, -1, 0.2], 25));
 export const kettlebellClean = swungTo(
-  [merge(TALL, left([-8, -24, 38], [0.4, -1, -0.5], 25)), RACK, RACK],
+  'shoulder',
+  [merge(TALL, left([-9, -27, 29], [0.5, -0.7, -0.8], 25)), RACK, RACK],
   [0, 0.38, 0.58, 0.85, 1],
   2.3,
 );
 export const kettlebellSnatch = swungTo(
-  [merge(TALL, left([-6, 4, 54], [1, -0.6, -0.1], 45)), merge(TALL, OVERHEAD), merge(TALL, OVERHEAD)],
-  [0, 0.33, 0.56, 0.87, 1],
+  'overhead',
+  [
+    merge(TALL, left([-7, -4, 52], [1, -0.3, -0.2], 45)),
+    merge(TALL, left([-3, 40, 38], [1, -0.2, 0.1], 45)),
+    merge(TALL, OVERHEAD),
+    merge(TALL, OVERHEAD),
+  ],
+  [0, 0.33, 0.54, 0.7, 0.87, 1],
   2.7,
 );
 
 const LOW_SQUAT: Key = { y: 53, z: -29, pitch: 52, bend: 4, neck: -24, legs: { kneeOut: 10 } };
 const DUMBBELL_LOW = merge(LOW_SQUAT, { twist: -12 }, left([-16, -61, 5], [1, 0, -0.5], 45));
-const DUMBBELL_HIGH = left([-8, -10, 30], [1, 0.3, -0.3], 30);
+const DUMBBELL_HIGH = left([-2, -8, 30], [1, 0.3, -0.3], 30);
 export const dumbbellSnatch: Motion = {
   ...lift(
     ONE_ARM,
@@ -86,7 +93,7 @@ export const dumbbellSnatch: Motion = {
       [0.24, merge(PULL.extended, { y: 99 }, DUMBBELL_HIGH)],
       [0.32, merge(PULL.catching, OVERHEAD)],
       [0.55, merge(TALL, OVERHEAD)],
-      [0.6, merge(TALL, left([-2, 6, 32], [0.8, -1, 0], 30))],
+      [0.6, merge(TALL, left([5, 6, 30], [0.8, -1, 0], 30))],
       [0.45, merge({ y: 92, z: -11, pitch: 12 }, left([-14, -52, 26], [1, -0.2, -0.5], 45))],
     ],
     3,

@@ -171,11 +171,17 @@ export const fastFeet = eachSide(
   0.6,
   [35, 6],
 );
+// Low, quick and with the arms still, or it looks like a seated march.
 export const seatedFastFeet = eachSide(
-  merge(PERCHED, { pitch: 10, legs: { at: [15, 0, 48], heel: 22 } }),
-  [pumping(0, 105), merge(pumping(24, 105), { legL: { at: [15, 13, 50] } })],
-  0.6,
-  [62, 8],
+  merge(READY, PERCHED, {
+    pitch: 18,
+    neck: -14,
+    arms: { to: [18, 10, 26] },
+    legs: { at: [25, 0, 48], heel: 34, out: 12 },
+  }),
+  [{}, { legL: { at: [25, 6, 48] } }],
+  0.34,
+  [48, 6],
   CHAIR,
 );
 

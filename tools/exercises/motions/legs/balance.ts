@@ -70,11 +70,11 @@ export const heelToToeWalk: Motion = {
 };
 
 export const weightShift: Motion = {
-  base: merge(RIGS.behindChair.key, { pitch: 9, legs: { at: [23, 0, 0], out: 6 } }),
-  keys: [{ y: 95.8 }, { x: 17, y: 96.4, legR: { heel: 24 } }],
+  base: merge(RIGS.behindChair.key, { pitch: 9, legs: { at: [28, 0, 0], out: 6 } }),
+  keys: [{ y: 94.8 }, { x: 21, y: 93, legR: { heel: 18 } }],
   alternate: true,
   tempo: 'even',
   seconds: 4.8,
   props: RIGS.behindChair.props,
-  view: [164, 8],
+  view: [180, 4],
 };
