@@ -1,12 +1,9 @@
 import { create } from 'zustand';
-import { memoryOf } from '@/coach/memory';
+import { memoryOf, RECENT_MESSAGES } from '@/coach/memory';
 import { CHAT_PAGE } from '@/storage/thread';
 import type { ChatMessage } from '@/training/records';
 import { database, useStored } from './database';
 import { readMessages } from './messages';
-
-/** As far back as the coach looks for a card. */
-const COACH_REACH = 40;
 
 /** The last `count` messages of the thread, as it was at that revision and length. */
 type Shown = { revision: object; length: number; count: number; messages: readonly ChatMessage[] };
@@ -50,6 +47,6 @@ export function showEarlierChat(): void {
 
 /** The latest messages, if one carries the coach's memory. An imported chat may have none, and is read whole. */
 export function chatForCoach(): readonly ChatMessage[] {
-  const latest = readMessages(COACH_REACH);
+  const latest = readMessages(RECENT_MESSAGES);
   return latest.findLast(memoryOf) ? latest : readMessages();
 }

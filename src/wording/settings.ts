@@ -61,6 +61,9 @@ export const settings = {
   model: 'Coach model',
   modelCaption: '{{name}}, run on this device. Licence: {{licence}}.',
   noModel: 'This build has no model file.',
+  reader: 'Coach reader',
+  readerCaption:
+    'Its word vectors derive from all-MiniLM-L6-v2 by Sentence Transformers. Licence: Apache-2.0.',
   demos: 'Exercise demos',
   demosCaption:
     'Computer-rendered, on MakeHuman’s body mesh (CC0). No trainer has reviewed the demos or the instructions.',

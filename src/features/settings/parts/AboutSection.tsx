@@ -21,6 +21,7 @@ export function AboutSection(): ReactElement {
           }
           onPress={model ? () => setLicenceOpen(true) : undefined}
         />
+        <ListRow icon="search" label={t('settings.reader')} caption={t('settings.readerCaption')} />
         <ListRow icon="video" label={t('settings.demos')} caption={t('settings.demosCaption')} />
         <ListRow icon="info" label={t('settings.advice')} caption={t('settings.adviceCaption')} />
       </RowGroup>
