@@ -1,29 +1,36 @@
 import { FINISH_THEN_SWITCH, MOMENTUM } from '../../wording/core';
 import type { FamilySource } from '../../family';
 import { handsAround, reps } from '../../motions/floorWork';
+import { pivoted } from '../../motions/pivot';
 import { type Key, merge, type Motion, type Triple } from '../../poses';
 
+const FOOT = { at: [24, 0, 0] as Triple, out: 12 };
 const WIDE: Key = {
   y: 93,
   z: -6,
-  legs: { at: [26, 0, 0], out: 12 },
+  legs: FOOT,
   arms: { hand: 'fist', pole: [0.6, -1, -0.3], turn: 0 },
 };
 const LOW: Triple = [0, -32, 24];
 const LEVEL: Triple = [0, 2, 47];
 const HIGH: Triple = [0, 51, 29];
-/** Turned to the left (1) or right (-1), with the trailing foot pivoting. */
-const turned = (side: number): Key => ({
-  x: 4 * side,
-  yaw: 26 * side,
-  twist: 34 * side,
-  [side > 0 ? 'legR' : 'legL']: { heel: 22, kneeOut: -28 },
-});
-const DIPPED: Key = { y: 85, z: -15, pitch: 20, bend: 6 };
+/** Tall and turned to the left, with the trailing foot pivoting. */
+const TURNED: Key = { x: 4, y: 94.5, z: -3, yaw: 26, twist: 34, legR: pivoted(FOOT, 52, 26) };
+/** Both feet stay flat and the knees stay over them, so the turn to the right is mostly the trunk's. */
+const DIPPED: Key = {
+  y: 85,
+  z: -17,
+  yaw: -14,
+  pitch: 22,
+  bend: 6,
+  twist: -46,
+  legL: { kneeOut: 14 },
+  legR: { kneeOut: 6 },
+};
 const chopKeys = (gap: number): Key[] => [
-  merge(turned(-1), DIPPED, handsAround(LOW, gap)),
-  merge({ y: 91, z: -9, pitch: 6 }, handsAround(LEVEL, gap)),
-  merge(turned(1), handsAround(HIGH, gap)),
+  merge(DIPPED, handsAround(LOW, gap)),
+  merge({ y: 92, z: -9, pitch: 6, legs: { kneeOut: 8 } }, handsAround(LEVEL, gap)),
+  merge(TURNED, handsAround(HIGH, gap)),
 ];
 const bandFrom = (anchor: Triple): Partial<Motion> => ({ props: [{ kind: 'band', anchor, to: ['hands'] }] });
 
@@ -127,7 +134,7 @@ export const family: FamilySource = {
       ],
       motion: reps(
         merge(WIDE, handsAround(LEVEL)),
-        [{ yaw: -14, twist: -30 }, merge(turned(1), { yaw: 16, twist: 30 })],
+        [{ yaw: -10, twist: -34, legL: { kneeOut: 10 } }, merge(TURNED, { twist: 22 })],
         [0, 22],
         bandFrom([-105, 126, 85]),
       ),

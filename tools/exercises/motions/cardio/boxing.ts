@@ -1,11 +1,14 @@
-import { type Arm, type Key, merge, mirror, type Motion, type Prop, STANCES } from '../../poses';
+import { type Arm, type Key, merge, mirror, type Motion, type Prop, STANCES, type Triple } from '../../poses';
+import { pivoted } from '../pivot';
 import { CHAIR, eachSide, PERCHED, pumping } from './footwork';
 
 const GUARD: Key = {
   neck: 4,
   arms: { hand: 'fist', from: 'shoulder', to: [-7, 12, 27], pole: [0.35, -1, 0.1], turn: 10 },
 };
-const SQUARE_STANCE: Key = { y: 92, z: -6, pitch: 6, legs: { at: [25, 0, 0], out: 10 } };
+const SQUARE_FOOT = { at: [22, 0, 0] as Triple, out: 10 };
+const REAR_FOOT = { at: [17, 0, -32] as Triple, out: 14 };
+const SQUARE_STANCE: Key = { y: 92, z: -6, pitch: 6, legs: { ...SQUARE_FOOT, kneeOut: 8 } };
 const STRAIGHT: Partial<Arm> = { to: [-8, 6, 62], pole: [1, -0.7, 0], turn: 45 };
 /** The left shoulder turned forward, with the eyes still ahead. */
 const turned = (degrees: number): Key => ({ twist: -degrees, neckTurn: degrees * 0.8 });
@@ -16,14 +19,14 @@ function fromGuard(base: Key, keys: Key[], seconds: number, view: Motion['view']
 }
 
 function fromSplitStance(props?: Prop[]): Motion {
-  const cross = merge(mirror(LEFT_PUNCH), { yaw: 8, z: -1, legR: { heel: 30 } });
+  const cross = merge(mirror(LEFT_PUNCH), { yaw: 8, z: -1, legR: pivoted(REAR_FOOT, 20, 30) });
   return {
     base: merge(GUARD, STANCES.split, {
       y: 90,
       yaw: -14,
       pitch: 6,
       legL: { at: [15, 0, 22] },
-      legR: { at: [17, 0, -32], out: 14 },
+      legR: REAR_FOOT,
     }),
     keys: [{}, merge(LEFT_PUNCH, turned(18)), {}, cross],
     dynamic: true,
@@ -52,9 +55,10 @@ export const hook = fromGuard(
   SQUARE_STANCE,
   [
     merge(turned(-8), { armL: { to: [16, 4, 38], pole: [1, -0.3, -0.3], turn: 10 } }),
-    merge(turned(34), {
-      yaw: -10,
-      legL: { heel: 18 },
+    merge(turned(30), {
+      y: 93.5,
+      yaw: -16,
+      legL: pivoted(SQUARE_FOOT, 32, 18),
       armL: { to: [-26, 6, 36], pole: [1, 0.1, 0.3], turn: 10 },
     }),
   ],
@@ -65,10 +69,11 @@ export const uppercut = fromGuard(
   SQUARE_STANCE,
   [
     merge(turned(-10), { y: 86, pitch: 14, armL: { to: [0, -24, 32], pole: [0.3, -1, -0.5], turn: -60 } }),
-    merge(turned(28), {
-      y: 93,
+    merge(turned(20), {
+      y: 94,
+      yaw: -10,
       pitch: 2,
-      legL: { heel: 16 },
+      legL: pivoted(SQUARE_FOOT, 24, 16),
       armL: { to: [-12, 24, 32], pole: [0.3, -1, 0.6], turn: -70 },
     }),
   ],

@@ -88,8 +88,11 @@ export const frogPump: Motion = {
 
 const heelsAt = (z: number, heel: number, y = 0): Key['legs'] => ({ at: [11, y, z], heel });
 
+/** Wherever the heels go, the hips stay on the line from the shoulders to the knees. */
+const HIPS_IN_LINE = merge(ON_SHOULDERS, { free: ['pitch'], hold: { kneeSag: 0 } });
+
 export const slidingLegCurl: Motion = {
-  base: ON_SHOULDERS,
+  base: HIPS_IN_LINE,
   keys: [
     merge(lifted(-101), { legs: heelsAt(99, -62, 1) }),
     merge(lifted(-119), { legs: heelsAt(52, -22, 1) }),
@@ -130,7 +133,7 @@ export function hamstringWalkout(): Motion {
     ];
   });
   return {
-    base: ON_SHOULDERS,
+    base: HIPS_IN_LINE,
     keys,
     thereAndBack: true,
     tempo: 'even',
@@ -141,10 +144,16 @@ export function hamstringWalkout(): Motion {
 }
 
 export const ballLegCurl: Motion = {
-  base: ON_SHOULDERS,
+  base: HIPS_IN_LINE,
   keys: [
     merge(lifted(-116), { legs: heelsAt(91, -80, 44) }),
-    merge(lifted(-125), { legs: heelsAt(56, -28, 44) }),
+    // The upper back peels off the floor, which spares the neck.
+    merge(lifted(-140), {
+      y: 48,
+      curl: 25,
+      hold: { 'upperBack.y': 6 },
+      legs: heelsAt(53, -28, 44),
+    }),
   ],
   seconds: 3.4,
   mat: false,

@@ -85,8 +85,13 @@ function offStep(rig: Rig, azimuth: number): Motion {
 }
 
 export const stepCalfRaise = offStep({ key: { arms: handsOnWall(148) }, props: [WALL] }, 108);
+/** The rails stand over the ankles, so that the body is upright under the bar. */
+const CALF_RAILS = -7;
 export const smithCalfRaise = offStep(
-  { key: merge(RIGS.smith.key, { pitch: 5 }), props: RIGS.smith.props },
+  {
+    key: merge(RIGS.smith.key, { pitch: 5, hold: { 'gripL.z': CALF_RAILS } }),
+    props: [{ kind: 'smith', z: CALF_RAILS }],
+  },
   132,
 );
 

@@ -192,14 +192,14 @@ export function goodMorning(rig: RigName, lean = 76): Motion {
   const hasBar = isOnRails || rig === 'barbell';
   const balance = (z: number) => (isOnRails ? {} : { 'com.z': z });
   return {
-    base: merge(RIGS[rig].key, { legs: { at: [14, 0, isOnRails ? -8 : 0], out: 5 } }),
+    base: merge(RIGS[rig].key, { legs: { at: [14, 0, isOnRails ? 4 : 0], out: 5 } }),
     free: ['y', 'z'],
     keys: [
       { pitch: 3, hold: { kneeL: 8, ...balance(-2) } },
       {
         y: 92,
         z: -24,
-        pitch: isOnRails ? 68 : lean,
+        pitch: isOnRails ? 62 : lean,
         bend: -12,
         hold: { kneeL: 26, ...balance(hasBar ? -6 : -2) },
       },

@@ -105,7 +105,7 @@ const HANGING_HANDS = {
 
 export function sumoSquat(rig: 'none' | 'smith' | keyof typeof HANGING_HANDS): Motion {
   const options = {
-    stance: { legs: { at: [40, 0, 0], out: 38, kneeOut: 6 } } satisfies Key,
+    stance: { legs: { at: [40, 0, rig === 'smith' ? 7 : 0], out: 38, kneeOut: 6 } } satisfies Key,
     lean: 22,
     knee: 102,
   };
