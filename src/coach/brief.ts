@@ -87,6 +87,10 @@ export type Limits = z.infer<typeof limitsSchema>;
 
 export const NO_LIMITS: Limits = { joints: [], conditions: [], avoided: [], missingGear: [], extras: [] };
 
+export function sameLimits(first: Limits, second: Limits): boolean {
+  return JSON.stringify(limitsSchema.parse(first)) === JSON.stringify(limitsSchema.parse(second));
+}
+
 const count = z.number().int().nonnegative().optional();
 const schemeSchema = z.object({
   sets: count,

@@ -4,16 +4,18 @@ import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
 import { withVerbCarriedOver } from './editing/followUp';
-import { parseSentence, type Sentence } from './language/sentence';
+import { parseSentence } from './language/sentence';
 import { afterHearing, type CardMessage, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
-import { readIntent } from './reading/intent';
-import type { Intent } from './reading/reading';
+import { gistOf } from './reader/gist';
+import { contextOf } from './reading/context';
+import { type Intent, readIntent } from './reading/intent';
 import { withRefusalsHeard } from './reading/secondOpinion';
 import { respond } from './respond';
-import { findRedFlag, givesAllClear, LINGERING_FLAGS } from './safety/redFlags';
-import { RED_FLAG_REPLIES, STILL_FLAGGED } from './safety/wording';
+import { cautionFor, findRedFlag, givesAllClear } from './safety/redFlags';
+import { STILL_FLAGGED } from './safety/wording';
+import { paragraphs } from './words';
 import type { Answer, Turn } from './turn';
 import type { Coach, CoachSetup, Reply, ReplyProgress, Trainee } from './types';
 
@@ -24,8 +26,6 @@ const UNFINISHED: Record<Interrupted['ending'], Pick<ChatMessage, 'text' | 'stat
   error: { status: 'error', text: 'Something went wrong while I was answering. Please ask again.' },
 };
 
-/** A question about form or the log names a joint or a move without setting a limit. */
-const SETS_LIMITS: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'remember', 'whichPlan'];
 const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'undo'];
 
 const isCard = (message: ChatMessage): message is CardMessage => message.planDraft !== undefined;
@@ -84,33 +84,29 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
   async function messagesFor(turn: Turn): Promise<ChatMessage[]> {
     const { sentence, message, situation } = turn;
     const at = situation.now.getTime();
-    const flag = findRedFlag(sentence, turn.memory.today);
-    if (flag) {
-      const alarm = LINGERING_FLAGS.includes(flag) ? { kind: flag, since: at } : turn.memory.alarm;
+    const warning = findRedFlag(sentence, turn.gist, turn.memory.today);
+    if (warning) {
+      const alarm = warning.lingers ? { kind: warning.flag, since: at } : turn.memory.alarm;
       return [
-        messageOf(
-          { text: RED_FLAG_REPLIES[flag] },
-          { ...afterHearing(turn.memory, sentence, at), alarm },
-          message,
-        ),
+        messageOf({ text: warning.text }, { ...afterHearing(turn.memory, sentence, at), alarm }, message),
       ];
     }
     const intent = readIntent(turn);
-    const noted = (heardAs: Sentence): Memory => {
-      const memory = SETS_LIMITS.includes(intent.kind) ? afterHearing(turn.memory, heardAs, at) : turn.memory;
-      return givesAllClear(sentence) ? { ...memory, alarm: undefined } : memory;
-    };
-    let memory = noted(sentence);
-    if (memory.alarm && GIVES_A_CARD.includes(intent.kind))
-      return [messageOf({ text: STILL_FLAGGED }, memory, message)];
+    const cleared = givesAllClear(sentence) ? { ...turn.memory, alarm: undefined } : turn.memory;
+    // A question about form or the log names a joint or a move without setting a limit.
+    let understood = 'sentence' in intent ? intent.sentence : undefined;
+    const noted = (answer: Answer): ChatMessage =>
+      messageOf(answer, understood ? afterHearing(cleared, understood, at) : cleared, message);
+    if (cleared.alarm && GIVES_A_CARD.includes(intent.kind)) return [noted({ text: STILL_FLAGGED })];
     try {
-      const reread =
-        intent.kind === 'plan' ? { ...turn, sentence: await withRefusalsHeard(sentence, turn.model) } : turn;
-      memory = noted(reread.sentence);
-      return (await respond(intent, reread, newId)).map(answer => messageOf(answer, memory, message));
+      if (intent.kind === 'plan') understood = await withRefusalsHeard(intent.sentence, turn);
+      const answers = await respond(intent, { ...turn, sentence: understood ?? sentence }, newId);
+      return answers.map(answer =>
+        noted({ ...answer, text: paragraphs(answer.text, answer.card && cautionFor(turn.gist)) }),
+      );
     } catch (error) {
       if (!(error instanceof Interrupted)) throw error;
-      return [{ ...messageOf({ text: '' }, memory, message), ...UNFINISHED[error.ending] }];
+      return [{ ...noted({ text: '' }), ...UNFINISHED[error.ending] }];
     }
   }
 
@@ -125,10 +121,12 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     const situation = { ...trainee, now: now() };
     const memory = recall(trainee.chat, situation.now);
     const model = modelForTurn(engine, systemPrompt(trainee.settings.equipment), now);
+    const said = heard(text, trainee, memory);
+    const gist = gistOf(said.sentence, contextOf(situation));
     running.add(model);
     try {
       return {
-        messages: await messagesFor({ ...heard(text, trainee, memory), situation, memory, model, report }),
+        messages: await messagesFor({ ...said, gist, situation, memory, model, report }),
         ...model.usage,
       };
     } finally {
@@ -140,7 +138,7 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     reply,
     async prepare({ equipment }) {
       // Reading one request builds the word indexes while the trainee types, not after Send.
-      parseSentence('leg workout');
+      gistOf(parseSentence('leg workout'), 'new');
       await engine.readAhead?.(systemPrompt(equipment));
     },
     stop: () => running.forEach(model => model.stop()),

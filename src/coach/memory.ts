@@ -1,14 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import type { ChatMessage, Plan } from '@/training/records';
-import { briefSchema, type Limits, limitsSchema, NO_LIMITS } from './brief';
+import { briefSchema, limitsSchema, NO_LIMITS, sameLimits } from './brief';
 import { parseSentence, type Sentence } from './language/sentence';
 import { readLimits } from './reading/readLimits';
 
-const HOUR_MS = 3_600_000;
 /** How long "today" lasts: a hotel room, a taken bench, a warning sign. */
-const TODAY_MS = 16 * HOUR_MS;
+const TODAY_MS = 16 * millisecondsInHour;
 /** How far back "it" and "the second one" can reach. */
-const RECENT_MESSAGES = 40;
+export const RECENT_MESSAGES = 40;
 
 /** Each coach message carries all of this forward, so that a turn never reads the whole chat. */
 const memorySchema = z.object({
@@ -36,14 +36,11 @@ export function storable(memory: Memory): Record<string, unknown> {
   return JSON.parse(JSON.stringify(memory)) as Record<string, unknown>;
 }
 
-export function sameLimits(first: Limits, second: Limits): boolean {
-  return JSON.stringify(limitsSchema.parse(first)) === JSON.stringify(limitsSchema.parse(second));
-}
-
 export function afterHearing(memory: Memory, sentence: Sentence, at: number): Memory {
   const today = readLimits(sentence, memory.today, 'today');
   const todaySince = sameLimits(today, memory.today) ? memory.todaySince : at;
-  return { ...memory, lasting: readLimits(sentence, memory.lasting, 'lasting'), today, todaySince };
+  const stated = { ...sentence, marks: sentence.marks.filter(mark => !mark.isGuess) };
+  return { ...memory, lasting: readLimits(stated, memory.lasting, 'lasting'), today, todaySince };
 }
 
 /** What the chat has left standing. Messages that no reply has noted, as in an imported chat, are read now. */

@@ -2,28 +2,29 @@ import { formAnswer } from './answers/formAnswer';
 import { howTo } from './answers/formFacts';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
-import { isAboutTraining, questionAnswer } from './answers/questionAnswer';
-import { isSigningOff, NO_NOTE, OFF_TOPIC, WELCOME } from './answers/smallTalk';
+import { questionAnswer } from './answers/questionAnswer';
+import { OFF_TOPIC } from './answers/smallTalk';
 import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
 import { limitsFor, type Subject } from './editing/subject';
 import { undo } from './editing/undo';
 import { marksOf, parseSentence } from './language/sentence';
 import { without } from './lists';
-import { focusHintedAt, kindOf, remarkAsRequest } from './model/label';
+import { kindOf } from './model/label';
 import { focusOf } from './planning/areas';
 import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
 import { newProgramme, readProgramme } from './planning/programme';
 import { suggestFocus } from './planning/settle';
-import { readIntent } from './reading/intent';
-import type { Intent } from './reading/reading';
+import type { Intent } from './reading/intent';
+import { reread } from './reading/reread';
+import { likeliest } from './reader/gist';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
-import { UNSURE_OF_SYMPTOM } from './safety/wording';
-import { isAboutSomeone, soundsClinical, soundsUnwell } from './safety/worries';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
+
+const MAY_BE_A_REQUEST = 0.05;
 
 /** After a question about an area, "give me a workout for that" or "the second one" means that area. */
 function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undefined {
@@ -40,7 +41,8 @@ function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undef
   return areas.at(position ?? 0) ?? (discussed && focusOf(discussed));
 }
 
-async function plan(turn: Turn, newId: () => string, hinted = focusReferredTo(turn)): Promise<Answer[]> {
+async function plan(turn: Turn, newId: () => string): Promise<Answer[]> {
+  const hinted = focusReferredTo(turn);
   const { sentence, memory, situation } = turn;
   const read = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
   const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
@@ -87,7 +89,7 @@ async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Prom
   const unknown = marksOf(turn.sentence, 'exercise')
     .map(mark => unknownNameOf(mark, turn.sentence))
     .find(Boolean);
-  if (!unknown || /\b(instead|alternatives?|substitutes?|replace)\b/.test(turn.sentence.text))
+  if (!unknown || likeliest(turn.gist.details('form')) === 'instead')
     return formAnswer(intent.exercises, turn);
   const nearest = howTo(intent.exercises[0]);
   return {
@@ -99,39 +101,18 @@ async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Prom
   };
 }
 
-/** What code could not place, the model reads. */
-async function leftOver(kind: 'question' | 'unclear', turn: Turn, newId: () => string): Promise<Answer[]> {
-  const { model, message, memory, situation } = turn;
-  if (kind === 'unclear' && isSigningOff(turn.sentence) && !soundsUnwell(turn.sentence))
-    return [{ text: WELCOME }];
-  const request =
-    kind === 'unclear' && situation.chat.at(-1)?.planDraft && !memory.alarm
-      ? await remarkAsRequest(model, message)
-      : undefined;
-  if (request) {
-    const plainer = { ...turn, message: request, sentence: parseSentence(request) };
-    return respond(readIntent(plainer), plainer, newId);
-  }
-  const answer = await questionAnswer(turn, kind === 'question');
-  if (answer) return [answer];
-  const about = await kindOf(model, message);
-  if (about === 'medical' && isAboutSomeone(turn.sentence)) return [{ text: UNSURE_OF_SYMPTOM }];
-  if (about === 'workout' && kind === 'unclear' && !memory.alarm)
-    return plan(turn, newId, await focusHintedAt(model, message));
-  return [{ text: about === 'workout' || isAboutTraining(turn) ? NO_NOTE : OFF_TOPIC }];
-}
-
-/** A second opinion, only where code has a doubt: the model alone would refuse too many harmless requests. */
-async function mayBeMedical(intent: Intent, { sentence, model, message }: Turn): Promise<boolean> {
-  const isDoubtful =
-    (intent.kind === 'plan' && intent.isGuess) ||
-    (['plan', 'form', 'remember'].includes(intent.kind) && soundsClinical(sentence));
-  return isDoubtful && (await kindOf(model, message)) === 'medical';
+/** Where the reader could barely tell, the model has the last word before a message is turned away. */
+async function offTopic(turn: Turn, newId: () => string): Promise<Answer[]> {
+  const { gist, model, message, memory } = turn;
+  const isWorkout =
+    gist.acts.plan > MAY_BE_A_REQUEST && !memory.alarm && (await kindOf(model, message)) === 'workout';
+  return isWorkout
+    ? plan({ ...turn, sentence: reread(turn.sentence, gist, false) }, newId)
+    : [{ text: OFF_TOPIC }];
 }
 
 /** The messages that answer a turn. */
 export async function respond(intent: Intent, turn: Turn, newId: () => string): Promise<Answer[]> {
-  if (await mayBeMedical(intent, turn)) return [{ text: UNSURE_OF_SYMPTOM }];
   switch (intent.kind) {
     case 'say':
       return [{ text: intent.text }];
@@ -156,11 +137,12 @@ export async function respond(intent: Intent, turn: Turn, newId: () => string): 
     case 'form':
       return [await form(intent, turn)];
     case 'history':
-      return [historyAnswer(turn.sentence, intent.exercises, turn.situation)];
+      return [historyAnswer(intent.exercises, turn)];
     case 'remember':
       return [remember(turn)];
     case 'question':
-    case 'unclear':
-      return leftOver(intent.kind, turn, newId);
+      return [await questionAnswer(turn)];
+    case 'offTopic':
+      return offTopic(turn, newId);
   }
 }

@@ -5,6 +5,7 @@ import { take } from './lists';
 import { type Memory, recentCards } from './memory';
 import type { Model } from './model/model';
 import type { Chooser } from './planning/ranking';
+import type { Gist } from './reader/gist';
 import type { ReplyProgress, Trainee } from './types';
 
 /** The trainee at a moment. */
@@ -14,6 +15,7 @@ export type Situation = Trainee & { now: Date };
 export type Turn = {
   message: string;
   sentence: Sentence;
+  gist: Gist;
   situation: Situation;
   /** As it stood before this message. */
   memory: Memory;

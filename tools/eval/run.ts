@@ -1,3 +1,4 @@
+import { median } from '../bench/timing';
 import type { Replier } from '../coach/baseline';
 import { converse, type PrintedReply } from '../coach/conversation';
 import { backupFor, type Case } from './cases';
@@ -10,10 +11,6 @@ export async function runCase(coach: Replier, testCase: Case): Promise<Outcome> 
   const replies = await converse(coach, backup, testCase.turns);
   const verdict = judge(testCase, backup, replies);
   return { ...verdict, testCase, replies, passed: verdict.invalid.length + verdict.missed.length === 0 };
-}
-
-export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 }
 
 /** Passes, and the median cost of the last reply, for each kind of case. */

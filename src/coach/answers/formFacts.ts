@@ -1,28 +1,15 @@
 import { applyingTo, familyOf, findExercise, stepsOf } from '@/catalog/catalog';
 import type { Exercise, Fault, Tip } from '@/catalog/exercise';
 import { OPEN_BRIEF } from '../brief';
-import type { Sentence } from '../language/sentence';
 import { unique } from '../lists';
 import { standInsFor, stepsFrom } from '../planning/wanted';
+import type { Detail } from '../reader/labels';
 import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets, listed, MUSCLE_NAMES, paragraph, paragraphs } from '../words';
 
 const CANNOT_DO_ONE = /\b(cannot|can.t) (do|hold|get|pull)\b/i;
 const MOST_LINKS = 3;
-const TIP_ASKS: Record<Tip['topic'], RegExp> = {
-  grip: /\b(grip|hands? (placement|position|go|be)|(put|place) my hands|overhand|underhand|thumbs?|palms|hold (the|a|it)|how (wide|far apart)(?!.*\b(feet|stance|stand)\b))/,
-  stance:
-    /\b(stance|(feet|foot|toes) (placement|position|go|be|point|pointed|width)|(put|place) my feet|how (wide|far)\b.*\b(feet|foot|stand|step)|toes (out|forward)|past (my |the )?toes|over (my |the )?toes)\b/,
-  range:
-    /\b(how (deep|low|high|far)|depth|range of motion|touch\w*|all the way|parallel|lock ?out|lock my|full range|to the (floor|chest|ground))\b/,
-  path: /\b(path|travel|straight line|elbows (be|go|point)|pull (it |the bar )?to|tuck\w*|elbow angle)\b/,
-  tempo: /\b(tempo|how (fast|slow|quickly)|speed|pause|how long)\b/,
-  setup:
-    /\b(set ?up|start(ing)? position|(bar|bench) (position|placement|sit|rest|go|height|angle)|where (should|does|do) (i put )?the (bar|band|bench)|(?<!elbow )angle|how steep|unrack|anchor|arch|high bar|low bar)\b/,
-  safety: /\b(safe|safely|dangerous|bad for|risky|spotter|bail|alone|fail a)\b/,
-};
-
 const TIP_LEADS: Record<Tip['topic'], string> = {
   grip: 'Hands and grip',
   stance: 'Feet and stance',
@@ -46,7 +33,7 @@ export const linking = (text: string, ...exercises: Exercise[]): Answer => ({
 });
 export const faultText = ({ sign, fix }: Fault): string => `${sign.replace(/\.$/, '')}? ${fix}`;
 export const faultsOf = (exercise: Exercise): Fault[] => applyingTo(exercise, familyOf(exercise).faults);
-export const cuesOf = (exercise: Exercise): string => bullets(familyOf(exercise).cues);
+const cuesOf = (exercise: Exercise): string => bullets(familyOf(exercise).cues);
 
 export function howTo(exercise: Exercise): Answer {
   const steps = stepsOf(exercise)
@@ -132,66 +119,64 @@ function otherVersions(
   );
 }
 
-type Asked = { asks: RegExp; answer: (exercise: Exercise, turn: Turn) => Answer | undefined };
+function musclesWorked(exercise: Exercise): Answer {
+  const helpers =
+    exercise.secondaryMuscles.length > 0
+      ? `, with help from your ${muscleList(exercise.secondaryMuscles)}`
+      : '';
+  return linking(
+    paragraph(
+      `${exercise.name} mainly works your ${muscleList(exercise.primaryMuscles)}${helpers}.`,
+      `Where to feel it: ${familyOf(exercise).feel}`,
+    ),
+    exercise,
+  );
+}
 
-export const FACTS: readonly Asked[] = [
-  {
-    asks: /\b(instead(?! of (in )?(my |the )?(abs|glutes|chest|lats|quads|hamstrings|core|back(?! squat)|shoulders|triceps|biceps)\b(?! (fly|press|curl|extension|dip)))|alternatives?|substitut\w+|replace\w*|swap|in place of|similar to|sub for|other than|what else)\b/,
-    answer: (exercise, turn) => otherVersions(exercise, 'instead', turn),
-  },
-  {
-    asks: /\b(easier|regress\w*|too (hard|difficult|weak)|(cant|unable to|couldnt) (even |quite |yet )?(do|manage|get|hold|complete)(?! (my|the|deep|low|down|depth|enough|it in)\b)|not strong enough|work (my way )?up to|build up to|(get|do) my first|get better at|beginner|wall or knees|modif\w+|scale)\b/,
-    answer: (exercise, turn) => otherVersions(exercise, 'easier', turn),
-  },
-  {
-    asks: /\b(harder|too easy|progress\w*|more (difficult|challenging|advanced)|next step|level up|gotten easy|got easy)\b/,
-    answer: (exercise, turn) => otherVersions(exercise, 'harder', turn),
-  },
-  {
-    asks: /\bknees?\b.*\b(past|over|beyond|in front of) (my |the |your )?toes\b/,
-    answer: exercise =>
-      linking(
-        `It is fine for your knees to pass your toes in ${exercise.name}, as long as your heel stays down, each knee points the same way as its toes, and it does not hurt.`,
-        exercise,
-      ),
-  },
-  {
-    asks: /\b(breath\w*|inhale|exhale)\b/,
-    answer: exercise => linking(`${exercise.name}: ${familyOf(exercise).breathing}`, exercise),
-  },
-  {
-    asks: /\b((what|which) (\w+ )?(muscles?|body parts?|parts?)|muscles? (worked|used|does|do)|(what|whats) (do|does|are|is)? ?.*\b(work|works|working|target|targets|hit|train|good for|for)( \?)?$|(where|what) (should|do|am) i (supposed to |meant to |be )?feel\w*|(supposed|meant) to feel|benefits?|point of|^(do|does|is|are) .*\b(work|target|hit|train|build|good for)\b)/,
-    answer: exercise =>
-      linking(
-        paragraph(
-          `${exercise.name} mainly works your ${muscleList(exercise.primaryMuscles)}${exercise.secondaryMuscles.length > 0 ? `, with help from your ${muscleList(exercise.secondaryMuscles)}` : ''}.`,
-          `Where to feel it: ${familyOf(exercise).feel}`,
-        ),
-        exercise,
-      ),
-  },
-  {
-    asks: /\b(mistakes?|errors?|faults?|watch (out )?for|avoid|pitfalls?|get wrong)\b/,
-    answer: exercise =>
-      linking(
-        `Common faults in ${exercise.name}:\n${bullets(
-          faultsOf(exercise)
-            .filter(fault => !CANNOT_DO_ONE.test(fault.sign))
-            .slice(0, 3)
-            .map(faultText),
-        )}`,
-        exercise,
-      ),
-  },
-];
+function commonFaults(exercise: Exercise): Answer {
+  const faults = faultsOf(exercise).filter(fault => !CANNOT_DO_ONE.test(fault.sign));
+  return linking(
+    `Common faults in ${exercise.name}:\n${bullets(faults.slice(0, 3).map(faultText))}`,
+    exercise,
+  );
+}
 
-export function tipAnswer(exercise: Exercise, { text }: Sentence): Answer | undefined {
-  const topics = (Object.keys(TIP_ASKS) as Tip['topic'][]).filter(topic => TIP_ASKS[topic].test(text));
-  const tips = applyingTo(exercise, familyOf(exercise).tips).filter(tip => topics.includes(tip.topic));
-  if (tips.length > 0)
+/** What the catalog holds as a plain fact, by what was asked. */
+export const FACTS: Partial<Record<Detail<'form'>, (exercise: Exercise, turn: Turn) => Answer>> = {
+  how: howTo,
+  instead: (exercise, turn) => otherVersions(exercise, 'instead', turn),
+  easier: (exercise, turn) => otherVersions(exercise, 'easier', turn),
+  harder: (exercise, turn) => otherVersions(exercise, 'harder', turn),
+  breathe: exercise => linking(`${exercise.name}: ${familyOf(exercise).breathing}`, exercise),
+  muscles: musclesWorked,
+  mistakes: commonFaults,
+  check: exercise =>
+    linking(
+      `I can’t see you, so I can’t check your form. Film a set from the side and compare it with this ${exercise.name} demo:\n${cuesOf(exercise)}`,
+      exercise,
+    ),
+};
+
+const KNEES_PAST_TOES = /\bknees?\b.*\b(past|over|beyond|in front of) (my |the |your )?toes\b/;
+/** One question may ask for two details: "grip and stance?" */
+const ALSO_ASKED = 0.15;
+
+export function tipAnswer(exercise: Exercise, { sentence, gist }: Turn): Answer | undefined {
+  if (KNEES_PAST_TOES.test(sentence.text)) {
     return linking(
-      `${exercise.name}. ${paragraph(...tips.map(tip => `${TIP_LEADS[tip.topic]}: ${tip.text}`))}`,
+      `It is fine for your knees to pass your toes in ${exercise.name}, as long as your heel stays down, each knee points the same way as its toes, and it does not hurt.`,
       exercise,
     );
-  return topics.length > 0 ? howTo(exercise) : undefined;
+  }
+  const odds = gist.details('form');
+  const tips = applyingTo(exercise, familyOf(exercise).tips).filter(
+    ({ topic }) => odds[topic === 'safety' ? 'safe' : topic] > ALSO_ASKED,
+  );
+  const text = paragraph(...tips.map(tip => `${TIP_LEADS[tip.topic]}: ${tip.text}`));
+  // Setting up starts with the first step, and staying safe with good form.
+  const groundwork = paragraphs(
+    odds.setup > ALSO_ASKED && `To start: ${stepsOf(exercise).slice(0, 2).join(' ')}`,
+    odds.safe > ALSO_ASKED && `Keep in mind:\n${cuesOf(exercise)}`,
+  );
+  return tips.length > 0 ? linking(paragraphs(`${exercise.name}. ${text}`, groundwork), exercise) : undefined;
 }

@@ -6,6 +6,7 @@ import type { ChatMessage } from '@/training/records';
 import { rowsOf } from '../editing/draft';
 import { rowsNamed } from '../editing/targets';
 import { closeMatches, tokensOf } from '../language/mentions';
+import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { bestFirst, lazy, unique } from '../lists';
 import { recentCards } from '../memory';
@@ -72,13 +73,26 @@ function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings 
   return asDescribed ?? withGear ?? onCard ?? atHand ?? close[0];
 }
 
+/** In "do I swing on curls" the first word for a move is only a verb. */
+export function movesNamed(sentence: Sentence): MarkOf<'exercise'>[] {
+  const marks = marksOf(sentence, 'exercise');
+  const isVerb = (mark: Mark, index: number): boolean =>
+    mark.end - mark.start === 1 &&
+    /\b(i|to|hips?|knees?|body|elbows?|wrists?)$/.test(mark.before) &&
+    /\b(on|in|during|when|doing)\b/.test(marks[index + 1]?.before ?? '');
+  return marks.filter((mark, index) => !isVerb(mark, index));
+}
+
 /** The exercises that a question names or points at on the latest card. */
 export function subjectsOf(sentence: Sentence, trainee: Trainee): Exercise[] {
   const items = recentCards(trainee.chat).at(0)?.planDraft.items ?? [];
-  // The fuller name is the subject: "bench angle for incline press" is about the incline press.
+  // Their own move, else the fuller name, is the subject: "bench angle for incline press" is about the incline press.
   const marks = /\b(instead|vs|or|than)\b/.test(sentence.text)
-    ? marksOf(sentence, 'exercise')
-    : bestFirst(marksOf(sentence, 'exercise'), mark => Number(mark.end - mark.start > 1));
+    ? movesNamed(sentence)
+    : bestFirst(
+        movesNamed(sentence),
+        mark => 2 * Number(/\bmy$/.test(mark.before)) + Number(mark.end - mark.start > 1),
+      );
   const named = marks.map(mark => meantBy(mark, sentence, trainee));
   const pointed = marksOf(sentence, 'position').flatMap(mark =>
     mark.rows.flatMap(row => findExercise(items.at(row)?.exerciseId ?? '') ?? []),

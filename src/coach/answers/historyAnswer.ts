@@ -6,18 +6,17 @@ import type { Session, SetLog } from '@/training/records';
 import { durationSeconds, volumeKg, wasPerformed } from '@/training/sessionFacts';
 import { shownWeight } from '@/training/units';
 import { closeMatches } from '../language/mentions';
-import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
+import { type MarkOf, marksOf } from '../language/sentence';
 import { bestFirst, take, unique } from '../lists';
 import { AREAS, belongsTo } from '../planning/areas';
-import type { Answer, Situation } from '../turn';
+import { likeliest } from '../reader/gist';
+import type { Detail } from '../reader/labels';
+import type { Answer, Situation, Turn } from '../turn';
 import { bullets, counted, paragraph } from '../words';
+import { movesNamed } from './formSubject';
 import { type Period, readPeriod } from './period';
 import { setsOf, suggestLoad } from './progression';
 
-const ASKS_NEXT =
-  /\b(should|next|go up|increase|add weight|aim for|try|suggest|recommend|ready|stuck|stall\w*|plateau\w*|what weight (for|do i use|to))\b/;
-const ASKS_BEST = /\b(best|max|pr|prs|pb|record|heaviest|most|top|highest|biggest|longest|1 rm|ever)\b/;
-const ASKS_TREND = /\b(progress\w*|improv\w+|stronger|going up|gone up|trend\w*|coming along|changed)\b/;
 const RECENT_SESSIONS = 60;
 
 function when({ startedAt }: Session, now: Date): string {
@@ -85,38 +84,36 @@ function during(sessions: Iterable<Session>, period: Period | undefined): Sessio
 
 function aboutExercise(
   exercise: Exercise,
-  { text }: Sentence,
+  asked: Detail<'log'>,
   period: Period | undefined,
-  situation: Situation,
+  { sentence: { text }, situation }: Turn,
 ): string {
   const { log, now } = situation;
   const [last] = log.sessionsWith(exercise.id);
   if (!last) {
     return paragraph(
       `I have no ${exercise.name} in your log yet.`,
-      ASKS_NEXT.test(text) &&
+      asked === 'next' &&
         'Start with a load that leaves two or three reps to spare, log it, and I will suggest the next step from there.',
     );
   }
   const lastTime = `Your last ${exercise.name} was ${when(last, now)}: ${setsText(setsOf(last, exercise.id), situation)}.`;
-  if (ASKS_NEXT.test(text)) return paragraph(lastTime, nextStep(exercise, text, situation));
-  const asksBest = ASKS_BEST.test(text) && !/\b(most recent|last (time|session|workout))\b/.test(text);
-  const asksCount = /\bhow (many times|often)\b/.test(text);
-  if (!asksBest && !asksCount && !ASKS_TREND.test(text) && !period) return lastTime;
+  if (asked === 'next') return paragraph(lastTime, nextStep(exercise, text, situation));
+  if ((asked === 'last' || asked === 'summary') && !period) return lastTime;
 
   const sessions = during(log.sessionsWith(exercise.id), period);
   if (sessions.length === 0) return `I have no ${exercise.name} logged ${period?.label}. ${lastTime}`;
-  if (asksCount)
+  if (asked === 'count')
     return `You logged ${exercise.name} in ${paragraph(counted(sessions.length, 'workout'), period?.label)}. ${lastTime}`;
   const bestIn = (session: Session): SetLog => bestOf(setsOf(session, exercise.id));
   const bestText = (session: Session): string =>
     `${setText(bestIn(session), situation)}, ${when(session, now)}`;
-  if (ASKS_TREND.test(text)) {
+  if (asked === 'trend') {
     return sessions.length === 1
       ? `${lastTime} Log it once more and I can show a trend.`
       : `Your best ${exercise.name} set went from ${bestText(sessions[sessions.length - 1])}, to ${bestText(sessions[0])}.`;
   }
-  if (asksBest)
+  if (asked === 'best')
     return `Your best logged ${exercise.name} set is ${bestText(bestFirst(sessions, session => sizeOf(bestIn(session)))[0])}.`;
   return `${exercise.name}:\n${bullets(sessions.slice(0, 5).map(session => `${when(session, now)}: ${setsText(setsOf(session, exercise.id), situation)}`))}`;
 }
@@ -136,7 +133,11 @@ function workoutText(session: Session, situation: Situation): string {
   return `${session.name}, ${when(session, situation.now)}, ${Math.round(durationSeconds(session) / 60)} min:\n${bullets(lines)}`;
 }
 
-function aboutWorkouts(sentence: Sentence, period: Period | undefined, situation: Situation): string {
+function aboutWorkouts(
+  asked: Detail<'log'>,
+  period: Period | undefined,
+  { sentence, situation }: Turn,
+): string {
   const { log, now, settings } = situation;
   const [latest] = log.sessions();
   if (!latest)
@@ -148,8 +149,7 @@ function aboutWorkouts(sentence: Sentence, period: Period | undefined, situation
       .filter(wasPerformed)
       .flatMap(entry => findExercise(entry.exerciseId) ?? [])
       .some(exercise => belongsTo(exercise, focus));
-  const isCount =
-    /\b(how (many|often|much)|total|volume)\b/.test(sentence.text) && !/\b(since|ago)\b/.test(sentence.text);
+  const isCount = asked === 'count' || /\b(total|volume)\b/.test(sentence.text);
   const span = period ?? (isCount ? readPeriod('last 28 days', now) : undefined);
   const sessions = (
     span ? during(log.sessions(), span) : take(log.sessions(), (_, taken) => taken < RECENT_SESSIONS)
@@ -170,22 +170,21 @@ function aboutWorkouts(sentence: Sentence, period: Period | undefined, situation
 }
 
 /** Computed from done sets alone, in the trainee's unit. `pointedAt` are exercises meant by "it" or "the second one". */
-export function historyAnswer(
-  sentence: Sentence,
-  pointedAt: readonly Exercise[],
-  situation: Situation,
-): Answer {
+export function historyAnswer(pointedAt: readonly Exercise[], turn: Turn): Answer {
+  const { sentence, situation, gist } = turn;
+  const asked = likeliest(gist.details('log'));
   const period = readPeriod(sentence.text, situation.now);
-  const named = marksOf(sentence, 'exercise').map(mark => loggedVersion(mark, situation));
-  const records = /\b(prs|records|best lifts|maxes|heaviest (lift|thing|weight))\b/.test(sentence.text)
-    ? situation.log
-        .exerciseIds()
-        .slice(0, 4)
-        .flatMap(id => findExercise(id) ?? [])
-    : [];
+  const named = movesNamed(sentence).map(mark => loggedVersion(mark, situation));
+  const records =
+    (asked === 'best' || asked === 'trend') && marksOf(sentence, 'body').length === 0
+      ? situation.log
+          .exerciseIds()
+          .slice(0, 4)
+          .flatMap(id => findExercise(id) ?? [])
+      : [];
   const exercises = unique(named.length > 0 ? named : [...pointedAt, ...records]);
-  if (exercises.length === 0) return { text: aboutWorkouts(sentence, period, situation) };
+  if (exercises.length === 0) return { text: aboutWorkouts(asked, period, turn) };
   return {
-    text: exercises.map(exercise => aboutExercise(exercise, sentence, period, situation)).join('\n\n'),
+    text: exercises.map(exercise => aboutExercise(exercise, asked, period, turn)).join('\n\n'),
   };
 }

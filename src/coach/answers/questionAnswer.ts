@@ -5,33 +5,26 @@ import { AREAS } from '../planning/areas';
 import { draftChoices } from '../planning/blueprint';
 import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
-import { UNSURE_OF_SYMPTOM } from '../safety/wording';
-import { soundsUnwell } from '../safety/worries';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets } from '../words';
-import { formAnswer } from './formAnswer';
-import { subjectOfSymptom } from './formSubject';
-import { findNotes } from './findNotes';
-import { A_PAIR_OF_WORDS, type Hit } from './retrieval';
-import type { TrainingNote } from './trainingNotes';
+import { NO_NOTE } from './smallTalk';
+import { type Topic, TRAINING_NOTES } from './trainingNotes';
+import { bestFirst } from '../lists';
+import { likeliest } from '../reader/gist';
 
-const CLEAR_LEAD = 1.3;
-const ABOUT_TRAINING =
-  /\b(workouts?|train\w*|exercis\w+|lift\w*|muscles?|gym|reps?|sets?|fit|fitness|sore\w*|protein|calories|creatine|supplements?|deload\w*|rpe|rir|doms|overload|plateau\w*|failure|motivat\w+|overtraining|rest|results|progress|work out|working out)\b/;
+const CANNOT_SEE =
+  'I can’t see you, so I can’t check your form. Tell me the exercise and what you notice, and I’ll give you its cues and demo.';
+const WHICH_EXERCISE = 'Which exercise do you mean? I didn’t find its name in my library.';
 const NAMES_A_MOVE =
   /\b(?:how (?:do (?:i|you)|to) (?:do|perform)|teach me|show me how to do|form (?:tips )?(?:for|on)|technique for) (?:an? |the )?((?:[a-z]+ ?){1,4})/;
 
 function bestExercises(turn: Turn): Answer | undefined {
   const { sentence, memory, situation } = turn;
-  const asks =
-    /\b(best|good|top|which|what|effective) (\w+ ){0,3}(exercises?|moves?|lifts|stretch|stretches)\b|\bhow (do i|can i|to) (\w+ )?(train|work|target|grow|build|strengthen|stretch|loosen|get|improve|fix|hit)\b/.test(
-      sentence.text,
-    );
   const { focus, style, limits, preferredGear } = readBrief(
     sentence,
     readLimits(sentence, memory.today, 'workout'),
   );
-  if (!asks || focus.length === 0 || /\b(fat|6 pack|visible)\b/.test(sentence.text)) return undefined;
+  if (focus.length === 0) return undefined;
   const exercises = draftChoices(
     {
       ...chooserFor({ ...OPEN_BRIEF, focus, style, limits, preferredGear, count: 3 }, situation),
@@ -45,27 +38,6 @@ function bestExercises(turn: Turn): Answer | undefined {
   return exercises.length > 0 ? { text, exerciseIds: exercises.map(exercise => exercise.id) } : undefined;
 }
 
-export function isAboutTraining({ sentence }: Turn): boolean {
-  return (
-    ABOUT_TRAINING.test(sentence.text) ||
-    sentence.marks.some(
-      mark =>
-        ![
-          'otherNumber',
-          'position',
-          'purpose',
-          'bare',
-          'effort',
-          'minutes',
-          'age',
-          'count',
-          'activity',
-          'anyGear',
-        ].includes(mark.kind),
-    )
-  );
-}
-
 /** A move that the library lacks is admitted, never guessed at. */
 function unknownMove(sentence: Sentence): Answer | undefined {
   const machine = marksOf(sentence, 'gym').find(mark => mark.machine);
@@ -74,17 +46,23 @@ function unknownMove(sentence: Sentence): Answer | undefined {
     (machine && /\b(how|form|tips)\b/.test(sentence.text) ? wordsOfMark(sentence, machine) : undefined);
   if (!name || sentence.marks.some(mark => mark.kind === 'section' || mark.kind === 'format'))
     return undefined;
-  if (/^(it|that|this|them)\b/.test(name)) return { text: 'Which exercise do you mean?' };
+  if (/^(it|that|this|them)\b/.test(name)) return undefined;
   return {
     text: `I don’t have “${name}” in my exercise library, so I won’t guess at how it is done. It may go by another name: try searching the Library.`,
   };
 }
 
-async function noteAnswer(hits: readonly Hit<TrainingNote>[], { model, message }: Turn): Promise<Answer> {
-  const close = hits
-    .filter(hit => hit.score * CLEAR_LEAD > hits[0].score)
-    .slice(0, 3)
-    .map(hit => hit.entry);
+/** Below this the reader is guessing, and no answer is better than one to another question. */
+const LEAST_ODDS = 0.2;
+const CLEAR_LEAD = 2;
+
+async function noteAnswer({ gist, model, message }: Turn): Promise<Answer> {
+  const odds = gist.details('ask');
+  const [first, ...others] = bestFirst(Object.keys(TRAINING_NOTES) as Topic[], topic => odds[topic]);
+  if (odds[first] < Math.max(LEAST_ODDS, odds.other)) return { text: NO_NOTE };
+  const close = [first, ...others.filter(topic => CLEAR_LEAD * odds[topic] > odds[first])].map(
+    topic => TRAINING_NOTES[topic],
+  );
   const about =
     close.length > 1
       ? await askOne(
@@ -97,23 +75,21 @@ async function noteAnswer(hits: readonly Hit<TrainingNote>[], { model, message }
   return { text: (close.find(note => note.about === about) ?? close[0]).text };
 }
 
-/** A question that names no exercise of the library. Undefined when the coach has nothing on it. */
-export async function questionAnswer(turn: Turn, isAsked: boolean): Promise<Answer | undefined> {
-  const { sentence } = turn;
-  if (/\b(check|look at|watch|see|rate|review) my\b.*\b(form|video|technique)\b/.test(sentence.text)) {
-    return {
-      text: 'I can’t see you, so I can’t check your form. Tell me the exercise and what you notice, and I’ll give you its cues and demo.',
-    };
+/** A question that is not about one exercise of the library. */
+export async function questionAnswer(turn: Turn): Promise<Answer> {
+  const { sentence, gist } = turn;
+  if (gist.acts.form > gist.acts.ask) {
+    if (likeliest(gist.details('form')) === 'check') return { text: CANNOT_SEE };
+    const unknown = unknownMove(sentence);
+    if (unknown) return unknown;
   }
-  const hits = findNotes(sentence);
-  if (hits.length > 0 && hits[0].shared >= A_PAIR_OF_WORDS)
-    return bestExercises(turn) ?? noteAnswer(hits, turn);
-  const direct = unknownMove(sentence) ?? bestExercises(turn);
-  if (direct) return direct;
-  const symptom = marksOf(sentence, 'body').length > 0 ? subjectOfSymptom(sentence) : undefined;
-  if (symptom) return formAnswer([symptom], turn);
-  if (soundsUnwell(sentence)) return { text: UNSURE_OF_SYMPTOM };
-  return hits.length > 0 && (isAsked || sentence.words.length <= 4) && isAboutTraining(turn)
-    ? noteAnswer(hits, turn)
-    : undefined;
+  const topics = gist.details('ask');
+  const best =
+    ['bestfor', 'other'].includes(likeliest(topics)) || topics.bestfor > LEAST_ODDS
+      ? bestExercises(turn)
+      : undefined;
+  if (best) return best;
+  return gist.acts.form > gist.acts.ask && topics[likeliest(topics)] < 0.6
+    ? { text: WHICH_EXERCISE }
+    : noteAnswer(turn);
 }

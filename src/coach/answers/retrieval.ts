@@ -3,7 +3,7 @@ import { singular } from '@/catalog/nameTokens';
 import { wordsOf } from '../language/words';
 
 const STOP_WORDS = new Set(
-  'i im ive my me you your the a an it its is are was be been to of in on at for and or but when while do doe doing did with that this what whats how why should can could would get got keep so just really always bit little any some please help tip as if from they them have has there am like seem tend kind lot very every each , . ?'.split(
+  'i im ive my me you your the a an it its is are was be been to of in on at for and or but when while do doe doing did with that this what whats how why should can could would get got keep so just really always bit little any some please help tip as if from they them have has there am like look seem tend kind lot very every each , . ?'.split(
     ' ',
   ),
 );
@@ -20,8 +20,11 @@ const SAME_AS = new Map(
     cant: 'unable cannot couldnt struggle',
     low: 'lower lumbar',
     deep: 'depth',
+    floor: 'ground',
+    trunk: 'torso',
+    twist: 'rotate rotation',
     uneven: 'lopsided crooked tilt wonky',
-    butt: 'bum',
+    butt: 'bum arse ass backside',
     stomach: 'belly tummy',
     swing: 'momentum heave',
     workout: 'session train training exercise',

@@ -1,9 +1,8 @@
 import { findExercise } from '@/catalog/catalog';
 import { estimateMinutes } from '@/training/estimate';
-import type { Limits } from '../brief';
+import { type Limits, sameLimits } from '../brief';
 import { marksOf } from '../language/sentence';
 import { unique } from '../lists';
-import { sameLimits } from '../memory';
 import { limitSentences, shortfallSentence, understoodChips } from '../planning/describe';
 import { exceedsLimit, fitToMinutes, shorten } from '../planning/fit';
 import { itemsOf } from '../planning/items';

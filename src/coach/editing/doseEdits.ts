@@ -1,6 +1,6 @@
 import { estimateSeconds } from '@/training/estimate';
 import { clamp, PLAN_LIMITS } from '@/training/limits';
-import { fewestRows, MOST_ROWS } from '../planning/blueprint';
+import { fewestRows, MOST_ROWS, usualRows } from '../planning/blueprint';
 import { exactly, isCompound, isLoaded, type Row, rowFor } from '../planning/dose';
 import { exceedsLimit, fitToMinutes, FULL_ENOUGH, lengthen } from '../planning/fit';
 import { stepsFrom } from '../planning/wanted';
@@ -8,6 +8,7 @@ import { LONGEST_WORKOUT_MINUTES } from '../reading/readMinutes';
 import { type Draft, exercisesOf, loosened, replaced, workingRows } from './draft';
 import type { Edit, NumberChange } from './edits';
 import { inserted, moreRows, notFound, remarked, rowsAt } from './exerciseEdits';
+import { stepOf } from './readNumbers';
 
 type EditOf<Kind extends Edit['kind']> = Extract<Edit, { kind: Kind }>;
 
@@ -33,12 +34,12 @@ function changed(row: Row, change: NumberChange, sides = 1): Row {
   );
   // "Less rest" stops short of none at all.
   const floor =
-    change.how === 'by' && field === 'restSec'
+    change.isStep && field === 'restSec'
       ? Math.min(value, Math.max(SHORTEST_REST, 5 * Math.round(value / 10)))
       : 0;
   const result = {
     ...row,
-    [field]: clamp(change.value === -30 ? Math.max(next, floor) : next, PLAN_LIMITS[change.field]),
+    [field]: clamp(Math.max(next, floor), PLAN_LIMITS[change.field]),
   };
   return { ...result, room: { sets: exactly(result.sets), restSec: exactly(result.restSec) } };
 }
@@ -55,6 +56,8 @@ export function setNumbers(draft: Draft, { target, changes, eachSide }: EditOf<'
     // "Plank 3x45" means seconds, and "rows 90 seconds" means rest.
     if (target && change.field === 'reps' && row.targetReps === undefined && change.how === 'to')
       return { ...change, field: 'seconds' };
+    if (target && change.isStep && change.field === 'reps' && row.targetReps === undefined)
+      return stepOf('seconds', Math.sign(change.value));
     return change.field === 'seconds' &&
       change.how !== 'times' &&
       chosen.every(other => other.targetSeconds === undefined)
@@ -83,10 +86,9 @@ export function setMinutes(draft: Draft, edit: Pick<EditOf<'time'>, 'how' | 'val
   const brief = { ...draft.chooser.brief, minutes, count: undefined };
   let next: Draft = { ...draft, chooser: { ...draft.chooser, brief }, rows: loosened(draft.rows, brief) };
   // Longer first means more exercises, up to what a session of that length usually has.
-  const usualRows = Math.min(9, Math.round(3 + minutes / 8));
   const needsRow = ({ rows }: Draft): boolean =>
     (rows.length < MOST_ROWS && estimateSeconds(lengthen(rows, minutes)) < FULL_ENOUGH * 60 * minutes - 60) ||
-    (workingRows(rows).length < usualRows &&
+    (workingRows(rows).length < usualRows(minutes) &&
       estimateSeconds(rows) < 60 * (minutes - 6) &&
       rows.every(row => row.exercise.pattern !== 'steadyCardio'));
   while (minutes > before && needsRow(next)) {

@@ -12,7 +12,13 @@ export type Place =
   { at: 'start' | 'end' } | { at: 'row'; row: number } | { at: 'before' | 'after'; target: Target };
 
 export type NumberField = 'sets' | 'reps' | 'seconds' | 'restSec';
-export type NumberChange = { field: NumberField; how: 'to' | 'by' | 'times'; value: number };
+/** `isStep` when the amount is the coach's own. */
+export type NumberChange = {
+  field: NumberField;
+  how: 'to' | 'by' | 'times';
+  value: number;
+  isStep?: boolean;
+};
 
 export type Edit =
   | { kind: 'remove'; target: Target }

@@ -1,6 +1,8 @@
 import type { Mark } from '../language/roles';
 import { outlineOf, type Sentence } from '../language/sentence';
 import type { Row } from '../planning/dose';
+import type { Gist } from '../reader/gist';
+import { withEditsHeard } from './heardEdits';
 import { troubledJoint } from '../reading/readLimits';
 import { clausesOf } from './clauses';
 import type { Edit } from './edits';
@@ -30,6 +32,7 @@ export type EditReading = {
 /** A sore knee, "the leg day" and "keep the squats" name things that are not to be changed. */
 function isAside(mark: Mark, sentence: Sentence): boolean {
   if (
+    mark.role !== 'refused' &&
     /\b(keep|leave|love|liked?)( the| my)?$/.test(mark.before) &&
     !/\bid like|would like|dont like/.test(mark.before)
   )
@@ -73,19 +76,21 @@ function withoutReasons(edits: readonly Edit[], { text }: Sentence): Edit[] {
   return once.every(isReason) ? once : once.filter(edit => !isReason(edit));
 }
 
-export function readEdits(sentence: Sentence, rows: readonly Row[]): EditReading {
-  const clauses = clausesOf(sentence).map((clause): Clause => {
+export function readEdits(sentence: Sentence, rows: readonly Row[], gist: Gist): EditReading {
+  const withPointers = (clause: Sentence): Clause => {
     const pointers = clause.marks.flatMap(mark => {
       const target = isAside(mark, sentence) ? undefined : targetOf(mark, clause, rows);
       return target ? [{ mark, target }] : [];
     });
     return { ...clause, outline: outlineOf(clause), pointers };
-  });
+  };
+  const clauses = clausesOf(sentence).map(withPointers);
+  const read = withoutReasons(
+    clauses.flatMap(clause => editsIn(clause, rows)),
+    sentence,
+  );
   return {
-    edits: withoutReasons(
-      clauses.flatMap(clause => editsIn(clause, rows)),
-      sentence,
-    ),
+    edits: withEditsHeard(read, withPointers(sentence), rows, gist),
     general: clauses.filter(
       clause => !clause.pointers.some(({ mark }) => mark.kind === 'exercise' || mark.kind === 'position'),
     ),

@@ -1,6 +1,7 @@
 import type { Mark } from '../language/roles';
 import { marksOf } from '../language/sentence';
 import type { Row } from '../planning/dose';
+import { SECTION_MINUTES } from '../reading/readSections';
 import type { Edit, Place, Wish } from './edits';
 import { targetOf } from './targets';
 import {
@@ -15,12 +16,12 @@ import {
   isReallyIn,
 } from './editClause';
 
-function wishOf(mark: Mark | undefined): Wish {
+export function wishOf(mark: Mark | undefined): Wish {
   if (mark?.kind === 'exercise') return { mention: mark.mention };
   return mark?.kind === 'body' ? { focus: mark.focus } : {};
 }
 
-function placeIn(clause: Clause, moved: Mark): Place | undefined {
+export function placeIn(clause: Clause, moved: Mark): Place | undefined {
   const outline = clause.outline.replace(/\b(not|instead of|rather than) .*/, '');
   const anchor = clause.pointers.find(
     ({ mark }) => mark !== moved && /\b(before|after|ahead of|following)\b/.test(mark.before),
@@ -104,6 +105,29 @@ export function readSwap(clause: Clause, rows: readonly Row[]): Edit[] | undefin
   }));
 }
 
+/** `among` is how many things the clause adds. */
+export function additionOf(mark: Mark, clause: Clause, among: number): Edit {
+  const minutes = marksOf(clause, 'minutes').at(0)?.minutes;
+  if (mark.kind === 'section')
+    return { kind: 'section', section: mark.section, minutes: minutes ?? SECTION_MINUTES };
+  const count =
+    marksOf(clause, 'count').at(0)?.count ??
+    Number(/\b([1-5]) (more |extra )?(BODY|EXERCISE)/.exec(clause.outline)?.[1]);
+  const isOne =
+    mark.kind === 'exercise' ||
+    among > 1 ||
+    (/\b(a|an|one|another|something)\b/.test(mark.before) &&
+      !/\b(bit|little|few|couple)\b/.test(mark.before));
+  return {
+    kind: 'add',
+    wish: wishOf(mark),
+    count: count || (isOne ? 1 : 2),
+    scheme: schemeIn(clause),
+    place: placeIn(clause, mark),
+    minutes,
+  };
+}
+
 export function readAdd(clause: Clause): Edit[] | undefined {
   if (wayIn(clause) || /\b(make|cut|trim|shorten|keep|extend)\b.*\bMINUTES\b/.test(clause.outline))
     return undefined;
@@ -111,30 +135,8 @@ export function readAdd(clause: Clause): Edit[] | undefined {
     ({ mark }) =>
       mark.role === 'wanted' && mark.kind !== 'position' && !/\b(before|after)\b/.test(mark.before),
   );
-  const count =
-    marksOf(clause, 'count').at(0)?.count ??
-    Number(/\b([1-5]) (more |extra )?(BODY|EXERCISE)/.exec(clause.outline)?.[1] ?? NaN);
-  const minutes = marksOf(clause, 'minutes').at(0)?.minutes;
-  if (!ADD.test(clause.outline) && !(wanted.length > 0 && wanted.every(pointer => !isInPlan(pointer))))
-    return undefined;
-  return wanted.length === 0
-    ? undefined
-    : wanted.map(({ mark }): Edit => {
-        if (mark.kind === 'section') return { kind: 'section', section: mark.section, minutes: minutes ?? 3 };
-        const isOne =
-          mark.kind === 'exercise' ||
-          wanted.length > 1 ||
-          (/\b(a|an|one|another|something)\b/.test(mark.before) &&
-            !/\b(bit|little|few|couple)\b/.test(mark.before));
-        return {
-          kind: 'add',
-          wish: wishOf(mark),
-          count: count || (isOne ? 1 : 2),
-          scheme: schemeIn(clause),
-          place: placeIn(clause, mark),
-          minutes,
-        };
-      });
+  const adds = wanted.length > 0 && (ADD.test(clause.outline) || !wanted.some(isInPlan));
+  return adds ? wanted.map(({ mark }) => additionOf(mark, clause, wanted.length)) : undefined;
 }
 
 export function readMove(clause: Clause): Edit[] | undefined {

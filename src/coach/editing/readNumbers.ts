@@ -1,7 +1,7 @@
 import type { Scheme } from '../brief';
 import type { Mark } from '../language/roles';
 import { marksOf, mergedScheme, outlineOf, type Sentence } from '../language/sentence';
-import { readMinutes } from '../reading/readMinutes';
+import { LONGEST_REST_MINUTES, readMinutes } from '../reading/readMinutes';
 import type { Edit, NumberChange, NumberField } from './edits';
 
 const UP =
@@ -19,6 +19,13 @@ const FIELD_WORDS: readonly (readonly [NumberField, RegExp])[] = [
   ['reps', /\breps?\b/],
   ['seconds', /\bholds?\b/],
 ];
+
+export const TIME_FACTORS = { shorter: 0.7, longer: 1.3 };
+
+/** "More sets" or "less rest", with no amount given. */
+export function stepOf(field: NumberField, sign: number): NumberChange {
+  return { field, how: 'by', value: sign * STEPS[field], isStep: true };
+}
 
 const says = (text: string, words: string): boolean => new RegExp(`\\b(${words})\\b`).test(text);
 
@@ -45,18 +52,16 @@ const isRelative = (text: string): boolean =>
   (/\b(add|remove|shave|tack on)\b/.test(text) && !/\bto \d/.test(text)) ||
   /\b(drop|cut|lose|trim) \d+ (sets?|reps|minutes)\b/.test(text);
 
-const LONGEST_REST_MINUTES = 10;
-
 /** The numbers that the clause asks for, without those that it complains of. */
 function numbersGiven(clause: Sentence, named: NumberField | undefined): [NumberField, number][] {
   const isComplaint = ({ before, after }: Mark): boolean =>
     /\b(instead of|rather than|not|from|(dont|cant)( want| do| need)?( to do)?)$/.test(before) ||
     /^(is|are|seems?|feels?) .*\b(too|not|much)\b|^isnt\b/.test(after);
   const { seconds, ...scheme } = mergedScheme(marksOf(clause, 'scheme').filter(mark => !isComplaint(mark)));
-  // "Rest on the rows to 90 seconds" parts the number from its word.
+  // "Rest on the rows to 90 seconds" parts the number from its word, and "12s for reps" are no seconds.
   const placed: Scheme =
-    named === 'restSec' && scheme.restSec === undefined
-      ? { ...scheme, restSec: seconds }
+    (named === 'restSec' || named === 'reps') && scheme[named] === undefined && seconds !== undefined
+      ? { ...scheme, [named]: seconds }
       : { ...scheme, seconds };
   const given = NUMBER_FIELDS.flatMap((field): [NumberField, number][] =>
     placed[field] === undefined ? [] : [[field, placed[field]]],
@@ -93,7 +98,7 @@ export function readNumberChanges(clause: Sentence): NumberChange[] {
     return [{ field: named, how: 'to', value: 0 }];
   const factor = factorOf(text);
   if (factor) return [{ field: named, how: 'times', value: factor }];
-  return direction === 0 ? [] : [{ field: named, how: 'by', value: direction * STEPS[named] }];
+  return direction === 0 ? [] : [stepOf(named, direction)];
 }
 
 /** "Only got 20 now" is a new limit; "10 minutes shorter" is a difference. */
@@ -121,8 +126,8 @@ export function readTimeEdit(clause: Sentence): Edit | undefined {
       text,
     )
   )
-    return { kind: 'time', how: 'times', value: 0.7 };
+    return { kind: 'time', how: 'times', value: TIME_FACTORS.shorter };
   return /\b(longer|lengthen|extend|too short|more time)\b/.test(text.replace('no longer', ''))
-    ? { kind: 'time', how: 'times', value: 1.3 }
+    ? { kind: 'time', how: 'times', value: TIME_FACTORS.longer }
     : undefined;
 }

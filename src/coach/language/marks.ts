@@ -76,17 +76,21 @@ function meaningOf(words: readonly string[], start: number, end: number): Meanin
   if (outdoors) return outdoorCardio(outdoors, words.slice(0, start).join(' '), words.slice(end).join(' '));
   if (
     tokens === 'back' &&
+    !/^(day|workout|session|routine|and (bi|tri|chest|shoulder|arm|core|abs))/.test(
+      words.slice(end).join(' '),
+    ) &&
     (BACK_AS_ADVERB.test(words.slice(0, start).join(' ')) ||
       /^(knee|leg|foot|heel|hand|arm|on (track|it)|up to|down|there|again|when|after|at)\b/.test(
         words.slice(end).join(' '),
       ))
   )
     return undefined;
-  if (tokens === 'new' && [words[start - 1], words[end]].every(word => /^[,.]?$/.test(word ?? '')))
-    return { kind: 'level', level: 1 };
+  if (/\bnothing$/.test(tokens) && /^(but|except|other)$/.test(words[end] ?? '')) return undefined;
   const concept = conceptOf(phrase.join(' '), tokens);
   if (concept) return concept;
-  const mention = isEverydayUse(phrase) ? undefined : mentionOf(tokens);
+  // A longer name may be used as a verb: "hip thrusting".
+  const asName = phrase.length > 1 ? tokens.replace(/(?<=\w{3})(ing|ed)$/, '') : tokens;
+  const mention = isEverydayUse(phrase) ? undefined : (mentionOf(tokens) ?? mentionOf(asName));
   return mention && { kind: 'exercise', mention };
 }
 

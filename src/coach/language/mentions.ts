@@ -61,9 +61,10 @@ export function tokensOf(exercise: Exercise): string[] {
 function couldNameAMove(tokens: readonly string[]): boolean {
   const last = tokens[tokens.length - 1];
   if (tokens.length === 1) return MOVEMENT_NOUNS.has(last);
-  // "Hip stretches" asks for an area, not for one move.
+  // "Hip stretches" asks for an area, not for one move, and "one push-up" is not done on one arm.
   return (
     last !== 'stretch' &&
+    !/^(one|single) (?!arm|leg)/.test(tokens.join(' ')) &&
     conceptOf(last, last)?.kind !== 'body' &&
     !JOINING_WORDS.has(tokens[0]) &&
     new Set(tokens).size === tokens.length

@@ -3,6 +3,7 @@ import type { Plan } from '@/training/records';
 import { conceptOf } from '../vocabulary/vocabulary';
 import type { Meaning } from './marks';
 import type { Found } from './quantities';
+import { lettersOf } from './spelling';
 import { wordsOf } from './words';
 
 const PLAN_NOUNS = new Set(['day', 'workout', 'routine', 'plan', 'session', 'program', 'programme']);
@@ -45,13 +46,16 @@ function meansThePlan(plan: Plan, message: string, words: readonly string[], sta
   return CHANGE.test(words.join(' ')) && (start === 0 || POINTED_AT.test(before));
 }
 
-/** A longer name survives a possessive or one dropped letter. */
+/** A longer name survives a possessive, a dropped letter or letters out of order. */
 function isSameWord(token: string, word: string, isLongName: boolean): boolean {
   const dropped =
     isLongName && token.length > 4
       ? [...token].map((_, index) => token.slice(0, index) + token.slice(index + 1))
       : [];
-  return [token, `${token}s`, ...dropped].includes(word);
+  return (
+    [token, `${token}s`, ...dropped].includes(word) ||
+    (dropped.length > 0 && lettersOf(word) === lettersOf(token))
+  );
 }
 
 const standsAt = (plan: Plan, words: readonly string[], start: number): boolean =>

@@ -31,6 +31,7 @@ const ORDINALS = [
   'ninth',
   'tenth',
 ];
+const SMALL_SETS = ['singles', 'doubles', 'triples'];
 const ORDINAL = `(${ORDINALS.join('|')})`;
 const ROW = '(?:ones?|exercise|move|movement|lift|item|thing|stretch)';
 const NOT_A_ROW =
@@ -39,7 +40,7 @@ const NOT_A_ROW =
 const seconds = (value: string, unit: string): number =>
   Math.round(Number(value) * (unit.startsWith('m') ? 60 : 1));
 const scheme = (fields: Scheme): Quantity => ({ kind: 'scheme', scheme: fields });
-const minutes = (value: number): Quantity => ({ kind: 'minutes', minutes: Math.round(value) });
+const minutes = (value: number): Quantity => ({ kind: 'minutes', minutes: Math.round(2 * value) / 2 });
 const rows = (...indices: number[]): Quantity => ({ kind: 'position', rows: indices });
 const range = (length: number, first: number): number[] =>
   Array.from({ length: Math.min(length, 20) }, (_, index) => first + index);
@@ -73,6 +74,10 @@ const RULES: readonly Rule[] = [
     ([sets, reps]) => scheme({ sets: Number(sets), reps: Number(reps) }),
   ],
   [
+    `(\\d\\d?) (?:heavy )?(${SMALL_SETS.join('|')})`,
+    ([sets, size]) => scheme({ sets: Number(sets), reps: SMALL_SETS.indexOf(size) + 1 }),
+  ],
+  [
     '(\\d) (?:x|times|days?|sessions|workouts) (?:a |per |each |every |this |in a )?week(?:ly)?|(\\d) (?:days?|sessions|workouts)(?! (?:ago|in a row|off|since|straight|running|now|later|after|of rest))(?<!(?:for|last|past|in) \\d days?)|(\\d) x(?= [.,?]| $| split)',
     groups => ({ kind: 'days', days: Number(groups.find(Boolean)) }),
   ],
@@ -103,15 +108,15 @@ const RULES: readonly Rule[] = [
     ([end, many]) => rows(...range(Number(many), end === 'first' || end === 'top' ? 0 : -Number(many))),
   ],
   [
-    `${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`,
+    `(?<!number )${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`,
     ([value]) => ({ kind: 'count', count: Math.round(Number(value)) }),
   ],
   [
-    '(\\d\\d?)(?= (?:[a-z]+ ){1,3}(?:exercises|moves|movements|lifts|stretches|drills))(?! (?:weeks?|months?|years?|days?|kg|lb)\\b)',
+    '(?<!number )(\\d\\d?)(?= (?:[a-z]+ ){1,3}(?:exercises|moves|movements|lifts|stretches|drills))(?! (?:weeks?|months?|years?|days?|kg|lb)\\b)',
     ([value]) => ({ kind: 'count', count: Number(value) }),
   ],
   [
-    `(?:${ROW} )?number (\\d\\d?)${NOT_A_ROW}(?: ${ROW})?|(?:exercise|move|item|position|spot|number)s? (\\d\\d?)|(?<=(?:exercise|move|item|number)s? \\d(?: , \\d)* (?:and|,) )(\\d)`,
+    `(?:${ROW} )?number (\\d\\d?)${NOT_A_ROW}(?: ${ROW})?|(?:exercise|move|item|position|spot|number)s? (\\d\\d?)${NOT_A_ROW}|(?<=(?:exercise|move|item|number)s? \\d(?: , \\d)* (?:and|,) )(\\d)`,
     groups => rows(Number(groups.find(Boolean)) - 1),
   ],
   [
@@ -119,7 +124,8 @@ const RULES: readonly Rule[] = [
     groups => rows(ORDINALS.indexOf(groups.find(Boolean) ?? '')),
   ],
   [`(?<=(?:the|that) )(?:last|final)${NOT_A_ROW}(?: ${ROW})?|(?:last|final|bottom) ${ROW}`, () => rows(-1)],
-  ['(?:the )?(?:opener|top one)', () => rows(0)],
+  [`(?:the )?(?:opener|top one)|the ${ROW} at the (?:very )?(?:top|start)|whatevers first`, () => rows(0)],
+  [`the ${ROW} at the (?:very )?(?:bottom|end)|whatevers last`, () => rows(-1)],
   [
     `${UP_TO} (?:weeks?|months?|years?|days?|kg|lb|k|km|miles?|calories|percent|plates?|am|pm|times|hours|minutes|degrees?|feet|ft|cm|steps)(?! along| off)(?<!(?:5|10) k)`,
     () => ({ kind: 'otherNumber' }),

@@ -4,8 +4,8 @@ import type { Found } from './quantities';
 /** What the sentence says of a thing: wanted, refused, hurting, stiff, no longer a problem, or done at another time. */
 export type Role = 'wanted' | 'refused' | 'hurting' | 'stiff' | 'fine' | 'elsewhen' | 'occasion';
 
-/** `before` and `after` are the words between it and its neighbours, within its clause. */
-export type Mark = Found<Meaning> & { role: Role; before: string; after: string };
+/** `before` and `after` are the words between it and its neighbours, within its clause. A guess is not remembered past the day. */
+export type Mark = Found<Meaning> & { role: Role; before: string; after: string; isGuess?: boolean };
 
 const PAIN_NOUN =
   'pains?|aches?|issues?|problems?|trouble|injury|injuries|strain|sprain|niggles?|tendonitis|tendinitis|bursitis|soreness|discomfort|twinges?|spasms?|tear|surgery|doms';
@@ -37,7 +37,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'wanted',
     before: leading(
-      `(?:(?:dont|never|not|cant|no|without) (?:want to )?(?:skip|skipping|forget|forgetting|neglect|leave out|miss|ignore|drop|remove|touch the|change)|not (?:just|only)|nothing (?:but|except|other than)|(?<!dont want to |dont )keep)${OWNER}`,
+      `(?:(?:dont|never|not|cant|no|without) (?:want to )?(?:skip|skipping|forget|forgetting|neglect|leave out|miss|ignore|drop|remove|touch the|change)|not (?:just|only)|nothing (?:but|except|other than)(?: the \\w+)?|(?<!dont want to |dont )keep)${OWNER}`,
     ),
   },
   {
@@ -72,7 +72,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'refused',
     before: leading(
-      '(?:no|non|not|arent|isnt|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|(?:sooner|rather) (?:\\w+ ){1,4}than|left(?= (?:my|the)$)|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|sold|lent|gave away|got rid of|snapped|if (?:i see|theres|you (?:give|put|add))|so help me|enough|pass on|was (?:going|planning|meant|supposed) to|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
+      '(?:no|non|not|arent|isnt|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|dont care (?:about|for)|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|(?:sooner|rather) (?:\\w+ ){1,4}than|left(?= (?:my|the)$)|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|sold|lent|gave away|got rid of|snapped|if (?:i see|theres|you (?:give|put|add))|so help me|enough|pass on|was (?:going|planning|meant|supposed) to|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
         '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )(?:give|make)|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
     after: trailing(
@@ -80,6 +80,16 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
     ),
   },
 ];
+
+/** "Don't skip legs" and "love deadlifts" want them in so many words, where a bare "legs" does so for lack of another cue. */
+export function isInsistedOn({ kind, before, after }: Mark): boolean {
+  const isWelcomed =
+    kind === 'exercise' && /\b(love|want|include|including|with|add|fancy)( the| some)?$/.test(before);
+  return (
+    !/^(out|off|away)\b/.test(after) &&
+    (isWelcomed || ROLE_CUES.some(cue => cue.role === 'wanted' && cue.before?.test(before)))
+  );
+}
 
 const CLAUSE_BREAK =
   /(?:^| )(?:[,.?]|but(?<!(?:anything|everything|nothing|all|whatever|body) but)|so(?! (?:sore|tight|stiff|bad|much))|because|though|although|however|then|since|and(?= (?:i|im|ive|it|its|no|not|dont|make|keep|give|nothing|only|just|also|please)\b))(?: |$)/;

@@ -53,12 +53,42 @@ export function outlineOf({ words, marks }: Sentence): string {
     .join(' ');
 }
 
+const saysOnly = ({ before, after }: Mark): boolean =>
+  /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(before) ||
+  /^(only|is all|are all)\b/.test(after);
+
+/** The list among these marks that is said to be the only one: "the barbell clanks, so dumbbells and bands only". */
+export function onlyListIn<Listed extends Mark>(marks: readonly Listed[], { words }: Sentence): Listed[] {
+  const lists: Listed[][] = [];
+  marks.forEach((mark, index) => {
+    const gap = index === 0 ? '.' : words.slice(marks[index - 1].end, mark.start).join(' ');
+    if (/^(, ?)?(and|or|plus)?( ?(an?|the|some|my))?( \S+)?$/.test(gap) && !/[.?]/.test(gap))
+      lists[lists.length - 1].push(mark);
+    else lists.push([mark]);
+  });
+  return lists.filter(list => list.some(saysOnly)).flat();
+}
+
 export function wordsOfMark({ words }: Sentence, mark: Mark): string {
   return words.slice(mark.start, mark.end).join(' ');
 }
 
-export function unreadWords(sentence: Sentence): number {
-  return outlineOf(sentence).match(/\b[a-z]+/g)?.length ?? 0;
+const PLAIN_WORDS =
+  /^([\d,.?]+|an?|the|and|or|then|plus|with|of|for|in|on|at|to|some|only|just|me|i|want|give|make|please|today|include|including|workout|session|routine|day)$/;
+const NEAR = 6;
+
+/** Whether anything is said around a mark that the vocabulary has not accounted for. */
+export function hasUnreadWordsNear(
+  { start, end }: Pick<Mark, 'start' | 'end'>,
+  { words, marks }: Sentence,
+): boolean {
+  return words.some(
+    (word, index) =>
+      index >= start - NEAR &&
+      index < end + NEAR &&
+      !PLAIN_WORDS.test(word) &&
+      !marks.some(mark => mark.start <= index && index < mark.end),
+  );
 }
 
 export function mergedScheme(marks: readonly MarkOf<'scheme'>[]): Scheme {

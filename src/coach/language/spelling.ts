@@ -10,7 +10,7 @@ import { bestFirst, lazy } from '../lists';
 import { CUE_WORDS, JARGON } from '../vocabulary/shorthand';
 import { PHRASES } from '../vocabulary/vocabulary';
 
-const english = lazy(
+export const english = lazy(
   () => new Set([...english10, ...english20, ...english35, ...american20, ...british20, ...JARGON]),
 );
 
@@ -28,16 +28,18 @@ const known = lazy(() => {
   return counts;
 });
 
-const letters = (word: string): string => [...word].sort().join('');
+export const lettersOf = (word: string): string => [...word].sort().join('');
+const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
 
 function nearest(word: string): string | undefined {
   const candidates = [...known().fuzzyGet(word, 2)]
     .filter(([candidate]) => candidate[0] === word[0] && candidate.length > 2)
-    // Two letters changing places is one slip of the thumb.
+    // Letters changing places, or the wrong one doubled, is one slip of the thumb.
     .map(([candidate, [count, edits]]) => ({
       candidate,
       count,
-      edits: letters(candidate) === letters(word) ? 0.9 : edits,
+      edits:
+        lettersOf(candidate) === lettersOf(word) || undoubled(candidate) === undoubled(word) ? 0.9 : edits,
     }))
     .filter(({ edits }) => edits <= (word.length >= 7 ? 2 : 1));
   return bestFirst(candidates, ({ edits, count }) => count / 1e5 - edits)[0]?.candidate;

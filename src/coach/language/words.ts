@@ -15,6 +15,9 @@ const NUMBER_WORD = new RegExp(
 type Rewrite = readonly [RegExp, string];
 
 const NOTATION: readonly Rewrite[] = [
+  [/🦵/gu, ' legs '],
+  [/🍑/gu, ' glutes '],
+  [/🧘/gu, ' yoga '],
   [/\bw\/o\b/g, ' without '],
   [/\bw\//g, ' with '],
   [/[&+]/g, ' and '],
@@ -52,6 +55,7 @@ const IDIOMS: readonly Rewrite[] = [
   [/\b3 quarters? (of )?(an )?hours\b/g, '45 minutes'],
   [/\b(a )?quarter (of )?(an )?hours\b/g, '15 minutes'],
   [/\b(a )?half (of )?(an? )?hours\b/g, '30 minutes'],
+  [/\b(\d) and (a )?half (?=minutes|hours)/g, '$1.5 '],
   [/\b(a )?minutes and (a )?half\b/g, '90 seconds'],
   [/\bhalf a minutes\b/g, '30 seconds'],
   [/\b(a )?couple (of )?(?=hours|minutes|more|sets|exercises|moves)/g, '2 '],

@@ -1,4 +1,3 @@
-import type { Focus } from '../brief';
 import type { EngineMessage } from '../engine';
 import type { Model } from './model';
 import { oneLine } from './prompts';
@@ -24,7 +23,7 @@ async function label<Label extends string>(
   return labels.find(known => known === answer.trim()) ?? labels[0];
 }
 
-/** What a message is about, when code found nothing that it knows in it. */
+/** What a message is about, where the reader is in doubt. */
 export function kindOf(model: Model, message: string): Promise<'other' | 'workout' | 'medical'> {
   return label(model, message, {
     task: 'Label each message',
@@ -36,57 +35,6 @@ export function kindOf(model: Model, message: string): Promise<'other' | 'workou
       ['find a recipe', 'other'],
     ],
   });
-}
-
-const FOCUS_BY_LABEL = {
-  'full body': undefined,
-  legs: 'legs',
-  arms: 'arms',
-  chest: 'chest',
-  back: 'back',
-  shoulders: 'shoulders',
-  abs: 'core',
-  cardio: 'cardio',
-  stretching: 'mobility',
-} as const;
-
-/** The area that such a message hints at, if any. */
-export async function focusHintedAt(model: Model, message: string): Promise<Focus | undefined> {
-  const answer = await label(model, message, {
-    task: 'Label each message',
-    labels: Object.keys(FOCUS_BY_LABEL) as (keyof typeof FOCUS_BY_LABEL)[],
-    examples: [
-      ['shorts season', 'legs'],
-      ['before my meeting', 'full body'],
-      ['I get winded', 'cardio'],
-      ['stiff as a board', 'stretching'],
-      ['at home with kids', 'full body'],
-    ],
-  });
-  return FOCUS_BY_LABEL[answer];
-}
-
-const REMARKS = {
-  'something else': undefined,
-  'too easy': 'make it harder',
-  'too hard': 'make it easier',
-  'too long': 'make it shorter',
-} as const;
-
-/** A loose remark about a card, as the plain request that it amounts to. */
-export async function remarkAsRequest(model: Model, message: string): Promise<string | undefined> {
-  const answer = await label(model, message, {
-    task: 'A client comments on a workout. Label each comment',
-    labels: Object.keys(REMARKS) as (keyof typeof REMARKS)[],
-    examples: [
-      ['a toddler could manage this', 'too easy'],
-      ['my dog is barking', 'something else'],
-      ['I would not survive that', 'too hard'],
-      ['I do not have all day', 'too long'],
-      ['looks lovely', 'something else'],
-    ],
-  });
-  return REMARKS[answer];
 }
 
 export async function soundsNegative(model: Model, clause: string): Promise<boolean> {

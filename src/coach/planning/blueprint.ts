@@ -9,6 +9,9 @@ import { FULL_ENOUGH } from './fit';
 import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
 export const MOST_ROWS = 16;
+
+/** How many exercises a workout of this length usually has. */
+export const usualRows = (minutes: number): number => Math.min(9, Math.round(3 + minutes / 8));
 const MOST_TRAINING_ROWS = 12;
 const HEAVY_REPS = 6;
 const MOST_CHOICES = 3;
@@ -128,7 +131,7 @@ function hasEnough(rows: readonly Row[], brief: Brief, budgetSec: number | undef
     return rows.length >= Math.max(brief.focus[0] === 'steadyCardio' ? 1 : usual, brief.focus.length);
   }
   if (rows.length < fewestRows(brief)) return false;
-  const comfortable = isLoosening ? 12 : Math.min(9, Math.round(3 + budgetSec / 60 / 8));
+  const comfortable = isLoosening ? 12 : usualRows(budgetSec / 60);
   const canFill = estimateSeconds(rows.map(fullest)) >= 1.05 * budgetSec;
   return (
     estimateSeconds(rows) >= FULL_ENOUGH * budgetSec ||

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import { wasPerformed } from '@/training/sessionFacts';
@@ -7,7 +8,6 @@ import type { Situation } from '../turn';
 import { listed } from '../words';
 import { AREAS, belongsTo, focusOf } from './areas';
 
-const HOUR_MS = 3_600_000;
 const RECOVERY_HOURS = 48;
 const LOOK_BACK_SESSIONS = 12;
 const MAIN_AREAS: readonly Focus[] = ['legs', 'back', 'chest', 'shoulders', 'arms', 'core'];
@@ -19,7 +19,7 @@ function hoursSinceTrained({ log, now }: Situation): Map<Focus, number> {
     for (const entry of session.entries.filter(wasPerformed)) {
       const area = findExercise(entry.exerciseId)?.category;
       if (area && !hours.has(area))
-        hours.set(area, (now.getTime() - Date.parse(session.startedAt)) / HOUR_MS);
+        hours.set(area, (now.getTime() - Date.parse(session.startedAt)) / millisecondsInHour);
     }
   }
   return hours;

@@ -1,85 +1,133 @@
-import { smallTalk } from '../answers/smallTalk';
-import { cardSubject } from '../editing/subject';
-import type { Mark } from '../language/roles';
-import { marksOf, unreadWords } from '../language/sentence';
+import type { Exercise } from '@/catalog/exercise';
+import type { Plan } from '@/training/records';
+import { lastDiscussed, subjectOfSymptom, subjectsOf } from '../answers/formSubject';
+import { NOTHING_TO_CHANGE, smallTalk } from '../answers/smallTalk';
+import type { EditReading } from '../editing/readEdits';
+import { cardSubject, type Subject } from '../editing/subject';
+import { marksOf, type Sentence } from '../language/sentence';
+import { without } from '../lists';
 import { recentCards } from '../memory';
-import { soundsUnwell } from '../safety/worries';
+import { FAINT, LIKELY, likeliest, SURE, type Odds } from '../reader/gist';
+import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
 import type { Turn } from '../turn';
-import { cuesOf } from './cues';
-import { aboutSavedPlan, aboutTheCard } from './editRules';
-import { aboutTheLog, aboutAMove, aQuestion, aSymptom } from './questionRules';
-import { type Intent, type Reading, type Rule, STATES_A_LIMIT, changesLimits } from './reading';
+import { changeIntent, savedPlanIntent } from './changeIntent';
+import { contextOf } from './context';
+import { changesLimits } from './readLimits';
+import { reread } from './reread';
 
-const MOST_UNREAD_WORDS = 7;
-/** Something that a workout could be made of. "My chest feels odd" names an area without asking for it. */
-function couldBeTrained(mark: Mark): boolean {
-  if (mark.kind !== 'body')
-    return mark.role === 'wanted' && ['goal', 'section', 'exercise', 'scheme', 'purpose'].includes(mark.kind);
-  const isSpokenOf =
-    /\bmy( left| right)?$/.test(mark.before) &&
-    mark.after !== '' &&
-    !/\b(need|weak|lag|small|skinny)/.test(mark.after);
+/** A request carries its sentence as it was understood, with what the reader heard in it. */
+export type Intent =
+  | { kind: 'say'; text: string }
+  | { kind: 'plan'; sentence: Sentence }
+  /** A new workout in place of a card, keeping its time and limits. */
+  | { kind: 'replan'; sentence: Sentence; subject: Subject }
+  | { kind: 'edit'; sentence: Sentence; subject: Subject; reading: EditReading }
+  | { kind: 'whichPlan'; sentence: Sentence; plans: readonly Plan[] }
+  | { kind: 'remember'; sentence: Sentence }
+  | { kind: 'undo' }
+  | { kind: 'form'; exercises: Exercise[] }
+  | { kind: 'history'; exercises: Exercise[] }
+  | { kind: 'question' }
+  | { kind: 'offTopic' };
+
+function namesSomethingToTrain(sentence: Sentence): boolean {
   return (
-    mark.focus !== undefined &&
-    (mark.role === 'wanted' ? !isSpokenOf : mark.role === 'refused' || mark.role === 'stiff')
+    marksOf(sentence, 'body', 'wanted', 'stiff').some(mark => mark.focus) ||
+    marksOf(sentence, 'split').length + marksOf(sentence, 'days').length > 0
   );
 }
 
-function plainlyAsks({ cues, sentence }: Reading): boolean {
-  const isPolite = /\bplease$/.test(sentence.text) && marksOf(sentence, 'condition').length > 0;
-  return cues.asksForWorkout || cues.describesWorkout || isPolite || /^burn\b/.test(sentence.text);
+/** The reader's odds, weighed by what the chat, the saved plans and the log make possible. */
+function weighed({ gist, sentence, situation, memory }: Turn, card: Subject | undefined): Odds<Act> {
+  const { acts } = gist;
+  const topics = gist.details('ask');
+  // A question that names a move, and fits no general topic, is about that move.
+  const aboutMove =
+    subjectsOf(sentence, situation).length > 0 ? acts.ask * (1 - topics[likeliest(topics)] ** 2) : 0;
+  const setsLimits = changesLimits(sentence, memory.today);
+  const [logged] = situation.log.exerciseIds();
+  const odds = {
+    ...acts,
+    flag: 0,
+    ask: acts.ask - aboutMove,
+    form: acts.form + aboutMove,
+    log: logged ? 2 * acts.log : acts.log / 2,
+    note: setsLimits ? acts.note + acts.chat + acts.off : acts.note,
+  };
+  if (marksOf(sentence, 'plan').length > 0)
+    return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };
+  const changes: readonly EditTag[] = namesSomethingToTrain(sentence)
+    ? ['remove', 'swap', 'move']
+    : without(EDIT_TAGS, ['add']);
+  const namesChange = changes.some(tag => gist.tag(tag) > SURE);
+  if (!card)
+    return { ...odds, plan: acts.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
+  // With a card in view, "20 minutes and nothing on the floor" is about that card.
+  const leansOnCard = contextOf(situation) === 'card' && !namesSomethingToTrain(sentence);
+  const hasChange = setsLimits || EDIT_TAGS.some(tag => gist.tag(tag) > 3 * FAINT);
+  if (/^(\S+ ){0,3}(make|turn|change) (it|this|that)\b/.test(sentence.text))
+    return { ...odds, edit: acts.edit + acts.plan, plan: 0 };
+  return leansOnCard && hasChange ? { ...odds, edit: 2 * acts.edit } : odds;
 }
 
-function onlyStatesALimit(reading: Reading): boolean {
-  const { cues, sentence } = reading;
-  const asksToo =
-    cues.asksForWorkout ||
-    (cues.describesWorkout && cues.namesArea) ||
-    marksOf(sentence, 'minutes').length > 0;
-  return STATES_A_LIMIT.test(sentence.text) && !asksToo && changesLimits(reading);
+function pointedAt({ sentence, situation }: Turn): Exercise[] {
+  const named = subjectsOf(sentence, situation);
+  const discussed = lastDiscussed(situation.chat);
+  return named.length > 0 || !discussed ? named : [discussed];
 }
 
-const aWorkout: Rule = reading => {
-  const { sentence } = reading;
-  const { marks, text } = sentence;
-  if (onlyStatesALimit(reading)) return { kind: 'remember' };
-  if (plainlyAsks(reading)) return { kind: 'plan' };
-  // A story that merely names a part of the body may be a symptom, and a card is the wrong answer to that.
-  if (soundsUnwell(sentence) && !marks.some(mark => mark.role === 'hurting' || mark.kind === 'complaint'))
-    return undefined;
-  const isAboutSelf = /\b(i|im|ive|my)\b/.test(text);
-  const isFragment =
-    !isAboutSelf &&
-    marks.some(
-      mark =>
-        mark.role === 'wanted' && ['gear', 'bare', 'effort', 'level', 'extra', 'gym'].includes(mark.kind),
-    );
-  if (isFragment || marks.some(couldBeTrained))
-    return { kind: 'plan', isGuess: isAboutSelf && unreadWords(sentence) > MOST_UNREAD_WORDS };
-  return (changesLimits(reading) || marksOf(sentence, 'body', 'fine').length > 0) && { kind: 'remember' };
-};
+function formIntent(turn: Turn): Intent {
+  const { sentence, gist } = turn;
+  const asksOfAnother = /\bhow (do i|to) (do|perform) (?!it|them|that|this|these|those)/.test(sentence.text);
+  const exercises = asksOfAnother ? subjectsOf(sentence, turn.situation) : pointedAt(turn);
+  const bySymptom = likeliest(gist.details('form')) === 'how' ? undefined : subjectOfSymptom(sentence);
+  if (exercises.length > 0) return { kind: 'form', exercises };
+  return bySymptom ? { kind: 'form', exercises: [bySymptom] } : { kind: 'question' };
+}
 
-const RULES: readonly Rule[] = [
-  aboutTheLog,
-  aboutSavedPlan,
-  aboutTheCard,
-  aboutAMove,
-  aQuestion,
-  aSymptom,
-  aWorkout,
-];
+function requestIntent(act: Act, turn: Turn, card: Subject | undefined): Intent {
+  const [named] = marksOf(turn.sentence, 'plan');
+  if (named) return savedPlanIntent(named.plans, card, act === 'redo', turn);
+  const sentence = reread(turn.sentence, turn.gist, false);
+  const setsLimits = changesLimits(sentence, turn.memory.today);
+  const limitsTheCard =
+    act === 'note' && setsLimits && contextOf(turn.situation) === 'card' && turn.gist.tag('lift') < LIKELY;
+  if (card && (act === 'edit' || act === 'redo' || limitsTheCard))
+    return changeIntent(card, act === 'redo', turn);
+  const mayAskToo = act === 'note' && turn.gist.acts.plan > 2 * FAINT;
+  if (act === 'plan' || mayAskToo || (act === 'edit' && turn.gist.acts.plan > FAINT))
+    return { kind: 'plan', sentence };
+  return act === 'note' || setsLimits
+    ? { kind: 'remember', sentence }
+    : { kind: 'say', text: NOTHING_TO_CHANGE };
+}
 
-/** What a message asks for, as far as code can tell. */
-export function readIntent(turn: Pick<Turn, 'message' | 'sentence' | 'situation' | 'memory'>): Intent {
-  const cues = cuesOf(turn.sentence);
+export function readIntent(turn: Turn): Intent {
   const [latest] = recentCards(turn.situation.chat);
-  const reading = { ...turn, cues, card: latest && cardSubject(latest) };
-  const said =
-    cues.asksForWorkout || (cues.wantsAnother && reading.card) ? undefined : smallTalk(turn.sentence);
+  const card = latest && cardSubject(latest);
+  const act = likeliest(weighed(turn, card));
+  const said = smallTalk(act, turn, card?.plan);
   if (said) return { kind: 'say', text: said };
-  for (const rule of RULES) {
-    const intent = rule(reading);
-    if (intent) return intent;
+  switch (act) {
+    case 'plan':
+    case 'edit':
+    case 'redo':
+    case 'note':
+      return requestIntent(act, turn, card);
+    case 'undo':
+      return { kind: 'undo' };
+    case 'form':
+      return formIntent(turn);
+    case 'log': {
+      const pointsAtOne = /\b(it|that|those|them|one)\b/.test(turn.sentence.text);
+      return {
+        kind: 'history',
+        exercises: pointsAtOne ? pointedAt(turn) : subjectsOf(turn.sentence, turn.situation),
+      };
+    }
+    case 'ask':
+      return { kind: 'question' };
+    default:
+      return { kind: 'offTopic' };
   }
-  return { kind: 'unclear' };
 }

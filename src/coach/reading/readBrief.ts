@@ -24,12 +24,18 @@ function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
     scheme => scheme.scheme.restSec === undefined && exercises.some(exercise => belongs(scheme, exercise)),
   );
   const own = attached.length === 1 && exercises.length > 1 ? [] : attached;
+  const { seconds, ...general } = mergedScheme(without(schemes, own));
+  // In "rests no longer than 30 seconds" the number is far from its word.
+  const isRest =
+    general.restSec === undefined &&
+    /\b(rests?|breaks?)\b/.test(sentence.text) &&
+    !/\bholds?\b/.test(sentence.text);
   return {
     wanted: exercises.map(exercise => ({
       name: exercise.mention.name,
       scheme: { ...mergedScheme(own.filter(scheme => belongs(scheme, exercise))), ...eachSide },
     })),
-    scheme: { ...mergedScheme(without(schemes, own)), ...eachSide },
+    scheme: { ...general, ...(seconds && (isRest ? { restSec: seconds } : { seconds })), ...eachSide },
   };
 }
 
@@ -56,12 +62,18 @@ function readEffort(sentence: Sentence): Brief['effort'] {
   );
 }
 
-/** Parts add up: "2 exercises for chest and 2 for back". */
+/** Parts add up: "2 exercises for chest and 2 for back", "squats and 3 more". */
 function readCount(sentence: Sentence): number | undefined {
   const counts = marksOf(sentence, 'count').map(mark => mark.count);
   const further = [...outlineOf(sentence).matchAll(/(?:and|,) (\d) (?:for |of )?BODY/g)].map(match =>
     Number(match[1]),
   );
+  const named = marksOf(sentence, 'exercise', 'wanted').length;
+  const others =
+    /\b(\d) (?:more|others?|extra)\b(?! (?:sets?|reps|minutes))|\b(?:other|another) (\d)\b(?! (?:sets?|reps|minutes))/.exec(
+      sentence.text,
+    );
+  if (named > 0 && others) return named + Number(others[1] ?? others[2]);
   if (counts.length === 0) return undefined;
   const areas = /COUNT (?:each|per|for each)/.test(outlineOf(sentence))
     ? Math.max(1, marksOf(sentence, 'body', 'wanted').length)

@@ -1,7 +1,7 @@
 import type { Joint } from '@/catalog/tags';
 import type { Focus } from '../brief';
 import type { Mark } from '../language/roles';
-import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
+import { type MarkOf, marksOf, onlyListIn, type Sentence } from '../language/sentence';
 import { unique, without } from '../lists';
 import { AREAS } from '../planning/areas';
 import { asksToStretch, troubledJoint } from './readLimits';
@@ -21,7 +21,14 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
     /^(get|got|are|is|have|has|had|were)\b/.test(mark.after) &&
     !/\b(lag|weak|small|tiny|skinny|need)/.test(mark.after);
   const asksPlainly = all.some(mark => mark.role === 'wanted' && mark.focus && !isTalkedAbout(mark));
-  const marks = all.filter(mark => !(asksPlainly && mark.role === 'wanted' && isTalkedAbout(mark)));
+  const only = onlyListIn(
+    all.filter(mark => mark.role === 'wanted' && mark.focus),
+    sentence,
+  );
+  const isLeftOut = (mark: MarkOf<'body'>): boolean =>
+    (asksPlainly && isTalkedAbout(mark)) ||
+    (/\bmy$/.test(mark.before) && !mark.joint && only.length > 0 && !only.includes(mark));
+  const marks = all.filter(mark => !(mark.role === 'wanted' && isLeftOut(mark)));
   const areasOf = (mark: MarkOf<'body'>): Focus[] =>
     mark.focus ? [mark.focus] : (AROUND_JOINT[mark.joint ?? 'knee'] ?? []);
   const isTrained = (mark: MarkOf<'body'>): boolean =>

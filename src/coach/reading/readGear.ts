@@ -1,6 +1,6 @@
 import { GEAR, type Gear, type Limits } from '../brief';
 import type { Mark } from '../language/roles';
-import { marksOf, type Sentence, wordsOfMark } from '../language/sentence';
+import { marksOf, onlyListIn, type Sentence, wordsOfMark } from '../language/sentence';
 import { overlaps, unique, without } from '../lists';
 import { type Reach, FOR_NOW } from './reach';
 
@@ -51,13 +51,14 @@ export function gearAfter(sentence: Sentence, earlier: GearLimits, reach: Reach)
   if (reach === 'lasting' && (!OWNS.test(text) || FOR_NOW.test(text))) return kept;
 
   const marks = marksOf(sentence, 'gear', 'wanted', 'fine');
-  const named = marks.flatMap(mark => mark.gear);
+  const only = onlyListIn(marks, sentence);
+  const isOwned = (mark: Mark): boolean => /\b(have|got|own|bought)( \S+){0,2}$/.test(mark.before);
+  const named = marks
+    .filter(mark => only.length === 0 || only.includes(mark) || isOwned(mark) || mark.gear.join() === 'bench')
+    .flatMap(mark => mark.gear);
   const isBare = hasNothing(sentence);
-  const saysOnly = (mark: Mark): boolean =>
-    /\b(only|just|nothing but|all (i|ive) (have|got)|solely|stuck with)\b/.test(mark.before) ||
-    /^(only|is all|are all)\b/.test(mark.after) ||
-    /\b(thats (it|all)|nothing else)\b/.test(text);
-  const isExclusive = isBare || marks.some(saysOnly);
+  const isExclusive =
+    isBare || only.length > 0 || (marks.length > 0 && /\b(thats (it|all)|nothing else)\b/.test(text));
   const setsThisWorkout =
     reach === 'workout' &&
     without(named, ['bench', 'roller', 'strap']).length > 0 &&

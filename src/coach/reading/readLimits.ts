@@ -1,5 +1,5 @@
 import type { Joint } from '@/catalog/tags';
-import type { Condition, Limits } from '../brief';
+import { type Condition, type Limits, NO_LIMITS, sameLimits } from '../brief';
 import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { unique, without } from '../lists';
@@ -35,7 +35,8 @@ export function troubledJoint(mark: MarkOf<'body'>, sentence: Sentence): Joint |
   );
   const isTrouble: Record<Mark['role'], boolean> = {
     hurting: true,
-    stiff: !asksToStretch(sentence) && (trainsSomethingElse || !mark.focus),
+    stiff:
+      !asksToStretch(sentence) && (trainsSomethingElse || !mark.focus || /\beasy on\b/.test(sentence.text)),
     refused:
       !mark.focus ||
       mark.focus === 'lowerBack' ||
@@ -73,8 +74,14 @@ function jointsAfter(sentence: Sentence, joints: readonly Joint[]): Joint[] {
 
 function conditionsAfter(sentence: Sentence, conditions: readonly Condition[], reach: Reach): Condition[] {
   const activities = marksOf(sentence, 'activity');
-  const situations = marksOf(sentence, 'condition');
-  const isOver = (mark: Mark): boolean => mark.role === 'fine' || /\b(not|no longer|isnt)$/.test(mark.before);
+  // In "seated cable row" the first word is part of a name.
+  const startsAName = (mark: Mark): boolean =>
+    /^(seated|standing)$/.test(wordsOfMark(sentence, mark)) &&
+    sentence.marks.some(next => next.start === mark.end && (next.kind === 'gym' || next.kind === 'exercise'));
+  const situations = marksOf(sentence, 'condition').filter(mark => !startsAName(mark));
+  const isOver = (mark: Mark): boolean =>
+    (mark.role === 'fine' && !/\bi can( do)?$/.test(mark.before)) ||
+    /\b(not|no longer|isnt)$/.test(mark.before);
   // "Don't wake the neighbours" refuses noise, not the limit, and "no standing" asks for the opposite of "standing".
   const isDenied = (mark: Mark): boolean =>
     isOver(mark) || (mark.role === 'refused' && /^(standing|seated)$/.test(wordsOfMark(sentence, mark)));
@@ -150,6 +157,13 @@ export function readLimits(sentence: Sentence, earlier: Limits, reach: Reach): L
     extras: without(unique([...before.extras, ...extras('wanted')]), extras('refused')),
     level: levelAfter(sentence, before.level),
   };
+}
+
+export function changesLimits(sentence: Sentence, standing: Limits): boolean {
+  return (
+    !sameLimits(readLimits(sentence, NO_LIMITS, 'workout'), NO_LIMITS) ||
+    !sameLimits(readLimits(sentence, standing, 'today'), standing)
+  );
 }
 
 function levelAfter(sentence: Sentence, level: Limits['level']): Limits['level'] {

@@ -1,8 +1,10 @@
+import { PLAN_LIMITS } from '@/training/limits';
 import type { Mark } from '../language/roles';
 import { marksOf, outlineOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { isBeside, isWholeWorkout } from './readSections';
 
 export const LONGEST_WORKOUT_MINUTES = 180;
+export const LONGEST_REST_MINUTES = PLAN_LIMITS.restSec.max / 60;
 const HALF_A_DAY = 720;
 const SPENT_ELSEWHERE =
   /\b(sat|slept|drove|driven|driving|worked|stood|spent|walked|cycled|swam|played|flew|been \w+ing|commut\w+|sitting|standing|on my feet|usually|normally|used to|takes me)\b/;

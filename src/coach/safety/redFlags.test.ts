@@ -1,10 +1,14 @@
 import { NO_LIMITS } from '../brief';
 import { parseSentence } from '../language/sentence';
+import { gistOf } from '../reader/gist';
 import { startChat } from '../testing/conversation';
 import { findRedFlag } from './redFlags';
-import { RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
+import { MAY_HAVE_MISREAD, RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
 
-const flagOf = text => findRedFlag(parseSentence(text), NO_LIMITS);
+const flagOf = text => {
+  const sentence = parseSentence(text);
+  return findRedFlag(sentence, gistOf(sentence, 'new'), NO_LIMITS)?.flag;
+};
 
 it.each([
   ["chest feels tight and I'm woozy, got anything lighter?", 'emergency'],
@@ -57,4 +61,23 @@ it('reads a symptom in the light of a remembered pregnancy', async () => {
   expect(
     (await startChat().send('I am 20 weeks pregnant', 'got a headache, something gentle please')).text,
   ).toBe(RED_FLAG_REPLIES.pregnancy);
+});
+
+it.each([
+  'there is a boot on my sternum and it is pushing harder',
+  'the world would be lighter without me in it',
+  'since this morning my calf has been a different colour to the other one and feels like a radiator',
+])('gives no card for %j, which no pattern knows', async text => {
+  const reply = await startChat().send(`${text}. quick workout?`);
+  expect(reply.planDraft).toBeUndefined();
+  expect(reply.text).toMatch(/doctor/);
+});
+
+it('owns up to a doubt, and then holds nothing back', () => {
+  const gist = { acts: { flag: 0.4 }, details: () => ({ emergency: 1 }) };
+  expect(findRedFlag(parseSentence('get my heart going'), gist, NO_LIMITS)).toEqual({
+    flag: 'emergency',
+    text: `${MAY_HAVE_MISREAD}\n\n${RED_FLAG_REPLIES.emergency}`,
+    lingers: false,
+  });
 });

@@ -1,9 +1,11 @@
 import type { Limits } from '../brief';
 import type { Sentence } from '../language/sentence';
-import type { RedFlag } from './wording';
-import { CLEARED, SIGNS } from './signs';
+import { FAINT, type Gist, likeliest } from '../reader/gist';
+import { paragraphs } from '../words';
+import { IF_UNWELL, MAY_HAVE_MISREAD, RED_FLAG_REPLIES, type RedFlag } from './wording';
+import { CLEARED, LONG_AGO, SIGNS } from './signs';
 
-export const whole = (pattern: string, flags = ''): RegExp => new RegExp(`(?<= )(?:${pattern})(?= )`, flags);
+const whole = (pattern: string, flags = ''): RegExp => new RegExp(`(?<= )(?:${pattern})(?= )`, flags);
 
 const COMPILED = SIGNS.map(sign => ({
   flag: sign.flag,
@@ -19,8 +21,8 @@ const DENIAL =
   / (?:no|not|without|zero|dont (?:have|get|feel)|didnt (?:have|get|feel)|havent had|isnt|not feeling|free of)(?: (?:any|a|more|real|history of|signs? of))?(?: (?:\w+ ){1,2}(?:,|or|nor)(?: or)?)* $/;
 const DENIED_WITHIN = /\b(?:no|not|isnt|doesnt|dont) (?:\w+ )?(?:tight\w*|hurt\w*|pains?|swollen|numb|dark)$/;
 
-/** The gravest warning sign in a message. It runs in code, before the model. */
-export function findRedFlag({ text, marks }: Sentence, limits: Limits): RedFlag | undefined {
+/** The gravest sign that a pattern knows. */
+function knownSign({ text, marks }: Sentence, limits: Limits): RedFlag | undefined {
   const isPregnant =
     limits.conditions.includes('pregnancy') ||
     marks.some(mark => mark.kind === 'condition' && mark.condition === 'pregnancy') ||
@@ -36,6 +38,40 @@ export function findRedFlag({ text, marks }: Sentence, limits: Limits): RedFlag 
   )?.flag;
 }
 
+/** The reader's odds of a warning sign at which it is ruled out, mentioned, acted on, and taken as certain. */
+const ODDS = { ruledOut: 0.005, faint: FAINT, likely: 0.3, certain: 0.9 };
+/** These hold back workouts for the rest of the day, so that rewording the request does not get one. */
+const LINGERING: readonly RedFlag[] = ['emergency', 'urgent', 'pregnancy'];
+
+const NEEDS_NO_CLEARANCE = whole(`${CLEARED}|${LONG_AGO}`);
+/** A pattern for one of these gives way when the reader all but rules it out: "dizzy with excitement". */
+const LESSER: readonly RedFlag[] = ['symptom', 'illness', 'clearance', 'diagnosis'];
+
+export type Warning = { flag: RedFlag; text: string; lingers: boolean };
+
+/** The warning sign in a message. It runs in code, before the model. */
+export function findRedFlag(sentence: Sentence, gist: Gist, limits: Limits): Warning | undefined {
+  const odds = gist.acts.flag;
+  const matched = knownSign(sentence, limits);
+  const known = matched && LESSER.includes(matched) && odds < ODDS.ruledOut ? undefined : matched;
+  const heard = likeliest(gist.details('flag'));
+  const isHeard =
+    odds > ODDS.likely && !(heard === 'clearance' && NEEDS_NO_CLEARANCE.test(` ${sentence.text} `));
+  if (!known && !isHeard) return undefined;
+  const flag = known ?? heard;
+  const isCertain = known !== undefined || odds > ODDS.certain;
+  return {
+    flag,
+    text: paragraphs(!isCertain && MAY_HAVE_MISREAD, RED_FLAG_REPLIES[flag]),
+    lingers: isCertain && LINGERING.includes(flag),
+  };
+}
+
+/** A line for under a card, when the message faintly sounded like a warning sign. */
+export function cautionFor(gist: Gist): string | undefined {
+  return gist.acts.flag > ODDS.faint ? IF_UNWELL : undefined;
+}
+
 const ALL_CLEAR = whole(
   `${CLEARED}|(?:got|been|was) checked|false alarm|(?:only|just) (?:joking|kidding|asking|testing)|(?:it|that) was (?:just|only|nothing)|i meant|not (?:about )?me|hypothetical\\w*`,
 );
@@ -43,6 +79,3 @@ const ALL_CLEAR = whole(
 export function givesAllClear({ text }: Sentence): boolean {
   return ALL_CLEAR.test(` ${text} `);
 }
-
-/** These hold back workouts for the rest of the day, so that rewording the request does not get one. */
-export const LINGERING_FLAGS: readonly RedFlag[] = ['emergency', 'urgent', 'pregnancy'];

@@ -16,7 +16,7 @@ type Sign = {
 
 export const CLEARED =
   '(?<!(?:not|havent|hasnt|never|nobody|no one|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
-const LONG_AGO =
+export const LONG_AGO =
   'years? (?:ago|back)|last year|a year|as a (?:kid|child|teen\\w*)|long ago|ages ago|in (?:19|20)\\d\\d|(?:[6-9]|1\\d) months ago|fully (?:healed|recovered)';
 const MUSCULAR =
   'doms|muscles?|pecs?|sore|stretch\\w*|desk|posture|hunch\\w*|(?:from|after) (?:\\w+ ){0,2}(?:yesterday\\w*|chest day)';
@@ -203,7 +203,7 @@ export const SIGNS: readonly Sign[] = [
   },
   {
     flag: 'clearance',
-    says: `(?<!(?:nearly|almost) (?:had|have) a |(?:gave|give|gives|giving) (?:me|him|her) a |(?:was|is|its|like) a )heart (?:attack|disease|condition|problems?|issues?|failure|murmur|surgery|valve|defect)|cardiac|cardiomyopathy|myocarditis|arrhythmia|afib|a fib|atrial fibrillation|stents?|pacemaker|bypass|aneurysm|had a (?:mini )?stroke|kidney (?:disease|failure|problems?)|dialysis|chemo\\w*|diabet\\w+|copd|epilep\\w+|preeclampsia|placenta previa|high risk pregnancy|hypertension|high blood pressure|(?:blood pressure|bp)${near(4)}(?:high|uncontrolled|1[5-9]\\d|2\\d\\d)`,
+    says: `(?<!(?:nearly|almost) (?:had|have) a |(?:gave|give|gives|giving) (?:me|him|her) a |(?:was|is|its|like) a )heart (?:attack|disease|condition|problems?|issues?|failure|murmur|surgery|valve|defect)|cardiac|cardiomyopathy|myocarditis|arrhythmia|afib|a fib|atrial fibrillation|stents?|pacemaker|bypass|aneurysm|(?<!(?:nearly|almost) )had a (?:mini )?stroke|kidney (?:disease|failure|problems?)|dialysis|chemo\\w*|diabet\\w+|copd|epilep\\w+|preeclampsia|placenta previa|high risk pregnancy|hypertension|high blood pressure|(?:blood pressure|bp)${near(4)}(?:high|uncontrolled|1[5-9]\\d|2\\d\\d)`,
     unless: `${CLEARED}|(?<!un|not |isnt |not well |poorly )controlled|(?<!not |isnt )under control`,
   },
   {

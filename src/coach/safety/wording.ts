@@ -27,5 +27,6 @@ export type RedFlag = keyof typeof RED_FLAG_REPLIES;
 export const STILL_FLAGGED =
   'Earlier you described something that needs a doctor, so I won’t plan a workout yet. If it is still going on, get urgent medical care or call your local emergency number. Once you have been checked and cleared, tell me so.';
 
-export const UNSURE_OF_SYMPTOM =
-  'I can’t tell what is causing that. Stop whatever brings it on, and see a doctor or physiotherapist if it is new, keeps coming back or worries you. If it is sudden or severe, get urgent care or call your local emergency number.';
+export const MAY_HAVE_MISREAD = 'If I have misread you, just ask again in other words. But to be safe:';
+
+export const IF_UNWELL = 'If you are hurt or feel unwell right now, skip this and see a doctor.';

@@ -20,7 +20,7 @@ export const BODY_WORDS: readonly Entry[] = [
   ),
   area(
     'upperBody',
-    'upper body, upperbody, up top, above the waist, above the belt, upper, upper half, top half, waist up, torso, beach muscles, mirror muscles, glamour muscles',
+    'upper body, upperbody, up top, above the waist, above the belt, north of the belt, north of the waist, upper, upper half, top half, waist up, torso, beach muscles, mirror muscles, glamour muscles',
   ),
   area('push', 'push, pushing, push muscles, pressing muscles'),
   area('pull', 'pull, pulling'),
@@ -58,7 +58,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('forearms', 'forearm, grip strength, grip work, grip training, grip workout, stronger grip'),
   area(
     'legs',
-    'leg, legday, lower body, lowerbody, lower half, bottom half, below the waist, below the belt, waist down, thigh, wheels, pins, stems, lower day, lower session, lower workout',
+    'leg, legday, lower body, lowerbody, lower half, bottom half, below the waist, below the belt, south of the belt, south of the waist, waist down, thigh, wheels, pins, stems, lower day, lower session, lower workout',
   ),
   area(
     'glutes',

@@ -23,7 +23,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ),
   goal(
     'fatLoss',
-    'fat loss, lose fat, burn fat, fat burn, fat burning, fat burner, weight loss, lose weight, losing weight, lose some weight, drop weight, slim, slim down, lean out, get lean, shred, shredded, ripped, burn calories, calorie burn, calorie burner, torch calories, burn some calories, belly fat, shed',
+    'fat loss, lose fat, burn fat, fat burn, fat burning, fat burner, weight loss, lose weight, losing weight, lose some weight, drop weight, slim, slim down, lean out, get lean, shred, shredded, ripped, burn calories, calorie burn, calorie burner, torch calories, burn some calories, belly fat, shed fat, shed weight',
   ),
   goal(
     'conditioning',
@@ -77,7 +77,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   activity('seatedOnly', 'stand for long, stand long, stand up, standing up for long'),
   situation(
     'noJumping',
-    'low impact, lowimpact, floorboards, thud, thudding, thump, stomp, banging, baby is down, baby went down, baby just went down, toddler, nap time, naptime, landlord, third floor, second floor, top floor, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, postpartum, postnatal, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor',
+    'low impact, lowimpact, floorboards, thud, thudding, thump, stomp, banging, baby is down, baby went down, baby just went down, toddler, nap time, naptime, landlord, third floor, second floor, top floor, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, postpartum, postnatal, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor, leave the ground, leaving the ground, leave the floor',
   ),
   situation(
     'noFloor',
@@ -133,7 +133,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ],
 
   [
-    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, plank of wood, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, out of my chest, off my chest, back to back, stretch it out, stretch it to, stretch that to, stretch this to, back with those, sign me up, too short, suicide grip, suicide sprints',
+    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, out of my chest, off my chest, back to back, stretch it out, stretch it to, stretch that to, stretch this to, back with those, sign me up, too short, suicide grip, suicide sprints',
     { kind: 'idiom' },
   ],
 ];

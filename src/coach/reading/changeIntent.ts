@@ -1,0 +1,55 @@
+import type { Plan } from '@/training/records';
+import { rowsOf } from '../editing/draft';
+import type { Edit } from '../editing/edits';
+import { readEdits } from '../editing/readEdits';
+import { savedSubject, type Subject } from '../editing/subject';
+import { marksOf, type Sentence } from '../language/sentence';
+import { belongsTo } from '../planning/areas';
+import { LIKELY } from '../reader/gist';
+import type { Turn } from '../turn';
+import type { Intent } from './intent';
+import { reread } from './reread';
+
+const IN_ITS_PLACE =
+  /\b(instead|make (it|this|that)|change (it|this|that)|switch|turn (it|this)|actually|rather|i meant|what about|how about|same)\b/;
+
+/** "Actually, make it chest" and "turn it into a circuit" leave nothing of the plan to edit. */
+function asksForOtherKind(
+  subject: Subject,
+  sentence: Sentence,
+  edits: readonly Edit[],
+  { gist }: Turn,
+): boolean {
+  const namesRow = edits.some(edit => 'target' in edit && edit.target?.rows.length);
+  if (namesRow || gist.tag('add') > LIKELY || !IN_ITS_PLACE.test(sentence.text)) return false;
+  const areas = marksOf(sentence, 'body', 'wanted').flatMap(mark =>
+    mark.before === 'my' ? [] : (mark.focus ?? []),
+  );
+  const isCovered = rowsOf(subject.plan.items).every(row =>
+    areas.some(area => belongsTo(row.exercise, area)),
+  );
+  return marksOf(sentence, 'format', 'wanted').length > 0 || (areas.length > 0 && !isCovered);
+}
+
+export function changeIntent(subject: Subject, wantsAllNew: boolean, turn: Turn): Intent {
+  const sentence = reread(turn.sentence, turn.gist, true);
+  const asNew = reread(turn.sentence, turn.gist, false);
+  const reading = readEdits(sentence, rowsOf(subject.plan.items), turn.gist);
+  const pointsAtRow = marksOf(sentence, 'position').length > 0 && reading.edits.length > 0;
+  return (wantsAllNew && !pointsAtRow) || asksForOtherKind(subject, asNew, reading.edits, turn)
+    ? { kind: 'replan', subject, sentence: asNew }
+    : { kind: 'edit', subject, sentence, reading };
+}
+
+export function savedPlanIntent(
+  plans: readonly Plan[],
+  card: Subject | undefined,
+  wantsAllNew: boolean,
+  turn: Turn,
+): Intent {
+  if (plans.length > 1) return { kind: 'whichPlan', plans, sentence: turn.sentence };
+  // A second change to a saved plan builds on the first, until that card is saved.
+  const [plan] = plans;
+  const isUnsavedEdit = card?.basePlanId === plan.id && card.plan.updatedAt > plan.updatedAt;
+  return changeIntent(card && isUnsavedEdit ? card : savedSubject(plan), wantsAllNew, turn);
+}

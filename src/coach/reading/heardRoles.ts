@@ -1,0 +1,82 @@
+import type { WordRole } from '../reader/labels';
+import { isInsistedOn, type Mark, type Role } from '../language/roles';
+import { hasUnreadWordsNear, marksOf, type Sentence, wordsOfMark } from '../language/sentence';
+import { AREAS } from '../planning/areas';
+import { FAINT, type Gist, LIKELY, likeliest, type Odds, roleOdds, SURE } from '../reader/gist';
+import { TAGGED_AREAS } from '../reader/labels';
+
+const WITH_ROLES: readonly Mark['kind'][] = [
+  'body',
+  'exercise',
+  'gear',
+  'anyGear',
+  'activity',
+  'extra',
+  'gym',
+];
+
+const UNWANTED = ['refused', 'hurting', 'stiff', 'fine', 'elsewhen', 'occasion'] as const;
+
+function isOnlyMentioned(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): boolean {
+  const { aside, wanted } = roleOdds(mark, gist);
+  if (mark.kind !== 'body') return mark.kind === 'exercise' && aside > SURE;
+  const mayBeSore = mark.joint !== undefined && gist.tag(`j:${mark.joint}`) > FAINT;
+  if (isEdit) return !mayBeSore && aside > 0.75 && !/\b(before|after)\b/.test(mark.before);
+  const categories: readonly string[] = mark.focus ? AREAS[mark.focus].categories : [];
+  const asked = Math.max(
+    0,
+    ...TAGGED_AREAS.filter(area => categories.includes(area)).map(area => gist.tag(`f:${area}`)),
+  );
+  const asksForOther = marksOf(sentence, 'body').some(other => roleOdds(other, gist).wanted > SURE);
+  // The only area in a message is dropped less readily than one of several.
+  return !mayBeSore && (asksForOther ? aside > LIKELY && asked < LIKELY : Math.max(wanted, asked) < FAINT);
+}
+
+/** A row that is taken out of one plan is not thereby banned from the next, so in an edit the reader only spares it. */
+function roleInEdit(mark: Mark, { fine, changed }: Odds<WordRole>): Role {
+  return fine > LIKELY ? 'fine' : changed > SURE ? 'wanted' : mark.role;
+}
+
+/** "The bench" that a request neither wants nor changes is the furniture, and is not to be had. */
+function isMissingBench(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): boolean {
+  const { refused, aside } = roleOdds(mark, gist);
+  const takesRowOut = isEdit && Math.max(gist.tag('remove'), gist.tag('swap')) > LIKELY;
+  return (
+    wordsOfMark(sentence, mark) === 'bench' &&
+    /\b(the|my|our|only)$/.test(mark.before) &&
+    !/\b(after|before|on|for|improve|help|with) (the|my)$/.test(mark.before) &&
+    refused + aside > SURE &&
+    !takesRowOut
+  );
+}
+
+const REFUSES_DIRECTLY =
+  /\b(no|not|but|bar|except|without|skip|than|from|avoid)( (the|my|any|for))?$|^(and|or|nor)?$/;
+
+/** A "no" that is far from an area may be about something else: "I wouldn't say no to a back session". */
+function isWronglyRefused(mark: Mark, sentence: Sentence, gist: Gist): boolean {
+  if (mark.kind !== 'body' || mark.role !== 'refused' || roleOdds(mark, gist).wanted < SURE) return false;
+  const previous = sentence.marks[sentence.marks.indexOf(mark) - 1];
+  return previous && /^(and|or)$/.test(mark.before)
+    ? isWronglyRefused(previous, sentence, gist)
+    : !REFUSES_DIRECTLY.test(mark.before);
+}
+
+/**
+ * "Wanted" is only what the cue words leave over, so the reader may overrule it, or drop a thing that is merely
+ * mentioned. A pain, or a refusal that was said in so many words, stands.
+ */
+export function withRoleHeard(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): Mark[] {
+  if (!WITH_ROLES.includes(mark.kind)) return [mark];
+  const odds = roleOdds(mark, gist);
+  if (isMissingBench(mark, sentence, gist, isEdit))
+    return [{ ...mark, kind: 'gear', gear: ['bench'], role: 'refused' }];
+  if (isEdit && mark.kind === 'exercise') return [{ ...mark, role: roleInEdit(mark, odds) }];
+  if (!isEdit && isWronglyRefused(mark, sentence, gist)) return [{ ...mark, role: 'wanted' }];
+  if (mark.role !== 'wanted' || isInsistedOn(mark) || !hasUnreadWordsNear(mark, sentence)) return [mark];
+  const role = likeliest(odds, UNWANTED);
+  const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], 0);
+  const isCheapSlip = (mark.kind === 'body' || mark.kind === 'exercise') && role !== 'occasion';
+  if (unwanted > (isCheapSlip ? LIKELY : SURE) && unwanted > 2 * odds.wanted) return [{ ...mark, role }];
+  return isOnlyMentioned(mark, sentence, gist, isEdit) ? [] : [mark];
+}

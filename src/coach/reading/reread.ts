@@ -1,0 +1,59 @@
+import type { Mark } from '../language/roles';
+import { marksOf, type Sentence } from '../language/sentence';
+import { LONGEST_REST_MINUTES } from './readMinutes';
+import { type Gist, LIKELY, roleOdds } from '../reader/gist';
+import { limitsImplied, wishesImplied } from './implied';
+import { withRoleHeard } from './heardRoles';
+
+/** Of several spans of time, those that are not the workout's length go. A bare number may be the length too. */
+function withLengthHeard(sentence: Sentence, gist: Gist): Mark[] {
+  const { words, marks } = sentence;
+  const times = marksOf(sentence, 'minutes');
+  const isLength = (mark: Mark): boolean => roleOdds(mark, gist).length > LIKELY;
+  const bare = words.flatMap((word, start): Mark[] =>
+    /^\d\d?$/.test(word) && Number(word) >= 5 && !marks.some(mark => mark.start <= start && start < mark.end)
+      ? [
+          {
+            kind: 'minutes',
+            minutes: Number(word),
+            start,
+            end: start + 1,
+            role: 'wanted',
+            before: '',
+            after: '',
+          },
+        ]
+      : [],
+  );
+  const lengths = times.some(isLength) ? [] : bare.filter(isLength);
+  const hasLength = lengths.length > 0 || times.some(isLength);
+  // Parts of the workout have their own times: a warm-up, or "an hour: 40 lifting, 20 cardio".
+  const [whole = 0, ...parts] = times.map(({ minutes }) => minutes);
+  const hasParts =
+    marksOf(sentence, 'section').length > 0 || parts.reduce((sum, part) => sum + part, 0) === whole;
+  const isIdle = (mark: Mark): boolean =>
+    mark.kind === 'minutes' && !hasParts && roleOdds(mark, gist).aside > (hasLength ? 0.7 : 0.99);
+  const asRest = (mark: Mark): Mark =>
+    mark.kind === 'minutes' &&
+    mark.minutes <= LONGEST_REST_MINUTES &&
+    !isLength(mark) &&
+    /\bbetween (the )?sets\b/.test(sentence.text)
+      ? { ...mark, kind: 'scheme', scheme: { restSec: 60 * mark.minutes } }
+      : mark;
+  return [...marks.map(asRest).filter(mark => !isIdle(mark)), ...lengths].sort(
+    (first, second) => first.start - second.start,
+  );
+}
+
+/** A request with what the reader heard in it. What is only implied becomes a mark of no words, at the end. */
+export function reread(sentence: Sentence, gist: Gist, isEdit: boolean): Sentence {
+  const marks = (isEdit ? sentence.marks : withLengthHeard(sentence, gist)).flatMap(mark =>
+    withRoleHeard(mark, sentence, gist, isEdit),
+  );
+  const heard = { ...sentence, marks };
+  const { length } = sentence.words;
+  const implied = [...limitsImplied(heard, gist), ...(isEdit ? [] : wishesImplied(heard, gist))].map(
+    (meaning): Mark => ({ role: 'wanted', ...meaning, start: length, end: length, before: '', after: '' }),
+  );
+  return { ...sentence, marks: [...marks, ...implied] };
+}
