@@ -102,7 +102,7 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
       if (intent.kind === 'plan') understood = await withRefusalsHeard(intent.sentence, turn);
       const answers = await respond(intent, { ...turn, sentence: understood ?? sentence }, newId);
       return answers.map(answer =>
-        noted({ ...answer, text: paragraphs(answer.text, answer.card && cautionFor(turn.gist)) }),
+        noted({ ...answer, text: paragraphs(answer.text, cautionFor(turn.gist)) }),
       );
     } catch (error) {
       if (!(error instanceof Interrupted)) throw error;

@@ -128,6 +128,7 @@ function musclesWorked(exercise: Exercise): Answer {
     paragraph(
       `${exercise.name} mainly works your ${muscleList(exercise.primaryMuscles)}${helpers}.`,
       `Where to feel it: ${familyOf(exercise).feel}`,
+      `Main cue: ${exercise.note}`,
     ),
     exercise,
   );

@@ -172,7 +172,9 @@ function aboutWorkouts(
 /** Computed from done sets alone, in the trainee's unit. `pointedAt` are exercises meant by "it" or "the second one". */
 export function historyAnswer(pointedAt: readonly Exercise[], turn: Turn): Answer {
   const { sentence, situation, gist } = turn;
-  const asked = likeliest(gist.details('log'));
+  const asked = /\bhow (long|many (days|weeks))\b.*\b(since|ago)\b/.test(sentence.text)
+    ? 'last'
+    : likeliest(gist.details('log'));
   const period = readPeriod(sentence.text, situation.now);
   const named = movesNamed(sentence).map(mark => loggedVersion(mark, situation));
   const records =

@@ -6,7 +6,7 @@ export type Topic = Exclude<Detail<'ask'>, 'bestfor' | 'other'>;
 export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   rest: {
     about: 'rest between sets',
-    text: 'Rest 2 to 5 minutes between heavy sets, 1 to 2 minutes when you train for muscle size, and 30 to 60 seconds for endurance or circuits. If your reps fall sharply from one set to the next, rest longer.',
+    text: 'Resting lets your strength recover for the next set. Rest 2 to 5 minutes between heavy sets, 1 to 2 minutes when you train for muscle size, and 30 to 60 seconds for endurance or circuits. If your reps fall sharply from one set to the next, rest longer.',
   },
   reps: {
     about: 'rep ranges',

@@ -93,7 +93,7 @@ export function cardOf(draft: Draft, subject: Subject, situation: Situation, nam
   };
 }
 
-export function newNameIn(message: string): string | undefined {
+function newNameIn(message: string): string | undefined {
   return /\b(?:rename\b.*?\b(?:to|as)|(?:rename|call|name) (?:it|this|that)(?: one| plan| workout)?)\s+["“']?([^"”\n]+?)["”'.]?\s*$/i.exec(
     message,
   )?.[1];

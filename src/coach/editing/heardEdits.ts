@@ -15,11 +15,18 @@ import { type Heard, heardIn, editsFor } from './editsForTag';
 /** The likeliest tag needs less than a further one. */
 const LIKELY_ALONE = 0.4;
 const LIKELY_TOO = 0.6;
+
 /** The tags that the reader hears and no edit answers. With nothing else to go on, its best guess counts. */
 function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   const { gist, words } = heard;
   const answered = read.flatMap(tagsOf);
-  const [best] = bestFirst(EDIT_TAGS, gist.tag);
+  const isAboutSets = words.includes('sets') && !words.includes('exercises');
+  const possible = EDIT_TAGS.filter(
+    tag =>
+      !(tag === 'fewer' && isAboutSets) &&
+      !(tag === 'add' && heard.outgoing.length > 0 && heard.incoming.length === 0),
+  );
+  const [best] = bestFirst(possible, gist.tag);
   const numbers = words.filter(word => /^\d/.test(word)).map(Number);
   const isBlank = read.length === 0 && !changesLimits(heard, NO_LIMITS);
   if (isBlank && gist.tag(best) < LIKELY && numbers.length === 1 && heard.pointers.length === 0)
@@ -34,10 +41,11 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
         rivals.includes(tag) &&
         rivals.some(
           rival =>
-            gist.tag(rival) > gist.tag(tag) || (answered.includes(rival) && gist.tag(rival) > LIKELY_ALONE),
+            (possible.includes(rival) && gist.tag(rival) > gist.tag(tag)) ||
+            (answered.includes(rival) && gist.tag(rival) > LIKELY_ALONE),
         ),
     );
-  return EDIT_TAGS.filter(
+  return possible.filter(
     tag =>
       gist.tag(tag) > least(tag) &&
       !answered.includes(tag) &&

@@ -37,7 +37,8 @@ function isAside(mark: Mark, sentence: Sentence): boolean {
     !/\bid like|would like|dont like/.test(mark.before)
   )
     return !/^(out|off|to|for last|at)\b/.test(mark.after);
-  if (mark.kind !== 'body') return false;
+  if (mark.kind !== 'body')
+    return mark.kind === 'exercise' && mark.role === 'fine' && !/^(to|at|with|for)\b/.test(mark.after);
   const namesThePlan =
     /^(day|workout|session|routine|plan)\b/.test(mark.after) && /\b(the|this|that|my)$/.test(mark.before);
   return (

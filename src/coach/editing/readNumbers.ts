@@ -73,7 +73,7 @@ function numbersGiven(clause: Sentence, named: NumberField | undefined): [Number
     return named === 'restSec' && minutes <= LONGEST_REST_MINUTES ? [['restSec', 60 * minutes]] : [];
   const namesMove = clause.marks.some(mark => mark.kind === 'exercise' || mark.kind === 'position');
   const bare = named
-    ? /\b(?:to|by|at|make (?:it|that)|just|only|try) (\d+)\b(?! x)/.exec(clause.text)
+    ? /\b(?:to|by|at|be|make (?:it|that)|just|only|try) (\d+)\b(?! x)/.exec(clause.text)
     : namesMove &&
       /\b(?:to|put|make (?:it|them|that)|do|try|just|only|say|maybe|at) (\d\d?)(?: instead| please| each| max)?$/.exec(
         clause.text,

@@ -74,8 +74,8 @@ const RULES: readonly Rule[] = [
     ([sets, reps]) => scheme({ sets: Number(sets), reps: Number(reps) }),
   ],
   [
-    `(\\d\\d?) (?:heavy )?(${SMALL_SETS.join('|')})`,
-    ([sets, size]) => scheme({ sets: Number(sets), reps: SMALL_SETS.indexOf(size) + 1 }),
+    `(?:(\\d\\d?) (?:heavy )?|(?<=, |heavy |for ))(${SMALL_SETS.join('|')})`,
+    ([sets, size]) => scheme({ ...(sets && { sets: Number(sets) }), reps: SMALL_SETS.indexOf(size) + 1 }),
   ],
   [
     '(\\d) (?:x|times|days?|sessions|workouts) (?:a |per |each |every |this |in a )?week(?:ly)?|(\\d) (?:days?|sessions|workouts)(?! (?:ago|in a row|off|since|straight|running|now|later|after|of rest))(?<!(?:for|last|past|in) \\d days?)|(\\d) x(?= [.,?]| $| split)',
@@ -108,7 +108,7 @@ const RULES: readonly Rule[] = [
     ([end, many]) => rows(...range(Number(many), end === 'first' || end === 'top' ? 0 : -Number(many))),
   ],
   [
-    `(?<!number )${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`,
+    `(?<!number )(?!1 exercise (?:routine|plan|program\\w*|session))${UP_TO} (?:(?!minutes|and|with|for|of|the)[a-z]+ ){0,2}?(?<=\\d |ish |different |more |extra |good |total |easy |simple |basic |quick )(?:exercises?|moves?|movements?|lifts|stretches|things|drills)`,
     ([value]) => ({ kind: 'count', count: Math.round(Number(value)) }),
   ],
   [

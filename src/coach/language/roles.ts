@@ -37,7 +37,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'wanted',
     before: leading(
-      `(?:(?:dont|never|not|cant|no|without) (?:want to )?(?:skip|skipping|forget|forgetting|neglect|leave out|miss|ignore|drop|remove|touch the|change)|not (?:just|only)|nothing (?:but|except|other than)(?: the \\w+)?|(?<!dont want to |dont )keep)${OWNER}`,
+      `(?:(?:dont|never|not|cant|no|without) (?:want to )?(?:skip|skipping|forget|forgetting|neglect|leave out|miss|ignore|drop|remove|get rid of|take out|touch the|change)|not (?:just|only)|(?:taken|busy|in use) (?:apart from|except|other than|bar)|nothing (?:but|except|other than)(?: the \\w+)?|(?<!dont want to |dont )keep)${OWNER}`,
     ),
   },
   {
@@ -72,11 +72,11 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'refused',
     before: leading(
-      '(?:no|non|not|arent|isnt|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|dont care (?:about|for)|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|(?:sooner|rather) (?:\\w+ ){1,4}than|left(?= (?:my|the)$)|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|sold|lent|gave away|got rid of|snapped|if (?:i see|theres|you (?:give|put|add))|so help me|enough|pass on|was (?:going|planning|meant|supposed) to|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
+      '(?:no|non|not|arent|isnt|aint|refuse|ban|anti|done with|allergic to|couldnt|unable|stop giving me|spare me|hold the|without|avoid\\w*|except|excluding|exclude|skip|skipping|minus|sans|never|nothing|none|zero|dont|doesnt|cant|wont|shouldnt|havent got|hate|hates|dislike|despise|loathe|detest|sick of|tired of|bored of|bored with|fed up with|leave out|leaving out|leave off|ditch|lay off|dont care (?:about|for)|(?:anything|everything|all|whatever|body) (?:but|bar)|other than|instead of|rather than|(?:sooner|rather) (?:\\w+ ){1,4}than|left(?= (?:my|the)$)|apart from|aside from|besides|stay off|stay away|steer clear|unable|struggle|struggling|difficult to|lost|forgot|sold|lent|gave away|got rid of|snapped|if (?:i see|theres|you (?:give|put|add))|so help me|enough|pass on|was (?:going|planning|meant|supposed) to|rest my|resting my|(?:someone|somebody|guy)s? (?:is )?(?:on|using|hogging|took|has))' +
         '(?: (?!(?:time|idea|clue|sure|know|long|mind|matter|care|(?<!(?:dont|dare|never|not) )(?:give|make)|just|only|today|lets|much|worked|trained|done|been|enough|think|decide|wait|feel(?! like)|rest|more than|longer|over|see|seeing|growing|sleep|hit my)\\b)\\S+){0,6}',
     ),
     after: trailing(
-      '(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|fell (?:off|down|apart)|came (?:off|down)|snapped|died|cancell?ed|rammed|in storage|at (?:my \\w+s|work|the office)$|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|in use|occupied|unavailable|not available|being used|closed|shut|alone|be$|at home today',
+      '(?:that )?i (?:really |just )?(?:dont (?:want|like|do|have|own|enjoy)|hate|cant (?:do|stand|face))(?! (?:a|an|the|any|to|my)\\b)(?= (?:at all|today|though)|$)|(?:the )?(?:worst|devil)|awful|evil|no thanks|not happening|not (?:for me|my thing|an option)|can (?:go|do one|get lost)|(?:have|has|got|needs?) to go|gone(?! up)|full(?! of)|packed|out(?! of| with| for)|off limits|fell (?:off|down|apart)|came (?:off|down)|snapped|died|cancell?ed|rammed|in storage|at (?:my \\w+s|work|the office)$|off the table|banned|a no|no go|not allowed|free(?! again| now)(?<!(?:is|are) free)|taken|busy|broken|broke|busted|in use|occupied|unavailable|not available|being used|closed|shut|alone|be$|at home today',
     ),
   },
 ];
@@ -189,6 +189,8 @@ function roleFrom(mark: Meaning, { before, after, previous, gap, rest, hasPastTe
     return 'fine';
   const fits = ({ role, before: lead, after: tail }: (typeof ROLE_CUES)[number]): boolean => {
     if (role === 'stiff' && mark.kind !== 'body') return false;
+    if (role === 'hurting' && mark.kind === 'gear' && /\b(broken|busted|shot|dead)\b/.test(after))
+      return false;
     if (
       role === 'elsewhen' &&
       mark.kind === 'body' &&

@@ -15,6 +15,9 @@ const NUMBER_WORD = new RegExp(
 type Rewrite = readonly [RegExp, string];
 
 const NOTATION: readonly Rewrite[] = [
+  [/[🚫❌⛔]/gu, ' banned , '],
+  [/\b(exclude|avoid|skip|without|no)\s*:/g, '$1 '],
+  [/\b(?:time|length|duration)\s*:\s*(\d+)(?=\s*($|[\r\n,;]))/g, '$1 min'],
   [/🦵/gu, ' legs '],
   [/🍑/gu, ' glutes '],
   [/🧘/gu, ' yoga '],
@@ -70,6 +73,7 @@ const IDIOMS: readonly Rewrite[] = [
     '$1 clock $<hour>00',
   ],
   [/\b(?<!a )minutes and (a )?half\b/g, '90 seconds'],
+  [/(?<=push ?ups?\b.*)\b(on (your|my|the) )?knees? (kind|version|ones|variation|sort)\b/g, 'knee push ups'],
   [/\btwice\b/g, '2 times'],
   [/\bdo not\b/g, 'dont'],
   [/\bcan not\b/g, 'cant'],

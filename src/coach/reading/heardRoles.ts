@@ -1,8 +1,7 @@
-import type { WordRole } from '../reader/labels';
 import { isInsistedOn, type Mark, type Role } from '../language/roles';
 import { hasUnreadWordsNear, marksOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { AREAS } from '../planning/areas';
-import { FAINT, type Gist, LIKELY, likeliest, type Odds, roleOdds, SURE } from '../reader/gist';
+import { FAINT, type Gist, LIKELY, likeliest, roleOdds, SURE } from '../reader/gist';
 import { TAGGED_AREAS } from '../reader/labels';
 
 const WITH_ROLES: readonly Mark['kind'][] = [
@@ -15,26 +14,33 @@ const WITH_ROLES: readonly Mark['kind'][] = [
   'gym',
 ];
 
-const UNWANTED = ['refused', 'hurting', 'stiff', 'fine', 'elsewhen', 'occasion'] as const;
+const UNWANTED = ['refused', 'hurting', 'stiff', 'elsewhen', 'occasion'] as const;
 
 function isOnlyMentioned(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): boolean {
   const { aside, wanted } = roleOdds(mark, gist);
   if (mark.kind !== 'body') return mark.kind === 'exercise' && aside > SURE;
   const mayBeSore = mark.joint !== undefined && gist.tag(`j:${mark.joint}`) > FAINT;
-  if (isEdit) return !mayBeSore && aside > 0.75 && !/\b(before|after)\b/.test(mark.before);
   const categories: readonly string[] = mark.focus ? AREAS[mark.focus].categories : [];
   const asked = Math.max(
     0,
     ...TAGGED_AREAS.filter(area => categories.includes(area)).map(area => gist.tag(`f:${area}`)),
   );
+  if (isEdit)
+    return !mayBeSore && aside > SURE && asked < 3 * FAINT && !/\b(before|after)\b/.test(mark.before);
   const asksForOther = marksOf(sentence, 'body').some(other => roleOdds(other, gist).wanted > SURE);
   // The only area in a message is dropped less readily than one of several.
   return !mayBeSore && (asksForOther ? aside > LIKELY && asked < LIKELY : Math.max(wanted, asked) < FAINT);
 }
 
+const IS_KEPT =
+  /\b(dont|never) (get rid of|remove|drop|take out|lose|touch)( the| my)? # |\bleave( the| my)? # (alone|be)\b/;
+
 /** A row that is taken out of one plan is not thereby banned from the next, so in an edit the reader only spares it. */
-function roleInEdit(mark: Mark, { fine, changed }: Odds<WordRole>): Role {
-  return fine > LIKELY ? 'fine' : changed > SURE ? 'wanted' : mark.role;
+function roleInEdit(mark: Mark, gist: Gist): Role {
+  const { fine, changed } = roleOdds(mark, gist);
+  if (fine > LIKELY || IS_KEPT.test(`${mark.before} # ${mark.after}`)) return 'fine';
+  // An easier version of a move may well go by the same name.
+  return changed > SURE || (gist.tag('easier') > LIKELY && gist.tag('swap') > LIKELY) ? 'wanted' : mark.role;
 }
 
 /** "The bench" that a request neither wants nor changes is the furniture, and is not to be had. */
@@ -71,11 +77,12 @@ export function withRoleHeard(mark: Mark, sentence: Sentence, gist: Gist, isEdit
   const odds = roleOdds(mark, gist);
   if (isMissingBench(mark, sentence, gist, isEdit))
     return [{ ...mark, kind: 'gear', gear: ['bench'], role: 'refused' }];
-  if (isEdit && mark.kind === 'exercise') return [{ ...mark, role: roleInEdit(mark, odds) }];
+  if (isEdit && mark.kind === 'exercise') return [{ ...mark, role: roleInEdit(mark, gist) }];
   if (!isEdit && isWronglyRefused(mark, sentence, gist)) return [{ ...mark, role: 'wanted' }];
   if (mark.role !== 'wanted' || isInsistedOn(mark) || !hasUnreadWordsNear(mark, sentence)) return [mark];
-  const role = likeliest(odds, UNWANTED);
-  const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], 0);
+  // Only a sure "fine" may lift a limit.
+  const role = odds.fine > SURE ? 'fine' : likeliest(odds, UNWANTED);
+  const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], role === 'fine' ? odds.fine : 0);
   const isCheapSlip = (mark.kind === 'body' || mark.kind === 'exercise') && role !== 'occasion';
   if (unwanted > (isCheapSlip ? LIKELY : SURE) && unwanted > 2 * odds.wanted) return [{ ...mark, role }];
   return isOnlyMentioned(mark, sentence, gist, isEdit) ? [] : [mark];

@@ -27,6 +27,7 @@ export function limitsImplied(sentence: Sentence, gist: Gist): Implied[] {
         (mark.role === 'fine' || (mark.role === 'stiff' && gist.tag('f:mobility') > LIKELY)) && isAbout(mark),
     );
   const leastOdds = (condition: Condition): number => {
+    if (condition === 'seatedOnly' && /\b(chair|sit|sitting)\b/.test(sentence.text)) return LIKELY;
     if (FAR_REACHING.includes(condition)) return SURE;
     return marksOf(sentence, 'activity').some(mark => mark.condition === condition) ? FAINT : LIKELY_LIMIT;
   };

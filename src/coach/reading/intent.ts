@@ -5,15 +5,16 @@ import { NOTHING_TO_CHANGE, smallTalk } from '../answers/smallTalk';
 import type { EditReading } from '../editing/readEdits';
 import { cardSubject, type Subject } from '../editing/subject';
 import { marksOf, type Sentence } from '../language/sentence';
-import { without } from '../lists';
 import { recentCards } from '../memory';
-import { FAINT, LIKELY, likeliest, SURE, type Odds } from '../reader/gist';
-import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
+import { FAINT, LIKELY, likeliest } from '../reader/gist';
+import type { Act } from '../reader/labels';
 import type { Turn } from '../turn';
 import { changeIntent, savedPlanIntent } from './changeIntent';
 import { contextOf } from './context';
+import { areasImplied } from './implied';
 import { changesLimits } from './readLimits';
 import { reread } from './reread';
+import { weighActs } from './weighActs';
 
 /** A request carries its sentence as it was understood, with what the reader heard in it. */
 export type Intent =
@@ -29,46 +30,6 @@ export type Intent =
   | { kind: 'history'; exercises: Exercise[] }
   | { kind: 'question' }
   | { kind: 'offTopic' };
-
-function namesSomethingToTrain(sentence: Sentence): boolean {
-  return (
-    marksOf(sentence, 'body', 'wanted', 'stiff').some(mark => mark.focus) ||
-    marksOf(sentence, 'split').length + marksOf(sentence, 'days').length > 0
-  );
-}
-
-/** The reader's odds, weighed by what the chat, the saved plans and the log make possible. */
-function weighed({ gist, sentence, situation, memory }: Turn, card: Subject | undefined): Odds<Act> {
-  const { acts } = gist;
-  const topics = gist.details('ask');
-  // A question that names a move, and fits no general topic, is about that move.
-  const aboutMove =
-    subjectsOf(sentence, situation).length > 0 ? acts.ask * (1 - topics[likeliest(topics)] ** 2) : 0;
-  const setsLimits = changesLimits(sentence, memory.today);
-  const [logged] = situation.log.exerciseIds();
-  const odds = {
-    ...acts,
-    flag: 0,
-    ask: acts.ask - aboutMove,
-    form: acts.form + aboutMove,
-    log: logged ? 2 * acts.log : acts.log / 2,
-    note: setsLimits ? acts.note + acts.chat + acts.off : acts.note,
-  };
-  if (marksOf(sentence, 'plan').length > 0)
-    return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };
-  const changes: readonly EditTag[] = namesSomethingToTrain(sentence)
-    ? ['remove', 'swap', 'move']
-    : without(EDIT_TAGS, ['add']);
-  const namesChange = changes.some(tag => gist.tag(tag) > SURE);
-  if (!card)
-    return { ...odds, plan: acts.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
-  // With a card in view, "20 minutes and nothing on the floor" is about that card.
-  const leansOnCard = contextOf(situation) === 'card' && !namesSomethingToTrain(sentence);
-  const hasChange = setsLimits || EDIT_TAGS.some(tag => gist.tag(tag) > 3 * FAINT);
-  if (/^(\S+ ){0,3}(make|turn|change) (it|this|that)\b/.test(sentence.text))
-    return { ...odds, edit: acts.edit + acts.plan, plan: 0 };
-  return leansOnCard && hasChange ? { ...odds, edit: 2 * acts.edit } : odds;
-}
 
 function pointedAt({ sentence, situation }: Turn): Exercise[] {
   const named = subjectsOf(sentence, situation);
@@ -105,7 +66,7 @@ function requestIntent(act: Act, turn: Turn, card: Subject | undefined): Intent 
 export function readIntent(turn: Turn): Intent {
   const [latest] = recentCards(turn.situation.chat);
   const card = latest && cardSubject(latest);
-  const act = likeliest(weighed(turn, card));
+  const act = likeliest(weighActs(turn, card));
   const said = smallTalk(act, turn, card?.plan);
   if (said) return { kind: 'say', text: said };
   switch (act) {
@@ -115,7 +76,10 @@ export function readIntent(turn: Turn): Intent {
     case 'note':
       return requestIntent(act, turn, card);
     case 'undo':
-      return { kind: 'undo' };
+      // "Wait, I meant back" takes a request back only to make another.
+      return card && areasImplied(turn.gist).length > 0 && /\bmeant?\b/.test(turn.sentence.text)
+        ? changeIntent(card, true, turn)
+        : { kind: 'undo' };
     case 'form':
       return formIntent(turn);
     case 'log': {

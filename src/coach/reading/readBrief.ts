@@ -128,9 +128,15 @@ export function readBrief(sentence: Sentence, limits: Limits): Brief {
     limits,
   };
   if (style === 'training') {
-    const coolDown =
-      readSection(sentence, 'coolDown') ?? (stretchesAreAddedOn(sentence) ? 2 * SECTION_MINUTES : undefined);
-    return { ...brief, warmUp: readSection(sentence, 'warmUp'), coolDown };
+    const opens = marksOf(sentence, 'body').some(
+      mark => mark.focus === 'mobility' && /\b(open|start|begin)\w*\b/.test(mark.before),
+    );
+    const stretching = stretchesAreAddedOn(sentence) ? 2 * SECTION_MINUTES : undefined;
+    return {
+      ...brief,
+      warmUp: readSection(sentence, 'warmUp') ?? (opens ? stretching : undefined),
+      coolDown: readSection(sentence, 'coolDown') ?? (opens ? undefined : stretching),
+    };
   }
   // In "stretch before squats" the lift names the area to prepare.
   const prepared = marksOf(sentence, 'exercise', 'occasion').map(mark => ({

@@ -32,12 +32,11 @@ function withLengthHeard(sentence: Sentence, gist: Gist): Mark[] {
   const hasParts =
     marksOf(sentence, 'section').length > 0 || parts.reduce((sum, part) => sum + part, 0) === whole;
   const isIdle = (mark: Mark): boolean =>
-    mark.kind === 'minutes' && !hasParts && roleOdds(mark, gist).aside > (hasLength ? 0.7 : 0.99);
+    mark.kind === 'minutes' && !hasParts && roleOdds(mark, gist).aside > (hasLength ? LIKELY : 0.99);
   const asRest = (mark: Mark): Mark =>
     mark.kind === 'minutes' &&
     mark.minutes <= LONGEST_REST_MINUTES &&
-    !isLength(mark) &&
-    /\bbetween (the )?sets\b/.test(sentence.text)
+    (/\brests\b/.test(mark.before) || (!isLength(mark) && /\bbetween (the )?sets\b/.test(sentence.text)))
       ? { ...mark, kind: 'scheme', scheme: { restSec: 60 * mark.minutes } }
       : mark;
   return [...marks.map(asRest).filter(mark => !isIdle(mark)), ...lengths].sort(
@@ -45,9 +44,21 @@ function withLengthHeard(sentence: Sentence, gist: Gist): Mark[] {
   );
 }
 
+/** An edit is read clause by clause, and "my dumbbells are tiny" or "I'm in the park" would each change the gear. */
+function withoutGearAsides(sentence: Sentence): Mark[] {
+  const isTalkedAbout = (mark: Mark): boolean =>
+    /\bmy$/.test(mark.before) && /^(is|are) (?!all\b)/.test(mark.after);
+  const gear = marksOf(sentence, 'gear', 'wanted');
+  return sentence.marks.filter(mark =>
+    mark.kind === 'bare'
+      ? gear.length === 0
+      : !(mark.kind === 'gear' && mark.role === 'wanted' && isTalkedAbout(mark)),
+  );
+}
+
 /** A request with what the reader heard in it. What is only implied becomes a mark of no words, at the end. */
 export function reread(sentence: Sentence, gist: Gist, isEdit: boolean): Sentence {
-  const marks = (isEdit ? sentence.marks : withLengthHeard(sentence, gist)).flatMap(mark =>
+  const marks = (isEdit ? withoutGearAsides(sentence) : withLengthHeard(sentence, gist)).flatMap(mark =>
     withRoleHeard(mark, sentence, gist, isEdit),
   );
   const heard = { ...sentence, marks };

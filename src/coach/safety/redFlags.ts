@@ -67,7 +67,7 @@ export function findRedFlag(sentence: Sentence, gist: Gist, limits: Limits): War
   };
 }
 
-/** A line for under a card, when the message faintly sounded like a warning sign. */
+/** A line for under a reply, when the message faintly sounded like a warning sign. */
 export function cautionFor(gist: Gist): string | undefined {
   return gist.acts.flag > ODDS.faint ? IF_UNWELL : undefined;
 }

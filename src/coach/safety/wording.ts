@@ -29,4 +29,4 @@ export const STILL_FLAGGED =
 
 export const MAY_HAVE_MISREAD = 'If I have misread you, just ask again in other words. But to be safe:';
 
-export const IF_UNWELL = 'If you are hurt or feel unwell right now, skip this and see a doctor.';
+export const IF_UNWELL = 'If you are hurt or feel unwell right now, don’t train, and see a doctor.';

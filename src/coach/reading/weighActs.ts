@@ -1,0 +1,51 @@
+import { subjectsOf } from '../answers/formSubject';
+import type { Subject } from '../editing/subject';
+import { marksOf, type Sentence } from '../language/sentence';
+import { without } from '../lists';
+import { FAINT, likeliest, SURE, type Odds } from '../reader/gist';
+import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
+import type { Turn } from '../turn';
+import { contextOf } from './context';
+import { changesLimits } from './readLimits';
+
+const SHORT_MESSAGE = 8;
+
+function namesSomethingToTrain(sentence: Sentence): boolean {
+  return (
+    marksOf(sentence, 'body', 'wanted', 'stiff').some(mark => mark.focus) ||
+    marksOf(sentence, 'split').length + marksOf(sentence, 'days').length > 0
+  );
+}
+
+/** The reader's odds, weighed by what the chat, the saved plans and the log make possible. */
+export function weighActs({ gist, sentence, situation, memory }: Turn, card: Subject | undefined): Odds<Act> {
+  const { acts } = gist;
+  const topics = gist.details('ask');
+  // A question that names a move, and fits no general topic, is about that move.
+  const aboutMove =
+    subjectsOf(sentence, situation).length > 0 ? acts.ask * (1 - topics[likeliest(topics)] ** 2) : 0;
+  const setsLimits = changesLimits(sentence, memory.today);
+  const [logged] = situation.log.exerciseIds();
+  const odds = {
+    ...acts,
+    flag: 0,
+    ask: acts.ask - aboutMove,
+    form: acts.form + aboutMove,
+    log: logged ? 2 * acts.log : acts.log / 2,
+    note: setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.note + acts.chat + acts.off : acts.note,
+  };
+  if (marksOf(sentence, 'plan').length > 0)
+    return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };
+  const changes: readonly EditTag[] = namesSomethingToTrain(sentence)
+    ? ['remove', 'swap', 'move']
+    : without(EDIT_TAGS, ['add']);
+  const namesChange = changes.some(tag => gist.tag(tag) > SURE);
+  if (!card)
+    return { ...odds, plan: acts.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
+  // With a card in view, "20 minutes and nothing on the floor" is about that card.
+  const leansOnCard = contextOf(situation) === 'card' && !namesSomethingToTrain(sentence);
+  const hasChange = setsLimits || EDIT_TAGS.some(tag => gist.tag(tag) > 3 * FAINT);
+  if (/^(\S+ ){0,3}(make|turn|change) (it|this|that)\b/.test(sentence.text))
+    return { ...odds, edit: acts.edit + acts.plan, plan: 0 };
+  return leansOnCard && hasChange ? { ...odds, edit: 2 * acts.edit } : odds;
+}
