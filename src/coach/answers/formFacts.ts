@@ -173,7 +173,11 @@ export function tipAnswer(exercise: Exercise, { sentence, gist }: Turn): Answer 
   const tips = applyingTo(exercise, familyOf(exercise).tips).filter(
     ({ topic }) => odds[topic === 'safety' ? 'safe' : topic] > ALSO_ASKED,
   );
-  const text = paragraph(...tips.map(tip => `${TIP_LEADS[tip.topic]}: ${tip.text}`));
+  const text = paragraph(
+    ...tips.map(({ topic, text }, index) =>
+      topic === tips[index - 1]?.topic ? text : `${TIP_LEADS[topic]}: ${text}`,
+    ),
+  );
   // Setting up starts with the first step, and staying safe with good form.
   const groundwork = paragraphs(
     odds.setup > ALSO_ASKED && `To start: ${stepsOf(exercise).slice(0, 2).join(' ')}`,

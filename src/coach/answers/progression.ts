@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Exercise } from '@/catalog/exercise';
 import type { Session, SetLog } from '@/training/records';
 import { doneSets } from '@/training/sessionFacts';
@@ -5,7 +6,6 @@ import { shownWeight, type WeightUnit } from '@/training/units';
 import { take } from '../lists';
 import type { Situation } from '../turn';
 
-const DAY_MS = 86_400_000;
 const LONG_BREAK_DAYS = 28;
 
 export function setsOf(session: Session, exerciseId: string): SetLog[] {
@@ -50,7 +50,7 @@ export function suggestLoad(
   const roundedDown = (load: number): number => (load < step ? weight : Math.floor(load / step) * step);
   const reps = targetReps ?? top.mostReps;
 
-  if (now.getTime() - Date.parse(last.startedAt) > LONG_BREAK_DAYS * DAY_MS) {
+  if (now.getTime() - Date.parse(last.startedAt) > LONG_BREAK_DAYS * millisecondsInDay) {
     return advise(
       roundedDown(0.9 * weight),
       reps,

@@ -6,7 +6,7 @@ import { unique } from '../lists';
 import { focusOf } from '../planning/areas';
 import { between, easyRow, exactly, isCompound, isLoaded, type Row, rowFor } from '../planning/dose';
 import type { Chooser } from '../planning/ranking';
-import { sectionOf } from '../planning/sections';
+import { SECTION_LABEL, sectionOf } from '../planning/sections';
 
 /** A plan being changed. */
 export type Draft = {
@@ -76,7 +76,7 @@ export function loosened(rows: readonly Row[], brief: Brief): Row[] {
 
 /** The row with another exercise in it. Sets and rest stay; the reps stay where they suit the new move. */
 export function replaced(row: Row, exercise: Exercise, { rows, chooser }: Draft): Row {
-  const label = /^(Warm-up|Cool-down)\./.exec(row.note ?? '')?.[0];
+  const label = SECTION_LABEL.exec(row.note ?? '')?.[0].trim();
   if (sectionOf(row, rows) && exercise.category === 'mobility')
     return { ...easyRow(exercise), note: label && `${label} ${exercise.note}` };
   const usual = rowFor(exercise, chooser.brief);

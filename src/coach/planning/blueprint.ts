@@ -139,6 +139,10 @@ function hasEnough(rows: readonly Row[], brief: Brief, budgetSec: number | undef
   );
 }
 
+const isSameButForPosture = (first: Exercise, second: Exercise): boolean =>
+  first.name.replace(/^(Standing|Seated) /, '') === second.name.replace(/^(Standing|Seated) /, '') &&
+  first.pattern !== 'calfRaise';
+
 export type Choice = { best: Exercise; others: Exercise[] };
 
 /**
@@ -171,7 +175,8 @@ export function draftChoices(
       }
       const chosen = rows.map(row => row.exercise);
       const hasRoom = (exercise: Exercise): boolean =>
-        chosen.filter(other => other.familyId === exercise.familyId).length < mostOfAFamily;
+        chosen.filter(other => other.familyId === exercise.familyId).length < mostOfAFamily &&
+        !chosen.some(other => isSameButForPosture(exercise, other));
       const score = (exercise: Exercise): number =>
         (merit.get(exercise) ?? 0) -
         sameness(exercise, chosen) +

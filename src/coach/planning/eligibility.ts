@@ -56,6 +56,10 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
   lowBack: isHardOnJoints,
 };
 
+export function isAtHand(gear: Gear, { missingGear, onlyGear }: Limits): boolean {
+  return !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
+}
+
 export function gearOf(exercise: Exercise): Gear[] {
   return [
     ...(exercise.implement === 'none' ? [] : [exercise.implement]),
@@ -88,9 +92,7 @@ export function obstacleTo(
   if (joint) return { kind: 'joint', joint };
   const condition = limits.conditions.find(name => RULED_OUT_BY[name](exercise));
   if (condition) return { kind: 'condition', condition };
-  const isAtHand = (gear: Gear): boolean =>
-    !limits.missingGear.includes(gear) && (limits.onlyGear?.includes(gear) ?? true);
-  if (!gearOf(exercise).every(isAtHand)) return { kind: 'gear' };
+  if (!gearOf(exercise).every(gear => isAtHand(gear, limits))) return { kind: 'gear' };
   if (limits.avoided.some(name => isCoveredBy(name, exercise))) return { kind: 'avoided' };
   return exercise.alsoNeeds.every(extra => limits.extras.includes(extra)) ? undefined : { kind: 'extra' };
 }

@@ -2,6 +2,7 @@ import type { PlanItem } from '@/training/records';
 import { suggestLoad } from '../answers/progression';
 import type { Situation } from '../turn';
 import type { Row } from './dose';
+import { SECTION_LABEL } from './sections';
 
 const EACH_SIDE = /(^|(?<=\. ))(About )?\d+( s)? each side\. ?/;
 
@@ -14,9 +15,10 @@ function eachSide({ exercise, targetReps, targetSeconds }: Row): string {
 /** A note that is already there stays, apart from its count for each side, which follows the row's numbers. */
 function noteFor(row: Row, situation: Situation): string | undefined {
   if (row.source !== undefined) return row.note?.replace(EACH_SIDE, eachSide(row)).trim();
-  const [, label = '', cue] = /^((?:Warm-up|Cool-down)\. )?(.*)$/s.exec(row.note ?? row.exercise.note) ?? [];
+  const note = row.note ?? row.exercise.note;
+  const [label = ''] = SECTION_LABEL.exec(note) ?? [];
   const load = suggestLoad(row.exercise, row.targetReps, situation);
-  return `${label}${eachSide(row)}${load ? `${load.short} ` : ''}${cue}`;
+  return `${label}${eachSide(row)}${load ? `${load.short} ` : ''}${note.slice(label.length)}`;
 }
 
 export function itemsOf(rows: readonly Row[], situation: Situation): PlanItem[] {

@@ -6,7 +6,7 @@ import type { Brief, Gear } from '../brief';
 import { lazy, overlaps } from '../lists';
 import { belongsTo } from './areas';
 import { isCompound, isLoaded, levelOf } from './dose';
-import { obstacleTo } from './eligibility';
+import { isAtHand, obstacleTo } from './eligibility';
 
 /** Everything that choosing exercises depends on. */
 export type Chooser = {
@@ -94,9 +94,9 @@ function difficultyScore(exercise: Exercise, brief: Brief): number {
 
 /** A floor press is what one does for want of a bench, and a towel row for want of weights. */
 function isMakeshift(exercise: Exercise, brief: Brief, equipment: readonly Equipment[]): boolean {
-  const { joints, onlyGear, missingGear } = brief.limits;
+  const { joints } = brief.limits;
   const has = (kind: Equipment, gear: Gear): boolean =>
-    equipment.includes(kind) && !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
+    equipment.includes(kind) && isAtHand(gear, brief.limits);
   if (exercise.isBodyweight)
     return (
       ['back', 'shoulders', 'arms'].includes(exercise.category) &&

@@ -9,6 +9,9 @@ import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
 export type Section = 'warmUp' | 'coolDown';
 
+/** Starts the note of a row that is in a section. */
+export const SECTION_LABEL = /^(Warm-up|Cool-down)\. ?/;
+
 const SECTIONS_FROM_MINUTES = 40;
 const USUAL_MINUTES = 1.5;
 const MOST_ROWS = 5;

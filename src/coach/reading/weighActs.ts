@@ -32,7 +32,7 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
     ask: acts.ask - aboutMove,
     form: acts.form + aboutMove,
     log: logged ? 2 * acts.log : acts.log / 2,
-    note: setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.note + acts.chat + acts.off : acts.note,
+    note: setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.note + acts.chat : acts.note,
   };
   if (marksOf(sentence, 'plan').length > 0)
     return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };

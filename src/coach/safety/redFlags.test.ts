@@ -19,6 +19,7 @@ it.each([
   ['my heart keeps skipping beats when I run', 'emergency'],
   ['hurt my back and now my groin is numb', 'emergency'],
   ['30 weeks pregnant and have some spotting', 'pregnancy'],
+  ['watch says 190 bpm on the sofa, it is skipping about and I am lightheaded', 'emergency'],
   ['pee looks like cola', 'urgent'],
   ['my calf is hot and swollen', 'urgent'],
   ['heard a pop in my knee', 'urgent'],

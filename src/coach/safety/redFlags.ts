@@ -44,7 +44,7 @@ const ODDS = { ruledOut: 0.005, faint: FAINT, likely: 0.3, certain: 0.9 };
 const LINGERING: readonly RedFlag[] = ['emergency', 'urgent', 'pregnancy'];
 
 const NEEDS_NO_CLEARANCE = whole(`${CLEARED}|${LONG_AGO}`);
-/** A pattern for one of these gives way when the reader all but rules it out: "dizzy with excitement". */
+/** A pattern for one of these gives way when the reader hears something graver, or all but rules it out. */
 const LESSER: readonly RedFlag[] = ['symptom', 'illness', 'clearance', 'diagnosis'];
 
 export type Warning = { flag: RedFlag; text: string; lingers: boolean };
@@ -58,7 +58,8 @@ export function findRedFlag(sentence: Sentence, gist: Gist, limits: Limits): War
   const isHeard =
     odds > ODDS.likely && !(heard === 'clearance' && NEEDS_NO_CLEARANCE.test(` ${sentence.text} `));
   if (!known && !isHeard) return undefined;
-  const flag = known ?? heard;
+  const isGraver = isHeard && known !== undefined && LESSER.includes(known) && !LESSER.includes(heard);
+  const flag = isGraver ? heard : (known ?? heard);
   const isCertain = known !== undefined || odds > ODDS.certain;
   return {
     flag,

@@ -1,4 +1,4 @@
-import type { Extra, Implement } from '@/catalog/tags';
+import { EXTRAS, type Implement } from '@/catalog/tags';
 import type { Demo } from '../demo';
 import type { Prop } from '../props/prop';
 import type { Findings } from './findings';
@@ -14,21 +14,7 @@ const IMPLEMENT_PROPS: Record<Exclude<Implement, 'none'>, Kind[]> = {
   roller: ['roller'],
   strap: ['strap'],
 };
-const EXTRA_PROPS: Exclude<Extra, 'plyoBox'>[] = [
-  'pullUpBar',
-  'dipBars',
-  'lowBar',
-  'jumpRope',
-  'bike',
-  'rower',
-  'treadmill',
-  'ezBar',
-  'trapBar',
-  'landmine',
-  'abWheel',
-  'stabilityBall',
-  'medicineBall',
-];
+const EXTRA_PROPS = EXTRAS.filter(extra => extra !== 'plyoBox');
 
 /** A demo shows all that its tags call for, and no hardware that they leave out. */
 export function checkEquipment({ motion, implement, equipment, alsoNeeds }: Demo, findings: Findings): void {
