@@ -24,7 +24,7 @@ import { readLimits } from './reading/readLimits';
 import type { Answer, Turn } from './turn';
 import { listed, paragraph, paragraphs } from './words';
 
-const MAY_BE_A_REQUEST = 0.05;
+const MAY_BE_A_REQUEST = 0.3;
 
 /** After a question about an area, "give me a workout for that" or "the second one" means that area. */
 function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undefined {

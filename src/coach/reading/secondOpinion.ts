@@ -7,10 +7,10 @@ import { roleOdds } from '../reader/gist';
 const MOST_QUESTIONS = 2;
 const MAY_BE_REFUSED = 0.15;
 
-/** Asks the model about each move or piece of gear that stands as wanted though the reader has its doubts. */
+/** Asks the model about each move that stands as wanted though the reader has its doubts. Of gear, it judged badly. */
 export async function withRefusalsHeard(sentence: Sentence, { model, gist }: Turn): Promise<Sentence> {
   const isInDoubt = (mark: Mark): boolean =>
-    (mark.kind === 'exercise' || mark.kind === 'gear') &&
+    mark.kind === 'exercise' &&
     mark.role === 'wanted' &&
     hasUnreadWordsNear(mark, sentence) &&
     roleOdds(mark, gist).refused > MAY_BE_REFUSED;
