@@ -211,6 +211,12 @@ test('Settings shows the licence of the model', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('Settings shows the licence of the word vectors', async ({ page }) => {
+  await openSettings(page);
+  await button(page, 'Coach reader').click();
+  await expect(sheet(page)).toContainText('TERMS AND CONDITIONS');
+});
+
 test('a long import covers the app until it is done', async ({ page }) => {
   const sessions = Array.from({ length: 60 }, (_, day) =>
     exampleSession(daysAgo(day + 1), [[SQUAT, [lift(100, 5)]]]),

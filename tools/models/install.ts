@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import licences from '@assets/models/licences.json';
 import type { ModelCard } from '@/engines/status';
 import { CHECKPOINT_FILES, installConverter } from './converter';
 import { hashFile, HUB, type HubFile, openRepository, type Repository } from './hub';
@@ -7,7 +8,7 @@ import type { ManifestEntry } from './manifest';
 
 export type Model = ModelCard & { path: string; bytes: number; sha256?: string };
 
-const LICENCES = join(__dirname, '../../assets/models');
+const STANDARD_LICENCES: Partial<Record<string, string>> = licences;
 
 export function modelFolder(cacheFolder: string, entry: ManifestEntry): string {
   return join(cacheFolder, 'models', `${entry.name}-${entry.quantization}`);
@@ -43,8 +44,9 @@ function requireFile(repository: Repository, path: string): HubFile {
 /** The publisher's own licence file where there is one, else the standard text that its card names. */
 async function readLicence(repository: Repository, entry: ManifestEntry, folder: string): Promise<string> {
   const file = repository.files.find(({ path }) => /^licen[sc]e(\.\w+)?$/i.test(path));
-  const path = file ? await repository.download(file, folder) : join(LICENCES, `${entry.licence}.txt`);
-  return existsSync(path) ? readFileSync(path, 'utf8') : '';
+  return file
+    ? readFileSync(await repository.download(file, folder), 'utf8')
+    : (STANDARD_LICENCES[entry.licence] ?? '');
 }
 
 export async function install(cacheFolder: string, entry: ManifestEntry): Promise<Model> {

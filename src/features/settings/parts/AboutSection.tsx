@@ -1,14 +1,22 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import licences from '@assets/models/licences.json';
 import type { ModelCard } from '@/engines/status';
 import { ListRow, RowGroup, Section, Sheet, Text } from '@/kit';
 import { describeModel } from '@/state/coach';
 import { t } from '@/wording';
 
+const WORD_VECTORS: ModelCard = {
+  name: 'all-MiniLM-L6-v2',
+  source: 'huggingface.co/sentence-transformers/all-MiniLM-L6-v2',
+  licenceName: 'Apache-2.0',
+  licenceText: licences['Apache-2.0'],
+};
+
 export function AboutSection(): ReactElement {
   // Undefined until known, and null when there is no model.
   const [model, setModel] = useState<ModelCard | null>();
   useEffect(() => void describeModel().then(card => setModel(card ?? null)), []);
-  const [isLicenceOpen, setLicenceOpen] = useState(false);
+  const [opened, setOpened] = useState<ModelCard>();
   const noModel = model === null ? t('settings.noModel') : undefined;
   return (
     <Section title={t('settings.about')}>
@@ -19,24 +27,30 @@ export function AboutSection(): ReactElement {
           caption={
             model ? t('settings.modelCaption', { name: model.name, licence: model.licenceName }) : noModel
           }
-          onPress={model ? () => setLicenceOpen(true) : undefined}
+          onPress={model ? () => setOpened(model) : undefined}
         />
-        <ListRow icon="search" label={t('settings.reader')} caption={t('settings.readerCaption')} />
+        <ListRow
+          icon="search"
+          label={t('settings.reader')}
+          caption={t('settings.readerCaption')}
+          onPress={() => setOpened(WORD_VECTORS)}
+        />
         <ListRow icon="video" label={t('settings.demos')} caption={t('settings.demosCaption')} />
         <ListRow icon="info" label={t('settings.advice')} caption={t('settings.adviceCaption')} />
       </RowGroup>
-      {model && (
+      {[model ?? [], WORD_VECTORS].flat().map(card => (
         <Sheet
-          open={isLicenceOpen}
-          onClose={() => setLicenceOpen(false)}
-          title={model.name}
-          caption={model.source}
+          key={card.name}
+          open={opened === card}
+          onClose={() => setOpened(undefined)}
+          title={card.name}
+          caption={card.source}
         >
           <Text variant="caption" tone="soft">
-            {model.licenceText}
+            {card.licenceText}
           </Text>
         </Sheet>
-      )}
+      ))}
     </Section>
   );
 }
