@@ -111,7 +111,8 @@ export const briefSchema = z.object({
   minutes: z.number().positive().optional(),
   goal: z.enum(GOALS),
   effort: z.enum(['gentle', 'hard']).optional(),
-  wanted: z.array(z.object({ name: z.string(), scheme: schemeSchema })),
+  /** `mostReps` is what the trainee says they can do of it. */
+  wanted: z.array(z.object({ name: z.string(), scheme: schemeSchema, mostReps: count })),
   preferredGear: z.array(z.enum(GEAR)),
   scheme: schemeSchema,
   count,

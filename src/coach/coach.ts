@@ -5,7 +5,7 @@ import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
 import { withVerbCarriedOver } from './editing/followUp';
 import { parseSentence } from './language/sentence';
-import { afterHearing, type CardMessage, type Memory, recall, storable } from './memory';
+import { afterHearing, type CardMessage, latestProgramme, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
 import { gistOf } from './reader/gist';
@@ -26,7 +26,7 @@ const UNFINISHED: Record<Interrupted['ending'], Pick<ChatMessage, 'text' | 'stat
   error: { status: 'error', text: 'Something went wrong while I was answering. Please ask again.' },
 };
 
-const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'undo'];
+const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'programme', 'undo'];
 
 const isCard = (message: ChatMessage): message is CardMessage => message.planDraft !== undefined;
 
@@ -36,10 +36,13 @@ function heard(
   { plans, chat }: Trainee,
   { awaiting }: Memory,
 ): Pick<Turn, 'message' | 'sentence'> {
-  const sentence = parseSentence(withVerbCarriedOver(text, chat), plans);
+  const days = latestProgramme(chat).map(({ planDraft }) => planDraft);
+  const sentence = parseSentence(withVerbCarriedOver(text, chat), plans, days);
   const named = sentence.marks.find(mark => mark.kind === 'plan');
   if (!awaiting || !named || sentence.marks.length > 1) return { message: text, sentence };
   const earlier = parseSentence(awaiting, plans);
+  if (!earlier.marks.some(mark => mark.kind === 'plan'))
+    return { message: awaiting, sentence: parseSentence(`${text}: ${awaiting}`, plans, days) };
   return {
     message: awaiting,
     sentence: {

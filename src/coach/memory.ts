@@ -73,3 +73,10 @@ export function recentCards(chat: readonly ChatMessage[]): CardMessage[] {
     .filter((message): message is CardMessage => message.planDraft !== undefined)
     .reverse();
 }
+
+/** The days of the programme that the latest card belongs to, in order. None when it stands alone. */
+export function latestProgramme(chat: readonly ChatMessage[]): CardMessage[] {
+  const cards = recentCards(chat);
+  const id = cards[0]?.card?.programmeId;
+  return id ? cards.filter(({ card }) => card?.programmeId === id).reverse() : [];
+}

@@ -1,3 +1,4 @@
+import { cardAnswer } from './answers/cardAnswer';
 import { formAnswer } from './answers/formAnswer';
 import { howTo } from './answers/formFacts';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
@@ -6,6 +7,7 @@ import { questionAnswer } from './answers/questionAnswer';
 import { OFF_TOPIC } from './answers/smallTalk';
 import { type Brief, type Focus, OPEN_BRIEF } from './brief';
 import { adjust } from './editing/adjust';
+import { reissued } from './editing/reissue';
 import { limitsFor, type Subject } from './editing/subject';
 import { undo } from './editing/undo';
 import { marksOf, parseSentence } from './language/sentence';
@@ -16,13 +18,13 @@ import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
 import { newProgramme, readProgramme } from './planning/programme';
 import { suggestFocus } from './planning/settle';
-import type { Intent } from './reading/intent';
+import type { Change, Intent } from './reading/intent';
 import { reread } from './reading/reread';
 import { likeliest } from './reader/gist';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
 import type { Answer, Turn } from './turn';
-import { listed, paragraph, paragraphs } from './words';
+import { listed, nameList, paragraph, paragraphs } from './words';
 
 const MAY_BE_A_REQUEST = 0.3;
 
@@ -41,32 +43,54 @@ function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undef
   return areas.at(position ?? 0) ?? (discussed && focusOf(discussed));
 }
 
-async function plan(turn: Turn, newId: () => string): Promise<Answer[]> {
+/** An earlier request, with whatever this message says laid over it. */
+function laidOver(earlier: Brief, said: Brief): Brief {
+  const fields = Object.entries(said).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]),
+  );
+  const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
+  return { ...earlier, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
+}
+
+async function plan(turn: Turn, newId: () => string, earlier = OPEN_BRIEF): Promise<Answer[]> {
   const hinted = focusReferredTo(turn);
   const { sentence, memory, situation } = turn;
-  const read = readBrief(sentence, readLimits(sentence, memory.today, 'workout'));
+  const read = laidOver(earlier, readBrief(sentence, readLimits(sentence, memory.today, 'workout')));
   const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
-  const programme = readProgramme(sentence, brief);
-  if (programme) return newProgramme(programme, brief, turn, newId());
+  const days = readProgramme(sentence, brief);
+  if (days) return newProgramme(days, brief, turn, newId());
   const offersChoice =
     brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
   const settled = offersChoice ? suggestFocus(brief, situation, brief.focus) : { brief };
   return [await newPlan(settled.brief, turn, { reason: settled.reason })];
 }
 
-/** The card's own request, with whatever this message says laid over it. */
 async function replan(subject: Subject, turn: Turn): Promise<Answer> {
   const said = readBrief(
     turn.sentence,
     readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'),
   );
-  const fields = Object.entries(said).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]),
-  );
-  const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
-  const brief: Brief = { ...subject.brief, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
+  const brief = laidOver(subject.brief, said);
   const answer = await newPlan(brief, turn, { stale: subject.plan.items.map(item => item.exerciseId) });
   return { ...answer, card: answer.card && { ...answer.card, undoesTo: subject.reference } };
+}
+
+async function changed(change: Change, turn: Turn): Promise<Answer> {
+  return change.kind === 'edit' ? adjust(change.subject, change.reading, turn) : replan(change.subject, turn);
+}
+
+async function programme(
+  { days }: Extract<Intent, { kind: 'programme' }>,
+  turn: Turn,
+  id: string,
+): Promise<Answer[]> {
+  const answered: { subject: Subject; answer?: Answer }[] = [];
+  for (const { subject, change } of days)
+    answered.push({
+      subject,
+      answer: change && (await changed(change, { ...turn, sentence: change.sentence })),
+    });
+  return reissued(answered, id);
 }
 
 function remember({ sentence, memory }: Turn): Answer {
@@ -117,27 +141,27 @@ export async function respond(intent: Intent, turn: Turn, newId: () => string): 
     case 'say':
       return [{ text: intent.text }];
     case 'plan':
-      return plan(turn, newId);
+      return plan(turn, newId, intent.earlier);
     case 'replan':
-      return [await replan(intent.subject, turn)];
     case 'edit':
-      return [adjust(intent.subject, intent.reading, turn)];
+      return [await changed(intent, turn)];
+    case 'programme':
+      return programme(intent, turn, newId());
+    case 'about':
+      return [cardAnswer(intent.subjects, turn)];
     case 'undo':
-      return [undo(turn)];
+      return undo(turn, newId);
     case 'whichPlan':
       return [
         {
-          text: `Which plan do you mean: ${listed(
-            intent.plans.map(({ name }) => name),
-            'or',
-          )}?`,
+          text: `Which plan do you mean: ${nameList(intent.plans, 'or')}?`,
           isQuestion: true,
         },
       ];
     case 'form':
       return [await form(intent, turn)];
     case 'history':
-      return [historyAnswer(intent.exercises, turn)];
+      return [historyAnswer(intent.exercises, intent.asked, turn)];
     case 'remember':
       return [remember(turn)];
     case 'question':

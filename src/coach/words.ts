@@ -130,3 +130,13 @@ export function paragraphs(...texts: (string | false | undefined)[]): string {
 export function bullets(lines: readonly string[]): string {
   return lines.map(line => `• ${line}`).join('\n');
 }
+
+export const muscleList = (muscles: readonly Muscle[]): string =>
+  listed(muscles.map(muscle => MUSCLE_NAMES[muscle]));
+
+export function nameList(named: readonly { name: string }[], joiner = 'and'): string {
+  return listed(
+    named.map(({ name }) => name),
+    joiner,
+  );
+}

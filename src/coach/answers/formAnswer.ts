@@ -7,8 +7,10 @@ import type { Answer, Turn } from '../turn';
 import { LIKELY, likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import { bullets, paragraph, paragraphs } from '../words';
+import { MOVE_TRAINING, onOneDay } from './moveTraining';
+import { OTHER_VERSIONS } from './otherVersions';
 import { searchOver } from './retrieval';
-import { linking, faultText, faultsOf, howTo, comparison, FACTS, tipAnswer } from './formFacts';
+import { linking, faultText, faultsOf, howTo, comparison, FACTS, jointSafety, tipAnswer } from './formFacts';
 
 const PAIN =
   /\b(hurts?|hurting|pains?|painful|aches?|aching|achy|pinch\w*|sore|twinge|bothers?|kills?|killing|discomfort|tweak\w*)\b/;
@@ -21,6 +23,8 @@ function symptomIn(sentence: Sentence): string {
     .filter((_, index) => !names.some(mark => mark.start <= index && index < mark.end))
     .join(' ');
 }
+
+const ANSWERS = { ...FACTS, ...OTHER_VERSIONS, ...MOVE_TRAINING };
 
 const CLEAR_LEAD = 1.5;
 
@@ -95,7 +99,8 @@ async function answerTo(
     (asked === 'safe' && marksOf(turn.sentence, 'body', 'hurting').length > 0);
   if (describesTrouble || !isClear) return faultAnswer(exercise, describesTrouble, turn);
   return (
-    FACTS[asked]?.(exercise, turn) ??
+    ANSWERS[asked]?.(exercise, turn) ??
+    (asked === 'safe' ? jointSafety(exercise, turn) : undefined) ??
     withNearestSentence(tipAnswer(exercise, turn), exercise, turn) ??
     howTo(exercise)
   );
@@ -106,6 +111,7 @@ async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): 
   // Someone who can't do a move has no use for its steps.
   const asked = likeliest({ ...odds, easier: 2 * odds.easier, compare: other ? odds.compare : 0 });
   if (asked === 'compare') return comparison(exercise, other);
+  if (asked === 'often' && other) return onOneDay(exercise, other);
   const answer = await answerTo(
     asked,
     odds[asked] + odds.how * Number(asked !== 'how') > LIKELY,

@@ -1,15 +1,13 @@
-import { applyingTo, familyOf, findExercise, stepsOf } from '@/catalog/catalog';
+import { applyingTo, familyOf, stepsOf } from '@/catalog/catalog';
 import type { Exercise, Fault, Tip } from '@/catalog/exercise';
-import { OPEN_BRIEF } from '../brief';
+import { marksOf } from '../language/sentence';
 import { unique } from '../lists';
-import { standInsFor, stepsFrom } from '../planning/wanted';
+import { isHardOn } from '../planning/eligibility';
 import type { Detail } from '../reader/labels';
-import { readLimits } from '../reading/readLimits';
-import { type Answer, chooserFor, type Turn } from '../turn';
-import { bullets, listed, MUSCLE_NAMES, paragraph, paragraphs } from '../words';
+import { type Answer, type Turn } from '../turn';
+import { bullets, JOINT_NAMES, muscleList, paragraph, paragraphs } from '../words';
 
-const CANNOT_DO_ONE = /\b(cannot|can.t) (do|hold|get|pull)\b/i;
-const MOST_LINKS = 3;
+export const CANNOT_DO_ONE = /\b(cannot|can.t) (do|hold|get|pull)\b/i;
 const TIP_LEADS: Record<Tip['topic'], string> = {
   grip: 'Hands and grip',
   stance: 'Feet and stance',
@@ -20,13 +18,6 @@ const TIP_LEADS: Record<Tip['topic'], string> = {
   safety: 'Safety',
 };
 
-const nameList = (exercises: readonly Exercise[]): string =>
-  listed(
-    exercises.map(exercise => exercise.name),
-    'or',
-  );
-const muscleList = (muscles: Exercise['primaryMuscles']): string =>
-  listed(muscles.map(muscle => MUSCLE_NAMES[muscle]));
 export const linking = (text: string, ...exercises: Exercise[]): Answer => ({
   text,
   exerciseIds: unique(exercises.map(exercise => exercise.id)),
@@ -62,63 +53,6 @@ export function comparison(first: Exercise, second: Exercise): Answer {
   );
 }
 
-function otherVersions(
-  exercise: Exercise,
-  way: 'easier' | 'harder' | 'instead',
-  { sentence, memory, situation }: Turn,
-): Answer {
-  const limits = readLimits(sentence, memory.today, 'workout');
-  const chooser = {
-    ...chooserFor({ ...OPEN_BRIEF, limits: { ...limits, avoided: memory.today.avoided } }, situation),
-    seen: new Set<string>(),
-  };
-  const isOtherMove = (other: Exercise): boolean =>
-    other.familyId !== exercise.familyId || other.implement !== exercise.implement;
-  const standIns = standInsFor(exercise, [], chooser).filter(isOtherMove);
-  const listedFirst = exercise.substitutes.flatMap(id => standIns.find(other => other.id === id) ?? []);
-  const found = unique(
-    way === 'instead' ? [...listedFirst.slice(0, 2), ...standIns] : stepsFrom(exercise, way, chooser),
-  );
-  // The library's own links still teach something when the trainee's equipment allows none.
-  const shown = (
-    found.length > 0
-      ? found
-      : exercise[way === 'instead' ? 'substitutes' : way].flatMap(id => findExercise(id) ?? [])
-  ).slice(0, MOST_LINKS);
-  const caveat =
-    found.length === 0 && shown.length > 0 && 'These go beyond your current equipment or limits.';
-  if (way === 'instead' && shown.length > 0) {
-    return linking(
-      paragraph(
-        `Instead of ${exercise.name}, try ${nameList(shown)}. ${shown.length > 1 ? 'They' : 'It'} also work${shown.length > 1 ? '' : 's'} your ${muscleList(exercise.primaryMuscles.slice(0, 1))}.`,
-        caveat,
-      ),
-      ...shown,
-    );
-  }
-  if (way === 'harder') {
-    const lead =
-      shown.length > 0
-        ? `To make ${exercise.name} harder, move on to ${nameList(shown)}.`
-        : `${exercise.name} has no harder version in my library.`;
-    return linking(
-      paragraph(lead, caveat, 'You can also add reps or load, or lower more slowly.'),
-      ...shown,
-      exercise,
-    );
-  }
-  const lead =
-    shown.length > 0
-      ? `For an easier ${exercise.name}, start with ${nameList(shown)}.`
-      : `To make ${exercise.name} easier, shorten the range, use less load or hold on to a support.`;
-  const ladder = faultsOf(exercise).find(fault => CANNOT_DO_ONE.test(fault.sign))?.fix;
-  return linking(
-    paragraph(lead, caveat, ladder ?? 'Move up once you can do 3 sets with good form and a little to spare.'),
-    ...shown,
-    exercise,
-  );
-}
-
 function musclesWorked(exercise: Exercise): Answer {
   const helpers =
     exercise.secondaryMuscles.length > 0
@@ -142,12 +76,11 @@ function commonFaults(exercise: Exercise): Answer {
   );
 }
 
+export type FormAnswers = Partial<Record<Detail<'form'>, (exercise: Exercise, turn: Turn) => Answer>>;
+
 /** What the catalog holds as a plain fact, by what was asked. */
-export const FACTS: Partial<Record<Detail<'form'>, (exercise: Exercise, turn: Turn) => Answer>> = {
+export const FACTS: FormAnswers = {
   how: howTo,
-  instead: (exercise, turn) => otherVersions(exercise, 'instead', turn),
-  easier: (exercise, turn) => otherVersions(exercise, 'easier', turn),
-  harder: (exercise, turn) => otherVersions(exercise, 'harder', turn),
   breathe: exercise => linking(`${exercise.name}: ${familyOf(exercise).breathing}`, exercise),
   muscles: musclesWorked,
   mistakes: commonFaults,
@@ -157,6 +90,16 @@ export const FACTS: Partial<Record<Detail<'form'>, (exercise: Exercise, turn: Tu
       exercise,
     ),
 };
+
+/** "Are squats bad for your knees?" */
+export function jointSafety(exercise: Exercise, { sentence }: Turn): Answer | undefined {
+  const joint = marksOf(sentence, 'body').find(mark => mark.joint)?.joint;
+  if (!joint) return undefined;
+  const verdict = isHardOn(joint, exercise)
+    ? `${exercise.name} does load your ${JOINT_NAMES[joint]}. That is safe for a healthy joint when you build up gradually with good form. If you have pain there, go lighter, shorten the range, or ask me for an alternative.`
+    : `${exercise.name} puts little strain on your ${JOINT_NAMES[joint]} and is safe for most people. Stop if it hurts.`;
+  return linking(paragraphs(verdict, `Keep in mind:\n${cuesOf(exercise)}`), exercise);
+}
 
 const KNEES_PAST_TOES = /\bknees?\b.*\b(past|over|beyond|in front of) (my |the |your )?toes\b/;
 /** One question may ask for two details: "grip and stance?" */

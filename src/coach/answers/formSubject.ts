@@ -10,6 +10,7 @@ import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { bestFirst, lazy, unique } from '../lists';
 import { recentCards } from '../memory';
+import { isBeside } from '../reading/readSections';
 import type { Trainee } from '../types';
 import { A_PAIR_OF_WORDS, searchOver } from './retrieval';
 
@@ -26,10 +27,17 @@ export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefine
   return id === undefined ? undefined : findExercise(id);
 }
 
+/** "Cable row" and "leg curl machine" name a version that the library lacks. */
+export function machineNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): string | undefined {
+  const machine = marksOf(sentence, 'gym').find(other => other.machine && isBeside(other, mark));
+  return (
+    machine &&
+    sentence.words.slice(Math.min(machine.start, mark.start), Math.max(machine.end, mark.end)).join(' ')
+  );
+}
+
 /** "Flying zebra curl" holds a known word, but is not a curl that the library has. */
 export function unknownNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): string | undefined {
-  const previous = sentence.marks[sentence.marks.indexOf(mark) - 1];
-  const isMachine = previous?.kind === 'gym' && previous.machine && previous.end === mark.start;
   const lead =
     /\b(?:(?:whats|teach me|show me|explain|tell me about|(?:tips|form|technique|cues) (?:for|on)) (?:an?|the)|how (?:do (?:i|you)|to) (?:do|perform)) ((?:[a-z]+ ?){1,4})$/.exec(
       mark.before,
@@ -42,8 +50,10 @@ export function unknownNameOf(mark: MarkOf<'exercise'>, sentence: Sentence): str
     ),
   );
   const named = sentence.words.slice(mark.start, mark.end).join(' ');
-  if (isMachine) return `${sentence.words[previous.start]} ${named}`;
-  return strange.length > 0 && !isSentence ? `${strange.join(' ')} ${named}` : undefined;
+  return (
+    machineNameOf(mark, sentence) ??
+    (strange.length > 0 && !isSentence ? `${strange.join(' ')} ${named}` : undefined)
+  );
 }
 
 function meantBy(mark: MarkOf<'exercise'>, sentence: Sentence, { chat, settings }: Trainee): Exercise {

@@ -9,11 +9,11 @@ import { closeMatches } from '../language/mentions';
 import { type MarkOf, marksOf } from '../language/sentence';
 import { bestFirst, take, unique } from '../lists';
 import { AREAS, belongsTo } from '../planning/areas';
-import { likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import type { Answer, Situation, Turn } from '../turn';
 import { bullets, counted, paragraph } from '../words';
 import { movesNamed } from './formSubject';
+import { firstLoad, progress, STALLED } from './moveTraining';
 import { type Period, readPeriod } from './period';
 import { setsOf, suggestLoad } from './progression';
 
@@ -54,7 +54,7 @@ const sizeOf = ({ weightKg = 0, reps = 0, durationSec = 0, distanceM = 0 }: SetL
 const bestOf = (sets: readonly SetLog[]): SetLog => bestFirst(sets, sizeOf)[0];
 
 /** The version that the trainee has logged, since "bench" means their bench. */
-function loggedVersion({ mention }: MarkOf<'exercise'>, { log }: Situation): Exercise {
+export function loggedVersion({ mention }: MarkOf<'exercise'>, { log }: Situation): Exercise {
   const close = closeMatches(mention);
   const logged = log.exerciseIds().flatMap(id => close.find(exercise => exercise.id === id) ?? []);
   return (
@@ -66,7 +66,7 @@ function loggedVersion({ mention }: MarkOf<'exercise'>, { log }: Situation): Exe
 }
 
 function nextStep(exercise: Exercise, text: string, situation: Situation): string {
-  if (/\b(stuck|stall\w*|plateau\w*)\b/.test(text))
+  if (STALLED.test(text))
     return 'If it has not moved for three workouts, deload: take about 10% off and build back in small steps.';
   return (
     suggestLoad(exercise, repsAskedFor(text), situation)?.long ??
@@ -86,19 +86,22 @@ function aboutExercise(
   exercise: Exercise,
   asked: Detail<'log'>,
   period: Period | undefined,
-  { sentence: { text }, situation }: Turn,
+  turn: Turn,
 ): string {
+  const {
+    sentence: { text },
+    situation,
+  } = turn;
   const { log, now } = situation;
   const [last] = log.sessionsWith(exercise.id);
   if (!last) {
     return paragraph(
       `I have no ${exercise.name} in your log yet.`,
-      asked === 'next' &&
-        'Start with a load that leaves two or three reps to spare, log it, and I will suggest the next step from there.',
+      STALLED.test(text) ? progress(exercise, turn).text : asked === 'next' && firstLoad(exercise).text,
     );
   }
   const lastTime = `Your last ${exercise.name} was ${when(last, now)}: ${setsText(setsOf(last, exercise.id), situation)}.`;
-  if (asked === 'next') return paragraph(lastTime, nextStep(exercise, text, situation));
+  if (asked === 'next' || STALLED.test(text)) return paragraph(lastTime, nextStep(exercise, text, situation));
   if ((asked === 'last' || asked === 'summary') && !period) return lastTime;
 
   const sessions = during(log.sessionsWith(exercise.id), period);
@@ -170,11 +173,8 @@ function aboutWorkouts(
 }
 
 /** Computed from done sets alone, in the trainee's unit. `pointedAt` are exercises meant by "it" or "the second one". */
-export function historyAnswer(pointedAt: readonly Exercise[], turn: Turn): Answer {
-  const { sentence, situation, gist } = turn;
-  const asked = /\bhow (long|many (days|weeks))\b.*\b(since|ago)\b/.test(sentence.text)
-    ? 'last'
-    : likeliest(gist.details('log'));
+export function historyAnswer(pointedAt: readonly Exercise[], asked: Detail<'log'>, turn: Turn): Answer {
+  const { sentence, situation } = turn;
   const period = readPeriod(sentence.text, situation.now);
   const named = movesNamed(sentence).map(mark => loggedVersion(mark, situation));
   const records =

@@ -24,6 +24,10 @@ function smallestStep(exercise: Exercise, unit: WeightUnit): number {
   return { dumbbell: 2, kettlebell: 4 }[exercise.implement as string] ?? 2.5;
 }
 
+/** Epley's formula. */
+export const oneRepMax = (weight: number, reps: number): number =>
+  reps > 1 ? weight * (1 + reps / 30) : weight;
+
 export type LoadAdvice = {
   /** For a plan item's note. */
   short: string;
@@ -58,8 +62,8 @@ export function suggestLoad(
     );
   }
   if (Math.abs(reps - top.leastReps) > 2 && reps !== top.mostReps) {
-    // Epley's formula, never more than 10% above a weight that was really lifted.
-    const carriedOver = (weight * (30 + top.leastReps)) / (30 + reps);
+    // Never more than 10% above a weight that was really lifted.
+    const carriedOver = oneRepMax(weight, top.leastReps) / oneRepMax(1, reps);
     return advise(
       roundedDown(Math.min(carriedOver, 1.1 * weight)),
       reps,

@@ -7,10 +7,12 @@ import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets } from '../words';
+import { inPlaceOfMachine } from './otherVersions';
 import { NO_NOTE } from './smallTalk';
+import { converted, estimatedMax } from './sums';
 import { type Topic, TRAINING_NOTES } from './trainingNotes';
 import { bestFirst } from '../lists';
-import { likeliest } from '../reader/gist';
+import { FAINT, likeliest } from '../reader/gist';
 
 const CANNOT_SEE =
   'I can’t see you, so I can’t check your form. Tell me the exercise and what you notice, and I’ll give you its cues and demo.';
@@ -56,10 +58,15 @@ function unknownMove(sentence: Sentence): Answer | undefined {
 const LEAST_ODDS = 0.2;
 const CLEAR_LEAD = 2;
 
-async function noteAnswer({ gist, model, message }: Turn): Promise<Answer> {
+async function noteAnswer({ gist, model, message, sentence, situation }: Turn): Promise<Answer> {
   const odds = gist.details('ask');
   const [first, ...others] = bestFirst(Object.keys(TRAINING_NOTES) as Topic[], topic => odds[topic]);
   if (odds[first] < Math.max(LEAST_ODDS, odds.other)) return { text: NO_NOTE };
+  const sum =
+    first === 'max'
+      ? estimatedMax(sentence.text, situation.settings.unit)
+      : first === 'units' && converted(sentence.text);
+  if (sum) return { text: sum };
   const close = [first, ...others.filter(topic => CLEAR_LEAD * odds[topic] > odds[first])].map(
     topic => TRAINING_NOTES[topic],
   );
@@ -78,6 +85,8 @@ async function noteAnswer({ gist, model, message }: Turn): Promise<Answer> {
 /** A question that is not about one exercise of the library. */
 export async function questionAnswer(turn: Turn): Promise<Answer> {
   const { sentence, gist } = turn;
+  const standIns = gist.acts.form > FAINT && inPlaceOfMachine(turn);
+  if (standIns) return standIns;
   if (gist.acts.form > gist.acts.ask) {
     if (likeliest(gist.details('form')) === 'check') return { text: CANNOT_SEE };
     const unknown = unknownMove(sentence);

@@ -1,11 +1,10 @@
-import { estimateMinutes } from '@/training/estimate';
-import type { Plan } from '@/training/records';
 import { likeliest } from '../reader/gist';
 import type { Act, Detail } from '../reader/labels';
 import type { Turn } from '../turn';
 
 export const OFF_TOPIC =
   'I can only help with training: ask me for a workout, a change to a plan, exercise form or your log.';
+export const ENGLISH_ONLY = 'I read only English. Try “30-minute leg day, easy on knees”.';
 export const NO_NOTE =
   'I don’t have a reliable answer to that. I can plan or adjust a workout, explain an exercise, or look in your log.';
 export const NOTHING_TO_CHANGE =
@@ -17,6 +16,10 @@ const REPLIES: Record<Detail<'chat' | 'app'>, string> = {
   thanks: 'You’re welcome. Tell me when you want another workout or a change to this one.',
   bye: 'See you at the next workout.',
   ok: 'Good. Tap Start on a plan when you’re ready, or ask me anything about your training.',
+  done: 'Well done. Eat, drink and sleep well, and give those muscles about two days. If you logged your sets, I can suggest your loads next time.',
+  upset:
+    'Sorry that I missed it. Tell me in a few words what you want, such as “no lunges” or “20 minutes of core”, or say “undo” to take my last change back.',
+  who: 'I’m an AI coach that runs on your phone, not a person or a certified trainer. I plan and adjust workouts from this app’s library, and explain exercise form.',
   help: 'I plan workouts, adjust your routines, explain exercise form and look things up in your log. Try “30-minute leg day, easy on knees” or “how do I do a Romanian deadlift?”',
   privacy:
     'I run on your phone with no internet. Your chat and your training log stay on this device unless you export a backup.',
@@ -29,12 +32,7 @@ const REPLIES: Record<Detail<'chat' | 'app'>, string> = {
     'I can’t change settings from the chat. Settings has your equipment, weight unit, and backup of your training data.',
 };
 
-const ASKS_LENGTH =
-  /\bhow long (will|does|is|would|should) (it|this|that|the workout)( workout| one)?( take| be| last)?( me)?( \?)?$/;
-
 /** Replies that need no thought. */
-export function smallTalk(act: Act, { sentence, gist }: Turn, card: Plan | undefined): string | undefined {
-  if (card && ASKS_LENGTH.test(sentence.text))
-    return `${card.name} takes about ${estimateMinutes(card.items)} minutes of sets and rests. Allow a little more for moving between exercises.`;
+export function smallTalk(act: Act, { gist }: Turn): string | undefined {
   return act === 'chat' || act === 'app' ? REPLIES[likeliest(gist.details(act))] : undefined;
 }

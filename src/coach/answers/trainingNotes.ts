@@ -180,6 +180,30 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
     about: 'age',
     text: 'Strength training helps at every age. Start light, learn the movements, and add a little at a time on 2 or 3 days a week. From 65, add balance work. If you have a heart, kidney or metabolic condition, ask your doctor first.',
   },
+  calories: {
+    about: 'calories burned',
+    text: 'I can’t measure what you burn. Roughly, a 70 kg (155 lb) person uses 4 to 7 calories a minute lifting, about 5 walking briskly, and 8 to 12 running or doing hard intervals. A heavier person uses more. Watches and machines are often well off.',
+  },
+  running: {
+    about: 'starting to run',
+    text: 'Start by mixing running and walking: 1 minute of easy running and 2 of walking, for 20 to 25 minutes, 3 days a week with a day off between. Run a little more and walk a little less each week, at a pace where you can talk. Most people reach 30 minutes, or about 5 km, in 9 to 12 weeks.',
+  },
+  cramp: {
+    about: 'cramps, stitches and shaking',
+    text: 'For a cramp, stop and gently stretch the muscle until it lets go. For a side stitch, slow down and breathe out fully, and leave longer after meals. Shaking late in a hard set is ordinary fatigue. Build up gradually and drink to thirst. If cramps keep coming, see a doctor.',
+  },
+  period: {
+    about: 'training during a period',
+    text: 'It is fine to train during your period, and movement often eases cramps. Go by how you feel: keep your usual workout, or go lighter for a day or two. If pain or bleeding is heavy, or your periods stop, see a doctor.',
+  },
+  max: {
+    about: 'one-rep max',
+    text: 'Your 1RM, or one-rep max, is the most that you can lift once. You don’t need to test it: tell me a hard set, such as “my 1RM from 80 kg for 8 reps”, and I’ll estimate it. If you do test, warm up in small steps, with safety arms or a spotter.',
+  },
+  units: {
+    about: 'kilograms and pounds',
+    text: '1 kg is about 2.2 lb. Give me a weight, such as “225 lb in kg”, and I’ll convert it. Settings has the unit that the app shows.',
+  },
   pregnancy: {
     about: 'exercise in pregnancy',
     text: 'In a healthy pregnancy, moderate exercise is encouraged, but check with your midwife or doctor first. Keep to a pace at which you can talk, and avoid overheating, fall risks and lying flat on your back after 16 weeks.',

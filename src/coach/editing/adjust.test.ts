@@ -98,3 +98,14 @@ it('swaps one row in one tap, for something that keeps the limits', async () => 
   const swapped = coach.swap(card, 1, alternatives[0].id, trainee);
   expect(namesOn(swapped)).toEqual(namesOn(card).with(1, alternatives[0].name));
 });
+
+it.each([
+  ['add bench press 5x5 to Push A', ['Barbell Bench Press: 4 × 8 → 5 × 5']],
+  ['add lateral raises 4x15 to Push A', ['Dumbbell Lateral Raise: 3 × 10 → 4 × 15']],
+  [
+    'turn Push A into supersets',
+    ['Barbell Bench Press: rest 120 → 15 s', 'Dumbbell Lateral Raise: rest 60 → 15 s'],
+  ],
+])('keeps the rows that are there: %j', async (text, changes) => {
+  expect((await startChat({ plans }).send(text)).card.changes).toEqual(changes);
+});

@@ -10,7 +10,7 @@ import { readLimits } from '../reading/readLimits';
 import { type Answer, type Card, chooserFor, type Situation, type Turn } from '../turn';
 import { counted, paragraph } from '../words';
 import { changesBetween } from './changes';
-import { deload, setCount, setEffort, setGoal, setMinutes, setNumbers } from './doseEdits';
+import { deload, setCount, setEffort, setFormat, setGoal, setMinutes, setNumbers } from './doseEdits';
 import { type Draft, rowsOf } from './draft';
 import type { Edit } from './edits';
 import { add, addSection, enforceLimits, exchange, move, remove, swap } from './exerciseEdits';
@@ -43,6 +43,8 @@ function apply(draft: Draft, edit: Edit): Draft {
       return deload(draft);
     case 'goal':
       return setGoal(draft, edit);
+    case 'format':
+      return setFormat(draft, edit);
     case 'section':
       return addSection(draft, edit);
   }

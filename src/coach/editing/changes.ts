@@ -1,14 +1,8 @@
 import { findExercise } from '@/catalog/catalog';
 import type { PlanItem } from '@/training/records';
+import { doseOf } from '../planning/describe';
 
 const nameOf = (item: PlanItem): string => findExercise(item.exerciseId)?.name ?? 'Unknown exercise';
-
-function doseOf({ sets, targetReps, targetSeconds }: PlanItem): string {
-  if (targetSeconds === undefined) return `${sets} × ${targetReps}`;
-  return targetSeconds >= 120 && targetSeconds % 60 === 0
-    ? `${sets} × ${targetSeconds / 60} min`
-    : `${sets} × ${targetSeconds} s`;
-}
 
 function numberChange(before: PlanItem, after: PlanItem): string[] {
   const parts = [

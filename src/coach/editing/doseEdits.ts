@@ -1,6 +1,7 @@
 import { estimateSeconds } from '@/training/estimate';
 import { clamp, PLAN_LIMITS } from '@/training/limits';
 import { fewestRows, MOST_ROWS, usualRows } from '../planning/blueprint';
+import { formatSentence } from '../planning/describe';
 import { exactly, isCompound, isLoaded, type Row, rowFor } from '../planning/dose';
 import { exceedsLimit, fitToMinutes, FULL_ENOUGH, lengthen } from '../planning/fit';
 import { stepsFrom } from '../planning/wanted';
@@ -192,4 +193,15 @@ export function setGoal(draft: Draft, { goal }: EditOf<'goal'>): Draft {
   return brief.minutes
     ? { ...redosed, rows: fitToMinutes(redosed.rows, brief.minutes, fewestRows(brief)) }
     : redosed;
+}
+
+/** Only the rests change: just long enough to reach the next move, with the full rest after each pair or round. */
+export function setFormat(draft: Draft, { format }: EditOf<'format'>): Draft {
+  const brief = { ...draft.chooser.brief, format };
+  const working = workingRows(draft.rows);
+  const leadsOn = working.slice(0, -1).filter((_, index) => format === 'circuit' || index % 2 === 0);
+  const paced = mapRows(draft, leadsOn, row =>
+    changed(row, { field: 'restSec', how: 'to', value: Math.min(row.restSec, SHORTEST_REST) }),
+  );
+  return remarked({ ...paced, chooser: { ...draft.chooser, brief } }, formatSentence(brief));
 }

@@ -40,6 +40,8 @@ export function tagsOf(edit: Edit): EditTag[] {
       return [edit.way];
     case 'deload':
       return ['deload', 'easier'];
+    case 'format':
+      return ['rest-', 'rest=', 'move', 'harder', 'shorter'];
     case 'goal':
       return ['add', 'harder', 'longer', 'reps+', 'reps-', 'rest+', 'rest-'];
   }

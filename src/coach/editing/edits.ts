@@ -33,4 +33,5 @@ export type Edit =
   | { kind: 'effort'; way: 'easier' | 'harder'; target?: Target }
   | { kind: 'deload' }
   | { kind: 'goal'; goal: Goal }
+  | { kind: 'format'; format: 'circuit' | 'superset' }
   | { kind: 'section'; section: Section; minutes: number };

@@ -6,7 +6,7 @@ import { FAINT, type Gist, LIKELY, roleOdds, SURE } from '../reader/gist';
 import { EDIT_TAGS, type EditTag } from '../reader/labels';
 import { changesLimits } from '../reading/readLimits';
 import { TIME_FACTORS } from './readNumbers';
-import { type Clause, isReallyIn } from './editClause';
+import { type Clause, type Pointer, isReallyIn } from './editClause';
 import type { Edit } from './edits';
 import { additionOf } from './readExerciseEdits';
 import { tagsOf, RIVALS } from './editTags';
@@ -21,10 +21,13 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   const { gist, words } = heard;
   const answered = read.flatMap(tagsOf);
   const isAboutSets = words.includes('sets') && !words.includes('exercises');
+  const isRedosed = ({ target }: Pointer): boolean =>
+    read.some(edit => edit.kind === 'numbers' && overlaps(edit.target?.rows ?? [], target.rows));
+  const addsNothing = heard.pointers.length > 0 && heard.pointers.every(isRedosed);
   const possible = EDIT_TAGS.filter(
     tag =>
       !(tag === 'fewer' && isAboutSets) &&
-      !(tag === 'add' && heard.outgoing.length > 0 && heard.incoming.length === 0),
+      !(tag === 'add' && (addsNothing || (heard.outgoing.length > 0 && heard.incoming.length === 0))),
   );
   const [best] = bestFirst(possible, gist.tag);
   const numbers = words.filter(word => /^\d/.test(word)).map(Number);
@@ -84,7 +87,7 @@ const hasOwnAmount = (edit: Edit): boolean =>
 
 /** The odds below which an edit is dropped when others remain. A loose remark is often only the reason for another edit. */
 function leastOdds(edit: Edit, isAlone: boolean): number {
-  if (edit.kind === 'goal' || (isAlone && hasOwnAmount(edit))) return 0;
+  if (edit.kind === 'goal' || edit.kind === 'format' || (isAlone && hasOwnAmount(edit))) return 0;
   const isStep = edit.kind === 'numbers' && edit.changes.every(change => change.isStep);
   if (isFactor(edit) || isStep || edit.kind === 'effort' || edit.kind === 'count') return 0.35;
   return rowsTakenOut(edit).length > 0 ? 0.005 : 0.03;

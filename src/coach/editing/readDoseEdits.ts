@@ -110,3 +110,10 @@ export function readTime(clause: Clause): Edit[] | undefined {
     },
   ];
 }
+
+/** A circuit or supersets can be made of the rows that are there. */
+export function readFormat(clause: Clause): Edit[] {
+  return marksOf(clause, 'format', 'wanted').flatMap(({ format }) =>
+    format === 'circuit' || format === 'superset' ? { kind: 'format', format } : [],
+  );
+}

@@ -8,7 +8,7 @@ import { clausesOf } from './clauses';
 import type { Edit } from './edits';
 import { targetOf } from './targets';
 import type { Clause } from './editClause';
-import { readNumbers, readCount, readEffort, readTime } from './readDoseEdits';
+import { readNumbers, readCount, readEffort, readFormat, readTime } from './readDoseEdits';
 import { readExchange, readSwap, readAdd, readMove, readRemove, readKeep } from './readExerciseEdits';
 
 /** Earlier readers take a clause first; effort and time may also share one: "harder and shorter". */
@@ -55,7 +55,7 @@ function editsIn(clause: Clause, rows: readonly Row[]): Edit[] {
     // "Move dips to the end and do 2 sets" is one clause about one row.
     if (found) return read === readNumbers ? [...found, ...(readMove(clause) ?? [])] : found;
   }
-  return [...(readEffort(clause) ?? []), ...(readTime(clause) ?? [])];
+  return [...readFormat(clause), ...(readEffort(clause) ?? []), ...(readTime(clause) ?? [])];
 }
 
 /** "Short on time, scrap the dips" gives its reason and its remedy; only the remedy is an edit. */

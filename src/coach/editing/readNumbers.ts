@@ -86,8 +86,12 @@ export function readNumberChanges(clause: Sentence): NumberChange[] {
   const { text } = clause;
   const direction = directionOf(text);
   const named = FIELD_WORDS.find(([, pattern]) => pattern.test(text))?.[0];
-  const isDifference = direction !== 0 && isRelative(text) && !/\bto \d+\b/.test(text);
   const given = numbersGiven(clause, named);
+  // "Add squats 5x5" gives the whole dose, though the squats are there already.
+  const isWholeDose = marksOf(clause, 'scheme').some(
+    ({ scheme }) => scheme.sets && (scheme.reps ?? scheme.seconds),
+  );
+  const isDifference = direction !== 0 && !isWholeDose && isRelative(text) && !/\bto \d+\b/.test(text);
   if (given.length > 0)
     return given.map(([field, value]) =>
       isDifference ? { field, how: 'by', value: direction * value } : { field, how: 'to', value },

@@ -19,7 +19,7 @@ const UP_TO = `(?:\\d+ (?:to|or) )?${NUMBER}(?: ish)?`;
 const FROM = '(\\d+)(?: (?:to|or) \\d+)?';
 const SPAN = `${UP_TO} (seconds?|s|minutes|m)`;
 const REST = '(?:rests?|resting|breaks?|recovery|pauses?)(?: (?:times?|periods?))?';
-const ORDINALS = [
+export const ORDINALS = [
   'first',
   'second',
   'third',

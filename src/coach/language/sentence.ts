@@ -1,5 +1,6 @@
 import type { Plan } from '@/training/records';
 import type { Scheme } from '../brief';
+import { findDayName } from './dayNames';
 import { findMeanings } from './marks';
 import { findPlanName } from './planNames';
 import { type Mark, type Role, withRoles } from './roles';
@@ -15,9 +16,16 @@ export type Sentence = {
 
 export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 
-export function parseSentence(message: string, savedPlans: readonly Plan[] = []): Sentence {
+/** `days` are the cards of the programme on screen. */
+export function parseSentence(
+  message: string,
+  savedPlans: readonly Plan[] = [],
+  days: readonly Plan[] = [],
+): Sentence {
   const words = wordsOf(message);
-  const marks = withRoles(words, findMeanings(words, findPlanName(message, words, savedPlans)));
+  const day = findDayName(words, days);
+  const plan = day.length > 0 ? day : findPlanName(message, words, savedPlans);
+  const marks = withRoles(words, findMeanings(words, plan));
   return { words, text: words.join(' '), marks };
 }
 

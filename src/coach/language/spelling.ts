@@ -45,10 +45,13 @@ function nearest(word: string): string | undefined {
   return bestFirst(candidates, ({ edits, count }) => count / 1e5 - edits)[0]?.candidate;
 }
 
+export const isKnownWord = (word: string): boolean =>
+  english().has(word) || known().has(word) || known().has(singular(word));
+
 /** Corrects only what is not a word, so "lunch" never becomes "lunge". */
 export function correctSpelling(word: string): string {
   if (word.length < 4 || word.length > 20 || /\d/.test(word)) return word;
-  if (english().has(word) || known().has(word) || known().has(singular(word))) return word;
+  if (isKnownWord(word)) return word;
   const ofSingular = word.endsWith('s') ? nearest(word.slice(0, -1)) : undefined;
   return ofSingular && !ofSingular.endsWith('s') ? `${ofSingular}s` : (nearest(word) ?? word);
 }

@@ -4,7 +4,7 @@ import { estimateSeconds } from '@/training/estimate';
 import type { Brief, Focus } from '../brief';
 import { bestFirst, inGroupsOf, interleave, overlaps, unique } from '../lists';
 import { AREAS, fitsSlot, type Slot } from './areas';
-import { fullest, isCompound, type Row, rowFor, withScheme } from './dose';
+import { fullest, HEAVY_REPS, isCompound, type Row, rowFor, withScheme } from './dose';
 import { FULL_ENOUGH } from './fit';
 import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
@@ -13,7 +13,6 @@ export const MOST_ROWS = 16;
 /** How many exercises a workout of this length usually has. */
 export const usualRows = (minutes: number): number => Math.min(9, Math.round(3 + minutes / 8));
 const MOST_TRAINING_ROWS = 12;
-const HEAVY_REPS = 6;
 const MOST_CHOICES = 3;
 /** The model is offered only what ranks this close to the best, so that any choice of its makes a sound plan. */
 const CLOSE_ENOUGH = 2.5;

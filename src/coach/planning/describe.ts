@@ -22,6 +22,13 @@ import type { Granted } from './wanted';
 const LEVEL_NAMES = { 1: 'Beginner', 2: 'Intermediate', 3: 'Advanced' } as const;
 const SHORT_OF_LIMIT = 0.8;
 
+export function doseOf({ sets, targetReps, targetSeconds }: Dose): string {
+  if (targetSeconds === undefined) return `${sets} × ${targetReps}`;
+  return targetSeconds >= 120 && targetSeconds % 60 === 0
+    ? `${sets} × ${targetSeconds / 60} min`
+    : `${sets} × ${targetSeconds} s`;
+}
+
 export function limitChips({
   joints,
   conditions,

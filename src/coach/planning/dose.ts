@@ -78,7 +78,7 @@ export const exactly = (value: number): Bounds => between(value, value);
 
 const isLight = (exercise: Exercise): boolean =>
   LIGHT.includes(exercise.pattern) || exercise.category === 'core';
-const isDeadlift = (exercise: Exercise): boolean =>
+export const isDeadlift = (exercise: Exercise): boolean =>
   exercise.implement === 'barbell' && exercise.pattern === 'hinge' && exercise.category === 'back';
 
 /** The most reps that most people can do well, where the move itself sets that. */
@@ -192,6 +192,8 @@ export function easyRow(exercise: Exercise): Row {
   return { exercise, ...row };
 }
 
+export const HEAVY_REPS = 6;
+
 /** The row with the trainee's own numbers, which fitting then leaves alone. */
 export function withScheme(row: Row, { sets, reps, seconds, restSec, eachSide }: Scheme): Row {
   const sides = eachSide && row.exercise.isOneSided ? 2 : 1;
@@ -199,6 +201,13 @@ export function withScheme(row: Row, { sets, reps, seconds, restSec, eachSide }:
   if (sets !== undefined) next.room.sets = exactly((next.sets = clamp(sets, PLAN_LIMITS.sets)));
   if (restSec !== undefined)
     next.room.restSec = exactly((next.restSec = clamp(restSec, PLAN_LIMITS.restSec)));
+  // Fives on a big lift need the rest of a heavy set, unless the workout is a brisk one.
+  const isHeavy = (reps ?? Infinity) < HEAVY_REPS && isLoaded(row.exercise) && isCompound(row.exercise);
+  const [, , heavyRest, leastRest, mostRest] = LIFTS.strength.main;
+  if (isHeavy && restSec === undefined && row.room.restSec.min > 60) {
+    next.restSec = heavyRest;
+    next.room.restSec = between(leastRest, mostRest);
+  }
   // The exercise decides between reps and seconds.
   if (reps !== undefined && !row.exercise.isTimed) next.targetReps = clamp(reps * sides, PLAN_LIMITS.reps);
   if (seconds !== undefined && row.exercise.isTimed)

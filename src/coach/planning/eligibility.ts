@@ -56,6 +56,10 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
   lowBack: isHardOnJoints,
 };
 
+export function isHardOn(joint: Joint, exercise: Exercise): boolean {
+  return exercise.loads.includes(joint) || (ALSO_HARD_ON[joint]?.(exercise) ?? false);
+}
+
 export function isAtHand(gear: Gear, { missingGear, onlyGear }: Limits): boolean {
   return !missingGear.includes(gear) && (onlyGear?.includes(gear) ?? true);
 }
@@ -88,7 +92,7 @@ export function obstacleTo(
   limits: Limits,
 ): Obstacle | undefined {
   if (!passesEquipment(exercise, equipment)) return { kind: 'equipment' };
-  const joint = limits.joints.find(sore => exercise.loads.includes(sore) || ALSO_HARD_ON[sore]?.(exercise));
+  const joint = limits.joints.find(sore => isHardOn(sore, exercise));
   if (joint) return { kind: 'joint', joint };
   const condition = limits.conditions.find(name => RULED_OUT_BY[name](exercise));
   if (condition) return { kind: 'condition', condition };

@@ -1,7 +1,6 @@
 import type { Exercise } from '@/catalog/exercise';
 import { estimateMinutes, estimateSeconds } from '@/training/estimate';
 import type { Brief } from '../brief';
-import { mentionOf } from '../language/mentions';
 import { marksOf } from '../language/sentence';
 import { choosePlan } from '../model/choosePlan';
 import { type Answer, chooserFor, type Turn } from '../turn';
@@ -23,35 +22,13 @@ import { fitToMinutes } from './fit';
 import { itemsOf } from './items';
 import { matchName } from './matchName';
 import { type ModelPlan, namesSoFar, readModelPlan } from './modelPlan';
+import { grantWanted } from './namedRows';
 import { inTrainingOrder } from './order';
 import type { Chooser } from './ranking';
 import { sectionMinutes, sectionRows } from './sections';
 import { settleFocus } from './settle';
-import { grant, type Granted } from './wanted';
 
 const TOP_UP_BELOW = 0.85;
-
-function grantWanted(chooser: Chooser): { grants: Granted[]; rows: Row[] } {
-  const { brief } = chooser;
-  const grants: Granted[] = [];
-  const rows: Row[] = [];
-  for (const { name, scheme } of brief.wanted.slice(0, MOST_ROWS)) {
-    const mention = mentionOf(name);
-    const taken = rows.map(row => row.exercise);
-    if (!mention) continue;
-    const granted = grant(mention, chooser, taken);
-    // In "warm-up for squats" the lift only names the area.
-    const isForArea =
-      brief.style !== 'training' && granted.asked.category !== 'mobility' && !granted.asked.isCardio;
-    grants.push(isForArea ? { asked: granted.asked } : granted);
-    if (isForArea || !granted.given || taken.includes(granted.given)) continue;
-    rows.push({
-      ...withScheme(withScheme(rowFor(granted.given, brief), brief.scheme), scheme),
-      isKept: true,
-    });
-  }
-  return { grants, rows };
-}
 
 function withSections(working: readonly Row[], chooser: Chooser): Row[] {
   const exercises = working.map(row => row.exercise);

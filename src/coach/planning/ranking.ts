@@ -4,6 +4,7 @@ import type { Implement } from '@/catalog/tags';
 import type { Equipment } from '@/training/equipment';
 import type { Brief, Gear } from '../brief';
 import { lazy, overlaps } from '../lists';
+import { mentionOf } from '../language/mentions';
 import { belongsTo } from './areas';
 import { isCompound, isLoaded, levelOf } from './dose';
 import { isAtHand, obstacleTo } from './eligibility';
@@ -23,9 +24,17 @@ export type Chooser = {
 /** The exercises that the coach may offer unasked. */
 export function poolFor({ brief, equipment }: Chooser): Exercise[] {
   const level = levelOf(brief);
+  // Someone who can do few of a move gets no harder version of it.
+  const atTheirLimit = brief.wanted.flatMap(({ name, mostReps }) =>
+    mostReps === undefined ? [] : (mentionOf(name)?.matches[0] ?? []),
+  );
   return EXERCISES.filter(
     exercise =>
       exercise.level <= level &&
+      !atTheirLimit.some(
+        move => !isLoaded(exercise) && move.pattern === exercise.pattern && exercise.level >= move.level,
+      ) &&
+      !atTheirLimit.some(move => move.harder.includes(exercise.id)) &&
       !(level === 1 && exercise.traits.includes('explosive') && exercise.implement !== 'none') &&
       !(brief.effort === 'gentle' && exercise.impact === 'high') &&
       !brief.skipped.some(focus => belongsTo(exercise, focus)) &&

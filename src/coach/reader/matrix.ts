@@ -5,26 +5,41 @@ export type StoredMatrix = { columns: number; scale: number; bytes: string };
 
 export type Matrix = { columns: number; scale: number; values: Int8Array };
 
+const BIAS = Float32Array.of(1);
+
 export function matrixOf({ columns, scale, bytes }: StoredMatrix): Matrix {
   return { columns, scale, values: new Int8Array(toByteArray(bytes).buffer) };
 }
 
-/** Adds `amount` times one row to `sum`. */
-export function addRow(sum: Float32Array, { columns, scale, values }: Matrix, row: number, amount = 1): void {
-  const [first, factor] = [row * columns, amount * scale];
-  for (let column = 0; column < columns; column++) sum[column] += factor * values[first + column];
+export function addRow(sum: Float32Array, { columns, scale, values }: Matrix, row: number): void {
+  const first = row * columns;
+  for (let column = 0; column < columns; column++) sum[column] += scale * values[first + column];
 }
 
 /** The input times the matrix, whose last row is the bias. Zeros cost nothing. */
 export function layer(matrix: Matrix, ...inputs: readonly Float32Array[]): Float32Array {
-  const sum = new Float32Array(matrix.columns);
+  const { columns, scale, values } = matrix;
+  const [starts, factors]: number[][] = [[], []];
   let row = 0;
-  for (const input of inputs) {
+  for (const input of [...inputs, BIAS]) {
     for (let index = 0; index < input.length; index++, row++) {
-      if (input[index] !== 0) addRow(sum, matrix, row, input[index]);
+      if (input[index] === 0) continue;
+      starts.push(row * columns);
+      factors.push(input[index] * scale);
     }
   }
-  addRow(sum, matrix, row);
+  const sum = new Float32Array(columns);
+  // Four rows a pass: without a JIT, as on Hermes, the loop and the store cost more than the arithmetic.
+  for (let next = 0; next < starts.length; next += 4) {
+    const [first, second = 0, third = 0, fourth = 0] = starts.slice(next, next + 4);
+    const [a, b = 0, c = 0, d = 0] = factors.slice(next, next + 4);
+    for (let column = 0; column < columns; column++)
+      sum[column] +=
+        a * values[first + column] +
+        b * values[second + column] +
+        c * values[third + column] +
+        d * values[fourth + column];
+  }
   return sum;
 }
 

@@ -7,13 +7,13 @@ import { marksOf, type Sentence } from '../language/sentence';
 import { belongsTo } from '../planning/areas';
 import { LIKELY } from '../reader/gist';
 import type { Turn } from '../turn';
-import type { Intent } from './intent';
+import type { Change, Intent } from './intent';
 import { reread } from './reread';
 
 const IN_ITS_PLACE =
   /\b(instead|make (it|this|that)|change (it|this|that)|switch|turn (it|this)|actually|rather|i meant|what about|how about|same)\b/;
 
-/** "Actually, make it chest" and "turn it into a circuit" leave nothing of the plan to edit. */
+/** "Actually, make it chest" and "turn it into a tabata" leave nothing of the plan to edit. */
 function asksForOtherKind(
   subject: Subject,
   sentence: Sentence,
@@ -28,10 +28,12 @@ function asksForOtherKind(
   const isCovered = rowsOf(subject.plan.items).every(row =>
     areas.some(area => belongsTo(row.exercise, area)),
   );
-  return marksOf(sentence, 'format', 'wanted').length > 0 || (areas.length > 0 && !isCovered);
+  const needsOtherMoves =
+    marksOf(sentence, 'format', 'wanted').length > 0 && !edits.some(edit => edit.kind === 'format');
+  return needsOtherMoves || (areas.length > 0 && !isCovered);
 }
 
-export function changeIntent(subject: Subject, wantsAllNew: boolean, turn: Turn): Intent {
+export function changeIntent(subject: Subject, wantsAllNew: boolean, turn: Turn): Change {
   const sentence = reread(turn.sentence, turn.gist, true);
   const asNew = reread(turn.sentence, turn.gist, false);
   const reading = readEdits(sentence, rowsOf(subject.plan.items), turn.gist);

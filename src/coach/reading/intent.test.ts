@@ -63,3 +63,42 @@ describe('unusual wording', () => {
     expect(engine.requests).toHaveLength(1);
   });
 });
+
+describe('what the trainee says of themselves', () => {
+  it.each(['stretches for lower back pain', 'exercises for knee pain', 'yoga for neck pain'])(
+    'takes %j for an ordinary request',
+    async text => {
+      const reply = await startChat().send(text);
+      expect(reply.planDraft).toBeDefined();
+      expect(reply.text).not.toMatch(/emergency|don’t train/);
+    },
+  );
+
+  it('asks for no more reps than they can do', async () => {
+    const reply = await startChat().send('chest workout with push ups, I can only do 5');
+    expect(reply.planDraft.items[namesOn(reply).indexOf('Push-Up')].targetReps).toBe(3);
+    expect(namesOn(reply)).not.toContain('Decline Push-Up');
+  });
+
+  it('leads up to a move that they cannot do yet', async () => {
+    const names = namesOn(await startChat().send('a workout to get my first pull up'));
+    expect(names).not.toContain('Pull-Up');
+    expect(names.join()).toMatch(/Pull-Up/);
+  });
+
+  it('leaves out an area that is not to grow', async () => {
+    expect(await understood('glutes without growing my quads')).toContain('No quads');
+  });
+
+  it('does not take on the limits of others', async () => {
+    expect(await understood('my wife has bad knees but mine are fine, leg day')).not.toContain(
+      'Easy on knees',
+    );
+    const { send, clock } = startChat();
+    expect((await send('upper body for my girlfriend, she has a bad wrist')).card.understood).toContain(
+      'Easy on wrists',
+    );
+    clock.now = new Date('2027-01-09T12:00:00');
+    expect((await send('push day')).card.understood).not.toContain('Easy on wrists');
+  });
+});

@@ -3,6 +3,7 @@ import type { Brief, Goal, Limits } from '../brief';
 import type { Mark } from '../language/roles';
 import { marksOf, mergedScheme, outlineOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { without } from '../lists';
+import { readAbility } from './readAbility';
 import { readFocus } from './readFocus';
 import { LONGEST_WORKOUT_MINUTES, readMinutes } from './readMinutes';
 import { SECTION_MINUTES, isWholeWorkout, readSection, stretchesAreAddedOn } from './readSections';
@@ -34,6 +35,7 @@ function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
     wanted: exercises.map(exercise => ({
       name: exercise.mention.name,
       scheme: { ...mergedScheme(own.filter(scheme => belongs(scheme, exercise))), ...eachSide },
+      mostReps: readAbility(exercise, sentence),
     })),
     scheme: { ...general, ...(seconds && (isRest ? { restSec: seconds } : { seconds })), ...eachSide },
   };

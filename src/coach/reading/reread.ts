@@ -4,6 +4,7 @@ import { LONGEST_REST_MINUTES } from './readMinutes';
 import { type Gist, LIKELY, roleOdds } from '../reader/gist';
 import { limitsImplied, wishesImplied } from './implied';
 import { withRoleHeard } from './heardRoles';
+import { withOthersLimits } from './otherPeople';
 
 /** Of several spans of time, those that are not the workout's length go. A bare number may be the length too. */
 function withLengthHeard(sentence: Sentence, gist: Gist): Mark[] {
@@ -66,5 +67,12 @@ export function reread(sentence: Sentence, gist: Gist, isEdit: boolean): Sentenc
   const implied = [...limitsImplied(heard, gist), ...(isEdit ? [] : wishesImplied(heard, gist))].map(
     (meaning): Mark => ({ role: 'wanted', ...meaning, start: length, end: length, before: '', after: '' }),
   );
-  return { ...sentence, marks: [...marks, ...implied] };
+  // What the reader implies of a joint that is named is the same limit, and belongs to the same person.
+  const isSaid = (guess: Mark): boolean =>
+    guess.kind === 'complaint' &&
+    marks.some(mark => mark.role === 'hurting' && 'joint' in mark && mark.joint === guess.joint);
+  return {
+    ...sentence,
+    marks: [...withOthersLimits(marks, sentence), ...implied.filter(mark => !isSaid(mark))],
+  };
 }

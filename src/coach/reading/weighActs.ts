@@ -29,6 +29,7 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
   const odds = {
     ...acts,
     flag: 0,
+    about: card || marksOf(sentence, 'plan').length > 0 ? acts.about : 0,
     ask: acts.ask - aboutMove,
     form: acts.form + aboutMove,
     log: logged ? 2 * acts.log : acts.log / 2,

@@ -13,8 +13,8 @@ export type Concept =
   | { kind: 'anyGear' }
   /** A place that suggests the body alone, unless some gear is named too. */
   | { kind: 'bare' }
-  /** A gym, or a machine that the library has no moves for. */
-  | { kind: 'gym'; machine?: boolean }
+  /** A gym, or a machine that the library has no moves for. `nearest` names the move that is most like it. */
+  | { kind: 'gym'; machine?: boolean; nearest?: string }
   | { kind: 'extra'; extra: Extra }
   | { kind: 'goal'; goal: Goal }
   | { kind: 'level'; level: Level }

@@ -5,6 +5,11 @@ import type { Entry } from './concepts';
 const gear = (kinds: Gear[], phrases: string): Entry => [phrases, { kind: 'gear', gear: kinds }];
 const extra = (name: Extra, phrases: string): Entry => [phrases, { kind: 'extra', extra: name }];
 
+const machine = (nearest: string, phrases: string): Entry => [
+  phrases,
+  { kind: 'gym', machine: true, nearest },
+];
+
 export const GEAR_WORDS: readonly Entry[] = [
   gear(['dumbbell'], 'dumbbell, hand weights, handweights, adjustables'),
   gear(['barbell'], 'barbell, olympic bar, rack, squat rack, power rack, barbell and plates, bar and plates'),
@@ -32,10 +37,24 @@ export const GEAR_WORDS: readonly Entry[] = [
     { kind: 'bare' },
   ],
   ['gym, full gym, commercial gym, hotel gym, gym access, fitness center, fitness centre', { kind: 'gym' }],
-  [
-    'machine, cable, cable machine, leg press, leg press machine, pec deck, elliptical, stairmaster, trx',
-    { kind: 'gym', machine: true },
-  ],
+  ['machine, cable, cable machine, trx', { kind: 'gym', machine: true }],
+  machine('Goblet Squat', 'leg press, leg press machine, pendulum squat, belt squat'),
+  machine(
+    'Dumbbell Chest Fly',
+    'pec deck, pec dec, pec deck machine, cable crossover, cable cross over, butterfly machine',
+  ),
+  machine('Dumbbell Reverse Fly', 'reverse pec deck, rear delt machine'),
+  machine(
+    'Band Lateral Walk',
+    'abductor machine, hip abductor machine, hip abduction machine, outer thigh machine',
+  ),
+  machine(
+    'Standing Hip Adduction',
+    'adductor machine, hip adductor machine, hip adduction machine, inner thigh machine',
+  ),
+  machine('Sliding Leg Curl', 'ghd, glute ham raise'),
+  machine('March in Place', 'elliptical, elliptical machine, cross trainer'),
+  machine('Step-Up', 'stairmaster, stair master, stair machine, stair climber, stepper'),
 
   extra('pullUpBar', 'pull up bar, chin up bar, chin bar, doorway bar, door bar, bar to hang from'),
   extra('dipBars', 'dip bar, dip station, parallel bars'),

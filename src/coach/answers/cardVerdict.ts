@@ -1,0 +1,77 @@
+import { type Goal, NO_LIMITS } from '../brief';
+import type { Sentence } from '../language/sentence';
+import { unique } from '../lists';
+import { limitChips } from '../planning/describe';
+import { HEAVY_REPS, isLoaded, type Row } from '../planning/dose';
+import { obstacleTo } from '../planning/eligibility';
+import { readGoal } from '../reading/readBrief';
+import { readLimits } from '../reading/readLimits';
+import { counted, listed, nameList, paragraph } from '../words';
+
+const ENOUGH_SETS = 8;
+const TOO_MANY_SETS = 28;
+
+function forBody(name: string, rows: readonly Row[], sentence: Sentence): string | undefined {
+  const { joints, conditions } = readLimits(sentence, NO_LIMITS, 'workout');
+  const asked = sentence.marks.flatMap(mark =>
+    mark.kind === 'body' && mark.joint && /\b(on|my|bad)$/.test(mark.before) ? mark.joint : [],
+  );
+  const limits = { ...NO_LIMITS, joints: unique([...joints, ...asked]), conditions };
+  const wording = listed(limitChips(limits).map(chip => `“${chip}”`));
+  if (!wording) return undefined;
+  const unfit = rows
+    .map(row => row.exercise)
+    .filter(exercise =>
+      ['joint', 'condition'].includes(obstacleTo(exercise, exercise.equipment, limits)?.kind ?? ''),
+    );
+  return unfit.length > 0
+    ? `Not as it stands: for ${wording} I would leave out ${nameList(unfit)}. Tell me that this applies to you, and I’ll swap ${unfit.length > 1 ? 'them' : 'it'}.`
+    : `Everything in ${name} fits ${wording}. Stop any move that hurts.`;
+}
+
+function forBeginner(name: string, rows: readonly Row[]): string {
+  const demanding = rows.map(row => row.exercise).filter(exercise => exercise.level > 1);
+  return demanding.length > 0
+    ? `${nameList(demanding)} ${demanding.length > 1 ? 'take' : 'takes'} some practice, so start very light, or ask me for a beginner workout.`
+    : `Every move in ${name} suits a beginner. Start light, and do 2 sets of each in your first week or two.`;
+}
+
+function forGoal(goal: Goal | undefined, rows: readonly Row[]): string | undefined {
+  const isHeavy = rows.some(row => isLoaded(row.exercise) && (row.targetReps ?? Infinity) <= HEAVY_REPS);
+  const advice: Partial<Record<Goal, string>> = {
+    fatLoss:
+      'It helps with fat loss by keeping your muscle, but the loss itself comes from eating a little less than you burn.',
+    size: 'It will build muscle if you end each set 1 to 3 reps short of failure and add reps or weight over the weeks.',
+    strength: isHeavy
+      ? 'Its heavy sets suit strength.'
+      : 'It builds some strength. For more, say “make it a strength workout”.',
+  };
+  return goal && advice[goal];
+}
+
+function onVolume(name: string, rows: readonly Row[]): string {
+  const sets = rows.reduce((sum, row) => sum + row.sets, 0);
+  const verdict =
+    sets < ENOUGH_SETS
+      ? 'a light session, and far better than none'
+      : sets > TOO_MANY_SETS
+        ? 'a lot for one session'
+        : 'a sound amount for one session';
+  return `${name} has ${counted(sets, 'working set')} over ${counted(rows.length, 'exercise')}, which is ${verdict}. Aim at about 10 hard sets a muscle over the week.`;
+}
+
+/** Whether a workout is enough, or suits the joint, level or goal that the question names. */
+export function verdictOn(name: string, rows: readonly Row[], sentence: Sentence): string {
+  const isBeginner = readLimits(sentence, NO_LIMITS, 'workout').level === 1;
+  const isLifting = rows.some(({ exercise }) => !exercise.isCardio && exercise.category !== 'mobility');
+  return (
+    paragraph(
+      forBody(name, rows, sentence),
+      isBeginner && forBeginner(name, rows),
+      isLifting && forGoal(readGoal(sentence), rows),
+    ) ||
+    (isLifting
+      ? onVolume(name, rows)
+      : `${name} is a fair session of its kind. Add strength work on 2 days a week.`)
+  );
+}
