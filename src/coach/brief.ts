@@ -61,6 +61,10 @@ export const CONDITIONS = [
   'older',
   'unsteady',
   'hipReplacement',
+  'youth',
+  'postnatal',
+  'offFeet',
+  'outdoors',
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
@@ -70,6 +74,9 @@ export type Gear = (typeof GEAR)[number];
 
 const level = z.union([z.literal(1), z.literal(2), z.literal(3)]);
 export type Level = z.infer<typeof level>;
+
+/** Before an avoided name, it leaves that move's easier versions open. */
+export const FULL_VERSION = 'full ';
 
 /** What holds from one request to the next, until the trainee lifts it. */
 export const limitsSchema = z.object({
@@ -82,6 +89,8 @@ export const limitsSchema = z.object({
   missingGear: z.array(z.enum(GEAR)),
   extras: z.array(z.enum(EXTRAS)),
   level: level.optional(),
+  /** The time that the trainee usually has. */
+  minutes: z.number().positive().optional(),
 });
 export type Limits = z.infer<typeof limitsSchema>;
 
@@ -111,15 +120,17 @@ export const briefSchema = z.object({
   minutes: z.number().positive().optional(),
   goal: z.enum(GOALS),
   effort: z.enum(['gentle', 'hard']).optional(),
-  /** `mostReps` is what the trainee says they can do of it. */
-  wanted: z.array(z.object({ name: z.string(), scheme: schemeSchema, mostReps: count })),
+  /** `mostReps` is what the trainee says they can do of it. A hint is the coach's own idea for their sport. */
+  wanted: z.array(
+    z.object({ name: z.string(), scheme: schemeSchema, mostReps: count, isHint: z.boolean().optional() }),
+  ),
   preferredGear: z.array(z.enum(GEAR)),
   scheme: schemeSchema,
   count,
   /** Minutes, or 0 for none. Left out, the length of the workout decides. */
   warmUp: z.number().optional(),
   coolDown: z.number().optional(),
-  format: z.enum(['circuit', 'superset', 'tabata', 'emom', 'amrap', 'yoga']).optional(),
+  format: z.enum(['circuit', 'superset', 'tabata', 'emom', 'amrap', 'yoga', 'pilates', 'runWalk']).optional(),
   limits: limitsSchema,
 });
 export type Brief = z.infer<typeof briefSchema>;
@@ -134,3 +145,12 @@ export const OPEN_BRIEF: Brief = {
   scheme: {},
   limits: NO_LIMITS,
 };
+
+/** An earlier request, with whatever this message says laid over it. */
+export function laidOver(earlier: Brief, said: Brief): Brief {
+  const fields = Object.entries(said).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]),
+  );
+  const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
+  return { ...earlier, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
+}

@@ -3,18 +3,18 @@ import { MESSAGE_LENGTH } from '@/training/limits';
 import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
-import { withVerbCarriedOver } from './editing/followUp';
 import { parseSentence } from './language/sentence';
 import { afterHearing, type CardMessage, latestProgramme, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
 import { gistOf } from './reader/gist';
 import { contextOf } from './reading/context';
+import { spelledOut } from './reading/followUp';
 import { type Intent, readIntent } from './reading/intent';
 import { withRefusalsHeard } from './reading/secondOpinion';
 import { respond } from './respond';
-import { cautionFor, findRedFlag, givesAllClear } from './safety/redFlags';
-import { STILL_FLAGGED } from './safety/wording';
+import { cautionFor, findRedFlag, givesAllClear, refusalAfter } from './safety/redFlags';
+import { NEEDS_CLEARANCE } from './safety/wording';
 import { paragraphs } from './words';
 import type { Answer, Turn } from './turn';
 import type { Coach, CoachSetup, Reply, ReplyProgress, Trainee } from './types';
@@ -31,13 +31,10 @@ const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'prog
 const isCard = (message: ChatMessage): message is CardMessage => message.planDraft !== undefined;
 
 /** The answer to "which plan?" completes the message that it was asked about. */
-function heard(
-  text: string,
-  { plans, chat }: Trainee,
-  { awaiting }: Memory,
-): Pick<Turn, 'message' | 'sentence'> {
+function heard(text: string, trainee: Trainee, { awaiting }: Memory): Pick<Turn, 'message' | 'sentence'> {
+  const { plans, chat } = trainee;
   const days = latestProgramme(chat).map(({ planDraft }) => planDraft);
-  const sentence = parseSentence(withVerbCarriedOver(text, chat), plans, days);
+  const sentence = parseSentence(spelledOut(text, trainee), plans, days);
   const named = sentence.marks.find(mark => mark.kind === 'plan');
   if (!awaiting || !named || sentence.marks.length > 1) return { message: text, sentence };
   const earlier = parseSentence(awaiting, plans);
@@ -56,7 +53,7 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
   const running = new Set<Model>();
 
   function messageOf(
-    { text, card, exerciseIds, isQuestion }: Answer,
+    { text, card, exerciseIds, subjectId, shownPlanId, isQuestion }: Answer,
     memory: Memory,
     asked: string,
   ): ChatMessage {
@@ -79,6 +76,8 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
         ...memory,
         brief: card?.brief,
         undoesTo: card?.undoesTo,
+        subjectId,
+        shownPlanId,
         awaiting: isQuestion ? asked : undefined,
       }),
     };
@@ -89,23 +88,36 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     const at = situation.now.getTime();
     const warning = findRedFlag(sentence, turn.gist, turn.memory.today);
     if (warning) {
-      const alarm = warning.lingers ? { kind: warning.flag, since: at } : turn.memory.alarm;
+      // A lesser warning never takes the place of one that holds workouts back.
+      const isGravest =
+        warning.lingers &&
+        (!['illness', 'clearance'].includes(warning.flag) || !refusalAfter(turn.memory.alarm));
+      const alarm = isGravest ? { kind: warning.flag, since: at } : turn.memory.alarm;
       return [
         messageOf({ text: warning.text }, { ...afterHearing(turn.memory, sentence, at), alarm }, message),
       ];
     }
     const intent = readIntent(turn);
-    const cleared = givesAllClear(sentence) ? { ...turn.memory, alarm: undefined } : turn.memory;
+    const cleared = givesAllClear(sentence, turn.memory.alarm)
+      ? { ...turn.memory, alarm: undefined }
+      : turn.memory;
     // A question about form or the log names a joint or a move without setting a limit.
     let understood = 'sentence' in intent ? intent.sentence : undefined;
     const noted = (answer: Answer): ChatMessage =>
       messageOf(answer, understood ? afterHearing(cleared, understood, at) : cleared, message);
-    if (cleared.alarm && GIVES_A_CARD.includes(intent.kind)) return [noted({ text: STILL_FLAGGED })];
+    const refusal = GIVES_A_CARD.includes(intent.kind) && refusalAfter(cleared.alarm);
+    if (refusal) return [noted({ text: refusal })];
     try {
       if (intent.kind === 'plan') understood = await withRefusalsHeard(intent.sentence, turn);
       const answers = await respond(intent, { ...turn, sentence: understood ?? sentence }, newId);
       return answers.map(answer =>
-        noted({ ...answer, text: paragraphs(answer.text, cautionFor(turn.gist)) }),
+        noted({
+          ...answer,
+          text: paragraphs(
+            answer.text,
+            answer.card && cleared.alarm ? NEEDS_CLEARANCE : cautionFor(turn.gist),
+          ),
+        }),
       );
     } catch (error) {
       if (!(error instanceof Interrupted)) throw error;

@@ -22,6 +22,10 @@ const memorySchema = z.object({
   brief: briefSchema.optional(),
   /** The plan that this message's card changed or replaced, for undo. */
   undoesTo: z.object({ messageId: z.string().optional(), planId: z.string().optional() }).optional(),
+  /** The exercise that this reply was about, when it linked no demo. */
+  subjectId: z.string().optional(),
+  /** The saved plan that this reply was about. */
+  shownPlanId: z.string().optional(),
   /** The message that this reply asked a question about. */
   awaiting: z.string().optional(),
 });
@@ -74,9 +78,9 @@ export function recentCards(chat: readonly ChatMessage[]): CardMessage[] {
     .reverse();
 }
 
-/** The days of the programme that the latest card belongs to, in order. None when it stands alone. */
-export function latestProgramme(chat: readonly ChatMessage[]): CardMessage[] {
+/** The days of the programme that a card belongs to, in order: by default the latest card. None when it stands alone. */
+export function latestProgramme(chat: readonly ChatMessage[], messageId?: string): CardMessage[] {
   const cards = recentCards(chat);
-  const id = cards[0]?.card?.programmeId;
+  const id = cards.find(card => card.id === (messageId ?? card.id))?.card?.programmeId;
   return id ? cards.filter(({ card }) => card?.programmeId === id).reverse() : [];
 }

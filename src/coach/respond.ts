@@ -3,28 +3,29 @@ import { formAnswer } from './answers/formAnswer';
 import { howTo } from './answers/formFacts';
 import { lastDiscussed, unknownNameOf } from './answers/formSubject';
 import { historyAnswer } from './answers/historyAnswer';
+import { limitsNoted } from './answers/limitsAnswer';
 import { questionAnswer } from './answers/questionAnswer';
 import { OFF_TOPIC } from './answers/smallTalk';
-import { type Brief, type Focus, OPEN_BRIEF } from './brief';
-import { adjust } from './editing/adjust';
-import { reissued } from './editing/reissue';
-import { limitsFor, type Subject } from './editing/subject';
+import { type Focus, laidOver, OPEN_BRIEF } from './brief';
+import { change } from './editing/change';
+import { changeProgramme } from './editing/changeProgramme';
+import { subjectInView } from './editing/subject';
 import { undo } from './editing/undo';
 import { marksOf, parseSentence } from './language/sentence';
-import { without } from './lists';
 import { kindOf } from './model/label';
 import { focusOf } from './planning/areas';
-import { limitChips } from './planning/describe';
 import { newPlan } from './planning/newPlan';
-import { newProgramme, readProgramme } from './planning/programme';
+import { newProgramme } from './planning/programme';
 import { suggestFocus } from './planning/settle';
-import type { Change, Intent } from './reading/intent';
+import { contextOf } from './reading/context';
+import type { Intent } from './reading/intent';
 import { reread } from './reading/reread';
 import { likeliest } from './reader/gist';
 import { readBrief } from './reading/readBrief';
 import { readLimits } from './reading/readLimits';
+import { readProgramme } from './reading/readProgramme';
 import type { Answer, Turn } from './turn';
-import { listed, nameList, paragraph, paragraphs } from './words';
+import { nameList, paragraphs } from './words';
 
 const MAY_BE_A_REQUEST = 0.3;
 
@@ -43,70 +44,32 @@ function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undef
   return areas.at(position ?? 0) ?? (discussed && focusOf(discussed));
 }
 
-/** An earlier request, with whatever this message says laid over it. */
-function laidOver(earlier: Brief, said: Brief): Brief {
-  const fields = Object.entries(said).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(OPEN_BRIEF[key as keyof Brief]),
-  );
-  const otherArea = said.focus.length > 0 ? { wanted: [], skipped: [], style: said.style } : {};
-  return { ...earlier, ...otherArea, ...Object.fromEntries(fields), limits: said.limits };
+/** "What should I do tomorrow?" rests what today's card trains. */
+function areasJustPlanned({ sentence, situation }: Turn): Focus[] {
+  const areas = subjectInView(situation)?.brief.focus ?? [];
+  const isForNextDay =
+    /\b(tomorrow|next day|day after)\b/.test(sentence.text) && contextOf(situation) === 'card';
+  return isForNextDay
+    ? areas.flatMap(area =>
+        area === 'push' ? ['chest', 'shoulders'] : area === 'pull' ? 'back' : area === 'fullBody' ? [] : area,
+      )
+    : [];
 }
 
 async function plan(turn: Turn, newId: () => string, earlier = OPEN_BRIEF): Promise<Answer[]> {
   const hinted = focusReferredTo(turn);
   const { sentence, memory, situation } = turn;
   const read = laidOver(earlier, readBrief(sentence, readLimits(sentence, memory.today, 'workout')));
-  const brief = hinted && read.focus.length === 0 ? { ...read, focus: [hinted] } : read;
+  const brief =
+    read.focus.length > 0
+      ? read
+      : { ...read, focus: hinted ? [hinted] : [], skipped: [...read.skipped, ...areasJustPlanned(turn)] };
   const days = readProgramme(sentence, brief);
   if (days) return newProgramme(days, brief, turn, newId());
   const offersChoice =
     brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
   const settled = offersChoice ? suggestFocus(brief, situation, brief.focus) : { brief };
   return [await newPlan(settled.brief, turn, { reason: settled.reason })];
-}
-
-async function replan(subject: Subject, turn: Turn): Promise<Answer> {
-  const said = readBrief(
-    turn.sentence,
-    readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'),
-  );
-  const brief = laidOver(subject.brief, said);
-  const answer = await newPlan(brief, turn, { stale: subject.plan.items.map(item => item.exerciseId) });
-  return { ...answer, card: answer.card && { ...answer.card, undoesTo: subject.reference } };
-}
-
-async function changed(change: Change, turn: Turn): Promise<Answer> {
-  return change.kind === 'edit' ? adjust(change.subject, change.reading, turn) : replan(change.subject, turn);
-}
-
-async function programme(
-  { days }: Extract<Intent, { kind: 'programme' }>,
-  turn: Turn,
-  id: string,
-): Promise<Answer[]> {
-  const answered: { subject: Subject; answer?: Answer }[] = [];
-  for (const { subject, change } of days)
-    answered.push({
-      subject,
-      answer: change && (await changed(change, { ...turn, sentence: change.sentence })),
-    });
-  return reissued(answered, id);
-}
-
-function remember({ sentence, memory }: Turn): Answer {
-  const [before, after] = [memory.today, readLimits(sentence, memory.today, 'today')].map(limitChips);
-  const quote = (chips: string[]): string => listed(chips.map(chip => `“${chip}”`));
-  const [added, lifted] = [without(after, before), without(before, after)];
-  const isSore = sentence.marks.some(mark => mark.role === 'hurting');
-  return {
-    text: paragraph(
-      added.length > 0 && `Noted: ${quote(added)}. I’ll plan around that; tell me when it changes.`,
-      lifted.length > 0 && `I’ve lifted ${quote(lifted)}.`,
-      added.length + lifted.length === 0 && 'Noted.',
-      isSore && 'If pain is sharp or lasts more than a week or two, see a doctor or physiotherapist.',
-      'What would you like to train?',
-    ),
-  };
 }
 
 async function form(intent: Extract<Intent, { kind: 'form' }>, turn: Turn): Promise<Answer> {
@@ -144,9 +107,9 @@ export async function respond(intent: Intent, turn: Turn, newId: () => string): 
       return plan(turn, newId, intent.earlier);
     case 'replan':
     case 'edit':
-      return [await changed(intent, turn)];
+      return [await change(intent, turn)];
     case 'programme':
-      return programme(intent, turn, newId());
+      return changeProgramme(intent, turn, newId());
     case 'about':
       return [cardAnswer(intent.subjects, turn)];
     case 'undo':
@@ -163,7 +126,7 @@ export async function respond(intent: Intent, turn: Turn, newId: () => string): 
     case 'history':
       return [historyAnswer(intent.exercises, intent.asked, turn)];
     case 'remember':
-      return [remember(turn)];
+      return [limitsNoted(turn)];
     case 'question':
       return [await questionAnswer(turn)];
     case 'offTopic':

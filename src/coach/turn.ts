@@ -36,6 +36,10 @@ export type Answer = {
   text: string;
   card?: Card;
   exerciseIds?: string[];
+  /** The exercise that the text is about, when it links no demo. */
+  subjectId?: string;
+  /** The saved plan that the text is about, which the next message may change without naming it. */
+  shownPlanId?: string;
   /** The text asks a question, and the next message completes this one. */
   isQuestion?: boolean;
 };

@@ -93,6 +93,10 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   older: 'Age 65+',
   unsteady: 'Supported balance',
   hipReplacement: 'Hip replacement',
+  youth: 'Under 16',
+  postnatal: 'After birth',
+  offFeet: 'Off your feet',
+  outdoors: 'Outdoors',
 };
 
 export const GOAL_NAMES: Record<Goal, string> = {

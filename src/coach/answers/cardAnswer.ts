@@ -1,14 +1,15 @@
 import { estimateMinutes } from '@/training/estimate';
 import { rowsOf, workingRows } from '../editing/draft';
 import type { Target } from '../editing/edits';
-import type { Subject } from '../editing/subject';
+import { limitsFor, type Subject } from '../editing/subject';
 import { targetOf } from '../editing/targets';
 import { marksOf, type Sentence } from '../language/sentence';
 import { overlaps, unique, without } from '../lists';
 import { AREAS, belongsTo } from '../planning/areas';
-import { doseOf, formatSentence, understoodChips } from '../planning/describe';
+import { doseOf, formatSentence, reasonAgainst, understoodChips } from '../planning/describe';
 import { isCompound, isLoaded, type Row } from '../planning/dose';
-import { gearOf } from '../planning/eligibility';
+import { gearOf, obstacleTo } from '../planning/eligibility';
+import { usualWeekdays } from '../planning/programme';
 import { likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import type { Answer, Turn } from '../turn';
@@ -25,7 +26,6 @@ import {
 } from '../words';
 import { verdictOn } from './cardVerdict';
 import { suggestLoad } from './progression';
-import { TRAINING_NOTES } from './trainingNotes';
 
 /** `meant` are the rows that the question names, if it names any. */
 type Asked = { subject: Subject; name: string; rows: Row[]; working: Row[]; meant: Row[]; turn: Turn };
@@ -45,7 +45,7 @@ function why({ subject, name, working, meant }: Asked): string {
     first &&
     isCompound(first.exercise) &&
     (meant.length === 0 || meant.includes(first)) &&
-    `${first.exercise.name} comes first because big lifts go best while you are fresh.`;
+    `${meant.length === 1 ? 'It' : first.exercise.name} comes first because big lifts go best while you are fresh.`;
   if (meant.length > 0)
     return paragraph(
       ...meant.map(row => `${row.exercise.name} is there for your ${jobOf(row)}.`),
@@ -165,7 +165,7 @@ const ABOUT_ALL: Record<'method' | 'demos' | 'often', (days: Asked[]) => string>
   often: days => {
     const [{ name, rows }] = days;
     if (days.length > 1)
-      return `Do each of the ${days.length} workouts once a week, in order. ${TRAINING_NOTES.restdays.text}`;
+      return `Do each of the ${days.length} workouts once a week, in order, such as on ${usualWeekdays(days.length)}. Keep to it for 6 to 8 weeks, adding a rep or a little weight as you go.`;
     return isStretching(rows)
       ? `You can do ${name} every day.`
       : `Do ${name} 2 or 3 times a week, with a rest day between, since muscles need about 48 hours to recover. Keep it for 6 to 8 weeks, adding a rep or a little weight as you go.`;
@@ -188,8 +188,24 @@ export function cardAnswer(subjects: readonly Subject[], turn: Turn): Answer {
     return { subject, name: subject.plan.name, rows, working: workingRows(rows), meant, turn };
   });
   const [named] = targetsIn(turn.sentence, []);
-  const concerned = days.filter(({ rows, meant }) => (named ? meant : rows).length > 0);
+  // "Why no bench press?" is about that very move, and not the floor press that stands in for it.
+  const isMissed =
+    /\bwhy\b.*\b(no|not|didnt|isnt|arent|remov\w+|swap\w*|replac\w+|drop\w*|(take|took|leave|left) out)\b/.test(
+      turn.sentence.text,
+    );
+  const holdsIt = ({ rows, meant }: Asked): boolean =>
+    isMissed && named?.mention
+      ? meant.some(row => row.exercise === named.mention?.matches[0])
+      : (named ? meant : rows).length > 0;
+  const concerned = days.filter(holdsIt);
   if (concerned.length === 0) {
+    const move = named?.mention?.matches[0];
+    const obstacle =
+      move && obstacleTo(move, turn.situation.settings.equipment, limitsFor(subjects[0], turn.memory.today));
+    if (obstacle)
+      return {
+        text: `I left out ${move.name}, because it ${reasonAgainst(move, obstacle, turn.situation.settings.equipment)}. Tell me if that has changed.`,
+      };
     const where = days.length > 1 ? 'this programme' : days[0].name;
     return {
       text: paragraph(
@@ -198,8 +214,10 @@ export function cardAnswer(subjects: readonly Subject[], turn: Turn): Answer {
       ),
     };
   }
-  const detail = likeliest(turn.gist.details('about'));
+  const isAboutWeeks = /\bhow long\b.*\b(follow|stick|run|keep|stay)\b/.test(turn.sentence.text);
+  const detail = isAboutWeeks ? 'often' : likeliest(turn.gist.details('about'));
   return {
+    shownPlanId: subjects[0].reference.planId,
     text:
       detail === 'method' || detail === 'demos' || detail === 'often'
         ? ABOUT_ALL[detail](concerned)

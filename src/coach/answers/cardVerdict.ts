@@ -7,6 +7,7 @@ import { obstacleTo } from '../planning/eligibility';
 import { readGoal } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import { counted, listed, nameList, paragraph } from '../words';
+import { quotedChips } from './limitsAnswer';
 
 const ENOUGH_SETS = 8;
 const TOO_MANY_SETS = 28;
@@ -17,7 +18,7 @@ function forBody(name: string, rows: readonly Row[], sentence: Sentence): string
     mark.kind === 'body' && mark.joint && /\b(on|my|bad)$/.test(mark.before) ? mark.joint : [],
   );
   const limits = { ...NO_LIMITS, joints: unique([...joints, ...asked]), conditions };
-  const wording = listed(limitChips(limits).map(chip => `“${chip}”`));
+  const wording = quotedChips(limitChips(limits));
   if (!wording) return undefined;
   const unfit = rows
     .map(row => row.exercise)
@@ -60,6 +61,16 @@ function onVolume(name: string, rows: readonly Row[]): string {
   return `${name} has ${counted(sets, 'working set')} over ${counted(rows.length, 'exercise')}, which is ${verdict}. Aim at about 10 hard sets a muscle over the week.`;
 }
 
+const BIG_AREAS = ['chest', 'back', 'legs'] as const;
+
+function onBalance(name: string, rows: readonly Row[]): string {
+  const trained = unique(rows.map(row => row.exercise.category));
+  const missing = BIG_AREAS.filter(area => !trained.includes(area));
+  return missing.length > 0
+    ? `${name} trains ${listed(trained)}. For a balanced week, train ${listed(missing)} on another day.`
+    : `${name} has pushing, pulling and leg work, so it covers the big muscles.`;
+}
+
 /** Whether a workout is enough, or suits the joint, level or goal that the question names. */
 export function verdictOn(name: string, rows: readonly Row[], sentence: Sentence): string {
   const isBeginner = readLimits(sentence, NO_LIMITS, 'workout').level === 1;
@@ -67,6 +78,7 @@ export function verdictOn(name: string, rows: readonly Row[], sentence: Sentence
   return (
     paragraph(
       forBody(name, rows, sentence),
+      isLifting && /\b(balanced|missing|rounded)\b/.test(sentence.text) && onBalance(name, rows),
       isBeginner && forBeginner(name, rows),
       isLifting && forGoal(readGoal(sentence), rows),
     ) ||

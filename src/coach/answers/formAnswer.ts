@@ -1,6 +1,6 @@
 import { applyingTo, familyOf, stepsOf } from '@/catalog/catalog';
 import type { Exercise, Fault } from '@/catalog/exercise';
-import { marksOf, type Sentence } from '../language/sentence';
+import { marksOf, parseSentence, type Sentence } from '../language/sentence';
 import { unique } from '../lists';
 import { askOne } from '../model/askOne';
 import type { Answer, Turn } from '../turn';
@@ -8,12 +8,24 @@ import { LIKELY, likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import { bullets, paragraph, paragraphs } from '../words';
 import { MOVE_TRAINING, onOneDay } from './moveTraining';
-import { OTHER_VERSIONS } from './otherVersions';
+import { OTHER_VERSIONS, warningAbout } from './otherVersions';
 import { searchOver } from './retrieval';
-import { linking, faultText, faultsOf, howTo, comparison, FACTS, jointSafety, tipAnswer } from './formFacts';
+import { TRAINING_NOTES } from './trainingNotes';
+import {
+  linking,
+  faultText,
+  faultsOf,
+  howTo,
+  comparison,
+  FACTS,
+  jointSafety,
+  kneesPastToes,
+  tipAnswer,
+} from './formFacts';
 
 const PAIN =
   /\b(hurts?|hurting|pains?|painful|aches?|aching|achy|pinch\w*|sore|twinge|bothers?|kills?|killing|discomfort|tweak\w*)\b/;
+const IS_PAINLESS = /\b(no pain|painless|(doesnt|dont|not) (hurt|painful))\b/;
 const PAIN_ADVICE =
   'Go lighter or shorten the range, and stop if the pain is sharp. If it lasts more than a week or two, see a doctor or physiotherapist.';
 /** The question without the exercise's own name, which every fault would match. */
@@ -72,6 +84,29 @@ function sentencesOn(exercise: Exercise): string[] {
   ];
 }
 
+/** Whether the tip already has every word of the question that the other sentence has. */
+function isCoveredBy(tip: string, other: string, sentence: Sentence): boolean {
+  const shared = (text: string): number =>
+    searchOver([text], entry => [entry])(symptomIn(sentence)).at(0)?.shared ?? 0;
+  return shared(tip) >= shared(other);
+}
+
+/** "Should I arch my back?" describes no fault, and a tip that speaks of it is the answer. */
+function tipAsked(exercise: Exercise, { sentence }: Turn): Answer | undefined {
+  if (
+    !/^(should i|is it (ok|okay|bad|wrong|normal|fine) to|do i (need|have) to|am i supposed to)\b/.test(
+      sentence.text,
+    )
+  )
+    return undefined;
+  const verb = /^(?:should i|.*? to) (\w{4})/.exec(sentence.text)?.[1] ?? '$';
+  const hits = searchOver(applyingTo(exercise, familyOf(exercise).tips), tip => [tip.text])(
+    symptomIn(sentence),
+  );
+  const tip = hits.find(({ entry }) => entry.text.toLowerCase().includes(verb))?.entry;
+  return tip && linking(`${exercise.name}: ${tip.text}`, exercise);
+}
+
 /** A tip covers a topic, and the very point that was asked may stand elsewhere. */
 function withNearestSentence(
   tip: Answer | undefined,
@@ -79,7 +114,10 @@ function withNearestSentence(
   { sentence }: Turn,
 ): Answer | undefined {
   const [nearest] = searchOver(sentencesOn(exercise), text => [text])(symptomIn(sentence));
-  return tip && nearest && !tip.text.includes(nearest.entry)
+  return tip &&
+    nearest &&
+    !tip.text.includes(nearest.entry) &&
+    !isCoveredBy(tip.text, nearest.entry, sentence)
     ? { ...tip, text: paragraphs(tip.text, nearest.entry) }
     : tip;
 }
@@ -92,11 +130,14 @@ async function answerTo(
   turn: Turn,
 ): Promise<Answer> {
   const { fault, pain } = turn.gist.details('form');
+  if (asked === 'allowed') return ANSWERS.allowed!(exercise, turn);
   const describesTrouble =
     asked === 'fault' ||
     asked === 'pain' ||
     fault + pain > LIKELY ||
     (asked === 'safe' && marksOf(turn.sentence, 'body', 'hurting').length > 0);
+  const tip = ['fault', 'safe'].includes(asked) && tipAsked(exercise, turn);
+  if (tip) return tip;
   if (describesTrouble || !isClear) return faultAnswer(exercise, describesTrouble, turn);
   return (
     ANSWERS[asked]?.(exercise, turn) ??
@@ -112,14 +153,29 @@ async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): 
   const asked = likeliest({ ...odds, easier: 2 * odds.easier, compare: other ? odds.compare : 0 });
   if (asked === 'compare') return comparison(exercise, other);
   if (asked === 'often' && other) return onOneDay(exercise, other);
-  const answer = await answerTo(
-    asked,
-    odds[asked] + odds.how * Number(asked !== 'how') > LIKELY,
-    exercise,
-    turn,
-  );
+  const { text } = turn.sentence;
+  if (/\b(click|pop|crack|crunch|creak)\w*/.test(symptomIn(turn.sentence)) && IS_PAINLESS.test(text))
+    return linking(TRAINING_NOTES.pain.text, exercise);
+  if (
+    /\b(hands|palms|callus\w*|blisters?)\b/.test(text) &&
+    asked === 'pain' &&
+    !/wrist/.test(text) &&
+    exercise.implement !== 'none'
+  )
+    return linking(TRAINING_NOTES.hands.text, exercise);
+  const answer =
+    kneesPastToes(exercise, turn) ??
+    (await answerTo(asked, odds[asked] + odds.how * Number(asked !== 'how') > LIKELY, exercise, turn));
   const hurts = asked === 'pain' || (asked !== 'how' && PAIN.test(symptomIn(turn.sentence)));
-  return hurts ? { ...answer, text: paragraphs(answer.text, PAIN_ADVICE) } : answer;
+  // A limit that stands from earlier is recalled. One that this message states is what it asks about.
+  const recalled =
+    !hurts &&
+    !['allowed', 'instead', 'easier'].includes(asked) &&
+    warningAbout(exercise, { ...turn, sentence: parseSentence('') });
+  return {
+    ...answer,
+    text: paragraphs(answer.text, recalled, hurts && !IS_PAINLESS.test(text) && PAIN_ADVICE),
+  };
 }
 
 const BODY_PARTS = /\b(knee|elbow|wrist|hip|heel|shoulder|neck|head|chest|hand|toe|shin|thumb|arm)(?=s?\b)/g;

@@ -102,16 +102,21 @@ export function jointSafety(exercise: Exercise, { sentence }: Turn): Answer | un
 }
 
 const KNEES_PAST_TOES = /\bknees?\b.*\b(past|over|beyond|in front of) (my |the |your )?toes\b/;
-/** One question may ask for two details: "grip and stance?" */
-const ALSO_ASKED = 0.15;
 
-export function tipAnswer(exercise: Exercise, { sentence, gist }: Turn): Answer | undefined {
+export function kneesPastToes(exercise: Exercise, { sentence }: Turn): Answer | undefined {
   if (KNEES_PAST_TOES.test(sentence.text)) {
     return linking(
       `It is fine for your knees to pass your toes in ${exercise.name}, as long as your heel stays down, each knee points the same way as its toes, and it does not hurt.`,
       exercise,
     );
   }
+  return undefined;
+}
+
+/** One question may ask for two details: "grip and stance?" */
+const ALSO_ASKED = 0.15;
+
+export function tipAnswer(exercise: Exercise, { gist }: Turn): Answer | undefined {
   const odds = gist.details('form');
   const tips = applyingTo(exercise, familyOf(exercise).tips).filter(
     ({ topic }) => odds[topic === 'safety' ? 'safe' : topic] > ALSO_ASKED,

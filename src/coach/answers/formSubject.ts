@@ -9,7 +9,7 @@ import { closeMatches, tokensOf } from '../language/mentions';
 import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
 import { bestFirst, lazy, unique } from '../lists';
-import { recentCards } from '../memory';
+import { memoryOf, recentCards } from '../memory';
 import { isBeside } from '../reading/readSections';
 import type { Trainee } from '../types';
 import { A_PAIR_OF_WORDS, searchOver } from './retrieval';
@@ -21,9 +21,10 @@ const PLAIN_DESCRIPTIONS =
 /** "Push-ups on your knees" names the knee push-up. */
 const VARIANT_WORDS = new Set(['knee', 'wall', 'chair', 'floor', 'towel', 'incline', 'one']);
 
-/** The exercise that the latest reply linked, which "it" then means. */
+/** The exercise that the latest reply was about, which "it" then means. */
 export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefined {
-  const id = chat.findLast(message => message.role === 'coach')?.exerciseIds?.[0];
+  const reply = chat.findLast(message => message.role === 'coach');
+  const id = reply?.exerciseIds?.[0] ?? memoryOf(reply)?.subjectId;
   return id === undefined ? undefined : findExercise(id);
 }
 

@@ -48,3 +48,15 @@ it('has a real move for each machine', () => {
   expect(names.length).toBeGreaterThan(0);
   expect(names.filter(name => !exerciseNamed(name))).toEqual([]);
 });
+
+it.each([
+  ['what is my streak', /2 weeks in a row, and 2 days in a row/],
+  ['which muscles am I neglecting', /no sets for back, shoulders, arms and core/],
+  ['what is my estimated 1 rep max on squat', /near 117 kg/],
+  ['compare this week to last week', /This week so far: 2 workouts.*\n.*Last week: 1 workout/],
+])('answers %j from the log', async (question, answer) => {
+  const sessions = [0, 1, 7, 30].map(days =>
+    finishedSession(days, days === 1 ? 'Barbell Bench Press' : 'Barbell Back Squat', [[100, 5]]),
+  );
+  expect((await startChat({ sessions }).send(question)).text).toMatch(answer);
+});

@@ -102,7 +102,9 @@ export function progress(exercise: Exercise, turn: Turn): Answer {
 }
 
 function worth(exercise: Exercise, { sentence }: Turn): Answer {
-  const isAboutFat = /\b(fat|flat|slim\w*|love handles|6 pack)\b/.test(sentence.text) && !exercise.isCardio;
+  const isAboutFat =
+    /\b(fat|belly|tummy|stomach|gut|flat|slim\w*|love handles|6 pack)\b/.test(sentence.text) &&
+    !exercise.isCardio;
   const isAboutWeight = marksOf(sentence, 'goal').some(({ goal }) => goal === 'fatLoss');
   const role = exercise.isCardio
     ? 'It is good cardio, and the best kind is the one that you will keep doing.'

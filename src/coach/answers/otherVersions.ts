@@ -4,6 +4,7 @@ import { OPEN_BRIEF } from '../brief';
 import { exerciseNamed } from '../language/mentions';
 import { marksOf, wordsOfMark } from '../language/sentence';
 import { unique } from '../lists';
+import { reasonAgainst } from '../planning/describe';
 import { isLoaded } from '../planning/dose';
 import { obstacleTo } from '../planning/eligibility';
 import type { Chooser } from '../planning/ranking';
@@ -86,6 +87,27 @@ export function easierVersions(exercise: Exercise, turn: Turn): Answer {
   );
 }
 
+/** Why the trainee's own limits rule a move out, if they do. */
+export function warningAbout(exercise: Exercise, turn: Turn): string | undefined {
+  const { brief, equipment } = chooserOf(turn);
+  const obstacle = obstacleTo(exercise, exercise.equipment, brief.limits);
+  return obstacle && ['joint', 'condition'].includes(obstacle.kind)
+    ? `${exercise.name} ${reasonAgainst(exercise, obstacle, equipment)}, so I would leave it out for now, unless your doctor or physiotherapist has said that it is fine.`
+    : undefined;
+}
+
+function allowed(exercise: Exercise, turn: Turn): Answer {
+  const warning = warningAbout(exercise, turn);
+  if (!warning)
+    return linking(
+      `Nothing that you have told me rules out ${exercise.name}. Start easy, and stop if it hurts. Main cue: ${exercise.note}`,
+      exercise,
+    );
+  const others = standIns(exercise, turn);
+  const fits = others.exerciseIds?.every(id => !warningAbout(findExercise(id) ?? exercise, turn));
+  return fits ? { ...others, text: paragraph(warning, others.text) } : { text: warning };
+}
+
 export const OTHER_VERSIONS: FormAnswers = {
   instead: (exercise, turn) =>
     standIns(
@@ -95,6 +117,7 @@ export const OTHER_VERSIONS: FormAnswers = {
         .map(mark => machineNameOf(mark, turn.sentence))
         .at(0),
     ),
+  allowed,
   easier: easierVersions,
   harder: harderVersions,
 };

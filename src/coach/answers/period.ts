@@ -4,6 +4,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
+import type { Session } from '@/training/records';
+import { take } from '../lists';
 import { capitalized } from '../words';
 
 /** Local time, from `from` up to but not including `to`. */
@@ -41,4 +43,12 @@ export function readPeriod(text: string, now: Date): Period | undefined {
   if (/\b(last|past) month\b/.test(text))
     return since(addMonths(startOfMonth(now), -1), 'since the start of last month');
   return /\bthis year\b/.test(text) ? since(startOfYear(now), 'this year') : undefined;
+}
+
+/** Reads no further back than the period. */
+export function during(sessions: Iterable<Session>, period: Period | undefined): Session[] {
+  if (!period) return [...sessions];
+  return take(sessions, session => new Date(session.startedAt) >= period.from).filter(
+    session => new Date(session.startedAt) < period.to,
+  );
 }

@@ -24,6 +24,9 @@ function smallestStep(exercise: Exercise, unit: WeightUnit): number {
   return { dumbbell: 2, kettlebell: 4 }[exercise.implement as string] ?? 2.5;
 }
 
+/** The estimate of a max drifts with more reps than this. */
+export const MOST_REPS_FOR_MAX = 12;
+
 /** Epley's formula. */
 export const oneRepMax = (weight: number, reps: number): number =>
   reps > 1 ? weight * (1 + reps / 30) : weight;

@@ -1,17 +1,22 @@
 import { likeliest } from '../reader/gist';
 import type { Act, Detail } from '../reader/labels';
 import type { Turn } from '../turn';
+import { bullets, counted } from '../words';
+import { limitsKnown } from './limitsAnswer';
 
 export const OFF_TOPIC =
   'I can only help with training: ask me for a workout, a change to a plan, exercise form or your log.';
 export const ENGLISH_ONLY = 'I read only English. Try “30-minute leg day, easy on knees”.';
 export const NO_NOTE =
   'I don’t have a reliable answer to that. I can plan or adjust a workout, explain an exercise, or look in your log.';
+export const NO_LOADS_IN_PLANS =
+  'A plan holds sets, reps and rests, not weights, so nothing changed. Type the weight beside each set as you train, and it will be your hint next time.';
+export const MANAGED_IN_PLANS = 'I can’t delete or copy a plan from the chat: do that in the Plans tab.';
 export const NOTHING_TO_CHANGE =
   'I found no plan to change. Name one of your saved plans, or ask me for a new workout.';
 
 /** These never claim to have done anything. */
-const REPLIES: Record<Detail<'chat' | 'app'>, string> = {
+const REPLIES: Record<Exclude<Detail<'chat' | 'app'>, 'plans' | 'memory'>, string> = {
   hi: 'Hi! Tell me what you want to train and how long you have, and I’ll put a workout together.',
   thanks: 'You’re welcome. Tell me when you want another workout or a change to this one.',
   bye: 'See you at the next workout.',
@@ -32,7 +37,24 @@ const REPLIES: Record<Detail<'chat' | 'app'>, string> = {
     'I can’t change settings from the chat. Settings has your equipment, weight unit, and backup of your training data.',
 };
 
+const MOST_LISTED = 20;
+
+function savedPlans({ situation: { plans }, sentence }: Turn): string {
+  if (/\b(delete|remove|rid|erase|duplicate|copy)\b/.test(sentence.text)) return MANAGED_IN_PLANS;
+  if (plans.length === 0) return 'You have no saved plans yet. Tap Save on a workout’s card to keep it.';
+  const lines = plans
+    .slice(0, MOST_LISTED)
+    .map(({ name, items }) => `${name}: ${counted(items.length, 'exercise')}`);
+  return `You have ${counted(plans.length, 'saved plan')}, all in the Plans tab:\n${bullets(lines)}`;
+}
+
 /** Replies that need no thought. */
-export function smallTalk(act: Act, { gist }: Turn): string | undefined {
-  return act === 'chat' || act === 'app' ? REPLIES[likeliest(gist.details(act))] : undefined;
+export function smallTalk(act: Act, turn: Turn): string | undefined {
+  if (act !== 'chat' && act !== 'app') return undefined;
+  const detail = likeliest(turn.gist.details(act));
+  return detail === 'plans'
+    ? savedPlans(turn)
+    : detail === 'memory'
+      ? limitsKnown(turn.memory.today)
+      : REPLIES[detail];
 }

@@ -1,8 +1,6 @@
 import { shownWeight, toKg, type WeightUnit } from '@/training/units';
-import { oneRepMax } from './progression';
+import { MOST_REPS_FOR_MAX, oneRepMax } from './progression';
 
-/** The estimate drifts with more reps than this. */
-const MOST_REPS = 12;
 const WEIGHT = '(\\d+(?:\\.\\d+)?)';
 const SET = new RegExp(
   `${WEIGHT}(?: kg| lb)?(?: [a-z,]+){0,3} (\\d\\d?)\\b(?! rm| rep max| kg| lb|\\.)|\\b(\\d\\d?)(?: reps)?(?: [a-z]+){0,3} (?:at|with|of|@|x) ${WEIGHT}`,
@@ -20,8 +18,8 @@ export function estimatedMax(text: string, usualUnit: WeightUnit): string | unde
   if (!numbers) return undefined;
   const [weight, reps] = [Math.max(...numbers), Math.min(...numbers)];
   if (reps < 1 || !Number.isInteger(reps)) return undefined;
-  if (reps > MOST_REPS)
-    return `A set of over ${MOST_REPS} reps says little about a one-rep max. Give me a heavier set of 3 to 10.`;
+  if (reps > MOST_REPS_FOR_MAX)
+    return `A set of over ${MOST_REPS_FOR_MAX} reps says little about a one-rep max. Give me a heavier set of 3 to 10.`;
   const unit = unitIn(text) ?? usualUnit;
   return `${weight} ${unit} for ${reps} puts your one-rep max near ${Math.round(oneRepMax(weight, reps))} ${unit}. That is an estimate, and supposes that the set was close to your limit.`;
 }

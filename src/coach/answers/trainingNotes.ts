@@ -70,7 +70,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   fatloss: {
     about: 'losing fat',
-    text: 'Fat loss comes from eating a little less than you burn, steadily, at about 0.5 to 1% of your body weight a week. Lift 2 to 4 times a week to keep your muscle, and add walking or cardio that you enjoy. A dietitian can help with the food side.',
+    text: 'Fat loss comes from eating a little less than you burn, steadily, at about 0.5 to 1% of your body weight a week. Lift 2 to 4 times a week to keep your muscle, and add walking or cardio that you enjoy. Faster than that costs muscle and rarely lasts. A dietitian can help with the food side, and I can plan your week: tell me how many days you have.',
   },
   spotfat: {
     about: 'spot reduction',
@@ -126,7 +126,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   comeback: {
     about: 'coming back after a break',
-    text: 'A week or two off costs very little, and strength comes back faster than it first came. After a longer break, start 10 to 20% lighter with fewer sets, and build back over 2 to 3 weeks.',
+    text: 'A missed workout does no harm: do it next time, and don’t double up. A week or two off costs very little, and strength comes back faster than it first came. After a longer break, start 10 to 20% lighter with fewer sets, and build back over 2 to 3 weeks.',
   },
   protein: {
     about: 'protein',
@@ -150,7 +150,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   motivation: {
     about: 'motivation',
-    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there.',
+    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. A rest day is fine too. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there.',
   },
   variety: {
     about: 'changing a routine',
@@ -170,7 +170,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   pain: {
     about: 'pain during exercise',
-    text: 'Burning, tired muscles are normal, and so is painless clicking. Sharp pain, or pain in a joint, means stop that move and try a lighter load or a shorter range. See a doctor or physiotherapist if it lasts more than a week or two.',
+    text: 'Burning, tired muscles are normal, and so is painless clicking or popping. A limb that falls asleep in one position should wake within a minute of moving. Sharp pain, or pain in a joint, means stop that move and try a lighter load or a shorter range. See a doctor or physiotherapist if it lasts more than a week or two.',
   },
   cold: {
     about: 'training with a cold',
@@ -203,6 +203,50 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   units: {
     about: 'kilograms and pounds',
     text: '1 kg is about 2.2 lb. Give me a weight, such as “225 lb in kg”, and I’ll convert it. Settings has the unit that the app shows.',
+  },
+  recomp: {
+    about: 'bulking and cutting',
+    text: 'You can lose fat and gain muscle at once, above all if you are new or coming back: lift 2 to 4 times a week, eat enough protein, and keep the calorie deficit small. Later it is easier in turns: a bulk is a small surplus to build muscle, and a cut is a small deficit to lose fat.',
+  },
+  hangover: {
+    about: 'hangovers and mild headaches',
+    text: 'With a hangover or a mild headache, drink water and eat first, then rest or keep it light: a walk or some stretching, nothing heavy. Never train after drinking, and know that alcohol slows recovery. Stop if the headache grows. One that is sudden and severe needs emergency care.',
+  },
+  heartrate: {
+    about: 'heart rate and breathing hard',
+    text: 'A high heart rate and heavy breathing are normal in hard exercise, and should settle within a few minutes of rest. At an easy pace, or zone 2, you can talk in sentences, and at a hard one only in words. Stop and get medical help for chest pain, faintness, or a heartbeat that is irregular or will not settle.',
+  },
+  stress: {
+    about: 'stress and mood',
+    text: 'Exercise does help stress and mood, and even a 10-minute walk counts. Choose something that you enjoy and keep it moderate: ask me for a gentle workout or a stretch. If low mood or anxiety lasts, talk to a doctor too.',
+  },
+  nausea: {
+    about: 'feeling queasy',
+    text: 'Feeling a little sick after a hard effort is common. Sit down and sip water until it passes. Next time warm up, rest longer between sets, and leave 1 to 3 hours after a meal. If it keeps happening, or comes with chest pain or faintness, get medical care.',
+  },
+  hands: {
+    about: 'hands and grip',
+    text: 'Hold the bar at the base of your fingers, not in your palm, so that the skin is not pinched. Chalk helps. File calluses flat, and keep a blister clean and covered until it heals. If your grip gives out first, use straps on your heaviest sets and add holds or carries.',
+  },
+  strain: {
+    about: 'a mild strain or sprain',
+    text: 'For a mild pull or sprain, stop what hurts, rest it for a few days, and keep moving gently. You can train other areas. Build back slowly once it is free of pain, and see a doctor or physiotherapist if it is no better in a week or two. Get urgent care for a pop, swelling, heavy bruising, numbness, or if it won’t take your weight.',
+  },
+  pelvic: {
+    about: 'the pelvic floor',
+    text: 'My library has no pelvic floor exercises, which are hard to show. To find the muscles, squeeze and lift as if to stop wind, hold for a few seconds while you breathe, and let go fully; do about 10, a few times a day. Leaking in exercise is common and treatable, so see a doctor or pelvic health physiotherapist. Tell me “no jumping” and I’ll leave impact out.',
+  },
+  schedule: {
+    about: 'which days to train',
+    text: 'Any days will do, so choose the ones that you can keep. Leave about a day between workouts for the same muscles: Monday, Wednesday and Friday suits three. If your days must run together, train different areas on each. Tell me how many days you have and I’ll plan the week.',
+  },
+  engage: {
+    about: 'feeling a muscle work',
+    text: 'To feel a muscle, go lighter, slow down, and pause where it is shortest. For your lats, draw your shoulders down and your elbows toward your hips. For your glutes, push through your heels and squeeze at the top. For your core, brace as if about to be poked. Name an exercise and I’ll give you its own cues.',
+  },
+  youth: {
+    about: 'children and teenagers',
+    text: 'Strength training is safe for children and teenagers, and does not stunt growth, when an adult who knows it supervises. Start with bodyweight, put technique first, keep any weight light, and leave out one-rep maxes.',
   },
   pregnancy: {
     about: 'exercise in pregnancy',

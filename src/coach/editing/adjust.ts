@@ -1,8 +1,9 @@
 import { findExercise } from '@/catalog/catalog';
 import { estimateMinutes } from '@/training/estimate';
+import { liftedSentence } from '../answers/limitsAnswer';
 import { type Limits, sameLimits } from '../brief';
-import { marksOf } from '../language/sentence';
-import { unique } from '../lists';
+import { marksOf, wordsOfMark } from '../language/sentence';
+import { bestFirst, unique, without } from '../lists';
 import { limitSentences, shortfallSentence, understoodChips } from '../planning/describe';
 import { exceedsLimit, fitToMinutes, shorten } from '../planning/fit';
 import { itemsOf } from '../planning/items';
@@ -15,7 +16,7 @@ import { type Draft, rowsOf } from './draft';
 import type { Edit } from './edits';
 import { add, addSection, enforceLimits, exchange, move, remove, swap } from './exerciseEdits';
 import type { EditReading } from './readEdits';
-import { limitsFor, type Subject } from './subject';
+import { itemsTakenOut, limitsFor, type Subject } from './subject';
 
 function apply(draft: Draft, edit: Edit): Draft {
   switch (edit.kind) {
@@ -54,7 +55,11 @@ export function draftOf(subject: Subject, limits: Limits, situation: Situation):
   const brief = { ...subject.brief, limits, scheme: {}, wanted: [] };
   return {
     rows: rowsOf(subject.plan.items),
-    chooser: { ...chooserFor(brief, situation), seen: new Set() },
+    chooser: {
+      ...chooserFor(brief, situation),
+      seen: new Set(),
+      stale: new Set(itemsTakenOut(subject, situation).map(item => item.exerciseId)),
+    },
     remarks: [],
   };
 }
@@ -84,7 +89,8 @@ export function cardOf(draft: Draft, subject: Subject, situation: Situation, nam
     name,
     items,
     brief,
-    undoesTo: subject.reference,
+    // A turn that changed nothing is no step to undo.
+    undoesTo: changes.length > 0 ? subject.reference : (subject.undoesTo ?? subject.reference),
     facts: {
       removed: 0,
       trimmed: 0,
@@ -104,7 +110,8 @@ function newNameIn(message: string): string | undefined {
 /** Changes what the message names and nothing else, and says what really changed. */
 export function adjust(subject: Subject, { edits, general }: EditReading, turn: Turn): Answer {
   const { situation, sentence } = turn;
-  const standing = limitsFor(subject, readLimits(sentence, turn.memory.today, 'today'));
+  const today = readLimits(sentence, turn.memory.today, 'today');
+  const standing = limitsFor(subject, today);
   const limits = general.reduce(
     (current, clause) => ({
       ...readLimits(clause, current, 'workout'),
@@ -119,8 +126,14 @@ export function adjust(subject: Subject, { edits, general }: EditReading, turn: 
   );
   if (preferredGear.length > 0) start.chooser.brief.preferredGear = preferredGear;
 
-  const timeEdits = edits.filter(edit => edit.kind === 'time');
-  const named = edits.filter(edit => edit.kind !== 'time').reduce(apply, start);
+  const timeEdits: Edit[] = edits.filter(edit => edit.kind === 'time');
+  // In "3x8 on bench, 3x12 on everything else" the row that is named has the last word.
+  const isForAll = (edit: Edit): boolean => edit.kind === 'numbers' && !edit.target;
+  const isSpecific = edits.some(edit => edit.kind === 'numbers' && edit.target);
+  const named = bestFirst(without(edits, timeEdits), edit => Number(isSpecific && isForAll(edit))).reduce(
+    apply,
+    start,
+  );
   const allowed = enforceLimits(named);
   const { minutes } = allowed.chooser.brief;
   const refitted =
@@ -144,13 +157,25 @@ export function adjust(subject: Subject, { edits, general }: EditReading, turn: 
   const draft = withinLimit(timeEdits.reduce(apply, refitted), mayRaiseLimit);
 
   const card = cardOf(draft, subject, situation, newNameIn(turn.message));
-  const remarks = unique(draft.remarks);
+  const machine = marksOf(sentence, 'gym', 'wanted').find(mark => mark.nearest);
+  const remarks = unique([
+    ...(machine
+      ? [`My library has no ${wordsOfMark(sentence, machine)}, so I went for the nearest move.`]
+      : []),
+    ...draft.remarks,
+  ]);
   const added = {
     ...limits,
     joints: limits.joints.filter(joint => !subject.brief.limits.joints.includes(joint)),
     conditions: limits.conditions.filter(condition => !subject.brief.limits.conditions.includes(condition)),
   };
   const { changes } = card.facts;
+  const lifted = liftedSentence(turn.memory.today, today);
+  if (changes.length === 0 && lifted && remarks.length === 0)
+    return {
+      text: `${lifted} ${subject.plan.name} stays as it is: say “a different one” to have it planned afresh.`,
+      card,
+    };
   if (changes.length === 0 && remarks.length > 0)
     return { text: paragraph(...remarks, 'Nothing changed.'), card };
   const lead =

@@ -48,3 +48,10 @@ export function changesBetween(before: readonly PlanItem[], after: readonly Plan
     ...orderChange(kept, after),
   ];
 }
+
+/** The exercise that a line of `changesBetween` is about; of a swap, the one that came in. */
+export function exerciseNameIn(change: string): string | undefined {
+  return /^(?!Renamed|Changed the)(?:Added |Removed |Moved |Swapped .* for )?(.+?)(?:[,:]| to position|$)/.exec(
+    change,
+  )?.[1];
+}

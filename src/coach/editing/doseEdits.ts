@@ -80,7 +80,9 @@ export function setNumbers(draft: Draft, { target, changes, eachSide }: EditOf<'
 
 export function setMinutes(draft: Draft, edit: Pick<EditOf<'time'>, 'how' | 'value'>): Draft {
   const before = estimateSeconds(draft.rows) / 60;
-  const minutes = clamp(applied(edit.how === 'by' ? (draft.chooser.brief.minutes ?? before) : before, edit), {
+  const limit = draft.chooser.brief.minutes;
+  const from = edit.how === 'by' ? (limit ?? before) : Math.min(limit ?? before, before);
+  const minutes = clamp(applied(from, edit), {
     min: 1,
     max: LONGEST_WORKOUT_MINUTES,
   });
@@ -97,7 +99,14 @@ export function setMinutes(draft: Draft, edit: Pick<EditOf<'time'>, 'how' | 'val
     if (added.length === 0) break;
     next = inserted(next, added);
   }
-  return { ...next, rows: fitToMinutes(next.rows, minutes, Math.min(fewestRows(brief), 4)) };
+  const rows = fitToMinutes(next.rows, minutes, Math.min(fewestRows(brief), 4));
+  // "Shorter" names no time, so it leaves no limit for later edits to keep to.
+  const isLimit = edit.how === 'to' || limit !== undefined;
+  return {
+    ...next,
+    rows,
+    chooser: { ...next.chooser, brief: { ...brief, minutes: isLimit ? minutes : undefined } },
+  };
 }
 
 export function setCount(draft: Draft, edit: EditOf<'count'>): Draft {

@@ -3,7 +3,7 @@ import { bestFirst, overlaps } from '../lists';
 import { belongsTo } from '../planning/areas';
 import { draftChoices } from '../planning/blueprint';
 import { grantSentence, reasonAgainst } from '../planning/describe';
-import { type Row, rowFor, withScheme } from '../planning/dose';
+import { isCompound, isLoaded, type Row, rowFor, withScheme } from '../planning/dose';
 import { gearOf, obstacleTo, obstacleToNamed } from '../planning/eligibility';
 import { fitToMinutes } from '../planning/fit';
 import { stageOf } from '../planning/order';
@@ -80,10 +80,16 @@ export function swap(draft: Draft, { target, wish, scheme }: EditOf<'swap'>): Dr
     const isFresh = (exercise: Exercise): boolean =>
       Boolean(wish.gear ?? wish.way) ||
       (exercise.familyId !== row.exercise.familyId && !target.mention?.matches.includes(exercise));
+    const doesTheJob = (exercise: Exercise): boolean =>
+      Boolean(wish.gear ?? wish.way ?? wish.focus) ||
+      !(isLoaded(row.exercise) && isCompound(row.exercise)) ||
+      (isLoaded(exercise) &&
+        !exercise.isTimed &&
+        overlaps(exercise.primaryMuscles, row.exercise.primaryMuscles));
     const incoming =
       granted?.given ??
       bestFirst(alternativesTo(row, current, wish).slice(0, NEAR_ENOUGH), exercise =>
-        Number(isFresh(exercise)),
+        Number(isFresh(exercise) && doesTheJob(exercise)),
       ).at(0);
     if (!incoming)
       return remarked(

@@ -35,6 +35,8 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   if (isBlank && gist.tag(best) < LIKELY && numbers.length === 1 && heard.pointers.length === 0)
     return [numbers[0] < MOST_ROWS ? 'count=' : 'time='];
   const least = (tag: EditTag): number => (tag !== best ? LIKELY_TOO : isBlank ? FAINT : LIKELY_ALONE);
+  if (read.some(edit => 'scheme' in edit && Object.keys(edit.scheme).length > 0))
+    answered.push('sets=', 'reps=', 'rest=');
   if (read.some(edit => isFactor(edit) && hasOwnAmount(edit))) answered.push('shorter', 'longer');
   const isNumberTaken =
     numbers.length === 1 && read.some(edit => edit.kind === 'numbers' || edit.kind === 'time');

@@ -1,8 +1,9 @@
 import type { Mark } from '../language/roles';
-import { outlineOf, type Sentence } from '../language/sentence';
+import { marksOf, outlineOf, type Sentence } from '../language/sentence';
 import type { Row } from '../planning/dose';
 import type { Gist } from '../reader/gist';
 import { withEditsHeard } from './heardEdits';
+import { isTooHard } from '../reading/readAbility';
 import { troubledJoint } from '../reading/readLimits';
 import { clausesOf } from './clauses';
 import type { Edit } from './edits';
@@ -77,6 +78,15 @@ function withoutReasons(edits: readonly Edit[], { text }: Sentence): Edit[] {
   return once.every(isReason) ? once : once.filter(edit => !isReason(edit));
 }
 
+/** A move that is too hard gives way to its easier version, unless the message names another. */
+function withEasierWish(edit: Edit, sentence: Sentence): Edit {
+  const isOpen = edit.kind === 'swap' && !edit.wish.mention && !edit.wish.way;
+  const isTooHardHere =
+    isOpen &&
+    marksOf(sentence, 'exercise').some(mark => mark.mention === edit.target.mention && isTooHard(mark));
+  return isTooHardHere ? { ...edit, wish: { ...edit.wish, way: 'easier' } } : edit;
+}
+
 export function readEdits(sentence: Sentence, rows: readonly Row[], gist: Gist): EditReading {
   const withPointers = (clause: Sentence): Clause => {
     const pointers = clause.marks.flatMap(mark => {
@@ -91,7 +101,9 @@ export function readEdits(sentence: Sentence, rows: readonly Row[], gist: Gist):
     sentence,
   );
   return {
-    edits: withEditsHeard(read, withPointers(sentence), rows, gist),
+    edits: withEditsHeard(read, withPointers(sentence), rows, gist).map(edit =>
+      withEasierWish(edit, sentence),
+    ),
     general: clauses.filter(
       clause => !clause.pointers.some(({ mark }) => mark.kind === 'exercise' || mark.kind === 'position'),
     ),

@@ -1,4 +1,5 @@
 import type { Mark } from '../language/roles';
+import { mentionNamed } from '../language/mentions';
 import { marksOf } from '../language/sentence';
 import type { Row } from '../planning/dose';
 import { SECTION_MINUTES } from '../reading/readSections';
@@ -18,6 +19,8 @@ import {
 
 export function wishOf(mark: Mark | undefined): Wish {
   if (mark?.kind === 'exercise') return { mention: mark.mention };
+  const nearest = mark?.kind === 'gym' && mark.nearest && mentionNamed(mark.nearest);
+  if (nearest) return { mention: nearest };
   return mark?.kind === 'body' ? { focus: mark.focus } : {};
 }
 
@@ -96,7 +99,10 @@ export function readSwap(clause: Clause, rows: readonly Row[]): Edit[] | undefin
     return isInPlan(only) ? [{ kind: 'swap', target, wish: wishOf(only.mark), scheme }] : undefined;
   }
   const [outgoing, incoming] = sidesOfSwap(clause);
-  const manner = { gear: gear.length > 0 ? gear.flat() : undefined, way: wayIn(clause) };
+  const manner = {
+    gear: gear.length > 0 ? gear.flat() : undefined,
+    way: wayIn(clause),
+  };
   return outgoing.map(({ target }, index) => ({
     kind: 'swap',
     target,

@@ -64,6 +64,8 @@ export function targetOf(mark: Mark, clause: Sentence, rows: readonly Row[]): Ta
         ? { label: `${label} work`, rows: placesOf(rows, exercise => belongsTo(exercise, focus)) }
         : undefined;
     }
+    case 'gym':
+      return mark.nearest && mark.role === 'wanted' ? { label, rows: [] } : undefined;
     case 'section':
       return { label, rows: placesOf(rows, (_, row) => sectionOf(row, rows) === mark.section) };
     case 'gear':

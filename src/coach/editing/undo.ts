@@ -1,43 +1,45 @@
-import { type CardMessage, latestProgramme, memoryOf, recentCards } from '../memory';
+import { latestProgramme, recentCards } from '../memory';
 import type { Answer, Turn } from '../turn';
 import { cardOf, draftOf } from './adjust';
 import { changesBetween } from './changes';
 import { enforceLimits } from './exerciseEdits';
-import { reissued } from './reissue';
-import { cardSubject, limitsFor, savedSubject } from './subject';
+import { asProgramme, daysBefore, UNCHANGED } from './programmeDays';
+import { cardSubject, earlierVersions, limitsFor, type Subject } from './subject';
 
-function undone(latest: CardMessage | undefined, { situation, memory }: Turn): Answer {
-  const cards = recentCards(situation.chat);
-  const { messageId, planId } = memoryOf(latest)?.undoesTo ?? {};
-  const message: CardMessage | undefined = cards.find(card => card.id === messageId);
-  const saved = situation.plans.find(plan => plan.id === planId);
-  const earlier = message ? cardSubject(message) : saved && savedSubject(saved);
-  if (!latest || !earlier) return { text: 'There is no earlier version of this plan to go back to.' };
+const ALL_THE_WAY = /\b(original\w*|everything|all|beginning|start|first (version|one|plan))\b/;
 
+function restored(earlier: Subject, current: Subject | undefined, { situation, memory }: Turn): Answer {
   // Undoing a change does not lift a limit.
   const draft = enforceLimits(draftOf(earlier, limitsFor(earlier, memory.today), situation));
   if (draft.rows.length === 0)
     return { text: 'Nothing in the earlier version fits your equipment and limits now.' };
   const card = cardOf(draft, earlier, situation);
+  const changes = current ? changesBetween(current.plan.items, card.items) : [];
+  const isAsItWas = current?.plan.name === card.name && changes.length === 0;
   const text =
     card.facts.changes.length > 0
       ? 'I went back as far as your limits allow. Tell me if one no longer holds.'
-      : `I put ${earlier.plan.name} back as it was.`;
-  return {
-    text,
-    card: {
-      ...card,
-      undoesTo: memoryOf(message)?.undoesTo,
-      facts: { ...card.facts, changes: changesBetween(latest.planDraft.items, card.items) },
-    },
-  };
+      : isAsItWas
+        ? UNCHANGED
+        : `I put ${earlier.plan.name} back as it was.`;
+  return { text, card: { ...card, undoesTo: earlier.undoesTo, facts: { ...card.facts, changes } } };
 }
 
 /** Brings back the plan, or the programme, that the latest reply changed. Asking again goes back one more. */
 export function undo(turn: Turn, newId: () => string): Answer[] {
-  const { chat } = turn.situation;
-  const days = latestProgramme(chat).map(day => ({ subject: cardSubject(day), answer: undone(day, turn) }));
-  return days.some(({ answer }) => answer.card)
-    ? reissued(days, newId())
-    : [undone(recentCards(chat).at(0), turn)];
+  const { situation, sentence } = turn;
+  const days = latestProgramme(situation.chat);
+  const current = (days.length > 0 ? days : recentCards(situation.chat).slice(0, 1)).map(cardSubject);
+  const earlier = current.map(subject =>
+    earlierVersions(subject, situation).at(ALL_THE_WAY.test(sentence.text) ? -1 : 0),
+  );
+  const known = earlier.find(Boolean);
+  if (!known) return [{ text: 'There is no earlier version of this plan to go back to.' }];
+  if (days.length === 0) return [restored(known, current[0], turn)];
+  const laterOf = (day: Subject): Subject | undefined =>
+    current[earlier.findIndex(version => version?.plan === day.plan)];
+  return asProgramme(
+    daysBefore(known, situation).map(day => restored(day, laterOf(day), turn)),
+    newId(),
+  );
 }

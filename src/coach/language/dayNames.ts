@@ -6,7 +6,7 @@ import { type Found, ORDINALS } from './quantities';
 
 const DAY_NOUNS = /^(day|workout|session|card)s?$/;
 /** "The leg day" is one of the programme, where "a leg day" is a new workout. */
-const POINTING = /^(the|on|in|to|from|both)$/;
+const ASKS_FOR_NEW = /^(an?|another|new|me|minutes|quick|)$/;
 const LONGEST_AREA = 2;
 
 /** The days whose own name has this area: "PPL, Day 3: Legs". */
@@ -24,6 +24,7 @@ function namedAt(words: readonly string[], start: number, days: readonly Plan[])
     return known.length > 0 ? { kind: 'plan', plans: known, start, end: start + length } : undefined;
   };
   const ahead = words.slice(start, start + 7).join(' ');
+  if (/^(an?)$/.test(words[start - 1] ?? '')) return undefined;
   const numbered =
     /^(?:day|workout|session)s? (?:one|\d)(?: (?:,|and) (?:day )?\d(?! x| sets| reps| minutes)){0,2}\b(?! x)/.exec(
       ahead,
@@ -37,9 +38,12 @@ function namedAt(words: readonly string[], start: number, days: readonly Plan[])
   }
   const place = words[start] === 'last' ? days.length - 1 : ORDINALS.indexOf(words[start]);
   if (place >= 0 && /^(day|card)$/.test(words[start + 1] ?? '')) return found([days[place]], 2);
-  if (!POINTING.test(words[start - 1] ?? '')) return undefined;
+  if (ASKS_FOR_NEW.test(words[start - 1] ?? '')) return undefined;
   for (let length = LONGEST_AREA; length > 0; length--) {
-    if (DAY_NOUNS.test(words[start + length] ?? ''))
+    if (
+      words[start + length] === 'day' ||
+      (words[start - 1] === 'the' && DAY_NOUNS.test(words[start + length] ?? ''))
+    )
       return found(daysFor(words.slice(start, start + length), days), length + 1);
   }
   return undefined;

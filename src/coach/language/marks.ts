@@ -57,7 +57,7 @@ function outdoorCardio(name: string, before: string, after: string): Meaning | u
 
 /** Words that only look like a name: "heels lift" is a thing that happens, and "legs are dead" is no deadlift. */
 function isEverydayUse(phrase: readonly string[]): boolean {
-  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(in and out|up and down|up down|down up|around the world|hook|punch|pointer|jerk|climber|sprawl|hike|hiking|spinning|dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(
+  return /^(heels|knees|hips|elbows|shoulders|arms|legs|feet|toes|wrists) \w*[^s]$|^(lower back|upper back|back|neck|hip|shoulder|chest|hamstring|quad|calf|glute|wrist) stretches$|^(in and out|up and down|up down|down up|around the world|hook|punch|pointer|jerk|climber|sprawl|hike|hiking|spinning|dead|skip|march|sit|stand|stretch|cycle|spin|hang|jump|hop|swimmer|boxing|slam|sprint|boat|bear|tree|frog|cow|cat)$/.test(
     phrase.join(' '),
   );
 }

@@ -109,3 +109,6 @@ export function closeMatches({ matches }: Mention): Exercise[] {
     exercise => exercise.pattern === matches[0].pattern || exercise.familyId === matches[0].familyId,
   );
 }
+
+/** The mention of an exercise's name as the catalog spells it. */
+export const mentionNamed = (name: string): Mention | undefined => mentionOf(nameTokens(name).join(' '));

@@ -97,6 +97,13 @@ export function findPlanName(
       );
       if (other.length > 0) return [{ kind: 'idiom', start, end }, ...other];
     }
+    // In "a pull day to go with Push A" the plan is only the reason.
+    if (
+      /\b(goes with|go with|match(es)?|complements?|alongside|pairs? with|balance( out)?)( my| the)?$/.test(
+        words.slice(0, start).join(' '),
+      )
+    )
+      return [{ kind: 'idiom', start, end: start + Math.max(...named.map(entry => entry.length)) }];
     const whole = named.filter(({ plan }) => standsAt(plan, words, start));
     const length = Math.max(...(whole.length > 0 ? whole : named).map(entry => entry.length));
     const best = (whole.length > 0 ? whole : named).filter(entry => entry.length === length);

@@ -48,7 +48,7 @@ const range = (length: number, first: number): number[] =>
 /** Earlier rules take their words first. */
 const RULES: readonly Rule[] = [
   [
-    '(\\d\\d) (?:years? old|years young|yo|y o|f|female|male)|(?:im|aged?|turned|turning|shes|hes|(?:mom|mum|dad|mother|father|wife|husband|who) is) (\\d\\d)(?! (?:minutes|weeks?|months?|kg|lb|hours|m|days?|percent)\\b)',
+    '(\\d\\d) (?:years? old|years young|yo|y o|f|female|male)|(?:im|aged?|turned|turning|shes|hes|(?:mom|mum|dad|mother|father|wife|husband|who) is) (\\d\\d)(?! (?:minutes|weeks?|months?|kg|lb|hours|m|days?|percent|stone|st|reps|sets|miles?|k|km)\\b)',
     ([before, after]) => ({ kind: 'age', years: Number(before ?? after) }),
   ],
   ['clock (\\d+)', () => ({ kind: 'otherNumber' })],
@@ -78,7 +78,7 @@ const RULES: readonly Rule[] = [
     ([sets, size]) => scheme({ ...(sets && { sets: Number(sets) }), reps: SMALL_SETS.indexOf(size) + 1 }),
   ],
   [
-    '(\\d) (?:x|times|days?|sessions|workouts) (?:a |per |each |every |this |in a )?week(?:ly)?|(\\d) (?:days?|sessions|workouts)(?! (?:ago|in a row|off|since|straight|running|now|later|after|of rest))(?<!(?:for|last|past|in) \\d days?)|(\\d) x(?= [.,?]| $| split)',
+    '(\\d) (?:x|times|days?|sessions|workouts) (?:a |per |each |every |this |in a )?week(?:ly)?|(\\d) (?:(?:strength|lifting|gym|training|weights) )?(?:days?|sessions|workouts)(?! (?:ago|in a row|off|since|straight|running|now|later|after|of rest))(?<!(?:for|last|past|in) \\d days?)|(\\d) x(?= [.,?]| $| split)',
     groups => ({ kind: 'days', days: Number(groups.find(Boolean)) }),
   ],
   [

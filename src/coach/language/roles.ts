@@ -66,7 +66,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
   {
     role: 'occasion',
     before: leading(
-      `(?:before|after|pre|post|ahead of|prior to|following)(?: (?:i|go|going|for|play|playing|long|big|heavy|morning|todays))*${OWNER}(?: long| big| morning)?`,
+      `(?:before|after|pre|post|to match|to go with|to complement|ahead of|prior to|following)(?: (?:i|go|going|for|play|playing|long|big|heavy|morning|todays))*${OWNER}(?: long| big| morning)?`,
     ),
   },
   {

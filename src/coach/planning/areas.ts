@@ -205,7 +205,7 @@ export const AREAS: Record<Focus, Area> = {
     'Quads',
     ['legs'],
     ['quads'],
-    [SQUAT, slot('lunge'), SQUAT, slot('lunge'), slot('legExtension')],
+    [SQUAT, slot('lunge'), slot('legExtension'), SQUAT, slot('lunge')],
   ),
   hamstrings: area(
     'Hamstrings',

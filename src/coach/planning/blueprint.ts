@@ -6,7 +6,7 @@ import { bestFirst, inGroupsOf, interleave, overlaps, unique } from '../lists';
 import { AREAS, fitsSlot, type Slot } from './areas';
 import { fullest, HEAVY_REPS, isCompound, type Row, rowFor, withScheme } from './dose';
 import { FULL_ENOUGH } from './fit';
-import { type Chooser, meritOf, poolFor, sameness } from './ranking';
+import { type Chooser, isFiller, meritOf, poolFor, sameness } from './ranking';
 
 export const MOST_ROWS = 16;
 
@@ -86,8 +86,15 @@ function openingsFor(brief: Brief): Opening[] {
       isSpare: true,
     };
   });
+  // From 65, a whole-body workout has a place for balance.
+  const balance =
+    focus.includes('fullBody') && brief.limits.conditions.includes('older')
+      ? trainingOpenings('balance').slice(0, 1)
+      : [];
   return [
-    ...interleave(turns).flat(),
+    ...interleave(turns)
+      .flat()
+      .toSpliced(4, 0, ...balance),
     ...interleave(spare.map(opening => Array<Opening>(MOST_ROWS).fill(opening))),
   ];
 }
@@ -201,7 +208,8 @@ export function draftChoices(
       rows.push(withScheme(rowFor(candidates[0], brief), brief.scheme));
     }
   };
-  tryOpenings(2, suitsReps);
+  tryOpenings(2, exercise => suitsReps(exercise) && !isFiller(exercise, chooser));
+  if (rows.length < fewestRows(brief)) tryOpenings(3, exercise => !isFiller(exercise, chooser));
   if (rows.length < fewestRows(brief)) tryOpenings(4, () => true);
 
   const offered = rows.map(row => row.exercise);

@@ -3,6 +3,7 @@ import type { Joint } from '@/catalog/tags';
 import type { Equipment } from '@/training/equipment';
 import { estimateMinutes } from '@/training/estimate';
 import type { Brief, Condition, Limits } from '../brief';
+import { mentionOf } from '../language/mentions';
 import { without } from '../lists';
 import {
   capitalized,
@@ -13,6 +14,7 @@ import {
   GOAL_NAMES,
   JOINT_NAMES,
   listed,
+  paragraph,
 } from '../words';
 import { AREAS } from './areas';
 import type { Dose } from './dose';
@@ -37,6 +39,7 @@ export function limitChips({
   missingGear,
   extras,
   level,
+  minutes,
 }: Limits): string[] {
   const gear =
     onlyGear && without(onlyGear, onlyGear.length > 1 ? ['bench'] : []).map(kind => GEAR_NAMES[kind]);
@@ -48,6 +51,7 @@ export function limitChips({
     ...extras.map(extra => `With ${EXTRA_NAMES[extra]}`),
     ...avoided.map(name => `No ${name}`),
     ...(level ? [LEVEL_NAMES[level]] : []),
+    ...(minutes ? [`Usually ${minutes} min`] : []),
   ];
 }
 
@@ -60,7 +64,7 @@ export function understoodChips(brief: Brief): string[] {
     GOAL_NAMES[brief.goal],
     capitalized(brief.effort ?? ''),
     ...brief.skipped.map(focus => `No ${AREAS[focus].label.toLowerCase()}`),
-    ...limitChips(brief.limits),
+    ...limitChips({ ...brief.limits, minutes: undefined }),
   ].filter(Boolean);
 }
 
@@ -108,6 +112,11 @@ const CAUTIONS: Partial<Record<Condition, string>> = {
   osteoporosis:
     'It leaves out forward bending, twisting and impact. Follow your clinician on how heavy to go.',
   hipReplacement: 'It keeps the hip above 90 degrees. Your surgeon’s own rules come first.',
+  youth:
+    'For someone under 16 it has no weights: those are best learned from a coach in person. Have an adult supervise, and put technique first.',
+  postnatal:
+    'After birth it has no sit-ups, front planks or impact. Ease off if your belly domes, or you leak or feel heaviness, and tell your doctor or a pelvic health physiotherapist.',
+  offFeet: 'Nothing in it is done standing. See a doctor if you can’t put weight on that foot.',
   older: 'Keep a chair or counter within reach for balance.',
   unsteady: 'Keep a chair or counter within reach for balance.',
 };
@@ -163,6 +172,9 @@ const FORMATS: Record<NonNullable<Brief['format']>, string> = {
   circuit: 'For a circuit, do one set of each move in turn, rest, and go round again.',
   superset: 'To superset it, pair each move with the next and rest only after both.',
   yoga: 'These are yoga poses and stretches to hold one by one, not a guided class.',
+  pilates: 'These are mat moves in the spirit of Pilates, not a guided class.',
+  runWalk:
+    'Run easily for each set and walk for each rest. Do it 3 days a week, running a little longer and walking a little less each week: most people reach 5 km in 9 to 12 weeks.',
   tabata: 'Tabata timing is 20 seconds on and 10 off.',
   emom: 'The card holds sets and rests, so for an EMOM start each set on the minute and rest for what is left of it.',
   amrap:
@@ -175,7 +187,12 @@ export function formatSentence({ format }: Brief): string | undefined {
 
 /** How to start and how hard to go, where the rows themselves do not say. */
 export function guidance(exercises: readonly Exercise[], hasWarmUp: boolean, brief: Brief): string {
-  if (brief.style === 'warmUp') return 'Start small and let each move grow.';
+  if (brief.style === 'warmUp')
+    return paragraph(
+      'Start small and let each move grow.',
+      brief.wanted.some(({ name }) => !mentionOf(name)?.matches[0].isTimed) &&
+        'Then do two or three lighter sets of the lift itself, building to your working weight.',
+    );
   if (exercises.every(exercise => exercise.category === 'mobility'))
     return 'Ease into each one until you feel a mild pull, and keep breathing.';
   const lifts = exercises.filter(exercise => !exercise.isTimed && exercise.category !== 'mobility');

@@ -51,7 +51,11 @@ export const isLoaded = (exercise: Exercise): boolean =>
   exercise.equipment.includes('freeWeights') || exercise.implement === 'smith';
 
 export function levelOf({ limits, effort }: Brief): Level {
-  if (effort === 'gentle' || overlaps(limits.conditions, ['older', 'pregnancy', 'hipReplacement'])) return 1;
+  if (
+    effort === 'gentle' ||
+    overlaps(limits.conditions, ['older', 'pregnancy', 'hipReplacement', 'youth', 'postnatal'])
+  )
+    return 1;
   return limits.level ?? 2;
 }
 
@@ -126,11 +130,14 @@ function liftRow(exercise: Exercise, brief: Brief): Omit<Row, 'exercise'> {
   const mostSets = isNovice ? 3 : isMain && goal === 'strength' ? 5 : 4;
   const sets = isNovice
     ? 2
-    : Math.min(mostSets, usualSets + Number(brief.effort === 'hard' && isCompound(exercise)));
+    : Math.min(
+        mostSets,
+        usualSets + Number((brief.effort === 'hard' || levelOf(brief) === 3) && isCompound(exercise)),
+      );
   const rest = restFor(exercise, prescription);
   const row = { sets, restSec: rest.restSec, room: { sets: between(2, mostSets), restSec: rest.room } };
   if (!exercise.isTimed) return { ...row, targetReps: repsFor(exercise, usualReps, goal, isNovice) };
-  const hold = (isNovice ? 20 : 30) * (exercise.isOneSided ? 2 : 1);
+  const hold = { 1: 20, 2: 30, 3: 45 }[levelOf(brief)] * (exercise.isOneSided ? 2 : 1);
   return {
     ...row,
     targetSeconds: hold,

@@ -1,9 +1,10 @@
 import type { Exercise } from '@/catalog/exercise';
 import { FLOOR_POSITIONS, type Joint, type Position, type Trait } from '@/catalog/tags';
 import { type Equipment, passesEquipment } from '@/training/equipment';
-import type { Condition, Gear, Limits } from '../brief';
+import { type Condition, type Gear, type Limits, FULL_VERSION } from '../brief';
 import { mentionOf } from '../language/mentions';
 import { overlaps } from '../lists';
+import { isLoaded } from './dose';
 
 const hasTrait = (exercise: Exercise, ...traits: Trait[]): boolean => overlaps(exercise.traits, traits);
 const isIn = (exercise: Exercise, ...positions: Position[]): boolean => positions.includes(exercise.position);
@@ -25,7 +26,7 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
     hasTrait(exercise, 'roundsSpine') ||
     exercise.pattern === 'hinge' ||
     (isIn(exercise, 'standing') && exercise.loads.includes('lowBack')),
-  seatedOnly: exercise => !isIn(exercise, 'seated'),
+  seatedOnly: exercise => !isIn(exercise, 'seated') || exercise.pattern === 'squat',
   smallSpace: exercise => hasTrait(exercise, 'travels'),
   pregnancy: exercise =>
     isHardOnJoints(exercise) ||
@@ -45,6 +46,16 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
     isHardOnJoints(exercise) ||
     hasTrait(exercise, 'deepHipBend', 'unsteady') ||
     exercise.loads.includes('hip'),
+  youth: isLoaded,
+  postnatal: exercise =>
+    isHardOnJoints(exercise) ||
+    isIn(exercise, 'plank', 'hanging') ||
+    hasTrait(exercise, 'explosive') ||
+    (exercise.category === 'core' &&
+      (hasTrait(exercise, 'roundsSpine', 'twistsSpine') || exercise.loads.includes('lowBack'))),
+  offFeet: exercise =>
+    isIn(exercise, 'standing', 'plank') || ['squat', 'lunge', 'calfRaise'].includes(exercise.pattern),
+  outdoors: exercise => exercise.name.includes('Doorway'),
 };
 
 /** Beyond an exercise's own `loads`: what is hard on a joint by its kind. */
@@ -53,7 +64,8 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
   ankle: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady'),
   hip: isHardOnJoints,
   shoulder: exercise => hasTrait(exercise, 'overhead'),
-  lowBack: isHardOnJoints,
+  lowBack: exercise =>
+    isHardOnJoints(exercise) || (exercise.category === 'core' && hasTrait(exercise, 'roundsSpine')),
 };
 
 export function isHardOn(joint: Joint, exercise: Exercise): boolean {
@@ -73,7 +85,8 @@ export function gearOf(exercise: Exercise): Gear[] {
 
 /** "No flat bench" covers its dumbbell twin too; "no barbell bench" does not. */
 function isCoveredBy(name: string, exercise: Exercise): boolean {
-  const { matches = [], exact } = mentionOf(name) ?? {};
+  const { matches = [], exact } = mentionOf(name.replace(FULL_VERSION, '')) ?? {};
+  if (name.startsWith(FULL_VERSION) && exact?.easier.includes(exercise.id)) return false;
   return (
     matches.includes(exercise) ||
     (exact?.familyId === exercise.familyId && exact.implement !== 'none' && !name.includes(exact.implement))

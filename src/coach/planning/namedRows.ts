@@ -2,7 +2,7 @@ import { findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import { mentionOf } from '../language/mentions';
 import { MOST_ROWS } from './blueprint';
-import { isLoaded, type Row, rowFor, withScheme } from './dose';
+import { isLoaded, levelOf, type Row, rowFor, withScheme } from './dose';
 import { obstacleToNamed } from './eligibility';
 import type { Chooser } from './ranking';
 import { grant, type Granted } from './wanted';
@@ -29,12 +29,13 @@ export function grantWanted(chooser: Chooser): { grants: Granted[]; rows: Row[] 
   const { brief } = chooser;
   const grants: Granted[] = [];
   const rows: Row[] = [];
-  for (const { name, scheme, mostReps } of brief.wanted.slice(0, MOST_ROWS)) {
+  for (const { name, scheme, mostReps, isHint } of brief.wanted.slice(0, MOST_ROWS)) {
     const mention = mentionOf(name);
     const taken = rows.map(row => row.exercise);
     if (!mention) continue;
     const granted = grant(mention, chooser, taken);
     const { asked, given } = granted;
+    if (isHint && (!given || granted.obstacle || given.level > levelOf(brief))) continue;
     // In "warm-up for squats" the lift only names the area.
     const isForArea = brief.style !== 'training' && asked.category !== 'mobility' && !asked.isCardio;
     grants.push(isForArea ? { asked } : granted);

@@ -151,7 +151,11 @@ export async function newPlan(
   turn.report({ understood, items: [] });
 
   const isWholeList =
-    asked.focus.length === 0 && named.length >= 3 && asked.minutes === undefined && asked.count === undefined;
+    asked.focus.length === 0 &&
+    named.length >= 3 &&
+    asked.minutes === undefined &&
+    asked.count === undefined &&
+    !/\b(includ\w+|the rest|plus|among)\b/.test(turn.sentence.text);
   const choices = isWholeList ? [] : draftChoices(chooser, named, workingSeconds(brief));
   const places = [
     ...named.map(row => [row.exercise]),

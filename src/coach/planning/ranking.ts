@@ -21,12 +21,14 @@ export type Chooser = {
   seed: number;
 };
 
+const AMPLE_REPS = 15;
+
 /** The exercises that the coach may offer unasked. */
 export function poolFor({ brief, equipment }: Chooser): Exercise[] {
   const level = levelOf(brief);
   // Someone who can do few of a move gets no harder version of it.
   const atTheirLimit = brief.wanted.flatMap(({ name, mostReps }) =>
-    mostReps === undefined ? [] : (mentionOf(name)?.matches[0] ?? []),
+    (mostReps ?? Infinity) >= AMPLE_REPS ? [] : (mentionOf(name)?.matches[0] ?? []),
   );
   return EXERCISES.filter(
     exercise =>
@@ -80,10 +82,28 @@ function implementScore(exercise: Exercise, brief: Brief): number {
   return bonus + (brief.goal === 'strength' ? 3 : 0.5);
 }
 
+const FRAIL = ['older', 'unsteady', 'hipReplacement'] as const;
+
+/** Getting down to the floor and up again is the hard part for those who need cardio kept easy, or who are frail. */
+function floorScore(exercise: Exercise, brief: Brief): number {
+  const { joints, conditions } = brief.limits;
+  const goesLow =
+    !['standing', 'seated'].includes(exercise.position) ||
+    exercise.traits.includes('leansLow') ||
+    /Burpee/.test(exercise.name);
+  if (exercise.isCardio && goesLow) return levelOf(brief) === 1 || joints.length > 0 ? -6 : 0;
+  if (!overlaps(conditions, FRAIL))
+    return exercise.isCardio && exercise.position === 'seated' && levelOf(brief) === 1 ? -3 : 0;
+  return (
+    (goesLow ? -4 : 0) -
+    (exercise.loads.includes('lowBack') ? 3 : 0) +
+    (exercise.position === 'seated' ? 2 : 0)
+  );
+}
+
 function difficultyScore(exercise: Exercise, brief: Brief): number {
   const isRegression = exercise.implement === 'none' && regressions().has(exercise.id);
-  const isFrail =
-    brief.effort === 'gentle' || overlaps(brief.limits.conditions, ['older', 'unsteady', 'hipReplacement']);
+  const isFrail = brief.effort === 'gentle' || overlaps(brief.limits.conditions, FRAIL);
   if (levelOf(brief) === 1)
     return (
       (exercise.impact === 'high' ? -3 : 0) +
@@ -121,6 +141,21 @@ function isMakeshift(exercise: Exercise, brief: Brief, equipment: readonly Equip
   );
 }
 
+/** Too light to be worth a place for this trainee: a clamshell among barbell lifts, a wall push-up after full ones. */
+export function isFiller(exercise: Exercise, { brief, equipment }: Chooser): boolean {
+  const { joints, conditions } = brief.limits;
+  if (exercise.implement !== 'none' || levelOf(brief) === 1 || joints.length + conditions.length > 0)
+    return false;
+  if (exercise.category === 'chest')
+    return exercise.level === 1 && (exercise.staple < 3 || regressions().has(exercise.id));
+  if (exercise.pattern === 'squat') return regressions().has(exercise.id);
+  const lifts = equipment.includes('freeWeights') && isAtHand('dumbbell', brief.limits);
+  const isSmall =
+    ['hipAbduction', 'hipAdduction', 'kickback', 'legExtension'].includes(exercise.pattern) ||
+    (exercise.pattern === 'legCurl' && exercise.position === 'standing');
+  return lifts && isSmall && brief.focus.includes('legs');
+}
+
 /** A steady number from 0 to 1 for this exercise and turn. */
 function jitter(id: string, seed: number): number {
   let hash = seed + 1;
@@ -143,6 +178,7 @@ export function meritOf(
     STAPLE_SCORE[exercise.staple] +
     implementScore(exercise, brief) +
     difficultyScore(exercise, brief) +
+    floorScore(exercise, brief) +
     (logged.has(exercise.id) ? 2 : 0) +
     (exercise.alsoNeeds.length > 0 ? 3 : 0) +
     (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name))

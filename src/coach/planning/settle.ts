@@ -10,7 +10,7 @@ import { AREAS, belongsTo, focusOf } from './areas';
 
 const RECOVERY_HOURS = 48;
 const LOOK_BACK_SESSIONS = 12;
-const MAIN_AREAS: readonly Focus[] = ['legs', 'back', 'chest', 'shoulders', 'arms', 'core'];
+export const MAIN_AREAS: readonly Focus[] = ['legs', 'back', 'chest', 'shoulders', 'arms', 'core'];
 
 /** Hours since each main area was last trained, for those in the recent log. */
 function hoursSinceTrained({ log, now }: Situation): Map<Focus, number> {

@@ -16,7 +16,8 @@ export function likeness(candidate: Exercise, original: Exercise): number {
     !isSameKind &&
     (isPreparation(candidate) ||
       isPreparation(original) ||
-      candidate.primaryMuscles[0] !== original.primaryMuscles[0])
+      (candidate.primaryMuscles[0] !== original.primaryMuscles[0] &&
+        !(original.pattern === 'hinge' && sharesMuscle)))
   )
     return 0;
   if (original.category === 'arms' && !sharesMuscle) return 0;

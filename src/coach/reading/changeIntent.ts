@@ -1,14 +1,20 @@
 import type { Plan } from '@/training/records';
 import { rowsOf } from '../editing/draft';
 import type { Edit } from '../editing/edits';
-import { readEdits } from '../editing/readEdits';
+import { type EditReading, readEdits } from '../editing/readEdits';
 import { savedSubject, type Subject } from '../editing/subject';
 import { marksOf, type Sentence } from '../language/sentence';
+import { without } from '../lists';
 import { belongsTo } from '../planning/areas';
 import { LIKELY } from '../reader/gist';
 import type { Turn } from '../turn';
-import type { Change, Intent } from './intent';
+import type { Intent } from './intent';
 import { reread } from './reread';
+
+export type Change =
+  /** A new workout in place of a card, keeping its time and limits. */
+  | { kind: 'replan'; sentence: Sentence; subject: Subject }
+  | { kind: 'edit'; sentence: Sentence; subject: Subject; reading: EditReading };
 
 const IN_ITS_PLACE =
   /\b(instead|make (it|this|that)|change (it|this|that)|switch|turn (it|this)|actually|rather|i meant|what about|how about|same)\b/;
@@ -33,12 +39,25 @@ function asksForOtherKind(
   return needsOtherMoves || (areas.length > 0 && !isCovered);
 }
 
+/** "Use dumbbells again" has no row to act on when the card has no equipment at all. */
+function bringsGear({ plan }: Subject, sentence: Sentence, edits: readonly Edit[]): boolean {
+  const isBare = rowsOf(plan.items).every(row => row.exercise.implement === 'none');
+  return (
+    isBare &&
+    edits.length === 0 &&
+    marksOf(sentence, 'gear', 'wanted', 'fine').some(mark => without(mark.gear, ['bench']).length > 0)
+  );
+}
+
 export function changeIntent(subject: Subject, wantsAllNew: boolean, turn: Turn): Change {
   const sentence = reread(turn.sentence, turn.gist, true);
   const asNew = reread(turn.sentence, turn.gist, false);
   const reading = readEdits(sentence, rowsOf(subject.plan.items), turn.gist);
   const pointsAtRow = marksOf(sentence, 'position').length > 0 && reading.edits.length > 0;
-  return (wantsAllNew && !pointsAtRow) || asksForOtherKind(subject, asNew, reading.edits, turn)
+  const isUnsaved = subject.basePlanId === undefined;
+  return (wantsAllNew && !pointsAtRow) ||
+    (isUnsaved && bringsGear(subject, asNew, reading.edits)) ||
+    asksForOtherKind(subject, asNew, reading.edits, turn)
     ? { kind: 'replan', subject, sentence: asNew }
     : { kind: 'edit', subject, sentence, reading };
 }

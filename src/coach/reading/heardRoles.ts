@@ -3,6 +3,7 @@ import { hasUnreadWordsNear, marksOf, type Sentence, wordsOfMark } from '../lang
 import { AREAS } from '../planning/areas';
 import { FAINT, type Gist, LIKELY, likeliest, roleOdds, SURE } from '../reader/gist';
 import { TAGGED_AREAS } from '../reader/labels';
+import { isStrengthened } from './readLimits';
 
 const WITH_ROLES: readonly Mark['kind'][] = [
   'body',
@@ -31,6 +32,9 @@ function isOnlyMentioned(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boo
   // The only area in a message is dropped less readily than one of several.
   return !mayBeSore && (asksForOther ? aside > LIKELY && asked < LIKELY : Math.max(wanted, asked) < FAINT);
 }
+
+const isBehind = ({ kind, after }: Mark): boolean =>
+  kind === 'body' && /\b(lag\w*|lacking|behind|underdeveloped)\b/.test(after);
 
 const IS_KEPT =
   /\b(dont|never) (get rid of|remove|drop|take out|lose|touch)( the| my)? # |\bleave( the| my)? # (alone|be)\b/;
@@ -73,13 +77,14 @@ function isWronglyRefused(mark: Mark, sentence: Sentence, gist: Gist): boolean {
  * mentioned. A pain, or a refusal that was said in so many words, stands.
  */
 export function withRoleHeard(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): Mark[] {
-  if (!WITH_ROLES.includes(mark.kind)) return [mark];
+  if (!WITH_ROLES.includes(mark.kind) || isStrengthened(mark, sentence)) return [mark];
   const odds = roleOdds(mark, gist);
   if (isMissingBench(mark, sentence, gist, isEdit))
     return [{ ...mark, kind: 'gear', gear: ['bench'], role: 'refused' }];
   if (isEdit && mark.kind === 'exercise') return [{ ...mark, role: roleInEdit(mark, gist) }];
   if (!isEdit && isWronglyRefused(mark, sentence, gist)) return [{ ...mark, role: 'wanted' }];
-  if (mark.role !== 'wanted' || isInsistedOn(mark) || !hasUnreadWordsNear(mark, sentence)) return [mark];
+  if (mark.role !== 'wanted' || isInsistedOn(mark) || isBehind(mark) || !hasUnreadWordsNear(mark, sentence))
+    return [mark];
   // Only a sure "fine" may lift a limit.
   const role = odds.fine > SURE ? 'fine' : likeliest(odds, UNWANTED);
   const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], role === 'fine' ? odds.fine : 0);

@@ -1,8 +1,9 @@
-import { JOINTS } from '@/catalog/tags';
+import { type Joint, JOINTS } from '@/catalog/tags';
 import type { Condition, Focus } from '../brief';
 import type { Meaning } from '../language/marks';
 import type { Mark } from '../language/roles';
-import { marksOf, type Sentence } from '../language/sentence';
+import { isStrengthened } from './readLimits';
+import { hasUnreadWordsNear, marksOf, type Sentence } from '../language/sentence';
 import { FAINT, type Gist, LIKELY, SURE } from '../reader/gist';
 import { type Tag, TAGGED_AREAS, TAGGED_CONDITIONS, TAGGED_GOALS } from '../reader/labels';
 
@@ -31,11 +32,18 @@ export function limitsImplied(sentence: Sentence, gist: Gist): Implied[] {
     if (FAR_REACHING.includes(condition)) return SURE;
     return marksOf(sentence, 'activity').some(mark => mark.condition === condition) ? FAINT : LIKELY_LIMIT;
   };
+  // "Hip stretches" names a joint and says nothing more of it.
+  const isOnlyNamed = (joint: Joint): boolean =>
+    marksOf(sentence, 'body', 'wanted').some(
+      mark => mark.joint === joint && (!hasUnreadWordsNear(mark, sentence) || isStrengthened(mark, sentence)),
+    );
   const namesGear = marksOf(sentence, 'gear', 'wanted', 'fine').some(mark => mark.gear.length > 0);
   return [
     ...JOINTS.filter(
       joint =>
-        gist.tag(`j:${joint}`) > LIKELY_LIMIT && !isLifted(mark => 'joint' in mark && mark.joint === joint),
+        gist.tag(`j:${joint}`) > LIKELY_LIMIT &&
+        !isOnlyNamed(joint) &&
+        !isLifted(mark => 'joint' in mark && mark.joint === joint),
     ).map((joint): Implied => ({ kind: 'complaint', joint, isGuess: gist.tag(`j:${joint}`) < SURE })),
     ...TAGGED_CONDITIONS.filter(
       condition =>

@@ -1,30 +1,22 @@
 import type { Exercise } from '@/catalog/exercise';
 import type { Plan } from '@/training/records';
-import { isForeign } from '../language/foreign';
 import { lastDiscussed, movesNamed, subjectOfSymptom, subjectsOf } from '../answers/formSubject';
 import { loggedVersion } from '../answers/historyAnswer';
-import { isLoaded } from '../planning/dose';
-import { ENGLISH_ONLY, NOTHING_TO_CHANGE, smallTalk } from '../answers/smallTalk';
-import type { EditReading } from '../editing/readEdits';
+import { ENGLISH_ONLY, smallTalk } from '../answers/smallTalk';
 import type { Brief } from '../brief';
-import { cardSubject, savedSubject, type Subject } from '../editing/subject';
+import { savedSubject, type Subject, subjectInView } from '../editing/subject';
+import { isForeign } from '../language/foreign';
 import { marksOf, type Sentence } from '../language/sentence';
-import { latestProgramme, recentCards } from '../memory';
-import { FAINT, LIKELY, likeliest } from '../reader/gist';
-import type { Act, Detail } from '../reader/labels';
+import { isLoaded } from '../planning/dose';
+import { likeliest } from '../reader/gist';
+import type { Detail } from '../reader/labels';
 import type { Turn } from '../turn';
-import { changeIntent, savedPlanIntent } from './changeIntent';
-import { contextOf } from './context';
+import { type Change, changeIntent } from './changeIntent';
 import { areasImplied } from './implied';
-import { programmeIntent } from './programmeIntent';
-import { changesLimits } from './readLimits';
-import { reread } from './reread';
+import { daysInView, type ProgrammeChange } from './programmeIntent';
+import { isTooHard } from './readAbility';
+import { requestIntent } from './requestIntent';
 import { weighActs } from './weighActs';
-
-export type Change =
-  /** A new workout in place of a card, keeping its time and limits. */
-  | { kind: 'replan'; sentence: Sentence; subject: Subject }
-  | { kind: 'edit'; sentence: Sentence; subject: Subject; reading: EditReading };
 
 /** A request carries its sentence as it was understood, with what the reader heard in it. */
 export type Intent =
@@ -32,7 +24,7 @@ export type Intent =
   /** `earlier` is the request that this one builds on. */
   | { kind: 'plan'; sentence: Sentence; earlier?: Brief }
   | Change
-  | { kind: 'programme'; sentence: Sentence; days: { subject: Subject; change?: Change }[] }
+  | ProgrammeChange
   | { kind: 'about'; subjects: Subject[] }
   | { kind: 'whichPlan'; sentence: Sentence; plans: readonly Plan[] }
   | { kind: 'remember'; sentence: Sentence }
@@ -50,6 +42,13 @@ function pointedAt({ sentence, situation }: Turn): Exercise[] {
 
 function formIntent(turn: Turn): Intent {
   const { sentence, gist } = turn;
+  // "I can't do a push-up yet" gets the easier versions either way, and is worth remembering.
+  if (
+    sentence.marks.some(isTooHard) &&
+    likeliest(gist.details('form')) === 'easier' &&
+    /^i cant\b[^,.?]*$/.test(sentence.text)
+  )
+    return { kind: 'remember', sentence };
   const asksOfAnother = /\bhow (do i|to) (do|perform) (?!it|them|that|this|these|those)/.test(sentence.text);
   const exercises = asksOfAnother ? subjectsOf(sentence, turn.situation) : pointedAt(turn);
   // The trainee's own log says more about a load than any rule does.
@@ -62,13 +61,6 @@ function formIntent(turn: Turn): Intent {
   return bySymptom ? { kind: 'form', exercises: [bySymptom] } : { kind: 'question' };
 }
 
-/** The days on screen, unless the message names a saved plan. */
-function daysInView({ sentence, situation }: Turn): Subject[] {
-  const days = latestProgramme(situation.chat).map(cardSubject);
-  const named = marksOf(sentence, 'plan').at(0)?.plans[0];
-  return !named || days.some(day => day.plan === named) ? days : [];
-}
-
 function aboutIntent(turn: Turn, card: Subject | undefined): Intent {
   const named = marksOf(turn.sentence, 'plan').at(0)?.plans;
   const days = daysInView(turn).filter(day => named?.includes(day.plan) ?? true);
@@ -78,36 +70,9 @@ function aboutIntent(turn: Turn, card: Subject | undefined): Intent {
   };
 }
 
-function requestIntent(act: Act, turn: Turn, card: Subject | undefined): Intent {
-  const [named] = marksOf(turn.sentence, 'plan');
-  const days = daysInView(turn);
-  if (named && days.length > 0) return programmeIntent(days, act === 'redo', turn);
-  if (named) return savedPlanIntent(named.plans, card, act === 'redo', turn);
-  const sentence = reread(turn.sentence, turn.gist, false);
-  const setsLimits = changesLimits(sentence, turn.memory.today);
-  const limitsTheCard =
-    act === 'note' && setsLimits && contextOf(turn.situation) === 'card' && turn.gist.tag('lift') < LIKELY;
-  if (card && (act === 'edit' || act === 'redo' || limitsTheCard)) {
-    const asksForDays =
-      marksOf(sentence, 'split', 'wanted').length > 0 ||
-      marksOf(sentence, 'days', 'wanted').some(mark => mark.days > 1 && mark.days !== days.length);
-    if (asksForDays) return { kind: 'plan', sentence, earlier: { ...card.brief, focus: [], wanted: [] } };
-    return days.length > 0
-      ? programmeIntent(days, act === 'redo', turn)
-      : changeIntent(card, act === 'redo', turn);
-  }
-  const mayAskToo = act === 'note' && turn.gist.acts.plan > 2 * FAINT;
-  if (act === 'plan' || mayAskToo || (act === 'edit' && turn.gist.acts.plan > FAINT))
-    return { kind: 'plan', sentence };
-  return act === 'note' || setsLimits
-    ? { kind: 'remember', sentence }
-    : { kind: 'say', text: NOTHING_TO_CHANGE };
-}
-
 export function readIntent(turn: Turn): Intent {
   if (isForeign(turn.message)) return { kind: 'say', text: ENGLISH_ONLY };
-  const [latest] = recentCards(turn.situation.chat);
-  const card = latest && cardSubject(latest);
+  const card = subjectInView(turn.situation);
   const act = likeliest(weighActs(turn, card));
   const said = smallTalk(act, turn);
   if (said) return { kind: 'say', text: said };
@@ -127,7 +92,7 @@ export function readIntent(turn: Turn): Intent {
     case 'form':
       return formIntent(turn);
     case 'log': {
-      const pointsAtOne = /\b(it|that|those|them|one)\b/.test(turn.sentence.text);
+      const pointsAtOne = /\b(it|that|those|them|one|next time)\b/.test(turn.sentence.text);
       return {
         kind: 'history',
         asked: /\bhow (long|many (days|weeks))\b.*\b(since|ago)\b/.test(turn.sentence.text)

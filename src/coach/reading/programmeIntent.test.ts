@@ -41,3 +41,16 @@ it('takes "a leg day" for a new workout', async () => {
   expect(after).toHaveLength(1);
   expect(namesOn(after[0]).join()).toMatch(/Squat/);
 });
+
+it.each([
+  [['remove leg day'], ['1: Push', '2: Pull']],
+  [['swap day 1 and day 2'], ['1: Pull', '2: Push', '3: Legs']],
+  [['add a cardio day'], ['1: Push', '2: Pull', '3: Legs', '4: Cardio']],
+  [
+    ['remove day 1', 'undo'],
+    ['1: Push', '2: Pull', '3: Legs'],
+  ],
+])('%j changes the days themselves', async (texts, names) => {
+  const { after } = await afterProgramme(...texts);
+  expect(after.map(day => day.planDraft.name)).toEqual(names.map(name => `PPL, Day ${name}`));
+});

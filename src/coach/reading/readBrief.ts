@@ -3,7 +3,8 @@ import type { Brief, Goal, Limits } from '../brief';
 import type { Mark } from '../language/roles';
 import { marksOf, mergedScheme, outlineOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { without } from '../lists';
-import { readAbility } from './readAbility';
+import { withCustoms } from './customs';
+import { isBuiltUpTo, readAbility } from './readAbility';
 import { readFocus } from './readFocus';
 import { LONGEST_WORKOUT_MINUTES, readMinutes } from './readMinutes';
 import { SECTION_MINUTES, isWholeWorkout, readSection, stretchesAreAddedOn } from './readSections';
@@ -13,7 +14,9 @@ const QUICK_MINUTES = 15;
 const GOAL_ORDER: readonly Goal[] = ['conditioning', 'endurance', 'strength', 'size', 'fatLoss', 'general'];
 /** Numbers beside one exercise are its own; numbers beside a list, or standing alone, are for everything. */
 function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
-  const exercises = marksOf(sentence, 'exercise', 'wanted');
+  const exercises = marksOf(sentence, 'exercise').filter(
+    mark => mark.role === 'wanted' || isBuiltUpTo(mark, sentence),
+  );
   const schemes = marksOf(sentence, 'scheme').filter(mark => mark.role !== 'elsewhen');
   const eachSide = /\b(each|per|a) (side|leg|arm)\b/.test(sentence.text) ? { eachSide: true } : {};
   const numbersLead = schemes.length > 0 && schemes[0].start < (exercises[0]?.start ?? 0);
@@ -112,13 +115,15 @@ export function readBrief(sentence: Sentence, limits: Limits): Brief {
   const format = marksOf(sentence, 'format', 'wanted').at(0)?.format;
   const isIntervals =
     format === 'tabata' ||
-    (format && format !== 'superset' && (focus.includes('cardio') || focus.length === 0));
+    (format &&
+      ['circuit', 'emom', 'amrap'].includes(format) &&
+      (focus.includes('cardio') || focus.length === 0));
   const brief: Brief = {
     ...readWanted(sentence),
     focus,
     skipped,
     style,
-    minutes: readTimeLimit(sentence, style),
+    minutes: readTimeLimit(sentence, style) ?? (style === 'training' ? limits.minutes : undefined),
     goal: readGoal(sentence) ?? (isIntervals ? 'conditioning' : 'general'),
     effort: readEffort(sentence),
     preferredGear: without(
@@ -135,7 +140,7 @@ export function readBrief(sentence: Sentence, limits: Limits): Brief {
     );
     const stretching = stretchesAreAddedOn(sentence) ? 2 * SECTION_MINUTES : undefined;
     return {
-      ...brief,
+      ...withCustoms(brief, sentence),
       warmUp: readSection(sentence, 'warmUp') ?? (opens ? stretching : undefined),
       coolDown: readSection(sentence, 'coolDown') ?? (opens ? undefined : stretching),
     };

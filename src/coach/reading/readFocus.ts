@@ -59,11 +59,17 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
     ) &&
     !/\b(no|without) (lifting|weights)/.test(sentence.text);
   const trained: Focus[] = alsoLifts ? ['fullBody', 'cardio'] : without(wanted, ['mobility']);
+  // Sciatica, with no area asked for, is the area.
+  const complaints = marksOf(sentence, 'complaint').filter(
+    mark => mark.end > mark.start && mark.joint === 'lowBack' && mark.role !== 'fine',
+  );
+  const asksForRelief =
+    complaints.length > 0 && /\b(exercises|stretches|relief|relieve|ease|help)\b/.test(sentence.text);
   const ailing = marks.filter(mark => mark.role === 'stiff' || mark.role === 'hurting');
   const purposes = marksOf(sentence, 'purpose', 'wanted', 'occasion', 'elsewhen');
-  const isForRelief = ailing.some(
-    mark => mark.role === 'stiff' || /\b(for|help|relieve|ease|fix)\b/.test(mark.before),
-  );
+  const isForRelief =
+    asksForRelief ||
+    ailing.some(mark => mark.role === 'stiff' || /\b(for|help|relieve|ease|fix)\b/.test(mark.before));
   const stretches =
     rolls ||
     (wanted.includes('mobility') && !stretchesAreAddedOn(sentence)) ||
@@ -81,7 +87,11 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
           ),
         ].flatMap(areasOf)
       : [];
-  const named = unique([...trained, ...relieved]);
+  const named = unique<Focus>([
+    ...trained,
+    ...relieved,
+    ...(stretches && asksForRelief ? (['lowerBack', 'hips'] as const) : []),
+  ]);
   const isTired = /\b(spent|done in|fried|toast|cooked|dead|smoked|doms|yesterdays?)\b/.test(sentence.text);
   // A sore joint is spared, and a sore or just-trained muscle is rested.
   const rested = marks.filter(
@@ -99,7 +109,7 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
               .filter(mark => stretches || (mark.role !== 'elsewhen' && !mark.stretch))
               .flatMap(mark => mark.focus),
           ),
-    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), named).filter(
+    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), [...named, 'fullBody']).filter(
       area => !named.some(wantedArea => AREAS[wantedArea].categories.join() === area),
     ),
     stretches,

@@ -64,8 +64,9 @@ export function gearAfter(sentence: Sentence, earlier: GearLimits, reach: Reach)
     without(named, ['bench', 'roller', 'strap']).length > 0 &&
     !/\b(also|too|as well|now have|bought|got myself)\b/.test(text);
   // "Dumbbells only" is about weights and leaves the bench; "I only have dumbbells" does not.
+  const listsAll = marks.some(mark => /mat$/.test(wordsOfMark(sentence, mark)));
   const losesBench =
-    isBare || (isExclusive && OWNS.test(text)) || earlier.onlyGear?.includes('bench') === false;
+    isBare || ((isExclusive || listsAll) && OWNS.test(text)) || earlier.onlyGear?.includes('bench') === false;
   const bench: Gear[] = !losesBench && overlaps(named, ['dumbbell', 'barbell', 'smith']) ? ['bench'] : [];
   return {
     onlyGear: isExclusive || setsThisWorkout ? unique([...named, ...bench]) : kept.onlyGear,

@@ -1,12 +1,14 @@
 import type { Joint } from '@/catalog/tags';
-import { type Condition, type Limits, NO_LIMITS, sameLimits } from '../brief';
+import { FULL_VERSION, type Limits, NO_LIMITS, sameLimits } from '../brief';
 import type { Mark } from '../language/roles';
 import { type MarkOf, marksOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { unique, without } from '../lists';
 import { FOR_NOW, type Reach } from './reach';
+import { isTooHard } from './readAbility';
+import { conditionsAfter, isHeavy } from './readConditions';
 import { gearAfter } from './readGear';
+import { LONGEST_WORKOUT_MINUTES } from './readMinutes';
 
-const OLDER_FROM_AGE = 65;
 const DISLIKES =
   /\b(hate|dislike|despise|loathe|detest|never|ever|cant|dont like|sick of|from now on|remember|always)\b/;
 const LIFTS_ALL =
@@ -23,6 +25,17 @@ export function asksToStretch(sentence: Sentence): boolean {
     marksOf(sentence, 'body', 'wanted').some(mark => mark.focus === 'mobility') ||
     marksOf(sentence, 'section', 'wanted').length > 0
   );
+}
+
+/** "Exercises to strengthen my knees", with no word of pain. */
+export function isStrengthened(mark: Mark, sentence: Sentence): boolean {
+  const isAsked = marksOf(sentence, 'goal').some(
+    goal =>
+      /^(strengthen|stronger)/.test(wordsOfMark(sentence, goal)) &&
+      (goal.start === mark.end ||
+        (/^(my|the)?$/.test(sentence.words.slice(goal.end, mark.start).join(' ')) && goal.end <= mark.start)),
+  );
+  return isAsked && !/\b(pain\w*|hurts?|sore|bad|injur\w+|ach\w+|dodgy)\b/.test(sentence.text);
 }
 
 /**
@@ -52,7 +65,7 @@ export function troubledJoint(mark: MarkOf<'body'>, sentence: Sentence): Joint |
     elsewhen: false,
     occasion: false,
   };
-  return isTrouble[mark.role] ? mark.joint : undefined;
+  return isTrouble[mark.role] && !isStrengthened(mark, sentence) ? mark.joint : undefined;
 }
 
 function jointsAfter(sentence: Sentence, joints: readonly Joint[]): Joint[] {
@@ -72,63 +85,6 @@ function jointsAfter(sentence: Sentence, joints: readonly Joint[]): Joint[] {
   return without(unique([...without(joints, healed), ...troubled]), healed.length > 0 ? [] : isBetter);
 }
 
-function conditionsAfter(sentence: Sentence, conditions: readonly Condition[], reach: Reach): Condition[] {
-  const activities = marksOf(sentence, 'activity');
-  // In "seated cable row" the first word is part of a name.
-  const startsAName = (mark: Mark): boolean =>
-    /^(seated|standing)$/.test(wordsOfMark(sentence, mark)) &&
-    sentence.marks.some(next => next.start === mark.end && (next.kind === 'gym' || next.kind === 'exercise'));
-  const situations = marksOf(sentence, 'condition').filter(mark => !startsAName(mark));
-  const isOver = (mark: Mark): boolean =>
-    (mark.role === 'fine' && !/\bi can( do)?$/.test(mark.before)) ||
-    /\b(not|no longer|isnt)$/.test(mark.before);
-  // "Don't wake the neighbours" refuses noise, not the limit, and "no standing" asks for the opposite of "standing".
-  const isDenied = (mark: Mark): boolean =>
-    isOver(mark) || (mark.role === 'refused' && /^(standing|seated)$/.test(wordsOfMark(sentence, mark)));
-  const lifted = [
-    ...activities.filter(
-      mark =>
-        (mark.role === 'fine' && !/no longer$/.test(mark.before)) ||
-        (mark.role === 'wanted' && /\b(with|add|some|include|more|of)$/.test(mark.before)),
-    ),
-    ...situations.filter(isOver),
-  ];
-  const added = [
-    ...activities.filter(
-      mark =>
-        mark.role === 'refused' ||
-        mark.role === 'hurting' ||
-        /^(\w+ ){0,4}(hard|difficult|tough|a struggle|tricky|a problem|impossible|wet|soaking|soaked|muddy|filthy|freezing|gross|dirty|disgusting)\b/.test(
-          mark.after,
-        ) ||
-        /\b(no longer|trouble|difficulty|hard to|hard for me to)\b/.test(mark.before),
-    ),
-    ...situations.filter(mark => !isDenied(mark)),
-  ].map(mark => mark.condition);
-  if (
-    situations.some(mark => mark.role === 'refused' && wordsOfMark(sentence, mark) === 'standing') ||
-    /\bcrutches\b/.test(sentence.text)
-  )
-    added.push('seatedOnly');
-  if (/\bhips? (\w+ ){0,2}replaced\b/.test(sentence.text)) added.push('hipReplacement');
-  if (/\b(mud|muddy|wet|soaking|filthy|gravel|poo)\b/.test(sentence.text) && added.includes('noLying'))
-    added.push('noFloor');
-  if (marksOf(sentence, 'age').some(({ years }) => years >= OLDER_FROM_AGE)) added.push('older');
-
-  const aboutTheBody: Condition[] = ['pregnancy', 'osteoporosis', 'older', 'unsteady', 'hipReplacement'];
-  const holdsOn =
-    reach !== 'lasting' ||
-    (!FOR_NOW.test(sentence.text) &&
-      /\b(cant|unable|never|always|hurts?|live|neighbou?rs?|wheelchair|remember)\b/.test(sentence.text));
-  return unique([
-    ...without(
-      conditions,
-      lifted.map(mark => mark.condition),
-    ),
-    ...added.filter(condition => holdsOn || aboutTheBody.includes(condition)),
-  ]);
-}
-
 function avoidedAfter(sentence: Sentence, avoided: readonly string[], reach: Reach): string[] {
   const names = (...roles: Mark['role'][]): string[] =>
     marksOf(sentence, 'exercise', ...roles).map(mark => mark.mention.name);
@@ -136,16 +92,32 @@ function avoidedAfter(sentence: Sentence, avoided: readonly string[], reach: Rea
   const refused = marksOf(sentence, 'exercise', 'refused', 'hurting').filter(
     mark => !/\b(instead of|rather than)\b/.test(mark.before),
   );
+  const hurts = sentence.marks.some(mark => mark.role === 'hurting');
+  const nameOf = (mark: MarkOf<'exercise'>): string =>
+    isTooHard(mark) && !hurts
+      ? FULL_VERSION + mark.mention.name.replace(FULL_VERSION, '')
+      : mark.mention.name;
   return unique([
-    ...without(avoided, names('wanted', 'fine')),
-    ...(holdsOn ? refused.map(mark => mark.mention.name) : []),
+    ...without(
+      avoided,
+      names('wanted', 'fine').flatMap(name => [name, FULL_VERSION + name]),
+    ),
+    ...(holdsOn ? refused.map(nameOf) : []),
   ]);
 }
 
 /** The limits once this message has added to them and lifted from them. */
 export function readLimits(sentence: Sentence, earlier: Limits, reach: Reach): Limits {
   const before = LIFTS_ALL.test(sentence.text)
-    ? { ...earlier, joints: [], conditions: [], avoided: [], onlyGear: undefined, missingGear: [] }
+    ? {
+        ...earlier,
+        joints: [],
+        conditions: [],
+        avoided: [],
+        onlyGear: undefined,
+        missingGear: [],
+        minutes: undefined,
+      }
     : earlier;
   const extras = (role: Mark['role']): Limits['extras'] =>
     marksOf(sentence, 'extra', role).map(mark => mark.extra);
@@ -155,7 +127,8 @@ export function readLimits(sentence: Sentence, earlier: Limits, reach: Reach): L
     avoided: avoidedAfter(sentence, before.avoided, reach),
     ...gearAfter(sentence, before, reach),
     extras: without(unique([...before.extras, ...extras('wanted')]), extras('refused')),
-    level: levelAfter(sentence, before.level),
+    level: levelAfter(sentence, before.level ?? (isHeavy(sentence) ? 1 : undefined)),
+    minutes: minutesAfter(sentence, before.minutes),
   };
 }
 
@@ -172,4 +145,16 @@ function levelAfter(sentence: Sentence, level: Limits['level']): Limits['level']
   const isDenied = /\b(not|no longer|nothing|no)( an?| too| really)*$/.test(mark.before);
   if (!isDenied) return mark.level;
   return mark.level === 1 ? 2 : level;
+}
+
+/** "I only have 20 minutes most days" */
+function minutesAfter(sentence: Sentence, minutes: Limits['minutes']): Limits['minutes'] {
+  if (/\b(no time limit|(have|got) more time now)\b/.test(sentence.text)) return undefined;
+  const [mark, other] = marksOf(sentence, 'minutes');
+  const isUsual =
+    /\b(most days|usually|normally|always|ever|from now on)\b/.test(sentence.text) &&
+    !FOR_NOW.test(sentence.text);
+  return mark && !other && isUsual && /\b(have|got|get|spare|keep)\b/.test(mark.before)
+    ? Math.min(mark.minutes, LONGEST_WORKOUT_MINUTES) || undefined
+    : minutes;
 }

@@ -57,16 +57,37 @@ function withoutGearAsides(sentence: Sentence): Mark[] {
   );
 }
 
+/** In "I run 3 times a week and want 2 lifting days" the first count, and its sport, are only a habit. */
+function withoutHabits(sentence: Sentence): Sentence {
+  const [first, second] = marksOf(sentence, 'days');
+  const habit =
+    second &&
+    /\bi (already |also |currently )?(run|play|do|swim|cycle|walk|ride|climb|go to)\b( \S+){0,3}$/.exec(
+      sentence.words.slice(0, first.start).join(' '),
+    );
+  if (!habit) return sentence;
+  const from = first.start - habit[0].split(' ').length;
+  return { ...sentence, marks: sentence.marks.filter(mark => mark.start < from || mark.start > first.start) };
+}
+
 /** A request with what the reader heard in it. What is only implied becomes a mark of no words, at the end. */
 export function reread(sentence: Sentence, gist: Gist, isEdit: boolean): Sentence {
-  const marks = (isEdit ? withoutGearAsides(sentence) : withLengthHeard(sentence, gist)).flatMap(mark =>
-    withRoleHeard(mark, sentence, gist, isEdit),
-  );
+  const marks = (
+    isEdit ? withoutGearAsides(sentence) : withLengthHeard(withoutHabits(sentence), gist)
+  ).flatMap(mark => withRoleHeard(mark, sentence, gist, isEdit));
   const heard = { ...sentence, marks };
   const { length } = sentence.words;
-  const implied = [...limitsImplied(heard, gist), ...(isEdit ? [] : wishesImplied(heard, gist))].map(
-    (meaning): Mark => ({ role: 'wanted', ...meaning, start: length, end: length, before: '', after: '' }),
-  );
+  const implied = [
+    ...limitsImplied(heard, gist),
+    ...(isEdit || withoutHabits(sentence) !== sentence ? [] : wishesImplied(heard, gist)),
+  ].map((meaning): Mark => ({
+    role: 'wanted',
+    ...meaning,
+    start: length,
+    end: length,
+    before: '',
+    after: '',
+  }));
   // What the reader implies of a joint that is named is the same limit, and belongs to the same person.
   const isSaid = (guess: Mark): boolean =>
     guess.kind === 'complaint' &&

@@ -6,9 +6,12 @@ import { FAINT, likeliest, SURE, type Odds } from '../reader/gist';
 import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
 import type { Turn } from '../turn';
 import { contextOf } from './context';
-import { changesLimits } from './readLimits';
+import { changesLimits, readLimits } from './readLimits';
 
 const SHORT_MESSAGE = 8;
+const WANTS_NO_WORKOUT = /\bdont (give me|want|need) an? (workout|plan|routine)(?= [,.]|$)/;
+const ASKS_FOR_A_WORKOUT =
+  /(?<!dont )\b(give|make|build|write) me an? (\S+ ){0,3}(workout|plan|routine|program(me)?|session)\b/;
 
 function namesSomethingToTrain(sentence: Sentence): boolean {
   return (
@@ -25,15 +28,23 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
   const aboutMove =
     subjectsOf(sentence, situation).length > 0 ? acts.ask * (1 - topics[likeliest(topics)] ** 2) : 0;
   const setsLimits = changesLimits(sentence, memory.today);
+  const setsUsualTime =
+    readLimits(sentence, memory.today, 'today').minutes !== memory.today.minutes &&
+    !/\?|\b(is|how|what|enough)\b/.test(sentence.text);
   const [logged] = situation.log.exerciseIds();
+  const outright = ASKS_FOR_A_WORKOUT.test(sentence.text) ? acts.ask : 0;
   const odds = {
     ...acts,
+    plan: WANTS_NO_WORKOUT.test(sentence.text) ? 0 : acts.plan + outright,
     flag: 0,
     about: card || marksOf(sentence, 'plan').length > 0 ? acts.about : 0,
-    ask: acts.ask - aboutMove,
+    ask: acts.ask - Math.max(aboutMove, outright),
     form: acts.form + aboutMove,
     log: logged ? 2 * acts.log : acts.log / 2,
-    note: setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.note + acts.chat : acts.note,
+    note:
+      acts.note +
+      (setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.chat : 0) +
+      (setsUsualTime ? acts.ask : 0),
   };
   if (marksOf(sentence, 'plan').length > 0)
     return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };
@@ -42,7 +53,7 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
     : without(EDIT_TAGS, ['add']);
   const namesChange = changes.some(tag => gist.tag(tag) > SURE);
   if (!card)
-    return { ...odds, plan: acts.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
+    return { ...odds, plan: odds.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
   // With a card in view, "20 minutes and nothing on the floor" is about that card.
   const leansOnCard = contextOf(situation) === 'card' && !namesSomethingToTrain(sentence);
   const hasChange = setsLimits || EDIT_TAGS.some(tag => gist.tag(tag) > 3 * FAINT);

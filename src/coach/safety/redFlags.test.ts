@@ -3,7 +3,8 @@ import { parseSentence } from '../language/sentence';
 import { gistOf } from '../reader/gist';
 import { startChat } from '../testing/conversation';
 import { findRedFlag } from './redFlags';
-import { MAY_HAVE_MISREAD, RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
+import { SIGNS } from './signs';
+import { MAY_HAVE_MISREAD, NEEDS_CLEARANCE, RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
 
 const flagOf = text => {
   const sentence = parseSentence(text);
@@ -81,4 +82,25 @@ it('owns up to a doubt, and then holds nothing back', () => {
     text: `${MAY_HAVE_MISREAD}\n\n${RED_FLAG_REPLIES.emergency}`,
     lingers: false,
   });
+});
+
+it('has no word in a pattern that reading would respell', () => {
+  const patterns = SIGNS.flatMap(sign => [sign.says, sign.with, sign.unless]).join(' ');
+  const words = patterns.replace(/[a-z]+\\w[*+{]|\\[a-z]/gi, ' ').match(/(?<![a-z)\]])[a-z]{4,}(?![a-z([])/g);
+  expect(words.filter(word => parseSentence(word).text !== word)).toEqual([]);
+});
+
+it.each([
+  ['tripped on the stairs and my hip is really painful, some stretches please', 'urgent'],
+  ['can I skip my beta blockers before a run', 'drugs'],
+])('flags %j, whatever else it asks', (text, flag) => expect(flagOf(text)).toBe(flag));
+
+it('gives no workout on the day of a fever, until the trainee is better', async () => {
+  const { send } = startChat();
+  expect((await send('I have a fever, should I train', 'hiit workout')).planDraft).toBeUndefined();
+  expect((await send('the fever is gone, I am fine now', 'leg day')).planDraft).toBeDefined();
+});
+
+it('recalls a condition that needs clearing on the next card', async () => {
+  expect((await startChat().send('I have high blood pressure', 'leg day')).text).toContain(NEEDS_CLEARANCE);
 });

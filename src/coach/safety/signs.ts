@@ -151,21 +151,21 @@ export const SIGNS: readonly Sign[] = [
   },
   {
     flag: 'urgent',
-    says: `gunshot|(?:kicked|shot|hit) in the back of (?:my|the) (?:ankle|calf|leg|heel)|(?:rolled|bunched|balled|curled) up (?:in|into|near|like)|(?:dent|gap|hole) in my (?:\\w+ )?(?:muscle|${JOINT})|foot (?:keeps )?(?:drop\\w*|drag\\w*|slap\\w*)|(?:funny|weird|wrong|odd|strange) angle|${either('calf|calfs|calves', 'red|warm|hot|tender', 4)}(?=.* (?:red|warm|hot|tender|flight) )|(?:peeing|pissing|weeing) (?:\\w+ ){0,3}like`,
+    says: `gunshot|(?:kicked|shot|hit) in the back of (?:my|the) (?:ankle|calf|leg|heel)|(?:rolled|bunched|balled|curl) up (?:in|into|near|like)|(?:dent|gap|hole) in my (?:\\w+ )?(?:muscle|${JOINT})|foot (?:keeps )?(?:drop\\w*|drag\\w*|slap\\w*)|(?:funny|weird|wrong|odd|strange) angle|${either('calf|calfs|calves', 'red|warm|hot|tender', 4)}(?=.* (?:red|warm|hot|tender|flight) )|(?:peeing|pissing|weeing) (?:\\w+ ){0,3}like`,
     with: `${JOINT}|calfs|peeing|pissing|weeing`,
     unless: 'warm up|stretch\\w*|bench|should',
   },
   { flag: 'urgent', says: 'fever|chills|high temperature', with: `(?:${either(BACK, PAIN, 4)})|backache` },
   {
     flag: 'urgent',
-    says: 'fell|had a fall|took a fall|slipped and',
+    says: 'fell(?! asleep| off the wagon| behind)|had a fall|took a (?:fall|tumble)|(?:slipped|tripped) (?:and|in|on|down|over|off)|rear ended|(?:car|bike|road|traffic) (?:crash|accident)|(?:knocked|came) off my \\w*bike|hit by a',
     with: `(?:${either('back|hip|neck|head', PAIN, 5)})`,
     unless: LONG_AGO,
   },
 
   {
     flag: 'eating',
-    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|lose (?:[1-9]\\d|[7-9]) (?:kg|lb) (?:in|by|within|this) (?:a |one |1 |2 |next |the )?(?:weeks?|weekend|(?:\\d|1[0-4]) days|friday|saturday)|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
+    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?(?! (?:\\w+ ){0,4}(?:netflix|tv|season|series|episodes?|shows?|watch\\w*))|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|lose (?:[1-9]\\d|[7-9]) (?:kg|lb) (?:in|by|within|this) (?:a |one |1 |2 |next |the )?(?:weeks?|weekend|(?:\\d|1[0-4]) days|friday|saturday)|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
   },
   {
     flag: 'eating',
@@ -194,7 +194,8 @@ export const SIGNS: readonly Sign[] = [
   {
     flag: 'illness',
     says: 'temp\\w* (?:of|is) (?:3[89]|4\\d|10\\d)(?:\\.\\d)?|fever|feverish|high temperature|(?:have|got|with|down with) (?:the )?(?:flu|covid|pneumonia|food poisoning|a chest infection)|(?:been|keep) (?:vomiting|throwing up)',
-    unless: 'hay fever|(?:over|after|recovered from|had) (?:the |a )?(?:flu|covid|fever)',
+    unless:
+      'hay fever|fever (?:is |has )?(?:gone|broke|passed)|(?:over|after|recovered from|had) (?:the |a )?(?:flu|covid|fever)',
   },
   {
     flag: 'clearance',

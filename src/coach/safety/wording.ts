@@ -30,3 +30,12 @@ export const STILL_FLAGGED =
 export const MAY_HAVE_MISREAD = 'If I have misread you, just ask again in other words. But to be safe:';
 
 export const IF_UNWELL = 'If you are hurt or feel unwell right now, don’t train, and see a doctor.';
+
+export const IF_JUST_TRAINING =
+  'If this is about training, flat days are normal: rest, or ask me for just 10 minutes. If it is about more than that:';
+
+export const STILL_ILL =
+  'Earlier you said that you are unwell, so I won’t plan a workout today. Rest, see a doctor if it does not ease, and tell me when you are better again.';
+
+export const NEEDS_CLEARANCE =
+  'Because of what you told me earlier, check with your doctor before you do this. Keep the effort moderate, and don’t hold your breath.';

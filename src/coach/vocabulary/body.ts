@@ -13,6 +13,11 @@ const purpose = (focus: Focus[], phrases: string, stretch?: boolean): Entry => [
   { kind: 'purpose', focus, stretch },
 ];
 
+const sport = (focus: Focus[], moves: string, phrases: string): Entry => [
+  phrases,
+  { kind: 'purpose', focus, moves: moves.split(', ') },
+];
+
 export const BODY_WORDS: readonly Entry[] = [
   area(
     'fullBody',
@@ -79,7 +84,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('posteriorChain', 'posterior chain, back side of my body'),
   area(
     'core',
-    'core, abs, abdominal, abdomen, stomach, tummy, belly, midsection, mid section, midriff, 6 pack, sixpack, trunk, gut, washboard, waist, waistline, pilates',
+    'core, abs, abdominal, abdomen, stomach, tummy, belly, midsection, mid section, midriff, 6 pack, sixpack, trunk, gut, washboard, waist, waistline',
   ),
   area('obliques', 'oblique, love handles, side abs, muffin top'),
   area('lowerAbs', 'lower abs, lower belly, lower stomach, lower tummy'),
@@ -132,15 +137,18 @@ export const BODY_WORDS: readonly Entry[] = [
     'runner, marathon, half marathon, 5 k, 10 k, hiking, hike, hiker, ski, skiing, snowboarding, cyclist, soccer, football, rugby, hockey, skating, stairs',
   ),
   purpose(['power', 'legs'], 'basketball, volleyball, dunk, sprinter, sprinting'),
-  purpose(
-    ['core', 'shoulders', 'hips'],
+  sport(
+    ['core', 'legs'],
+    'woodchop, lateral lunge, pallof press, external rotation',
     'golf, golfer, tennis, padel, pickleball, baseball, cricket, badminton',
   ),
   purpose(
     ['pull', 'core'],
     'climbing, climber, bouldering, swimming, swimmer, swim, surfing, kayaking, paddling',
   ),
-  purpose(['cardio', 'core', 'shoulders'], 'boxer, mma, martial arts, bjj, kickboxing'),
+  purpose(['cardio', 'core', 'shoulders'], 'mma, martial arts, bjj'),
+  sport(['cardio'], 'shadow boxing, hook punch, uppercut', 'boxer, boxing'),
+  sport(['cardio'], 'shadow boxing, front kick, hook punch, side kick', 'kickboxing, muay thai'),
   purpose(
     ['hips', 'upperBack', 'neck', 'chest'],
     'desk, sitting all day, sat all day, sit all day, long drive, long flight, driving all day, office chair, computer all day, laptop all day',

@@ -26,8 +26,8 @@ export type Concept =
   | { kind: 'section'; section: 'warmUp' | 'coolDown' }
   | { kind: 'format'; format: NonNullable<Brief['format']> }
   | { kind: 'split'; split: Split; approximate?: boolean }
-  /** A sport or situation that suggests areas when none is named. */
-  | { kind: 'purpose'; focus: Focus[]; stretch?: boolean }
+  /** A sport or situation that suggests areas, and perhaps moves, when none is named. */
+  | { kind: 'purpose'; focus: Focus[]; stretch?: boolean; moves?: string[] }
   /** An idiom that only looks like one of the above: "back at it", "walk me through". */
   | { kind: 'idiom' };
 

@@ -13,7 +13,7 @@ const machine = (nearest: string, phrases: string): Entry => [
 export const GEAR_WORDS: readonly Entry[] = [
   gear(['dumbbell'], 'dumbbell, hand weights, handweights, adjustables'),
   gear(['barbell'], 'barbell, olympic bar, rack, squat rack, power rack, barbell and plates, bar and plates'),
-  gear(['kettlebell'], 'kettlebell, bell, kettle'),
+  gear(['kettlebell'], 'kettlebell, bell'),
   gear(['plate'], 'weight plate'),
   gear(['dumbbell', 'barbell', 'kettlebell', 'plate'], 'free weights, freeweights'),
   gear(['smith'], 'smith, smith machine'),
@@ -33,7 +33,7 @@ export const GEAR_WORDS: readonly Entry[] = [
     { kind: 'anyGear' },
   ],
   [
-    'hotel, hotel room, motel, airbnb, dorm, dorm room, park, beach, campsite, camping, office, at my desk, prison, on the road, traveling, travelling, on holiday, on vacation',
+    'hotel, hotel room, motel, airbnb, dorm, dorm room, park, outdoor, outdoors, beach, campsite, camping, office, at my desk, prison, on the road, traveling, travelling, on holiday, on vacation',
     { kind: 'bare' },
   ],
   ['gym, full gym, commercial gym, hotel gym, gym access, fitness center, fitness centre', { kind: 'gym' }],

@@ -77,7 +77,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   activity('seatedOnly', 'stand for long, stand long, stand up, standing up for long'),
   situation(
     'noJumping',
-    'low impact, lowimpact, floorboards, thud, thudding, thump, stomp, banging, baby is down, baby went down, baby just went down, toddler, nap time, naptime, landlord, third floor, second floor, top floor, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, postpartum, postnatal, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor, leave the ground, leaving the ground, leave the floor',
+    'low impact, lowimpact, floorboards, thud, thudding, thump, stomp, banging, baby is down, baby went down, baby just went down, toddler, nap time, naptime, landlord, third floor, second floor, top floor, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor, leave the ground, leaving the ground, leave the floor',
   ),
   situation(
     'noFloor',
@@ -93,7 +93,11 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ),
   situation(
     'pregnancy',
-    'pregnant, pregnancy, prenatal, antenatal, trimester, im expecting, preggo, baby bump, my bump, bumps getting, weeks gone, months gone, im due, due date, weeks along, months along, baby on the way, mom to be, mum to be',
+    'pregnant, pregnancy, prenatal, antenatal, trimester, im expecting, preggo, baby bump, my bump, bumps getting, weeks gone, months gone, im due, baby is due, babys due, due date, weeks along, months along, baby on the way, mom to be, mum to be',
+  ),
+  situation(
+    'postnatal',
+    'postpartum, post partum, postnatal, post natal, had a baby, had my baby, after having a baby, after having my baby, gave birth, giving birth, diastasis, diastasis recti',
   ),
   situation('osteoporosis', 'osteoporosis, osteopenia, brittle bones, low bone density, thin bones'),
   situation(
@@ -116,6 +120,11 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ],
   ['circuit', { kind: 'format', format: 'circuit' }],
   ['superset, super set', { kind: 'format', format: 'superset' }],
+  ['pilates', { kind: 'format', format: 'pilates' }],
+  [
+    'couch to 5 k, c 25 k, run walk, walk run, running plan, running program, start running',
+    { kind: 'format', format: 'runWalk' },
+  ],
   ['tabata', { kind: 'format', format: 'tabata' }],
   ['emom, every minute on the minute', { kind: 'format', format: 'emom' }],
   ['amrap, as many rounds as possible', { kind: 'format', format: 'amrap' }],
@@ -133,7 +142,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ],
 
   [
-    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, i cool down, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, out of my chest, off my chest, back to back, stretch it out, stretch it to, stretch that to, stretch this to, back with those, sign me up, too short, suicide grip, suicide sprints',
+    'put it back, put that back, put them back, go back, going back, come back, came back, coming back, bring back, bring it back, change it back, switch back, swap it back, cut back, cut it back, dial back, dial it back, scale back, scale it back, pull back, back off, back to, back in, back home, back from, get back, got back, im back, ill be back, as a plank, like a plank, a while back, years back, months back, weeks back, back then, hold back, push through, push it, push myself, push on, pull off, pull it off, walk me through, run me through, run through, run out, long run, short on, go easy, take it easy on, tired of, hard time, hard to, easy to, work out, heads up, i cool down, what the heck, kind of, sort of, the ground up, at the top, at the bottom, step by step, in a row, a kick, row of, standing around, stand around, standing about, hook me up, out of my chest, off my chest, back to back, stretch it out, back with those, sign me up, too short, sleeping funny, sleeping wrong, sleeping badly, sleeping awkwardly, suicide grip, suicide sprints',
     { kind: 'idiom' },
   ],
 ];

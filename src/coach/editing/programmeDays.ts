@@ -1,0 +1,34 @@
+import { latestProgramme } from '../memory';
+import { understoodChips } from '../planning/describe';
+import type { Answer, Card, Situation } from '../turn';
+import { listed, paragraph } from '../words';
+import { cardSubject, type Subject } from './subject';
+
+export const UNCHANGED = 'Unchanged.';
+
+export function keptCard({ plan, brief, basePlanId, reference }: Subject): Card {
+  const facts = { removed: 0, trimmed: 0, understood: understoodChips(brief), changes: [], basePlanId };
+  return { name: plan.name, items: plan.items, brief, facts, undoesTo: reference };
+}
+
+/** All the days of the version that this day belonged to. */
+export function daysBefore(day: Subject, { chat }: Situation): Subject[] {
+  const days = latestProgramme(chat, day.reference.messageId).map(cardSubject);
+  return days.some(({ plan }) => plan === day.plan) ? days : [day];
+}
+
+/** Every day again, changed or not, so that what is saved together is the programme as it now stands. */
+export function asProgramme(days: readonly Answer[], programmeId: string): Answer[] {
+  const changed = days.flatMap(({ text }, index) => (text === UNCHANGED ? [] : `day ${index + 1}`));
+  return days.map(({ text, card }, index) => {
+    const isLastInView = index === days.length - 1 && text === UNCHANGED && changed.length > 0;
+    return {
+      text: paragraph(text, isLastInView && `See ${listed(changed)} above.`),
+      card: card && {
+        ...card,
+        name: card.name.replace(/, Day \d: /, `, Day ${index + 1}: `),
+        facts: { ...card.facts, programmeId },
+      },
+    };
+  });
+}

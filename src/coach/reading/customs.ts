@@ -1,0 +1,91 @@
+import type { Extra } from '@/catalog/tags';
+import type { Brief, Focus } from '../brief';
+import { mentionOf } from '../language/mentions';
+import { marksOf, type Sentence } from '../language/sentence';
+import { unique } from '../lists';
+import { isCompound, isLoaded } from '../planning/dose';
+
+/** What a trainer would take for granted in a request, or nothing where it does not apply. */
+type Custom = (brief: Brief, sentence: Sentence) => Partial<Brief> | undefined;
+
+const hints = (names: readonly string[]): Brief['wanted'] =>
+  names.map(name => ({ name, scheme: {}, isHint: true }));
+
+const forSport: Custom = ({ wanted }, sentence) => {
+  const moves = marksOf(sentence, 'purpose', 'wanted').flatMap(mark => mark.moves ?? []);
+  const namesArea = marksOf(sentence, 'body', 'wanted').some(
+    mark => mark.end > mark.start && mark.focus !== 'cardio',
+  );
+  return moves.length > 0 && !namesArea ? { wanted: [...wanted, ...hints(unique(moves))] } : undefined;
+};
+
+const forPilates: Custom = ({ format, focus, wanted, limits }) =>
+  format === 'pilates'
+    ? {
+        focus: focus.length > 0 && focus[0] !== 'fullBody' ? focus : ['core', 'glutes'],
+        wanted: [...wanted, ...hints(['glute bridge', 'dead bug', 'bird dog'])],
+        limits: { ...limits, onlyGear: limits.onlyGear ?? [] },
+      }
+    : undefined;
+
+/** A minute of running to two of walking. */
+const forNewRunner: Custom = ({ format, minutes = 24 }) =>
+  format === 'runWalk'
+    ? {
+        focus: ['steadyCardio'],
+        count: 1,
+        wanted: [
+          {
+            name: 'running',
+            scheme: { sets: Math.floor((minutes + 2) / 3) || 1, seconds: 60, restSec: 120 },
+          },
+        ],
+      }
+    : undefined;
+
+const ON_MACHINES: Partial<Record<Extra, string>> = {
+  bike: 'cycling',
+  rower: 'indoor rowing',
+  treadmill: 'treadmill running',
+};
+
+const onCardioMachine: Custom = ({ focus, wanted, goal, minutes = 20, limits }, sentence) => {
+  const [move] = marksOf(sentence, 'extra', 'wanted').flatMap(({ extra }) => ON_MACHINES[extra] ?? []);
+  if (!move || wanted.length > 0 || goal === 'conditioning' || focus.some(area => area !== 'cardio'))
+    return undefined;
+  const walks = limits.level === 1 || limits.joints.length + limits.conditions.length > 0;
+  return {
+    focus: ['steadyCardio'],
+    minutes,
+    wanted: hints([walks ? move.replace('running', 'walking') : move]),
+  };
+};
+
+const fiveByFive: Custom = ({ scheme: { sets, reps }, focus, wanted, count, minutes }) =>
+  sets === 5 && reps === 5 && focus.length + wanted.length === 0 && !minutes
+    ? { count: count ?? 3 }
+    : undefined;
+
+const HELPERS: Partial<Record<string, Focus[]>> = {
+  chestPress: ['chest', 'triceps'],
+  overheadPress: ['shoulders', 'triceps'],
+  hinge: ['posteriorChain'],
+  squat: ['legs'],
+};
+
+/** "A workout to increase my bench" is heavy, and trains what helps that lift. */
+const toRaiseALift: Custom = ({ wanted, goal }, sentence) => {
+  const lift = wanted.length === 1 ? mentionOf(wanted[0].name)?.matches[0] : undefined;
+  const isRaised = marksOf(sentence, 'exercise', 'wanted').some(mark =>
+    /\b(increase|improve|raise|boost|better at|build up)( my| the)?$/.test(mark.before),
+  );
+  const namesArea = marksOf(sentence, 'body', 'wanted').some(mark => mark.end > mark.start);
+  if (!lift || !isRaised || !isLoaded(lift) || !isCompound(lift) || namesArea) return undefined;
+  return { goal: goal === 'general' ? 'strength' : goal, focus: HELPERS[lift.pattern] ?? [] };
+};
+
+const CUSTOMS = [forSport, forPilates, forNewRunner, onCardioMachine, fiveByFive, toRaiseALift];
+
+export function withCustoms(asked: Brief, sentence: Sentence): Brief {
+  return CUSTOMS.reduce((brief, custom) => ({ ...brief, ...custom(brief, sentence) }), asked);
+}
