@@ -35,7 +35,7 @@ describe('loading', () => {
     const { engine, phone } = setUp({ totalMemory: 2.8e9 });
     expect(await engine.isAvailable()).toBe(true);
     expect(phone.initLlama.mock.calls).toEqual([
-      [expect.objectContaining({ n_ctx: 2048, n_gpu_layers: 0, no_gpu_devices: true, ctx_shift: false })],
+      [expect.objectContaining({ n_ctx: 1792, n_gpu_layers: 0, no_gpu_devices: true, ctx_shift: false })],
     ]);
   });
 

@@ -1,8 +1,8 @@
 import type { EngineMessage, Generation } from '@/coach/engine';
 import type { ModelCard } from './status';
 
-/** Tokens of prompt and reply together. The model's own default would take gigabytes. */
-export const CONTEXT_SIZE = 2048;
+/** Tokens of prompt and reply together: room for the longest plan. The model's own default would take gigabytes. */
+export const CONTEXT_SIZE = 1792;
 
 /** Prompt tokens read between two checks for Stop. */
 export const BATCH_SIZE = 128;
