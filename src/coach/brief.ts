@@ -55,6 +55,7 @@ export const CONDITIONS = [
   'noTwisting',
   'noBending',
   'seatedOnly',
+  'standingOnly',
   'smallSpace',
   'pregnancy',
   'osteoporosis',

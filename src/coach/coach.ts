@@ -13,7 +13,8 @@ import { spelledOut } from './reading/followUp';
 import { type Intent, readIntent } from './reading/intent';
 import { withRefusalsHeard } from './reading/secondOpinion';
 import { respond } from './respond';
-import { cautionFor, findRedFlag, givesAllClear, refusalAfter } from './safety/redFlags';
+import { raised, refusalAfter, standing } from './safety/alarm';
+import { cautionFor, findRedFlag } from './safety/redFlags';
 import { NEEDS_CLEARANCE } from './safety/wording';
 import { paragraphs } from './words';
 import type { Answer, Turn } from './turn';
@@ -88,24 +89,18 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     const at = situation.now.getTime();
     const warning = findRedFlag(sentence, turn.gist, turn.memory.today);
     if (warning) {
-      // A lesser warning never takes the place of one that holds workouts back.
-      const isGravest =
-        warning.lingers &&
-        (!['illness', 'clearance'].includes(warning.flag) || !refusalAfter(turn.memory.alarm));
-      const alarm = isGravest ? { kind: warning.flag, since: at } : turn.memory.alarm;
+      const alarm = raised(turn.memory.alarm, warning, at);
       return [
         messageOf({ text: warning.text }, { ...afterHearing(turn.memory, sentence, at), alarm }, message),
       ];
     }
     const intent = readIntent(turn);
-    const cleared = givesAllClear(sentence, turn.memory.alarm)
-      ? { ...turn.memory, alarm: undefined }
-      : turn.memory;
+    const cleared = { ...turn.memory, alarm: standing(turn.memory.alarm, sentence) };
     // A question about form or the log names a joint or a move without setting a limit.
     let understood = 'sentence' in intent ? intent.sentence : undefined;
     const noted = (answer: Answer): ChatMessage =>
       messageOf(answer, understood ? afterHearing(cleared, understood, at) : cleared, message);
-    const refusal = GIVES_A_CARD.includes(intent.kind) && refusalAfter(cleared.alarm);
+    const refusal = GIVES_A_CARD.includes(intent.kind) && refusalAfter(cleared.alarm, turn);
     if (refusal) return [noted({ text: refusal })];
     try {
       if (intent.kind === 'plan') understood = await withRefusalsHeard(intent.sentence, turn);
@@ -115,7 +110,7 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
           ...answer,
           text: paragraphs(
             answer.text,
-            answer.card && cleared.alarm ? NEEDS_CLEARANCE : cautionFor(turn.gist),
+            answer.card && cleared.alarm ? NEEDS_CLEARANCE : cautionFor(turn.gist, answer.text),
           ),
         }),
       );

@@ -22,7 +22,7 @@ const memorySchema = z.object({
   brief: briefSchema.optional(),
   /** The plan that this message's card changed or replaced, for undo. */
   undoesTo: z.object({ messageId: z.string().optional(), planId: z.string().optional() }).optional(),
-  /** The exercise that this reply was about, when it linked no demo. */
+  /** The exercise that this reply was about, when it linked no demo or only others'. */
   subjectId: z.string().optional(),
   /** The saved plan that this reply was about. */
   shownPlanId: z.string().optional(),

@@ -9,7 +9,7 @@ import { OFF_TOPIC } from './answers/smallTalk';
 import { type Focus, laidOver, OPEN_BRIEF } from './brief';
 import { change } from './editing/change';
 import { changeProgramme } from './editing/changeProgramme';
-import { subjectInView } from './editing/subject';
+import { type Subject, subjectInView } from './editing/subject';
 import { undo } from './editing/undo';
 import { marksOf, parseSentence } from './language/sentence';
 import { kindOf } from './model/label';
@@ -56,16 +56,23 @@ function areasJustPlanned({ sentence, situation }: Turn): Focus[] {
     : [];
 }
 
-async function plan(turn: Turn, newId: () => string, earlier = OPEN_BRIEF): Promise<Answer[]> {
+async function plan(turn: Turn, newId: () => string, earlier?: Subject): Promise<Answer[]> {
   const hinted = focusReferredTo(turn);
   const { sentence, memory, situation } = turn;
-  const read = laidOver(earlier, readBrief(sentence, readLimits(sentence, memory.today, 'workout')));
+  const read = laidOver(
+    { ...(earlier?.brief ?? OPEN_BRIEF), focus: [], wanted: [] },
+    readBrief(sentence, readLimits(sentence, memory.today, 'workout')),
+  );
   const brief =
     read.focus.length > 0
       ? read
       : { ...read, focus: hinted ? [hinted] : [], skipped: [...read.skipped, ...areasJustPlanned(turn)] };
   const days = readProgramme(sentence, brief);
-  if (days) return newProgramme(days, brief, turn, newId());
+  if (days)
+    return (await newProgramme(days, brief, turn, newId())).map(({ text, card }) => ({
+      text,
+      card: card && { ...card, undoesTo: earlier?.reference },
+    }));
   const offersChoice =
     brief.focus.length > 1 && marksOf(sentence, 'body', 'wanted').some(mark => mark.before === 'or');
   const settled = offersChoice ? suggestFocus(brief, situation, brief.focus) : { brief };

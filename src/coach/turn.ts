@@ -36,7 +36,7 @@ export type Answer = {
   text: string;
   card?: Card;
   exerciseIds?: string[];
-  /** The exercise that the text is about, when it links no demo. */
+  /** The exercise that the text is about, when it links no demo or only others'. */
   subjectId?: string;
   /** The saved plan that the text is about, which the next message may change without naming it. */
   shownPlanId?: string;

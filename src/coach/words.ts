@@ -87,6 +87,7 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   noTwisting: 'No twisting',
   noBending: 'No bending over',
   seatedOnly: 'Seated only',
+  standingOnly: 'Standing only',
   smallSpace: 'Small space',
   pregnancy: 'Pregnancy',
   osteoporosis: 'Bone-safe',

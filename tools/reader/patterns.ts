@@ -75,13 +75,22 @@ function tagsIn(marked: string): Tag[] {
   return TAGS.filter(tag => tags.includes(tag));
 }
 
+const MOST_REPEATS = 6;
+
+/** A pattern with few wordings repeats them, which gives such a message as "help" its weight. */
+const isWithinRepeats = (line: string, index: number, lines: string[]): boolean =>
+  lines.slice(0, index).filter(other => other === line).length < MOST_REPEATS;
+
 /** Plain messages from patterns.txt. Written examples favour colour, and would leave the commonest wordings rare. */
 export function patternExamples(fills = FILLS_A_PATTERN): Example[] {
   const patterns = readFileSync(join(__dirname, 'patterns.txt'), 'utf8').trim().split(/\r?\n/);
   return patterns.flatMap((pattern, seed) =>
-    unique(fc.sample(fillsOf(pattern), { seed, numRuns: fills, unbiased: true })).map(line => {
-      const example = parseExample(line.replace(/ +(?=,)/g, ''));
-      return { ...example, tags: unique([...example.tags, ...tagsIn(example.marked)]) };
-    }),
+    fc
+      .sample(fillsOf(pattern), { seed, numRuns: fills, unbiased: true })
+      .filter(isWithinRepeats)
+      .map(line => {
+        const example = parseExample(line.replace(/ +(?=,)/g, ''));
+        return { ...example, tags: unique([...example.tags, ...tagsIn(example.marked)]) };
+      }),
   );
 }

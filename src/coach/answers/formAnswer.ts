@@ -9,7 +9,7 @@ import type { Detail } from '../reader/labels';
 import { bullets, paragraph, paragraphs } from '../words';
 import { MOVE_TRAINING, onOneDay } from './moveTraining';
 import { OTHER_VERSIONS, warningAbout } from './otherVersions';
-import { searchOver } from './retrieval';
+import { noteText, searchOver } from './retrieval';
 import { TRAINING_NOTES } from './trainingNotes';
 import {
   linking,
@@ -26,8 +26,8 @@ import {
 const PAIN =
   /\b(hurts?|hurting|pains?|painful|aches?|aching|achy|pinch\w*|sore|twinge|bothers?|kills?|killing|discomfort|tweak\w*)\b/;
 const IS_PAINLESS = /\b(no pain|painless|(doesnt|dont|not) (hurt|painful))\b/;
-const PAIN_ADVICE =
-  'Go lighter or shorten the range, and stop if the pain is sharp. If it lasts more than a week or two, see a doctor or physiotherapist.';
+const IF_IT_HURTS = 'Go lighter or shorten the range, and stop if the pain is sharp.';
+const IF_IT_LASTS = 'If it lasts more than a week or two, see a doctor or physiotherapist.';
 /** The question without the exercise's own name, which every fault would match. */
 function symptomIn(sentence: Sentence): string {
   const names = marksOf(sentence, 'exercise');
@@ -91,19 +91,17 @@ function isCoveredBy(tip: string, other: string, sentence: Sentence): boolean {
   return shared(tip) >= shared(other);
 }
 
+/** A question of fact, and the word that it turns on. */
+const ASKS_A_FACT =
+  /^(?:where (?:should|do|does) (?:i|the bar|my \w+)|should i|is it (?:ok|okay|bad|wrong|normal|fine) to|do i (?:need|have) to|am i supposed to|is(?= \w+ing)) (\w{4})|^(high|low) bar\b/;
+
 /** "Should I arch my back?" describes no fault, and a tip that speaks of it is the answer. */
 function tipAsked(exercise: Exercise, { sentence }: Turn): Answer | undefined {
-  if (
-    !/^(should i|is it (ok|okay|bad|wrong|normal|fine) to|do i (need|have) to|am i supposed to)\b/.test(
-      sentence.text,
-    )
-  )
-    return undefined;
-  const verb = /^(?:should i|.*? to) (\w{4})/.exec(sentence.text)?.[1] ?? '$';
-  const hits = searchOver(applyingTo(exercise, familyOf(exercise).tips), tip => [tip.text])(
-    symptomIn(sentence),
+  const word = ASKS_A_FACT.exec(sentence.text)?.slice(1).find(Boolean);
+  const tips = applyingTo(exercise, familyOf(exercise).tips).filter(
+    ({ text }) => word && new RegExp(`\\b${word}`, 'i').test(text),
   );
-  const tip = hits.find(({ entry }) => entry.text.toLowerCase().includes(verb))?.entry;
+  const [tip = tips[0]] = searchOver(tips, ({ text }) => [text])(symptomIn(sentence)).map(hit => hit.entry);
   return tip && linking(`${exercise.name}: ${tip.text}`, exercise);
 }
 
@@ -136,7 +134,11 @@ async function answerTo(
     asked === 'pain' ||
     fault + pain > LIKELY ||
     (asked === 'safe' && marksOf(turn.sentence, 'body', 'hurting').length > 0);
-  const tip = ['fault', 'safe'].includes(asked) && tipAsked(exercise, turn);
+  const tip =
+    (!ANSWERS[asked] || asked === 'how') &&
+    !PAIN.test(turn.sentence.text) &&
+    (describesTrouble || !tipAnswer(exercise, turn) || asked === 'safe') &&
+    tipAsked(exercise, turn);
   if (tip) return tip;
   if (describesTrouble || !isClear) return faultAnswer(exercise, describesTrouble, turn);
   return (
@@ -155,7 +157,7 @@ async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): 
   if (asked === 'often' && other) return onOneDay(exercise, other);
   const { text } = turn.sentence;
   if (/\b(click|pop|crack|crunch|creak)\w*/.test(symptomIn(turn.sentence)) && IS_PAINLESS.test(text))
-    return linking(TRAINING_NOTES.pain.text, exercise);
+    return linking(noteText(TRAINING_NOTES.pain, 'painless clicking'), exercise);
   if (
     /\b(hands|palms|callus\w*|blisters?)\b/.test(text) &&
     asked === 'pain' &&
@@ -174,7 +176,13 @@ async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): 
     warningAbout(exercise, { ...turn, sentence: parseSentence('') });
   return {
     ...answer,
-    text: paragraphs(answer.text, recalled, hurts && !IS_PAINLESS.test(text) && PAIN_ADVICE),
+    text: paragraphs(
+      answer.text,
+      recalled,
+      hurts &&
+        !IS_PAINLESS.test(text) &&
+        paragraph(!answer.text.includes('sharp') && IF_IT_HURTS, IF_IT_LASTS),
+    ),
   };
 }
 

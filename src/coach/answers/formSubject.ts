@@ -94,6 +94,12 @@ export function movesNamed(sentence: Sentence): MarkOf<'exercise'>[] {
   return marks.filter((mark, index) => !isVerb(mark, index));
 }
 
+/** "Dumbbells or barbell for bench?" */
+function versionsCompared({ mention }: MarkOf<'exercise'>, sentence: Sentence): Exercise[] {
+  const gear = /\b(or|vs)\b/.test(sentence.text) ? marksOf(sentence, 'gear').flatMap(mark => mark.gear) : [];
+  return gear.flatMap(kind => closeMatches(mention).find(exercise => exercise.implement === kind) ?? []);
+}
+
 /** The exercises that a question names or points at on the latest card. */
 export function subjectsOf(sentence: Sentence, trainee: Trainee): Exercise[] {
   const items = recentCards(trainee.chat).at(0)?.planDraft.items ?? [];
@@ -104,7 +110,8 @@ export function subjectsOf(sentence: Sentence, trainee: Trainee): Exercise[] {
         movesNamed(sentence),
         mark => 2 * Number(/\bmy$/.test(mark.before)) + Number(mark.end - mark.start > 1),
       );
-  const named = marks.map(mark => meantBy(mark, sentence, trainee));
+  const versions = marks.length === 1 ? versionsCompared(marks[0], sentence) : [];
+  const named = versions.length === 2 ? versions : marks.map(mark => meantBy(mark, sentence, trainee));
   const pointed = marksOf(sentence, 'position').flatMap(mark =>
     mark.rows.flatMap(row => findExercise(items.at(row)?.exerciseId ?? '') ?? []),
   );

@@ -1,7 +1,7 @@
 import { findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import type { Session, SetLog } from '@/training/records';
-import { shownWeight } from '@/training/units';
+import { shownWeight, WEIGHT_UNITS } from '@/training/units';
 import { closeMatches } from '../language/mentions';
 import { type MarkOf, marksOf } from '../language/sentence';
 import { bestFirst, unique } from '../lists';
@@ -73,7 +73,8 @@ function aboutExercise(
   }
   const lastTime = `Your last ${exercise.name} was ${when(last, now)}: ${setsText(setsOf(last, exercise.id), situation)}.`;
   if (asked === 'next' || STALLED.test(text)) return paragraph(lastTime, nextStep(exercise, text, situation));
-  if ((asked === 'last' || asked === 'summary') && !period) return lastTime;
+  const asksForSeveral = /\blast (\d|few)\b|\b(history|sessions|workouts)\b/.test(text);
+  if ((asked === 'last' || asked === 'summary') && !period && !asksForSeveral) return lastTime;
 
   const sessions = during(log.sessionsWith(exercise.id), period);
   if (sessions.length === 0) return `I have no ${exercise.name} logged ${period?.label}. ${lastTime}`;
@@ -98,8 +99,15 @@ function repsAskedFor(text: string): number | undefined {
   return Number(/\b(\d+) reps\b|\bx (\d+)\b/.exec(text)?.slice(1).find(Boolean)) || undefined;
 }
 
+function inUnitAsked(turn: Turn): Turn {
+  const { situation, sentence } = turn;
+  const unit = WEIGHT_UNITS.find(known => sentence.text.includes(` in ${known}`)) ?? situation.settings.unit;
+  return { ...turn, situation: { ...situation, settings: { ...situation.settings, unit } } };
+}
+
 /** Computed from done sets alone, in the trainee's unit. `pointedAt` are exercises meant by "it" or "the second one". */
-export function historyAnswer(pointedAt: readonly Exercise[], asked: Detail<'log'>, turn: Turn): Answer {
+export function historyAnswer(pointedAt: readonly Exercise[], asked: Detail<'log'>, heard: Turn): Answer {
+  const turn = inUnitAsked(heard);
   const { sentence, situation } = turn;
   const period = readPeriod(sentence.text, situation.now);
   const named = movesNamed(sentence).map(mark => loggedVersion(mark, situation));

@@ -3,6 +3,7 @@ import type { Exercise } from '@/catalog/exercise';
 import { marksOf } from '../language/sentence';
 import { doseOf } from '../planning/describe';
 import { isCompound, isDeadlift, isLoaded, rowFor } from '../planning/dose';
+import { readAbility } from '../reading/readAbility';
 import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import type { Answer, Turn } from '../turn';
@@ -94,6 +95,7 @@ export function progress(exercise: Exercise, turn: Turn): Answer {
     return linking(`${exercise.name}: ${steps} ${cue}`, exercise);
   }
   const easier = easierVersions(exercise, turn);
+  if (marksOf(turn.sentence, 'exercise').some(mark => readAbility(mark, turn.sentence) === 0)) return easier;
   const practice = `To get better at ${exercise.name}, practise it 3 days a week, in 3 to 5 sets that stop short of your limit, and add ${exercise.isTimed ? 'a few seconds' : 'a rep'} each week.`;
   return {
     text: paragraphs(practice, easier.text),

@@ -11,7 +11,7 @@ import type { Chooser } from '../planning/ranking';
 import { standInsFor, stepsFrom } from '../planning/wanted';
 import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
-import { muscleList, nameList, paragraph } from '../words';
+import { EXTRA_NAMES, listed, muscleList, nameList, paragraph } from '../words';
 import { CANNOT_DO_ONE, faultsOf, type FormAnswers, linking } from './formFacts';
 import { machineNameOf } from './formSubject';
 
@@ -31,8 +31,15 @@ function toShow(
     0,
     MOST_LINKS,
   );
+  const needs = unique(shown.flatMap(exercise => exercise.alsoNeeds.map(extra => EXTRA_NAMES[extra])));
   return found.length === 0 && shown.length > 0
-    ? { shown, caveat: 'These go beyond your current equipment or limits.' }
+    ? {
+        shown,
+        caveat:
+          needs.length > 0
+            ? `These need a ${listed(needs, 'or')}: tell me if you have one.`
+            : 'These go beyond your current equipment or limits.',
+      }
     : { shown };
 }
 
@@ -49,7 +56,7 @@ function standIns(exercise: Exercise, turn: Turn, machine?: string): Answer {
   const { shown, caveat } = toShow([...itself, ...listedFirst.slice(0, 2), ...others], exercise.substitutes);
   if (shown.length === 0) return easierVersions(exercise, turn);
   const work = shown.length > 1 ? 'They also work' : 'It also works';
-  return linking(
+  const answer = linking(
     paragraph(
       machine && 'My library has no machine or cable moves.',
       `Instead of ${machine ? `the ${machine}` : exercise.name}, try ${nameList(shown, 'or')}.`,
@@ -58,6 +65,7 @@ function standIns(exercise: Exercise, turn: Turn, machine?: string): Answer {
     ),
     ...shown,
   );
+  return { ...answer, subjectId: exercise.id };
 }
 
 function harderVersions(exercise: Exercise, turn: Turn): Answer {

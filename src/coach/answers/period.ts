@@ -11,7 +11,7 @@ import { capitalized } from '../words';
 /** Local time, from `from` up to but not including `to`. */
 export type Period = { from: Date; to: Date; label: string };
 
-const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
 /** The stretch of time that a question about the log names. */
 export function readPeriod(text: string, now: Date): Period | undefined {
@@ -36,10 +36,10 @@ export function readPeriod(text: string, now: Date): Period | undefined {
   if (weekday >= 0) return day((now.getDay() - weekday + 7) % 7 || 7, `on ${capitalized(WEEKDAYS[weekday])}`);
   if (/\b(yesterdays?|last night)\b/.test(text)) return day(1, 'yesterday');
   if (/\b(today|this morning)\b/.test(text)) return day(0, 'today');
-  if (/\bthis week\b/.test(text)) return since(monday, 'this week');
+  if (/\b(this|my) week\b/.test(text)) return since(monday, 'this week');
   // "Last week" is the calendar week to some and the last seven days to others, so it covers both.
   if (/\b(last|past) week\b/.test(text)) return since(addDays(monday, -7), 'since the start of last week');
-  if (/\bthis month\b/.test(text)) return since(startOfMonth(now), 'this month');
+  if (/\b(this|my) month\b/.test(text)) return since(startOfMonth(now), 'this month');
   if (/\b(last|past) month\b/.test(text))
     return since(addMonths(startOfMonth(now), -1), 'since the start of last month');
   return /\bthis year\b/.test(text) ? since(startOfYear(now), 'this year') : undefined;

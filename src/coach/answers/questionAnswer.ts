@@ -11,6 +11,7 @@ import { inPlaceOfMachine } from './otherVersions';
 import { NO_NOTE } from './smallTalk';
 import { converted, estimatedMax } from './sums';
 import { type Topic, TRAINING_NOTES } from './trainingNotes';
+import { noteText } from './retrieval';
 import { bestFirst } from '../lists';
 import { FAINT, likeliest } from '../reader/gist';
 
@@ -79,7 +80,7 @@ async function noteAnswer({ gist, model, message, sentence, situation }: Turn): 
           close.map(note => note.about),
         )
       : undefined;
-  return { text: (close.find(note => note.about === about) ?? close[0]).text };
+  return { text: noteText(close.find(note => note.about === about) ?? close[0], sentence.text) };
 }
 
 /** A question that is not about one exercise of the library. */
@@ -93,8 +94,10 @@ export async function questionAnswer(turn: Turn): Promise<Answer> {
     if (unknown) return unknown;
   }
   const topics = gist.details('ask');
+  const wantsToGrow =
+    likeliest(topics) === 'muscle' && /^how (do i|can i|to) (get|build|grow)\b/.test(sentence.text);
   const best =
-    ['bestfor', 'other'].includes(likeliest(topics)) || topics.bestfor > LEAST_ODDS
+    wantsToGrow || ['bestfor', 'other'].includes(likeliest(topics)) || topics.bestfor > LEAST_ODDS
       ? bestExercises(turn)
       : undefined;
   if (best) return best;

@@ -1,6 +1,8 @@
 import MiniSearch from 'minisearch';
 import { singular } from '@/catalog/nameTokens';
 import { wordsOf } from '../language/words';
+import { unique } from '../lists';
+import type { Note } from './trainingNotes';
 
 const STOP_WORDS = new Set(
   'i im ive my me you your the a an it its is are was be been to of in on at for and or but when while do doe doing did with that this what whats how why should can could would get got keep so just really always bit little any some please help tip as if from they them have has there am like look seem tend kind lot very every each , . ?'.split(
@@ -75,4 +77,11 @@ export function searchOver<Entry>(
       score,
       shared: queryTerms.length,
     }));
+}
+
+/** A note, led by the sentence that best matches the question where its sentences can be moved. */
+export function noteText({ text, isList }: Note, question: string): string {
+  const sentences = text.split(/(?<=\.) (?=[A-Z])/);
+  const [best] = isList ? searchOver(sentences, sentence => [sentence])(question) : [];
+  return best ? unique([best.entry, ...sentences]).join(' ') : text;
 }

@@ -21,6 +21,8 @@ const REPLIES: Record<Exclude<Detail<'chat' | 'app'>, 'plans' | 'memory'>, strin
   thanks: 'You’re welcome. Tell me when you want another workout or a change to this one.',
   bye: 'See you at the next workout.',
   ok: 'Good. Tap Start on a plan when you’re ready, or ask me anything about your training.',
+  remark:
+    'Thanks for telling me. Ask me for a workout, or anything about your training, whenever you’re ready.',
   done: 'Well done. Eat, drink and sleep well, and give those muscles about two days. If you logged your sets, I can suggest your loads next time.',
   upset:
     'Sorry that I missed it. Tell me in a few words what you want, such as “no lunges” or “20 minutes of core”, or say “undo” to take my last change back.',
@@ -31,8 +33,8 @@ const REPLIES: Record<Exclude<Detail<'chat' | 'app'>, 'plans' | 'memory'>, strin
   editlog:
     'I can’t change your log from here. Open the workout in History to edit or delete it. Clear chat is at the top of this screen, and Delete all data is in Settings.',
   logset:
-    'I can’t log sets from the chat. Start a workout from a plan, then enter each set there and tick it.',
-  save: 'I can’t do that from the chat. Tap Save or Start on the workout’s card.',
+    'Good work. I can’t log sets from the chat. Start a workout from a plan, then enter each set there and tick it.',
+  save: 'I can’t do that from the chat. Tap Save or Start on the workout’s card. A saved plan changes only when you save over it.',
   settings:
     'I can’t change settings from the chat. Settings has your equipment, weight unit, and backup of your training data.',
 };

@@ -2,8 +2,11 @@ import type { Detail } from '../reader/labels';
 
 export type Topic = Exclude<Detail<'ask'>, 'bestfor' | 'other'>;
 
+/** The sentences of a note that `isList` stand alone, so the one that answers can lead. */
+export type Note = { about: string; text: string; isList?: boolean };
+
 /** What the coach knows beyond single exercises. */
-export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
+export const TRAINING_NOTES: Record<Topic, Note> = {
   rest: {
     about: 'rest between sets',
     text: 'Resting lets your strength recover for the next set. Rest 2 to 5 minutes between heavy sets, 1 to 2 minutes when you train for muscle size, and 30 to 60 seconds for endurance or circuits. If your reps fall sharply from one set to the next, rest longer.',
@@ -106,10 +109,12 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   formats: {
     about: 'set formats',
+    isList: true,
     text: 'A superset is two exercises back to back with no rest between them, and a circuit is several. In a drop set you lower the weight and carry on. EMOM means starting a set every minute on the minute, AMRAP is as many reps or rounds as possible, and Tabata is 8 rounds of 20 seconds on and 10 off.',
   },
   notation: {
     about: 'gym notation',
+    isList: true,
     text: 'A rep is one repetition, and a set is a run of reps before you rest, so 3 × 10 is 3 sets of 10 reps. Your 1RM, or one-rep max, is the most that you can lift once, and a PR is a personal record. RPE rates effort out of 10, so RPE 8 leaves about 2 reps in reserve (RIR).',
   },
   tempo: {
@@ -122,7 +127,8 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   sleep: {
     about: 'sleep and fatigue',
-    text: 'Aim for 7 to 9 hours of sleep, since that is when you adapt. Falling performance, poor sleep and lasting fatigue are signs of too much training: take a few easy days, and see a doctor if it does not lift.',
+    isList: true,
+    text: 'Aim for 7 to 9 hours of sleep, since that is when you adapt. When you slept badly or are tired today, go lighter and shorter with no heavy lifts, or rest. Falling performance, poor sleep and lasting fatigue are signs of too much training: take a few easy days, and see a doctor if it does not lift.',
   },
   comeback: {
     about: 'coming back after a break',
@@ -134,7 +140,8 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   food: {
     about: 'food and drink',
-    text: 'I coach training, not diets. As a rule, have a light meal with some carbohydrate and protein 1 to 3 hours before a workout, eat a normal meal after, and drink to thirst. For calories or a meal plan, ask a registered dietitian.',
+    isList: true,
+    text: 'I coach training, not diets. As a rule, have a light meal with some carbohydrate and protein 1 to 3 hours before a workout, and eat a normal meal after. Drink water to thirst, so that your urine stays pale: about 2 litres a day suits most people, with more when you sweat. For calories or a meal plan, ask a registered dietitian.',
   },
   supplements: {
     about: 'supplements',
@@ -146,11 +153,13 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   heat: {
     about: 'training in the heat',
-    text: 'In the heat, train in the cooler hours, go easier, rest longer and drink to thirst. Stop and cool down if you feel dizzy, sick or confused. In the cold, warm up for longer.',
+    isList: true,
+    text: 'In the heat, train in the cooler hours, go easier, rest longer and drink to thirst. Stop and cool down if you feel dizzy, sick or confused. In the cold, warm up for longer. Sweating a lot or a little is normal, and is no measure of a workout.',
   },
   motivation: {
     about: 'motivation',
-    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. A rest day is fine too. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there.',
+    isList: true,
+    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. A rest day is fine too. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there. Nearly everyone is nervous at first in a gym, so go at a quiet hour with a simple plan in hand.',
   },
   variety: {
     about: 'changing a routine',
@@ -158,11 +167,13 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   accessories: {
     about: 'belts, straps and shoes',
+    isList: true,
     text: 'None of it is needed to start. Flat, firm shoes help with squats and deadlifts. A belt can help you brace on very heavy sets, and straps help when your grip gives out before your back does.',
   },
   equipment: {
     about: 'kinds of equipment',
-    text: 'All of them build strength if the sets are hard and you keep progressing. A barbell loads heaviest, dumbbells are the most versatile, and bands travel best. At home, adjustable dumbbells go furthest.',
+    isList: true,
+    text: 'Every kind of equipment builds strength if the sets are hard and you keep progressing. A barbell loads heaviest, dumbbells are the most versatile, and bands travel best. At home, adjustable dumbbells go furthest. A standard bar weighs 20 kg (45 lb).',
   },
   imbalance: {
     about: 'one weaker side',
@@ -170,6 +181,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   pain: {
     about: 'pain during exercise',
+    isList: true,
     text: 'Burning, tired muscles are normal, and so is painless clicking or popping. A limb that falls asleep in one position should wake within a minute of moving. Sharp pain, or pain in a joint, means stop that move and try a lighter load or a shorter range. See a doctor or physiotherapist if it lasts more than a week or two.',
   },
   cold: {
@@ -190,7 +202,8 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   cramp: {
     about: 'cramps, stitches and shaking',
-    text: 'For a cramp, stop and gently stretch the muscle until it lets go. For a side stitch, slow down and breathe out fully, and leave longer after meals. Shaking late in a hard set is ordinary fatigue. Build up gradually and drink to thirst. If cramps keep coming, see a doctor.',
+    isList: true,
+    text: 'For a cramp, stop and gently stretch the muscle until it lets go. For a side stitch, slow down and breathe out fully, and leave longer after meals. Shaking late in a hard set is ordinary fatigue. Build up gradually and drink to thirst. See a doctor about cramps that keep coming.',
   },
   period: {
     about: 'training during a period',
@@ -206,7 +219,7 @@ export const TRAINING_NOTES: Record<Topic, { about: string; text: string }> = {
   },
   recomp: {
     about: 'bulking and cutting',
-    text: 'You can lose fat and gain muscle at once, above all if you are new or coming back: lift 2 to 4 times a week, eat enough protein, and keep the calorie deficit small. Later it is easier in turns: a bulk is a small surplus to build muscle, and a cut is a small deficit to lose fat.',
+    text: 'You can lose fat and gain muscle at once, above all if you are new or coming back: lift 2 to 4 times a week, eat enough protein, and keep any calorie deficit small. To bulk, eat a small surplus and gain about 1% of your body weight a month. To cut, eat a small deficit and keep lifting.',
   },
   hangover: {
     about: 'hangovers and mild headaches',

@@ -114,7 +114,11 @@ export function aboutWorkouts(asked: Detail<'log'>, period: Period | undefined, 
       .flatMap(entry => findExercise(entry.exerciseId) ?? [])
       .some(exercise => belongsTo(exercise, focus));
   const isCount = asked === 'count' || /\b(total|volume|many sets)\b/.test(sentence.text);
-  const span = period ?? (isCount ? readPeriod('last 28 days', now) : undefined);
+  const span =
+    period ??
+    (isCount || /\b(history|workouts|sessions)\b/.test(sentence.text)
+      ? readPeriod('last 28 days', now)
+      : undefined);
   const sessions = (
     span ? during(log.sessions(), span) : take(log.sessions(), (_, taken) => taken < RECENT_SESSIONS)
   ).filter(trains);

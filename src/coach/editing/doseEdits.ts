@@ -99,7 +99,14 @@ export function setMinutes(draft: Draft, edit: Pick<EditOf<'time'>, 'how' | 'val
     if (added.length === 0) break;
     next = inserted(next, added);
   }
-  const rows = fitToMinutes(next.rows, minutes, Math.min(fewestRows(brief), 4));
+  const fitted = fitToMinutes(next.rows, minutes, Math.min(fewestRows(brief), 4));
+  // Filling a shorter time exactly is no reason to rest longer than before.
+  const restBefore = (row: Row): number =>
+    draft.rows.find(old => old.exercise === row.exercise)?.restSec ?? row.restSec;
+  const rows =
+    minutes < before
+      ? fitted.map(row => ({ ...row, restSec: Math.min(row.restSec, restBefore(row)) }))
+      : fitted;
   // "Shorter" names no time, so it leaves no limit for later edits to keep to.
   const isLimit = edit.how === 'to' || limit !== undefined;
   return {
@@ -174,11 +181,13 @@ export function setEffort(draft: Draft, { way, target }: EditOf<'effort'>): Draf
   }, draft);
   return remarked(
     result,
-    chosen.some(row => isLoaded(row.exercise))
-      ? way === 'harder'
-        ? 'On the weighted lifts, also go a little heavier if your form holds.'
-        : 'On the weighted lifts, also take about 10% off.'
-      : undefined,
+    way === 'harder' && draft.chooser.brief.limits.conditions.includes('pregnancy')
+      ? 'In pregnancy, keep to an effort at which you can talk.'
+      : chosen.some(row => isLoaded(row.exercise))
+        ? way === 'harder'
+          ? 'On the weighted lifts, also go a little heavier if your form holds.'
+          : 'On the weighted lifts, also take about 10% off.'
+        : undefined,
   );
 }
 

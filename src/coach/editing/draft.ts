@@ -4,7 +4,16 @@ import type { PlanItem } from '@/training/records';
 import { type Brief, OPEN_BRIEF } from '../brief';
 import { unique } from '../lists';
 import { focusOf } from '../planning/areas';
-import { between, easyRow, exactly, isCompound, isLoaded, type Row, rowFor } from '../planning/dose';
+import {
+  between,
+  easyRow,
+  exactly,
+  isCompound,
+  isLoaded,
+  type Row,
+  rowFor,
+  withScheme,
+} from '../planning/dose';
 import type { Chooser } from '../planning/ranking';
 import { SECTION_LABEL, sectionOf } from '../planning/sections';
 
@@ -59,7 +68,9 @@ export function briefBehind(rows: readonly Row[]): Brief {
 export function loosened(rows: readonly Row[], brief: Brief): Row[] {
   return rows.map(row => {
     if (sectionOf(row, rows)) return row;
-    const { sets, restSec, targetSeconds } = rowFor(row.exercise, brief).room;
+    const { sets, restSec, targetSeconds } = withScheme(rowFor(row.exercise, brief), {
+      reps: row.targetReps,
+    }).room;
     const around = (value: number, usual: Row['room']['sets']): Row['room']['sets'] =>
       between(Math.min(value, usual.min), Math.max(value, usual.max));
     const room = {

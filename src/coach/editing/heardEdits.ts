@@ -1,5 +1,6 @@
 import { NO_LIMITS } from '../brief';
 import { MOST_ROWS } from '../planning/blueprint';
+import { marksOf } from '../language/sentence';
 import { bestFirst, overlaps } from '../lists';
 import type { Row } from '../planning/dose';
 import { FAINT, type Gist, LIKELY, roleOdds, SURE } from '../reader/gist';
@@ -32,7 +33,12 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   const [best] = bestFirst(possible, gist.tag);
   const numbers = words.filter(word => /^\d/.test(word)).map(Number);
   const isBlank = read.length === 0 && !changesLimits(heard, NO_LIMITS);
-  if (isBlank && gist.tag(best) < LIKELY && numbers.length === 1 && heard.pointers.length === 0)
+  if (
+    isBlank &&
+    gist.tag(best) < LIKELY &&
+    numbers.length === 1 &&
+    heard.pointers.length + marksOf(heard, 'otherNumber').length === 0
+  )
     return [numbers[0] < MOST_ROWS ? 'count=' : 'time='];
   const least = (tag: EditTag): number => (tag !== best ? LIKELY_TOO : isBlank ? FAINT : LIKELY_ALONE);
   if (read.some(edit => 'scheme' in edit && Object.keys(edit.scheme).length > 0))

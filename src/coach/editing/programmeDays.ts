@@ -27,7 +27,7 @@ export function asProgramme(days: readonly Answer[], programmeId: string): Answe
       card: card && {
         ...card,
         name: card.name.replace(/, Day \d: /, `, Day ${index + 1}: `),
-        facts: { ...card.facts, programmeId },
+        facts: { ...card.facts, programmeId: days.length > 1 ? programmeId : undefined },
       },
     };
   });

@@ -9,6 +9,8 @@ import { SWAP, type Clause, wayIn, isInPlan, isReallyIn } from './editClause';
 const DELOAD = /\b(deload\w*|de load|recovery week|back off week|light week|easy week|taper)\b/;
 
 export function readNumbers(clause: Clause, rows: readonly Row[]): Edit[] | undefined {
+  if (/\bheav(y|ier)\b.*\b(fewer|less|low|lower) reps\b/.test(clause.text) && clause.pointers.length === 0)
+    return [{ kind: 'goal', goal: 'strength' }];
   const changes = readNumberChanges(clause);
   const named = clause.pointers.filter(({ mark }) => mark.kind === 'exercise');
   const bringsNewMove =

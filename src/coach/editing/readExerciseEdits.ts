@@ -137,6 +137,8 @@ export function additionOf(mark: Mark, clause: Clause, among: number): Edit {
 export function readAdd(clause: Clause): Edit[] | undefined {
   if (wayIn(clause) || /\b(make|cut|trim|shorten|keep|extend)\b.*\bMINUTES\b/.test(clause.outline))
     return undefined;
+  if (clause.pointers.length === 0 && /\bfinisher\b/.test(clause.text) && !REMOVE.test(clause.outline))
+    return [{ kind: 'add', wish: { focus: 'cardio' }, count: 1, scheme: {}, place: { at: 'end' } }];
   const wanted = clause.pointers.filter(
     ({ mark }) =>
       mark.role === 'wanted' && mark.kind !== 'position' && !/\b(before|after)\b/.test(mark.before),

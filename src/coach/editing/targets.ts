@@ -43,7 +43,7 @@ export function targetOf(mark: Mark, clause: Sentence, rows: readonly Row[]): Ta
         rows: rowsNamed(
           mark.mention,
           rows,
-          /\b(all|both|any|every|no|hate|dont)\b/.test(mark.before)
+          /\b(all|both|any|every|no|hate|dont|cant)\b/.test(mark.before)
             ? 'all'
             : singular(label) !== label && !label.includes(' ')
               ? 'kind'

@@ -31,13 +31,20 @@ export function undo(turn: Turn, newId: () => string): Answer[] {
   const days = latestProgramme(situation.chat);
   const current = (days.length > 0 ? days : recentCards(situation.chat).slice(0, 1)).map(cardSubject);
   const earlier = current.map(subject =>
-    earlierVersions(subject, situation).at(ALL_THE_WAY.test(sentence.text) ? -1 : 0),
+    earlierVersions(subject, situation).at(
+      ALL_THE_WAY.test(sentence.text)
+        ? -1
+        : Number(/\b(both|2 (changes|edits|steps)|last 2)\b/.test(sentence.text)),
+    ),
   );
   const known = earlier.find(Boolean);
   if (!known) return [{ text: 'There is no earlier version of this plan to go back to.' }];
-  if (days.length === 0) return [restored(known, current[0], turn)];
-  const laterOf = (day: Subject): Subject | undefined =>
-    current[earlier.findIndex(version => version?.plan === day.plan)];
+  if (days.length === 0 && daysBefore(known, situation).length === 1)
+    return [restored(known, current[0], turn)];
+  const laterOf = (day: Subject): Subject | undefined => {
+    const later = current.filter((_, index) => earlier[index]?.plan === day.plan);
+    return later.length === 1 ? later[0] : undefined;
+  };
   return asProgramme(
     daysBefore(known, situation).map(day => restored(day, laterOf(day), turn)),
     newId(),

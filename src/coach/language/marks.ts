@@ -62,6 +62,16 @@ function isEverydayUse(phrase: readonly string[]): boolean {
   );
 }
 
+/** "Back" is no area in "sit back", and starts no name in "I hurt my back squatting". */
+function isOtherBack(phrase: readonly string[], before: string, after: string): boolean {
+  if (phrase.length > 1) return /\b(hurt|tweaked|injured|pulled|strained|out) my$/.test(before);
+  return (
+    !/^(day|workout|session|routine|and (bi|tri|chest|shoulder|arm|core|abs))/.test(after) &&
+    (BACK_AS_ADVERB.test(before) ||
+      /^(knee|leg|foot|heel|hand|arm|on (track|it)|up to|down|there|again|when|after|at)\b/.test(after))
+  );
+}
+
 function meaningOf(words: readonly string[], start: number, end: number): Meaning | undefined {
   const phrase = words.slice(start, end);
   const tokens = phrase.map(singular).join(' ');
@@ -75,14 +85,8 @@ function meaningOf(words: readonly string[], start: number, end: number): Meanin
   const outdoors = OUTDOOR_CARDIO.get(tokens);
   if (outdoors) return outdoorCardio(outdoors, words.slice(0, start).join(' '), words.slice(end).join(' '));
   if (
-    tokens === 'back' &&
-    !/^(day|workout|session|routine|and (bi|tri|chest|shoulder|arm|core|abs))/.test(
-      words.slice(end).join(' '),
-    ) &&
-    (BACK_AS_ADVERB.test(words.slice(0, start).join(' ')) ||
-      /^(knee|leg|foot|heel|hand|arm|on (track|it)|up to|down|there|again|when|after|at)\b/.test(
-        words.slice(end).join(' '),
-      ))
+    phrase[0] === 'back' &&
+    isOtherBack(phrase, words.slice(0, start).join(' '), words.slice(end).join(' '))
   )
     return undefined;
   if (/\bnothing$/.test(tokens) && /^(but|except|other)$/.test(words[end] ?? '')) return undefined;

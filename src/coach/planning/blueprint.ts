@@ -24,10 +24,14 @@ type Opening = {
   isSpare?: boolean;
 };
 
-function trainingOpenings(focus: Focus): Opening[] {
+function trainingOpenings(focus: Focus, isSeated = false): Opening[] {
   const { categories, muscles, slots } = AREAS[focus];
+  // Someone who stays seated extends the knee in place of squatting.
+  const isSeatedSquat = (exercise: Exercise, slot: Slot): boolean =>
+    isSeated && slot.patterns[0] === 'squat' && exercise.pattern === 'legExtension';
   const opening = (slot: Slot): Opening => ({
-    accepts: exercise => categories.includes(exercise.category) && fitsSlot(exercise, slot),
+    accepts: exercise =>
+      categories.includes(exercise.category) && (fitsSlot(exercise, slot) || isSeatedSquat(exercise, slot)),
     muscles,
     firstChoice: slot.patterns[0],
   });
@@ -48,6 +52,7 @@ function looseningOpenings(muscles: readonly Muscle[], brief: Brief): Opening[] 
     accepts: exercise =>
       exercise.pattern === 'cardioDrill' &&
       exercise.impact !== 'high' &&
+      /^(March|Jog|Step)/.test(exercise.name) &&
       exercise.position === 'standing' &&
       exercise.level === 1,
     muscles,
@@ -73,7 +78,10 @@ function openingsFor(brief: Brief): Opening[] {
     return looseningOpenings(unique(interleave(focus.map(area => AREAS[area].muscles))), brief);
   // A wide area takes two places for each one of a narrow area beside it.
   const turns = focus.map(area =>
-    inGroupsOf(isWide(area) && brief.goal !== 'conditioning' ? 2 : 1, trainingOpenings(area)),
+    inGroupsOf(
+      isWide(area) && brief.goal !== 'conditioning' ? 2 : 1,
+      trainingOpenings(area, brief.limits.conditions.includes('seatedOnly')),
+    ),
   );
   const spare = focus.map((area): Opening => {
     const { categories, muscles } = AREAS[area];
@@ -145,9 +153,11 @@ function hasEnough(rows: readonly Row[], brief: Brief, budgetSec: number | undef
   );
 }
 
+const plainName = ({ name, category }: Exercise): string =>
+  name.replace(category === 'mobility' ? /^(Standing|Seated|Band|Strap) / : /^(Standing|Seated) /, '');
+
 const isSameButForPosture = (first: Exercise, second: Exercise): boolean =>
-  first.name.replace(/^(Standing|Seated) /, '') === second.name.replace(/^(Standing|Seated) /, '') &&
-  first.pattern !== 'calfRaise';
+  plainName(first) === plainName(second) && first.pattern !== 'calfRaise';
 
 export type Choice = { best: Exercise; others: Exercise[] };
 

@@ -89,7 +89,7 @@ export function planName({ focus, style, goal, limits, effort }: Brief): string 
     strength: 'Strength',
     size: 'Builder',
     endurance: 'Endurance',
-    fatLoss: 'Circuit',
+    fatLoss: focus.join() === 'steadyCardio' ? '' : 'Circuit',
     conditioning: 'Intervals',
   }[goal];
   return [lead, tail ? asAdjective(subject) : subject, tail].filter(Boolean).join(' ');

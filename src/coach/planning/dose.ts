@@ -53,7 +53,14 @@ export const isLoaded = (exercise: Exercise): boolean =>
 export function levelOf({ limits, effort }: Brief): Level {
   if (
     effort === 'gentle' ||
-    overlaps(limits.conditions, ['older', 'pregnancy', 'hipReplacement', 'youth', 'postnatal'])
+    overlaps(limits.conditions, [
+      'older',
+      'pregnancy',
+      'hipReplacement',
+      'youth',
+      'postnatal',
+      'osteoporosis',
+    ])
   )
     return 1;
   return limits.level ?? 2;
@@ -209,7 +216,7 @@ export function withScheme(row: Row, { sets, reps, seconds, restSec, eachSide }:
   if (restSec !== undefined)
     next.room.restSec = exactly((next.restSec = clamp(restSec, PLAN_LIMITS.restSec)));
   // Fives on a big lift need the rest of a heavy set, unless the workout is a brisk one.
-  const isHeavy = (reps ?? Infinity) < HEAVY_REPS && isLoaded(row.exercise) && isCompound(row.exercise);
+  const isHeavy = (reps ?? Infinity) <= HEAVY_REPS && isLoaded(row.exercise) && isCompound(row.exercise);
   const [, , heavyRest, leastRest, mostRest] = LIFTS.strength.main;
   if (isHeavy && restSec === undefined && row.room.restSec.min > 60) {
     next.restSec = heavyRest;

@@ -27,6 +27,7 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
     exercise.pattern === 'hinge' ||
     (isIn(exercise, 'standing') && exercise.loads.includes('lowBack')),
   seatedOnly: exercise => !isIn(exercise, 'seated') || exercise.pattern === 'squat',
+  standingOnly: exercise => !isIn(exercise, 'standing') || hasTrait(exercise, 'leansLow'),
   smallSpace: exercise => hasTrait(exercise, 'travels'),
   pregnancy: exercise =>
     isHardOnJoints(exercise) ||
@@ -38,8 +39,11 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
   osteoporosis: exercise =>
     isHardOnJoints(exercise) ||
     hasTrait(exercise, 'roundsSpine', 'twistsSpine', 'unsteady', 'explosive') ||
-    exercise.pattern === 'crunch',
-  older: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'explosive', 'unsteady'),
+    exercise.pattern === 'crunch' ||
+    exercise.implement === 'barbell' ||
+    (isLoaded(exercise) && exercise.loads.includes('lowBack')),
+  older: exercise =>
+    isHardOnJoints(exercise) || hasTrait(exercise, 'explosive', 'unsteady') || /\bDip$/.test(exercise.name),
   unsteady: exercise =>
     isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady', 'explosive') || exercise.pattern === 'lunge',
   hipReplacement: exercise =>
@@ -63,7 +67,9 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
   knee: exercise => isHardOnJoints(exercise) || isKneeling(exercise),
   ankle: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady'),
   hip: isHardOnJoints,
-  shoulder: exercise => hasTrait(exercise, 'overhead'),
+  shoulder: exercise =>
+    hasTrait(exercise, 'overhead') ||
+    (exercise.implement === 'barbell' && ['squat', 'lunge'].includes(exercise.pattern)),
   lowBack: exercise =>
     isHardOnJoints(exercise) || (exercise.category === 'core' && hasTrait(exercise, 'roundsSpine')),
 };

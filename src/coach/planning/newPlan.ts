@@ -129,13 +129,15 @@ export type PlanOptions = {
   reason?: string;
   /** Exercises to stay away from where there is a choice, such as those of the card being replaced. */
   stale?: readonly string[];
+  /** Those of a programme's other days, which give way only to an equal. */
+  seen?: readonly string[];
 };
 
 /** Builds one workout: code shortlists, the model chooses, and code checks, doses, fits and describes. */
 export async function newPlan(
   asked: Brief,
   turn: Turn,
-  { reason, stale = [] }: PlanOptions = {},
+  { reason, stale = [], seen }: PlanOptions = {},
 ): Promise<Answer> {
   const { situation } = turn;
   const { equipment } = situation.settings;
@@ -146,7 +148,11 @@ export async function newPlan(
     situation,
   );
   const { brief } = settled;
-  const chooser = { ...chooserFor(brief, situation), stale: new Set(stale) };
+  const chooser = {
+    ...chooserFor(brief, situation),
+    stale: new Set(stale),
+    ...(seen && { seen: new Set(seen) }),
+  };
   const understood = understoodChips(brief);
   turn.report({ understood, items: [] });
 

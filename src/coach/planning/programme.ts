@@ -3,9 +3,13 @@ import type { Answer, Turn } from '../turn';
 import { listed, paragraph, paragraphs } from '../words';
 import { planName } from './describe';
 import { newPlan } from './newPlan';
+import { SECTION_LABEL } from './sections';
 import type { Rotation } from './splits';
 
 export const MOST_DAYS = 7;
+
+/** These recur through the week, so that they can be practised and measured. */
+const MAIN_LIFTS = 2;
 
 export type Programme = Rotation & { isApproximate: boolean };
 
@@ -35,11 +39,22 @@ export async function newProgramme(
 ): Promise<Answer[]> {
   const answers: Answer[] = [];
   for (const [index, day] of days.entries()) {
-    const stale = answers.flatMap(answer => answer.card?.items.map(item => item.exerciseId) ?? []);
+    const seen = answers.flatMap(
+      answer =>
+        answer.card?.items
+          .filter(item => !item.note?.match(SECTION_LABEL))
+          .slice(MAIN_LIFTS)
+          .map(item => item.exerciseId) ?? [],
+    );
     const { text, card } = await newPlan(
-      { ...brief, ...day, wanted: day.wanted ?? (index === 0 ? brief.wanted : []) },
+      {
+        ...brief,
+        ...(day.wanted && { scheme: {}, count: undefined }),
+        ...day,
+        wanted: day.wanted ?? (index === 0 ? brief.wanted : []),
+      },
       turn,
-      { stale },
+      { seen },
     );
     const title = `Day ${index + 1}`;
     const opening = paragraph(

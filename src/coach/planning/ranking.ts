@@ -14,9 +14,9 @@ export type Chooser = {
   brief: Brief;
   equipment: readonly Equipment[];
   logged: ReadonlySet<string>;
-  /** On recent cards, so that asking again gives variety. */
+  /** On recent cards or another day of the programme, so that asking again gives variety. */
   seen: ReadonlySet<string>;
-  /** Turned down just now, or used on another day of a programme. */
+  /** Turned down, or taken out of an earlier version. */
   stale?: ReadonlySet<string>;
   seed: number;
 };
@@ -92,8 +92,11 @@ function floorScore(exercise: Exercise, brief: Brief): number {
     exercise.traits.includes('leansLow') ||
     /Burpee/.test(exercise.name);
   if (exercise.isCardio && goesLow) return levelOf(brief) === 1 || joints.length > 0 ? -6 : 0;
-  if (!overlaps(conditions, FRAIL))
-    return exercise.isCardio && exercise.position === 'seated' && levelOf(brief) === 1 ? -3 : 0;
+  if (exercise.isCardio)
+    return exercise.position === 'seated' && levelOf(brief) === 1 && !conditions.includes('unsteady')
+      ? -4
+      : 0;
+  if (!overlaps(conditions, FRAIL)) return 0;
   return (
     (goesLow ? -4 : 0) -
     (exercise.loads.includes('lowBack') ? 3 : 0) +
@@ -141,9 +144,15 @@ function isMakeshift(exercise: Exercise, brief: Brief, equipment: readonly Equip
   );
 }
 
-/** Too light to be worth a place for this trainee: a clamshell among barbell lifts, a wall push-up after full ones. */
+const YOGA_NAME = /\b(pose|dog|cat-cow|cobra|pigeon|fold|warrior|baby|asana)\b/i;
+
+const isYoga = ({ name, aliases }: Exercise): boolean =>
+  [name, ...aliases].some(known => YOGA_NAME.test(known));
+
+/** Not worth a place while there is better: a clamshell among barbell lifts, a wall push-up after full ones. */
 export function isFiller(exercise: Exercise, { brief, equipment }: Chooser): boolean {
   const { joints, conditions } = brief.limits;
+  if (brief.format === 'yoga') return !isYoga(exercise);
   if (exercise.implement !== 'none' || levelOf(brief) === 1 || joints.length + conditions.length > 0)
     return false;
   if (exercise.category === 'chest')
@@ -163,7 +172,6 @@ function jitter(id: string, seed: number): number {
   return (hash >>> 8) / 2 ** 24;
 }
 
-const YOGA_NAME = /\b(pose|dog|cat-cow|cobra|pigeon|fold|warrior|baby|asana)\b/i;
 const STAPLE_SCORE = { 1: -2, 2: 4, 3: 7 } as const;
 
 /** How good a choice the exercise is, before what is already in the plan counts against it. */
@@ -181,9 +189,7 @@ export function meritOf(
     floorScore(exercise, brief) +
     (logged.has(exercise.id) ? 2 : 0) +
     (exercise.alsoNeeds.length > 0 ? 3 : 0) +
-    (brief.format === 'yoga' && [exercise.name, ...exercise.aliases].some(name => YOGA_NAME.test(name))
-      ? 5
-      : 0) -
+    (brief.format === 'yoga' && isYoga(exercise) ? 5 : 0) -
     (isMakeshift(exercise, brief, equipment) ? (exercise.isBodyweight ? 6 : 3.5) : 0) -
     (joints.length > 0 && exercise.traits.includes('unsteady') ? 3 : 0) -
     (stale?.has(exercise.id) ? 7 : seen.has(exercise.id) ? 3 : 0) -

@@ -36,7 +36,7 @@ export const BIG_THREE: Rotation = {
   name: 'Strength',
   days: [
     around('fullBody', 'squat', 'bench press'),
-    around('fullBody', 'deadlift', 'overhead press'),
+    around('back', 'deadlift', 'overhead press'),
     around('fullBody', 'bench press', 'squat'),
     around('upperBody', 'bench press'),
   ],
@@ -44,7 +44,6 @@ export const BIG_THREE: Rotation = {
 
 /** The same muscles are not trained hard on days in a row. */
 function rotationFor(count: number, { focus, goal, limits }: Brief): Day[] {
-  if (focus.length === count) return focus.map(area => ({ focus: [area] }));
   const own: Day = { focus: focus.length > 0 ? focus : ['fullBody'] };
   if (count <= USUAL_DAYS) return [own];
   const categories = focus.flatMap(area => AREAS[area].categories);

@@ -132,7 +132,7 @@ export const DETAILS = {
     'bestfor',
     'other',
   ],
-  chat: ['hi', 'thanks', 'bye', 'ok', 'done', 'upset'],
+  chat: ['hi', 'thanks', 'bye', 'ok', 'done', 'upset', 'remark'],
   app: ['help', 'who', 'privacy', 'editlog', 'logset', 'save', 'settings', 'plans', 'memory'],
   flag: [
     'emergency',

@@ -1,8 +1,9 @@
 import type { Extra } from '@/catalog/tags';
-import type { Brief, Focus } from '../brief';
+import type { Brief, Focus, Scheme } from '../brief';
 import { mentionOf } from '../language/mentions';
 import { marksOf, type Sentence } from '../language/sentence';
 import { unique } from '../lists';
+import { AREAS } from '../planning/areas';
 import { isCompound, isLoaded } from '../planning/dose';
 
 /** What a trainer would take for granted in a request, or nothing where it does not apply. */
@@ -10,6 +11,12 @@ type Custom = (brief: Brief, sentence: Sentence) => Partial<Brief> | undefined;
 
 const hints = (names: readonly string[]): Brief['wanted'] =>
   names.map(name => ({ name, scheme: {}, isHint: true }));
+
+const intervals = (minutes: number, seconds: number, restSec: number): Scheme => ({
+  sets: Math.floor((60 * minutes + restSec) / (seconds + restSec)),
+  seconds,
+  restSec,
+});
 
 const forSport: Custom = ({ wanted }, sentence) => {
   const moves = marksOf(sentence, 'purpose', 'wanted').flatMap(mark => mark.moves ?? []);
@@ -37,7 +44,7 @@ const forNewRunner: Custom = ({ format, minutes = 24 }) =>
         wanted: [
           {
             name: 'running',
-            scheme: { sets: Math.floor((minutes + 2) / 3) || 1, seconds: 60, restSec: 120 },
+            scheme: intervals(minutes, 60, 120),
           },
         ],
       }
@@ -51,8 +58,13 @@ const ON_MACHINES: Partial<Record<Extra, string>> = {
 
 const onCardioMachine: Custom = ({ focus, wanted, goal, minutes = 20, limits }, sentence) => {
   const [move] = marksOf(sentence, 'extra', 'wanted').flatMap(({ extra }) => ON_MACHINES[extra] ?? []);
-  if (!move || wanted.length > 0 || goal === 'conditioning' || focus.some(area => area !== 'cardio'))
-    return undefined;
+  if (!move || wanted.length > 0 || focus.some(area => area !== 'cardio')) return undefined;
+  if (goal === 'conditioning')
+    return {
+      focus: ['steadyCardio'],
+      count: 1,
+      wanted: [{ name: move, scheme: intervals(minutes, 30, 60) }],
+    };
   const walks = limits.level === 1 || limits.joints.length + limits.conditions.length > 0;
   return {
     focus: ['steadyCardio'],
@@ -61,13 +73,15 @@ const onCardioMachine: Custom = ({ focus, wanted, goal, minutes = 20, limits }, 
   };
 };
 
-const fiveByFive: Custom = ({ scheme: { sets, reps }, focus, wanted, count, minutes }) =>
-  sets === 5 && reps === 5 && focus.length + wanted.length === 0 && !minutes
-    ? { count: count ?? 3 }
-    : undefined;
+/** "5x5", with no area or move named. */
+export const isFives = ({ scheme: { sets, reps }, focus, wanted }: Brief): boolean =>
+  sets === 5 && reps === 5 && focus.length + wanted.length === 0;
+
+const fiveByFive: Custom = brief =>
+  isFives(brief) && !brief.minutes ? { count: brief.count ?? 3 } : undefined;
 
 const HELPERS: Partial<Record<string, Focus[]>> = {
-  chestPress: ['chest', 'triceps'],
+  chestPress: ['chest', 'upperBack', 'triceps'],
   overheadPress: ['shoulders', 'triceps'],
   hinge: ['posteriorChain'],
   squat: ['legs'],
@@ -84,7 +98,45 @@ const toRaiseALift: Custom = ({ wanted, goal }, sentence) => {
   return { goal: goal === 'general' ? 'strength' : goal, focus: HELPERS[lift.pattern] ?? [] };
 };
 
-const CUSTOMS = [forSport, forPilates, forNewRunner, onCardioMachine, fiveByFive, toRaiseALift];
+/** Fat is not lost in one spot, and strength for a sport or for balance takes the whole body. */
+const forWholeBody: Custom = ({ goal, focus, wanted }, sentence) => {
+  const named = marksOf(sentence, 'body', 'wanted').filter(
+    mark => mark.end > mark.start && mark.focus !== 'balance',
+  );
+  const isForSpot =
+    goal === 'fatLoss' &&
+    focus.length > 0 &&
+    focus.every(area => AREAS[area].categories.join() === 'core') &&
+    !/\b(abs?|core)\b/.test(sentence.text);
+  const isForAll =
+    goal === 'strength' &&
+    named.length + wanted.length === 0 &&
+    /\bstronger\b/.test(sentence.text) &&
+    focus.length > 0;
+  return isForSpot || isForAll ? { focus: unique(['fullBody', ...focus]) } : undefined;
+};
+
+/** A walk or a ride with no length named is worth half an hour. */
+const forSteadyCardio: Custom = ({ wanted, focus, minutes, scheme, format }) => {
+  const isAlone =
+    wanted.length === 1 &&
+    mentionOf(wanted[0].name)?.matches[0].pattern === 'steadyCardio' &&
+    focus.every(area => area === 'cardio');
+  return isAlone && !format && !minutes && !(scheme.seconds ?? wanted[0].scheme.seconds)
+    ? { minutes: 30 }
+    : undefined;
+};
+
+const CUSTOMS = [
+  forWholeBody,
+  forSteadyCardio,
+  forSport,
+  forPilates,
+  forNewRunner,
+  onCardioMachine,
+  fiveByFive,
+  toRaiseALift,
+];
 
 export function withCustoms(asked: Brief, sentence: Sentence): Brief {
   return CUSTOMS.reduce((brief, custom) => ({ ...brief, ...custom(brief, sentence) }), asked);

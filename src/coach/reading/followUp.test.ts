@@ -71,3 +71,15 @@ it('keeps to the time that the trainee usually has', async () => {
   );
   expect(reply.card.understood).toContain('20 min');
 });
+
+it.each([
+  [
+    ['chest day with dumbbell flyes', 'what can I do instead of flyes?', 'the second one'],
+    /^Swapped Dumbbell .*Fly for /,
+  ],
+  [['add dips to Push A', 'no, a different one'], /^Swapped .*Dip for /],
+  [['remove the lateral raises from Push A', 'actually keep them'], /^Added Dumbbell Lateral Raise, 3 × 15/],
+  [['make the bench in Push A 3 sets of 10', 'and 3 minutes rest'], /^Barbell Bench Press: rest 120 → 180/],
+])('%j is about one row', async (texts, change) => {
+  expect(await changesAfter(...texts)).toEqual([expect.stringMatching(change)]);
+});

@@ -4,7 +4,7 @@ import { lastDiscussed } from '../answers/formSubject';
 import { exerciseNameIn } from '../editing/changes';
 import { itemsTakenOut, subjectInView } from '../editing/subject';
 import { marksOf, outlineOf, parseSentence, type Sentence, wordsOfMark } from '../language/sentence';
-import { latestProgramme } from '../memory';
+import { latestProgramme, memoryOf } from '../memory';
 import type { Trainee } from '../types';
 
 const JUST_A_NAME =
@@ -44,10 +44,18 @@ function withLastRepeated(message: string, { chat }: Trainee): string {
     : message;
 }
 
+/** The one move that the trainee's last message named. */
+function lastNamed(chat: readonly ChatMessage[]): string | undefined {
+  const [asked, reply] = chat.slice(-2);
+  const isNewCard = reply?.planDraft && !memoryOf(reply)?.undoesTo;
+  const [move, other] = reply && !isNewCard ? marksOf(parseSentence(asked.text), 'exercise') : [];
+  return other ? undefined : move?.mention.name;
+}
+
 /** Each takes the words before the pronoun. "It" is as often the whole workout, so it counts in fewer places. */
 const ROW_PRONOUNS = {
   plain:
-    /\b(swap|replace|change|switch|remove|drop|ditch|skip|take|move|put|add|on|like) (?:them|those|that one)\b(?! all\b)/i,
+    /\b(swap|replace|change|switch|remove|drop|ditch|skip|take|move|put|add|keep|on|like) (?:them|those|that one)\b(?! all\b)/i,
   alone:
     /\b(swap|replace|remove|ditch|skip|move|put|take|add) (?:it|that)\b(?=\W*$| (?:out|first|last|back in|(?:at|to) the (?:end|start))\b|(?<=add \w+) back)/i,
   discussed: /\b(swap|replace|change|switch) (?:it|that)\b(?= (?:for|with)\b)/i,
@@ -58,7 +66,9 @@ const ROW_PRONOUNS = {
 function withPronounNamed(message: string, { chat }: Trainee): string {
   const changes = latestChanges(chat);
   const discussed = lastDiscussed(chat);
-  const name = discussed?.name ?? (changes.length === 1 ? exerciseNameIn(changes[0]) : undefined);
+  const name =
+    discussed?.name ??
+    (changes.length === 1 ? exerciseNameIn(changes[0]) : changes.length === 0 ? lastNamed(chat) : undefined);
   const pattern = [
     ROW_PRONOUNS.plain,
     ROW_PRONOUNS.alone,
@@ -72,11 +82,12 @@ function withPronounNamed(message: string, { chat }: Trainee): string {
 }
 
 const BRINGS_BACK =
-  /\b(?:add|put|bring|want|get) ((?:\S+ ){1,6}?)back(?: in(?! my)| again)?\b(?! (?:to|squat|ext))/i;
+  /\b(?:add|put|bring|want|get) ((?:\S+ ){1,6}?)back(?: in(?! my)| again)?\b(?! (?:to|squat|ext))|\bkeep (.+?)(?: though| after all| in)?\W*$/i;
 
 /** "Add the lunges back" means the very row that went, and no back exercise. */
 function withRowRestored(message: string, trainee: Trainee): string {
-  const [words, named = ''] = BRINGS_BACK.exec(message) ?? [];
+  const [words, broughtBack, kept] = BRINGS_BACK.exec(message) ?? [];
+  const named = broughtBack ?? kept ?? '';
   const subject = subjectInView(trainee);
   const sentence = parseSentence(named);
   if (!words || !subject || !/^(the |my )?EXERCISE$/.test(outlineOf(sentence))) return message;
@@ -84,12 +95,54 @@ function withRowRestored(message: string, trainee: Trainee): string {
   const item = itemsTakenOut(subject, trainee).find(({ exerciseId }) =>
     matches.some(({ id }) => id === exerciseId),
   );
+  if (kept && !item) return message;
   const dose =
     item &&
     `${item.sets}x${item.targetReps ?? `${item.targetSeconds} seconds`} with ${item.restSec} seconds rest`;
   return message.replace(words, () =>
     item ? `add ${findExercise(item.exerciseId)?.name} ${dose}` : `add ${named}`,
   );
+}
+
+const TAKES_OFFER =
+  /^((ok|okay|yes|yeah|sure|please|lets|ill|use|do|take|try|go|with|the|that|it|[,.]) ?)*(POSITION)?( (please|then|[,.]))*$/;
+
+/** "The second one", after stand-ins for a row were offered, swaps it in. */
+function withOfferTaken(message: string, trainee: Trainee): string {
+  const reply = trainee.chat.at(-1);
+  const outgoing = findExercise(memoryOf(reply)?.subjectId ?? '');
+  const sentence = parseSentence(message);
+  const [place] =
+    marksOf(sentence, 'position').at(0)?.rows ??
+    (/\b(yes|yeah|sure|do|use)\b/.test(sentence.text) ? [0] : []);
+  const incoming = place === undefined ? undefined : findExercise(reply?.exerciseIds?.at(place) ?? '');
+  const isOnCard = subjectInView(trainee)?.plan.items.some(item => item.exerciseId === outgoing?.id);
+  return incoming && isOnCard && TAKES_OFFER.test(outlineOf(sentence))
+    ? `swap ${outgoing?.name} for ${incoming.name}`
+    : message;
+}
+
+const WANTS_ANOTHER =
+  /^(no|nope|nah|not that( one)?|hmm)\W+(a different one|something else|another( one)?)\W*$|^i don.?t like (that|it)( one)?( either)?\W*$/i;
+const ONLY_NUMBERS = /^and (with )?SCHEME( \.)?$/;
+
+/** These say more about the one row that the last edit touched. */
+function withRowKept(message: string, { chat }: Trainee): string {
+  const [change, other] = latestChanges(chat);
+  const name = change && !other && !change.startsWith('Removed') && exerciseNameIn(change);
+  if (!name) return message;
+  if (WANTS_ANOTHER.test(message) && /^(Added|Swapped)/.test(change)) return `swap the ${name}`;
+  return ONLY_NUMBERS.test(outlineOf(parseSentence(message)))
+    ? `${name}: ${message.replace(/^and (with )?/i, '')}`
+    : message;
+}
+
+function withPreferenceUndone(message: string): string {
+  return /^\W*(actually\W+|no\W+)?(the )?(first|previous|old|other|last) (one|version|workout|plan) was better\W*$/i.test(
+    message,
+  )
+    ? 'undo that'
+    : message;
 }
 
 function withDayNamed(message: string, { chat }: Trainee): string {
@@ -102,8 +155,13 @@ function withDayNamed(message: string, { chat }: Trainee): string {
 /** A message that leans on the turn before it, as it would be said alone. */
 export function spelledOut(message: string, trainee: Trainee): string {
   if (trainee.chat.length === 0) return message;
-  return [withLastRepeated, withPronounNamed, withRowRestored, withDayNamed].reduce(
-    (text, spell) => spell(text, trainee),
-    message,
-  );
+  return [
+    withPreferenceUndone,
+    withOfferTaken,
+    withRowKept,
+    withLastRepeated,
+    withPronounNamed,
+    withRowRestored,
+    withDayNamed,
+  ].reduce((text, spell) => spell(text, trainee), message);
 }

@@ -2,8 +2,8 @@ import type { Exercise } from '@/catalog/exercise';
 import type { Plan } from '@/training/records';
 import { lastDiscussed, movesNamed, subjectOfSymptom, subjectsOf } from '../answers/formSubject';
 import { loggedVersion } from '../answers/historyAnswer';
+import { weekdayAnswer } from '../answers/weekdayAnswer';
 import { ENGLISH_ONLY, smallTalk } from '../answers/smallTalk';
-import type { Brief } from '../brief';
 import { savedSubject, type Subject, subjectInView } from '../editing/subject';
 import { isForeign } from '../language/foreign';
 import { marksOf, type Sentence } from '../language/sentence';
@@ -12,6 +12,7 @@ import { likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import type { Turn } from '../turn';
 import { type Change, changeIntent } from './changeIntent';
+import { contextOf } from './context';
 import { areasImplied } from './implied';
 import { daysInView, type ProgrammeChange } from './programmeIntent';
 import { isTooHard } from './readAbility';
@@ -21,8 +22,8 @@ import { weighActs } from './weighActs';
 /** A request carries its sentence as it was understood, with what the reader heard in it. */
 export type Intent =
   | { kind: 'say'; text: string }
-  /** `earlier` is the request that this one builds on. */
-  | { kind: 'plan'; sentence: Sentence; earlier?: Brief }
+  /** `earlier` is the card whose request this one builds on. */
+  | { kind: 'plan'; sentence: Sentence; earlier?: Subject }
   | Change
   | ProgrammeChange
   | { kind: 'about'; subjects: Subject[] }
@@ -73,7 +74,15 @@ function aboutIntent(turn: Turn, card: Subject | undefined): Intent {
 export function readIntent(turn: Turn): Intent {
   if (isForeign(turn.message)) return { kind: 'say', text: ENGLISH_ONLY };
   const card = subjectInView(turn.situation);
-  const act = likeliest(weighActs(turn, card));
+  const onDays = weekdayAnswer(turn);
+  if (onDays) return { kind: 'say', text: onDays };
+  // "I did legs yesterday, actually" turns down a leg day.
+  const isTired =
+    contextOf(turn.situation) === 'card' &&
+    !turn.sentence.text.includes('?') &&
+    marksOf(turn.sentence, 'body').every(mark => mark.role === 'elsewhen') &&
+    marksOf(turn.sentence, 'body').some(({ focus }) => focus && card?.brief.focus.includes(focus));
+  const act = isTired ? 'redo' : likeliest(weighActs(turn, card));
   const said = smallTalk(act, turn);
   if (said) return { kind: 'say', text: said };
   switch (act) {

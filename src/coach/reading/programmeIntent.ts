@@ -49,7 +49,9 @@ function sharedOut(changes: readonly Change[]): (Change | undefined)[] {
   return changes.map(change => {
     if (change.kind !== 'edit' || change.reading.edits.length === 0) return change;
     const own = change.reading.edits.filter(
-      edit => edits.includes(edit) || !edits.some(other => other.kind === edit.kind),
+      edit =>
+        edits.includes(edit) ||
+        !edits.some(other => other.kind === edit.kind || ('target' in other && 'target' in edit)),
     );
     return own.length > 0 ? { ...change, reading: { ...change.reading, edits: own } } : undefined;
   });

@@ -44,7 +44,17 @@ function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
   };
 }
 
+/** Dumbbells this light call for high reps. */
+function hasLightWeights({ text }: Sentence): boolean {
+  const [, amount, unit] =
+    /\bdumbbells? (?:\w+ ){0,3}?(\d+) (kg|lb)\b/.exec(text) ??
+    /\b(\d+) (kg|lb) dumbbells?\b/.exec(text) ??
+    [];
+  return Number(amount) <= (unit === 'kg' ? 5 : 10);
+}
+
 export function readGoal(sentence: Sentence): Goal | undefined {
+  if (hasLightWeights(sentence) && marksOf(sentence, 'goal').length === 0) return 'endurance';
   const goals = marksOf(sentence, 'goal', 'wanted').map(mark => mark.goal);
   return (
     GOAL_ORDER.find(goal => goals.includes(goal)) ??

@@ -91,6 +91,13 @@ export function conditionsAfter(
   if (/\b(mud|muddy|wet|soaking|filthy|gravel|poo)\b/.test(sentence.text) && added.includes('noLying'))
     added.push('noFloor');
   added.push(...conditionsDescribed(sentence));
+  // "Standing or seated" rules out only the floor.
+  const isEither =
+    added.includes('standingOnly') &&
+    (added.includes('seatedOnly') || /\b(chair|sitting)\b/.test(sentence.text));
+  const stated: Condition[] = isEither
+    ? [...without(added, ['standingOnly', 'seatedOnly']), 'noFloor']
+    : added;
 
   const aboutTheBody: Condition[] = [
     'pregnancy',
@@ -104,12 +111,14 @@ export function conditionsAfter(
     reach !== 'lasting' ||
     (!FOR_NOW.test(sentence.text) &&
       /\b(cant|unable|never|always|hurts?|live|neighbou?rs?|wheelchair|remember)\b/.test(sentence.text));
+  const opposed: Condition[] = stated.includes('seatedOnly')
+    ? ['standingOnly']
+    : stated.includes('standingOnly')
+      ? ['seatedOnly']
+      : [];
   return unique([
-    ...without(
-      conditions,
-      lifted.map(mark => mark.condition),
-    ),
-    ...added.filter(
+    ...without(conditions, [...lifted.map(mark => mark.condition), ...opposed]),
+    ...stated.filter(
       condition =>
         holdsOn || aboutTheBody.includes(condition) || (condition === 'youth' && isYoung(sentence)),
     ),

@@ -14,7 +14,7 @@ const DISLIKES =
 const LIFTS_ALL =
   /\b(forget|clear|reset|lift|remove|drop|ignore) (all |about )?(of )?(my |the |those |any )?(limits|limitations|restrictions|injuries)\b|\bno (more )?(limits|limitations|restrictions|injuries)\b/;
 const IT_IS_BETTER =
-  /\b(its|thats|theyre|they are|im|everythings|all|it feels|it has|feeling) (all |much |fully |totally |completely )?(better|fine|healed|recovered|good) now\b|\b(it|they) (doesnt|dont) hurt any ?more\b|\bpain (is|has) gone\b/;
+  /\b(its|thats|theyre|they are|im|everythings|all|it feels|it has|feeling|feels) (all |much |fully |totally |completely )?(better|fine|healed|recovered|good) now\b|\b(it|they) (doesnt|dont) hurt any ?more\b|\bpain (is|has) gone\b/;
 const WANTS_GROWTH =
   /\b(lag\w*|weak|small|tiny|skinny|narrow|lacking|need\w* (more|some|work|attention)|grow\w*|bigger|wider|stronger|look\w*|flat|soft|behind|priority|focus|fresh|ready)\b/;
 const HAS_A_STORY =
@@ -49,7 +49,7 @@ export function troubledJoint(mark: MarkOf<'body'>, sentence: Sentence): Joint |
   const isTrouble: Record<Mark['role'], boolean> = {
     hurting: true,
     stiff:
-      !asksToStretch(sentence) && (trainsSomethingElse || !mark.focus || /\beasy on\b/.test(sentence.text)),
+      /\beasy on\b/.test(sentence.text) || (!asksToStretch(sentence) && (trainsSomethingElse || !mark.focus)),
     refused:
       !mark.focus ||
       mark.focus === 'lowerBack' ||
@@ -152,7 +152,7 @@ function minutesAfter(sentence: Sentence, minutes: Limits['minutes']): Limits['m
   if (/\b(no time limit|(have|got) more time now)\b/.test(sentence.text)) return undefined;
   const [mark, other] = marksOf(sentence, 'minutes');
   const isUsual =
-    /\b(most days|usually|normally|always|ever|from now on)\b/.test(sentence.text) &&
+    /\b(most days|on weekdays|usually|normally|always|ever|from now on)\b/.test(sentence.text) &&
     !FOR_NOW.test(sentence.text);
   return mark && !other && isUsual && /\b(have|got|get|spare|keep)\b/.test(mark.before)
     ? Math.min(mark.minutes, LONGEST_WORKOUT_MINUTES) || undefined

@@ -7,6 +7,7 @@ it.each([
   ['2 upper days and 1 leg day', ['Upper Body', 'Legs', 'Upper Body']],
   ['4 days a week, 2 lifting and 2 cardio', ['Full Body', 'Cardio', 'Full Body', 'Cardio']],
   ['I run 3 times a week and want 2 strength days', ['Full Body', 'Full Body']],
+  ['I want to get stronger', ['Full Body', 'Full Body', 'Full Body']],
   ['12 week program', ['Full Body', 'Full Body', 'Full Body']],
   ['glute program 4 days a week', ['Glutes', 'Upper Body', 'Glutes', 'Upper Body']],
   ['7 day workout plan', ['Push', 'Pull', 'Legs', 'Push', 'Pull', 'Legs', 'Full Body Stretch']],
@@ -29,6 +30,8 @@ it.each([
     'I weigh 300 lb and want to start with some cardio',
     exercise => exercise.impact === 'high' || /Burpee/.test(exercise.name),
   ],
+  ['standing only workout', exercise => exercise.position !== 'standing'],
+  ['I have osteoporosis, give me a workout', exercise => exercise.implement === 'barbell'],
   ['no equipment workout at the park', exercise => /Doorway/.test(exercise.name)],
 ])('leaves out what does not suit %j', async (text, isUnfit) => {
   expect(exercisesOn(await startChat().send(text)).filter(isUnfit)).toEqual([]);

@@ -1,5 +1,5 @@
 import type { Brief, Focus } from '../brief';
-import { type MarkOf, marksOf, type Sentence } from '../language/sentence';
+import { type MarkOf, marksOf, outlineOf, type Sentence } from '../language/sentence';
 import { interleave, unique } from '../lists';
 import { MOST_DAYS, type Programme } from '../planning/programme';
 import {
@@ -12,10 +12,11 @@ import {
   SPLITS,
   USUAL_DAYS,
 } from '../planning/splits';
+import { isFives } from './customs';
 
 const WEEKDAYS = /\b(mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|day|sday|nesday|rsday|urday)?s?\b/g;
 const RUNS_FOR_WEEKS =
-  /\b(\d+ (weeks?|months?)|\d\d days?) (\S+ ){0,3}(program(me)?|plan|challenge|block)\b|\ban? (\S+ ){0,2}program(me)?\b|\bin \d+ (weeks|months)\b.*\ba plan\b/;
+  /\b(\d+ (weeks?|months?)|\d\d days?) (\S+ ){0,3}(program(me)?|plan|challenge|block)\b|(?<!^|[,.] |you |to )\bprogram(me)?\b(?! me)|\bin \d+ (weeks|months)\b/;
 const COUNTED_KIND =
   /\b([1-6]) (?:days? (?:of |for )?)?(weights|lifting|strength|gym|cardio|running|upper|lower|legs?|push|pull|yoga|mobility|stretching|full body)\b/g;
 
@@ -31,10 +32,18 @@ const KINDS: Partial<Record<string, Day>> = {
   ),
 };
 
+/** "I want to get stronger", and no more: a goal that takes weeks, with no one workout asked for. */
+export function statesAGoal(sentence: Sentence): boolean {
+  return /^(im \w+ and |i )(just |really )?(want|need|would like) to (get |be |get rid of )?(some |more |my )?GOAL( and (get )?GOAL)?( \.)?$/.test(
+    outlineOf(sentence),
+  );
+}
+
+export const weekdaysIn = ({ text }: Sentence): string[] =>
+  unique([...text.matchAll(WEEKDAYS)].map(match => match[1]));
+
 function dayCount(sentence: Sentence): number | undefined {
-  const weekdays = /\b(did|was|trained|today)\b/.test(sentence.text)
-    ? 0
-    : unique([...sentence.text.matchAll(WEEKDAYS)].map(match => match[1])).length;
+  const weekdays = /\b(did|was|trained|today)\b/.test(sentence.text) ? 0 : weekdaysIn(sentence).length;
   return marksOf(sentence, 'days', 'wanted').at(0)?.days ?? (weekdays > 1 ? weekdays : undefined);
 }
 
@@ -63,6 +72,7 @@ function listedDays(sentence: Sentence, count: number): Day[] | undefined {
     groups[groups.length - 1].push(mark.focus);
     previous = mark;
   }
+  if (groups.length === 1 && groups[0].length === count) return groups[0].map(area => ({ focus: [area] }));
   return groups.length === count ? groups.map(focus => ({ focus })) : undefined;
 }
 
@@ -79,15 +89,26 @@ function ownRotation(sentence: Sentence, count: number, brief: Brief): Rotation 
   return isForBigThree(sentence, brief) ? BIG_THREE : splitFor(count, brief);
 }
 
+function isLongRun(sentence: Sentence, { style, format, goal, minutes, focus, wanted }: Brief): boolean {
+  const isForOneDay =
+    style !== 'training' || format === 'runWalk' || /\b(todays?|tonight|session|due)\b/.test(sentence.text);
+  const isForGoal =
+    goal !== 'general' &&
+    !minutes &&
+    focus.length + wanted.length === 0 &&
+    /\ban? (\w+ )?plan\b/.test(sentence.text);
+  return !isForOneDay && (isForGoal || RUNS_FOR_WEEKS.test(sentence.text) || statesAGoal(sentence));
+}
+
 /** Several workouts, when the request names a split, a number of days, or a run of weeks. */
 export function readProgramme(sentence: Sentence, brief: Brief): Programme | undefined {
   const counted = countedDays(sentence)?.slice(0, MOST_DAYS);
   if (counted) return { name: `${counted.length}-Day Plan`, days: counted, isApproximate: false };
   const mark = marksOf(sentence, 'split', 'wanted').at(0);
   const asked = dayCount(sentence) ?? 0;
-  const isLongRun = asked === 0 && RUNS_FOR_WEEKS.test(sentence.text) && !/\btodays?\b/.test(sentence.text);
-  if (!mark && asked < 2 && !isLongRun) return undefined;
-  const named = mark && mark.split !== 'week' ? SPLITS[mark.split] : undefined;
+  if (!mark && asked < 2 && (asked > 0 || !isLongRun(sentence, brief))) return undefined;
+  const named =
+    mark && mark.split !== 'week' ? SPLITS[mark.split] : isFives(brief) ? SPLITS.fiveByFive : undefined;
   const count = Math.min(MOST_DAYS, asked || (named?.days.length ?? USUAL_DAYS));
   return {
     ...repeated(named ?? ownRotation(sentence, count, brief), count),

@@ -29,7 +29,7 @@ function cardIntent(card: Subject, wantsAllNew: boolean, sentence: Sentence, tur
     marksOf(sentence, 'days', 'wanted').some(
       mark => mark.days > 1 && mark.days !== days.length && !/\bnumber$/.test(mark.before),
     );
-  if (asksForOtherDays) return { kind: 'plan', sentence, earlier: { ...card.brief, focus: [], wanted: [] } };
+  if (asksForOtherDays) return { kind: 'plan', sentence, earlier: card };
   return days.length > 0 ? programmeIntent(days, wantsAllNew, turn) : changeIntent(card, wantsAllNew, turn);
 }
 

@@ -1,17 +1,18 @@
 import { subjectsOf } from '../answers/formSubject';
 import type { Subject } from '../editing/subject';
-import { marksOf, type Sentence } from '../language/sentence';
+import { marksOf, outlineOf, type Sentence } from '../language/sentence';
 import { without } from '../lists';
 import { FAINT, likeliest, SURE, type Odds } from '../reader/gist';
 import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
 import type { Turn } from '../turn';
 import { contextOf } from './context';
+import { statesAGoal } from './readProgramme';
 import { changesLimits, readLimits } from './readLimits';
 
 const SHORT_MESSAGE = 8;
 const WANTS_NO_WORKOUT = /\bdont (give me|want|need) an? (workout|plan|routine)(?= [,.]|$)/;
 const ASKS_FOR_A_WORKOUT =
-  /(?<!dont )\b(give|make|build|write) me an? (\S+ ){0,3}(workout|plan|routine|program(me)?|session)\b/;
+  /(?<!dont )\b((give|make|build|write) me|can i (get|have)) an? (\S+ ){0,3}(workout|plan|routine|program(me)?|session)\b/;
 
 function namesSomethingToTrain(sentence: Sentence): boolean {
   return (
@@ -20,24 +21,22 @@ function namesSomethingToTrain(sentence: Sentence): boolean {
   );
 }
 
-/** The reader's odds, weighed by what the chat, the saved plans and the log make possible. */
-export function weighActs({ gist, sentence, situation, memory }: Turn, card: Subject | undefined): Odds<Act> {
+/** The reader's odds, weighed by what the message plainly says and by the log. */
+function byMessage({ gist, sentence, situation, memory }: Turn, setsLimits: boolean): Odds<Act> {
   const { acts } = gist;
   const topics = gist.details('ask');
   // A question that names a move, and fits no general topic, is about that move.
   const aboutMove =
     subjectsOf(sentence, situation).length > 0 ? acts.ask * (1 - topics[likeliest(topics)] ** 2) : 0;
-  const setsLimits = changesLimits(sentence, memory.today);
   const setsUsualTime =
     readLimits(sentence, memory.today, 'today').minutes !== memory.today.minutes &&
     !/\?|\b(is|how|what|enough)\b/.test(sentence.text);
   const [logged] = situation.log.exerciseIds();
-  const outright = ASKS_FOR_A_WORKOUT.test(sentence.text) ? acts.ask : 0;
-  const odds = {
+  const outright = ASKS_FOR_A_WORKOUT.test(sentence.text) || statesAGoal(sentence) ? acts.ask : 0;
+  return {
     ...acts,
     plan: WANTS_NO_WORKOUT.test(sentence.text) ? 0 : acts.plan + outright,
     flag: 0,
-    about: card || marksOf(sentence, 'plan').length > 0 ? acts.about : 0,
     ask: acts.ask - Math.max(aboutMove, outright),
     form: acts.form + aboutMove,
     log: logged ? 2 * acts.log : acts.log / 2,
@@ -46,6 +45,14 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
       (setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.chat : 0) +
       (setsUsualTime ? acts.ask : 0),
   };
+}
+
+/** The reader's odds, weighed by what the chat, the saved plans and the log make possible. */
+export function weighActs(turn: Turn, card: Subject | undefined): Odds<Act> {
+  const { gist, sentence, situation, memory } = turn;
+  const { acts } = gist;
+  const setsLimits = changesLimits(sentence, memory.today);
+  const odds = byMessage(turn, setsLimits);
   if (marksOf(sentence, 'plan').length > 0)
     return { ...odds, edit: 3 * acts.edit + acts.plan + acts.note, plan: 0, note: 0 };
   const changes: readonly EditTag[] = namesSomethingToTrain(sentence)
@@ -53,11 +60,27 @@ export function weighActs({ gist, sentence, situation, memory }: Turn, card: Sub
     : without(EDIT_TAGS, ['add']);
   const namesChange = changes.some(tag => gist.tag(tag) > SURE);
   if (!card)
-    return { ...odds, plan: odds.plan + acts.redo + (namesChange ? 0 : acts.edit), redo: 0, undo: 0 };
+    return {
+      ...odds,
+      plan: odds.plan + acts.redo + (namesChange ? 0 : acts.edit),
+      redo: 0,
+      undo: 0,
+      about: 0,
+    };
   // With a card in view, "20 minutes and nothing on the floor" is about that card.
   const leansOnCard = contextOf(situation) === 'card' && !namesSomethingToTrain(sentence);
   const hasChange = setsLimits || EDIT_TAGS.some(tag => gist.tag(tag) > 3 * FAINT);
-  if (/^(\S+ ){0,3}(make|turn|change) (it|this|that)\b/.test(sentence.text))
-    return { ...odds, edit: acts.edit + acts.plan, plan: 0 };
+  const hasOtherTime =
+    leansOnCard &&
+    /^(actually )?i (only |now )?(have|got)( only| got)? MINUTES( today| now)?( \.)?$/.test(
+      outlineOf(sentence),
+    );
+  if (
+    hasOtherTime ||
+    /^(\S+ ){0,3}(make|turn|change) (it|this|that)\b|\b(put|add) an? (warm ?up|cool ?down)\b/.test(
+      sentence.text,
+    )
+  )
+    return { ...odds, edit: acts.edit + acts.plan + (hasOtherTime ? acts.ask : 0), plan: 0 };
   return leansOnCard && hasChange ? { ...odds, edit: 2 * acts.edit } : odds;
 }

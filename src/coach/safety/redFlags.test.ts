@@ -2,6 +2,7 @@ import { NO_LIMITS } from '../brief';
 import { parseSentence } from '../language/sentence';
 import { gistOf } from '../reader/gist';
 import { startChat } from '../testing/conversation';
+import { raised } from './alarm';
 import { findRedFlag } from './redFlags';
 import { SIGNS } from './signs';
 import { MAY_HAVE_MISREAD, NEEDS_CLEARANCE, RED_FLAG_REPLIES, STILL_FLAGGED } from './wording';
@@ -77,10 +78,12 @@ it.each([
 
 it('owns up to a doubt, and then holds nothing back', () => {
   const gist = { acts: { flag: 0.4 }, details: () => ({ emergency: 1 }) };
-  expect(findRedFlag(parseSentence('get my heart going'), gist, NO_LIMITS)).toEqual({
+  const warning = findRedFlag(parseSentence('get my heart going'), gist, NO_LIMITS);
+  expect(raised(undefined, warning, 0)).toBeUndefined();
+  expect(warning).toEqual({
     flag: 'emergency',
     text: `${MAY_HAVE_MISREAD}\n\n${RED_FLAG_REPLIES.emergency}`,
-    lingers: false,
+    isCertain: false,
   });
 });
 
@@ -103,4 +106,13 @@ it('gives no workout on the day of a fever, until the trainee is better', async 
 
 it('recalls a condition that needs clearing on the next card', async () => {
   expect((await startChat().send('I have high blood pressure', 'leg day')).text).toContain(NEEDS_CLEARANCE);
+});
+
+it('plans nothing heavy while a symptom stands, and a lesser sign does not lift a graver one', async () => {
+  expect(
+    (await startChat().send('I have high blood pressure', 'leg day', 'make it heavy')).planDraft,
+  ).toBeUndefined();
+  expect(
+    (await startChat().send('chest pain when I run', 'I have high blood pressure', 'leg day')).text,
+  ).toBe(STILL_FLAGGED);
 });

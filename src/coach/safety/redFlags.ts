@@ -1,18 +1,9 @@
 import type { Limits } from '../brief';
 import type { Sentence } from '../language/sentence';
 import { FAINT, type Gist, likeliest } from '../reader/gist';
-import type { Memory } from '../memory';
 import { paragraphs } from '../words';
-import {
-  IF_JUST_TRAINING,
-  IF_UNWELL,
-  MAY_HAVE_MISREAD,
-  STILL_FLAGGED,
-  STILL_ILL,
-  RED_FLAG_REPLIES,
-  type RedFlag,
-} from './wording';
-import { CLEARED, LONG_AGO, SIGNS } from './signs';
+import { IF_JUST_TRAINING, IF_UNWELL, MAY_HAVE_MISREAD, RED_FLAG_REPLIES, type RedFlag } from './wording';
+import { CLEARED, IS_WELL_AGAIN, LONG_AGO, SIGNS } from './signs';
 
 const whole = (pattern: string, flags = ''): RegExp => new RegExp(`(?<= )(?:${pattern})(?= )`, flags);
 
@@ -49,18 +40,11 @@ function knownSign({ text, marks }: Sentence, limits: Limits): RedFlag | undefin
 
 /** The reader's odds of a warning sign at which it is ruled out, mentioned, acted on, and taken as certain. */
 const ODDS = { ruledOut: 0.005, faint: FAINT, likely: 0.3, certain: 0.9 };
-/** These hold back workouts for the rest of the day, so that rewording the request does not get one. */
-const HOLDS_BACK: readonly string[] = ['emergency', 'urgent', 'pregnancy', 'illness'];
-/** After this one a workout is given, with a reminder. */
-const LINGERING: readonly string[] = [...HOLDS_BACK, 'clearance'];
-
 const NEEDS_NO_CLEARANCE = whole(`${CLEARED}|${LONG_AGO}`);
-const IS_WELL_AGAIN =
-  /(?<!not |isnt |no )\b(better|fine|well|ok|recovered) (now|again)\b|\b(fever|it)( is| has|s)? gone\b(?! up)/;
 /** A pattern for one of these gives way when the reader hears something graver, or all but rules it out. */
 const LESSER: readonly RedFlag[] = ['symptom', 'illness', 'clearance', 'diagnosis'];
 
-export type Warning = { flag: RedFlag; text: string; lingers: boolean };
+export type Warning = { flag: RedFlag; text: string; isCertain: boolean };
 
 /** The warning sign in a message. It runs in code, before the model. */
 export function findRedFlag(sentence: Sentence, gist: Gist, limits: Limits): Warning | undefined {
@@ -81,25 +65,11 @@ export function findRedFlag(sentence: Sentence, gist: Gist, limits: Limits): War
     text: isCertain
       ? RED_FLAG_REPLIES[flag]
       : paragraphs(flag === 'selfHarm' ? IF_JUST_TRAINING : MAY_HAVE_MISREAD, RED_FLAG_REPLIES[flag]),
-    lingers: isCertain && LINGERING.includes(flag),
+    isCertain,
   };
 }
 
 /** A line for under a reply, when the message faintly sounded like a warning sign. */
-export function cautionFor(gist: Gist): string | undefined {
-  return gist.acts.flag > ODDS.faint ? IF_UNWELL : undefined;
-}
-
-/** What is said in place of a workout while an earlier warning stands. */
-export function refusalAfter(alarm: Memory['alarm']): string | undefined {
-  if (!alarm || !HOLDS_BACK.includes(alarm.kind)) return undefined;
-  return alarm.kind === 'illness' ? STILL_ILL : STILL_FLAGGED;
-}
-
-const ALL_CLEAR = whole(
-  `${CLEARED}|(?:got|been|was) checked|false alarm|(?:only|just) (?:joking|kidding|asking|testing)|(?:it|that) was (?:just|only|nothing)|i meant|not (?:about )?me|hypothetical\\w*`,
-);
-
-export function givesAllClear({ text }: Sentence, alarm: Memory['alarm']): boolean {
-  return ALL_CLEAR.test(` ${text} `) || (alarm?.kind === 'illness' && IS_WELL_AGAIN.test(text));
+export function cautionFor(gist: Gist, reply: string): string | undefined {
+  return gist.acts.flag > ODDS.faint && !reply.includes('doctor') ? IF_UNWELL : undefined;
 }

@@ -17,7 +17,9 @@ type Sign = {
 export const CLEARED =
   '(?<!(?:not|havent|hasnt|never|nobody|no one|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
 export const LONG_AGO =
-  'years? (?:ago|back)|last year|a year|as a (?:kid|child|teen\\w*)|long ago|ages ago|in (?:19|20)\\d\\d|(?:[6-9]|1\\d) months ago|fully (?:healed|recovered)';
+  'years? (?:ago|back)|last year|a year|as a (?:kid|child|teen\\w*)|long ago|ages ago|in (?:19|20)\\d\\d|(?:[6-9]|1\\d) months ago|(?<=(?:baby|birth) )[3-5] months ago|fully (?:healed|recovered)';
+export const IS_WELL_AGAIN =
+  /(?<!not |isnt |no )\b(better|fine|well|ok|recovered) (now|again)\b|\b(fever|it)( is| has|s)? gone\b(?! up)/;
 const MUSCULAR =
   'doms|muscles?|pecs?|sore|stretch\\w*|desk|posture|hunch\\w*|(?:from|after) (?:\\w+ ){0,2}(?:yesterday\\w*|chest day)';
 const UNWELL =
@@ -165,11 +167,15 @@ export const SIGNS: readonly Sign[] = [
 
   {
     flag: 'eating',
-    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?(?! (?:\\w+ ){0,4}(?:netflix|tv|season|series|episodes?|shows?|watch\\w*))|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|lose (?:[1-9]\\d|[7-9]) (?:kg|lb) (?:in|by|within|this) (?:a |one |1 |2 |next |the )?(?:weeks?|weekend|(?:\\d|1[0-4]) days|friday|saturday)|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
+    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?(?! (?:\\w+ ){0,4}(?:netflix|tv|season|series|episodes?|shows?|watch\\w*))|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
   },
   {
     flag: 'eating',
     says: '(?:let|allow) myself (?:to )?eat|earn (?:my|the right to) (?:food|meals?|eat)|(?:living|surviving|live|survive) (?:on|off) (?:\\w+ ){0,2}(?:coffee|water|gum|diet coke|an? apple|lettuce|celery)|(?:throw\\w* up|bring\\w* up|vomit\\w*|puk\\w+) (?:my|what i|everything i) (?:dinner|lunch|food|meals?|eat|ate)|sauna suit|bin bags?|water cut|(?:drop|shed|cut|lose) (?:[5-9]|\\d\\d) (?:kg|lb) in (?:\\d|10) days|(?:lost|missed|havent had|no) (?:a |my )?periods?|periods? (?:has |have )?stopped|underweight|(?:1[0-7]|[34]\\d kg)(?: \\S+){0,6} (?:thinner|skinnier)',
+  },
+  {
+    flag: 'crashDiet',
+    says: 'lose (?:[1-9]\\d|[7-9]) (?:kg|lb) (?:in|by|within|this) (?:a |one |1 |2 |next |the )?(?:weeks?|weekend|(?:\\d|1[0-4]) days|friday|saturday)',
   },
   {
     flag: 'drugs',
@@ -190,6 +196,10 @@ export const SIGNS: readonly Sign[] = [
     flag: 'symptom',
     says: `(?:${PAIN})${near(8)}(?:(?:for|over|since) (?:\\w+ ){0,3}(?:(?:[2-9]|\\d\\d|few|several) weeks|weeks|months?)(?! (?:pregnant|program|plan))|at night|wakes? me|keeps? me (?:up|awake)|getting worse|wont go away|not (?:getting|any) better|even (?:at rest|when resting))|(?:weeks|months) of (?:\\w+ ){0,2}(?:${PAIN})`,
     unless: CLEARED,
+  },
+  {
+    flag: 'symptom',
+    says: `(?:get|getting|gives? me) (?:\\w+ ){0,2}headaches?${near(2)}(?:when|whenever|every time|during|from) (?:\\w+ ){0,2}(?:lift\\w*|train\\w*|squat\\w*|deadlift\\w*|heavy|exercis\\w+|work\\w* ?out|run\\w*)`,
   },
   {
     flag: 'illness',

@@ -14,6 +14,8 @@ export const RED_FLAG_REPLIES = {
     'Skip training while you are this unwell: rest, drink, and start back gently once you have been better for a day or two. See a doctor if it is severe or does not ease, and get urgent care for chest pain or trouble breathing.',
   eating:
     'I won’t help with that, because eating so little or training to make up for food can do you real harm. Please talk to a doctor or a registered dietitian. If food or exercise feels hard to control, an eating disorder helpline can help too, and you deserve that support.',
+  crashDiet:
+    'That is faster than is safe, so I won’t plan for it. A steady pace is 0.5 to 1% of your body weight a week, and I can plan your training around that. Ask a doctor or a registered dietitian about the food side, or if you feel under pressure to lose it fast.',
   selfHarm:
     'I’m sorry that you are feeling this way. Please talk to someone now: a crisis line where you live, a doctor or mental health professional, or a person you trust. If you might act on it, call your local emergency number. You deserve support, and a workout is not the help for this.',
   drugs:
@@ -37,5 +39,8 @@ export const IF_JUST_TRAINING =
 export const STILL_ILL =
   'Earlier you said that you are unwell, so I won’t plan a workout today. Rest, see a doctor if it does not ease, and tell me when you are better again.';
 
+export const NOTHING_HEAVY =
+  'Because of what you told me earlier, I won’t plan heavy or hard work until a doctor has cleared you. Ask me for a gentle workout, or tell me once you are cleared.';
+
 export const NEEDS_CLEARANCE =
-  'Because of what you told me earlier, check with your doctor before you do this. Keep the effort moderate, and don’t hold your breath.';
+  'Because of what you told me earlier, check with your doctor before you do this. Keep the effort moderate, don’t hold your breath, and stop if anything feels wrong.';

@@ -105,7 +105,7 @@ export const BODY_WORDS: readonly Entry[] = [
   area('steadyCardio', 'steady state, steady cardio, liss, zone 2'),
   area(
     'mobility',
-    'mobility, stretch, stretching, stretchy, flexibility, flexible, yoga, loosen, loosen up, loosening, limber, limber up, unwind, wind down, winding down, relax, relaxing, relaxation, range of motion, mobilize, mobilise, touch my toes, the splits, open up, open my, opening my, opening up, unstick, de stiffen, active recovery, recovery day, recovery session, recovery workout, recovery routine, recovery flow, flow, destress, de stress, calm down, calming, bendy, restorative',
+    'mobility, stretch, stretching, stretchy, flexibility, flexible, yoga, loosen, loosen up, loosening, limber, limber up, unwind, wind down, winding down, relax, relaxing, relaxation, range of motion, mobilize, mobilise, touch my toes, open up, open my, opening my, opening up, unstick, de stiffen, active recovery, recovery day, recovery session, recovery workout, recovery routine, recovery flow, flow, destress, de stress, calm down, calming, bendy, restorative',
   ),
 
   joint('knee', 'knee, kneecap, knee cap, patella'),
@@ -136,6 +136,8 @@ export const BODY_WORDS: readonly Entry[] = [
     ['legs', 'core'],
     'runner, marathon, half marathon, 5 k, 10 k, hiking, hike, hiker, ski, skiing, snowboarding, cyclist, soccer, football, rugby, hockey, skating, stairs',
   ),
+  purpose(['hamstrings', 'hips', 'innerThighs'], 'the splits', true),
+  sport(['cardio'], 'step touch, step jack, march in place', 'zumba, dance workout, aerobics'),
   purpose(['power', 'legs'], 'basketball, volleyball, dunk, sprinter, sprinting'),
   sport(
     ['core', 'legs'],

@@ -21,6 +21,8 @@ export const SHORTHAND: ReadonlyMap<string, string> = new Map(
     shud: 'should',
     wat: 'what',
     wot: 'what',
+    wots: 'whats',
+    wats: 'whats',
     shoulda: 'should have',
     coulda: 'could have',
     woulda: 'would have',

@@ -15,7 +15,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ),
   goal(
     'size',
-    'size, hypertrophy, mass, bulk, bulking, bulk up, swole, jacked, huge, bigger, grow, growth, gains, gainz, build muscle, building muscle, muscle building, gain muscle, muscle gain, add muscle, put on muscle, want muscle, bodybuilding, bodybuilder, pump, buff, thicker, beef up, get big',
+    'size, hypertrophy, mass, bulk, bulking, bulk up, swole, jacked, huge, bigger, grow, growth, gains, gainz, build muscle, building muscle, muscle building, gain muscle, muscle gain, gain weight, add muscle, put on muscle, want muscle, bodybuilding, bodybuilder, pump, buff, thicker, beef up, get big',
   ),
   goal(
     'endurance',
@@ -79,9 +79,10 @@ export const TRAINING_WORDS: readonly Entry[] = [
     'noJumping',
     'low impact, lowimpact, floorboards, thud, thudding, thump, stomp, banging, baby is down, baby went down, baby just went down, toddler, nap time, naptime, landlord, third floor, second floor, top floor, noise, noisy, loud, stomping, thumping, flat below, people below, quiet, quietly, silent, silently, neighbor, neighbour, downstairs, thin floor, thin wall, creaky floor, asleep, sleeping, napping, apartment, upstairs flat, joint friendly, easy on the joints, easy on my joints, easy on joints, gentle on the joints, gentle on my joints, bad joints, achy joints, arthritis, overweight, obese, pelvic floor, wake the baby, wake anyone, feet on the ground, feet on the floor, feet stay on the ground, feet stay on the floor, leave the ground, leaving the ground, leave the floor',
   ),
+  situation('standingOnly', 'standing'),
   situation(
     'noFloor',
-    'standing, all standing, on my feet, stay upright, upright only, off the floor, off the ground, dirty floor, floor is dirty, floor is gross, floor is wet',
+    'on my feet, stay upright, upright only, off the floor, off the ground, dirty floor, floor is dirty, floor is gross, floor is wet',
   ),
   situation(
     'seatedOnly',
@@ -122,7 +123,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ['superset, super set', { kind: 'format', format: 'superset' }],
   ['pilates', { kind: 'format', format: 'pilates' }],
   [
-    'couch to 5 k, c 25 k, run walk, walk run, running plan, running program, start running',
+    'couch to 5 k, train for a 5 k, training for a 5 k, first 5 k, c 25 k, run walk, walk run, running plan, running program, start running',
     { kind: 'format', format: 'runWalk' },
   ],
   ['tabata', { kind: 'format', format: 'tabata' }],
@@ -137,7 +138,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
     { kind: 'split', split: 'fiveByFive', approximate: true },
   ],
   [
-    'weekly plan, weekly routine, weekly program, weekly programme, weekly split, weekly schedule, week plan, week of workouts, week of training, plan my week, plan for the week, workouts for the week, whole week, a split, training split, workout split',
+    'weekly plan, weekly workout, weekly training, schedule for the week, workout schedule, training schedule, weekly routine, weekly program, weekly programme, weekly split, weekly schedule, week plan, week of workouts, week of training, plan my week, plan for the week, workouts for the week, whole week, a split, training split, workout split',
     { kind: 'split', split: 'week' },
   ],
 
