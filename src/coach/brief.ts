@@ -66,6 +66,7 @@ export const CONDITIONS = [
   'postnatal',
   'offFeet',
   'outdoors',
+  'noRack',
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 

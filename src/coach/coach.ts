@@ -3,7 +3,7 @@ import { MESSAGE_LENGTH } from '@/training/limits';
 import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
-import { parseSentence } from './language/sentence';
+import { parseSentence, type Sentence } from './language/sentence';
 import { afterHearing, type CardMessage, latestProgramme, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
@@ -30,6 +30,14 @@ const UNFINISHED: Record<Interrupted['ending'], Pick<ChatMessage, 'text' | 'stat
 const GIVES_A_CARD: readonly Intent['kind'][] = ['plan', 'replan', 'edit', 'programme', 'undo'];
 
 const isCard = (message: ChatMessage): message is CardMessage => message.planDraft !== undefined;
+
+function painsIn({ marks, text }: Sentence, intent: Intent): Sentence {
+  const pains =
+    intent.kind === 'form' && /\bmy\b/.test(text) && !/\b(without|no pain)\b/.test(text)
+      ? marks.filter(mark => mark.kind === 'body' && mark.role === 'hurting')
+      : [];
+  return { words: [], text: '', marks: pains.map(mark => ({ ...mark, isGuess: true })) };
+}
 
 /** The answer to "which plan?" completes the message that it was asked about. */
 function heard(text: string, trainee: Trainee, { awaiting }: Memory): Pick<Turn, 'message' | 'sentence'> {
@@ -96,21 +104,27 @@ export function createCoach({ engine, now, newId }: CoachSetup): Coach {
     }
     const intent = readIntent(turn);
     const cleared = { ...turn.memory, alarm: standing(turn.memory.alarm, sentence) };
-    // A question about form or the log names a joint or a move without setting a limit.
+    // A question about form or the log names a joint or a move without setting a limit, though a pain holds for the day.
     let understood = 'sentence' in intent ? intent.sentence : undefined;
     const noted = (answer: Answer): ChatMessage =>
-      messageOf(answer, understood ? afterHearing(cleared, understood, at) : cleared, message);
+      messageOf(answer, afterHearing(cleared, understood ?? painsIn(sentence, intent), at), message);
     const refusal = GIVES_A_CARD.includes(intent.kind) && refusalAfter(cleared.alarm, turn);
     if (refusal) return [noted({ text: refusal })];
     try {
       if (intent.kind === 'plan') understood = await withRefusalsHeard(intent.sentence, turn);
-      const answers = await respond(intent, { ...turn, sentence: understood ?? sentence }, newId);
+      const answers = await respond(
+        intent,
+        { ...turn, memory: cleared, sentence: understood ?? sentence },
+        newId,
+      );
       return answers.map(answer =>
         noted({
           ...answer,
           text: paragraphs(
             answer.text,
-            answer.card && cleared.alarm ? NEEDS_CLEARANCE : cautionFor(turn.gist, answer.text),
+            answer.card && cleared.alarm
+              ? NEEDS_CLEARANCE
+              : intent.kind !== 'form' && cautionFor(turn.gist, answer.text),
           ),
         }),
       );

@@ -67,6 +67,7 @@ async function plan(turn: Turn, newId: () => string, earlier?: Subject): Promise
     read.focus.length > 0
       ? read
       : { ...read, focus: hinted ? [hinted] : [], skipped: [...read.skipped, ...areasJustPlanned(turn)] };
+  if (memory.alarm) brief.effort = 'gentle';
   const days = readProgramme(sentence, brief);
   if (days)
     return (await newProgramme(days, brief, turn, newId())).map(({ text, card }) => ({

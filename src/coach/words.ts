@@ -98,6 +98,7 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   postnatal: 'After birth',
   offFeet: 'Off your feet',
   outdoors: 'Outdoors',
+  noRack: 'No rack',
 };
 
 export const GOAL_NAMES: Record<Goal, string> = {
@@ -108,6 +109,8 @@ export const GOAL_NAMES: Record<Goal, string> = {
   fatLoss: 'Fat loss',
   conditioning: 'Intervals',
 };
+
+export const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
 export function listed(words: readonly string[], joiner = 'and'): string {
   return words.length > 1

@@ -1,7 +1,8 @@
 import { estimateMinutes } from '@/training/estimate';
 import { rowsOf, workingRows } from '../editing/draft';
 import type { Target } from '../editing/edits';
-import { limitsFor, type Subject } from '../editing/subject';
+import { changesBetween } from '../editing/changes';
+import { earlierVersions, limitsFor, type Subject } from '../editing/subject';
 import { targetOf } from '../editing/targets';
 import { marksOf, type Sentence } from '../language/sentence';
 import { overlaps, unique, without } from '../lists';
@@ -152,7 +153,7 @@ const ABOUT_ONE: Record<Exclude<Detail<'about'>, 'method' | 'demos' | 'often'>, 
   calories,
   length: ({ name, rows }) =>
     `${name} takes about ${counted(estimateMinutes(rows), 'minute')} of sets and rests. Allow a little more for moving between exercises.`,
-  suits: ({ name, working, turn }) => verdictOn(name, working, turn.sentence),
+  suits: ({ name, working, turn }) => verdictOn(name, working, turn.sentence, turn.memory.today),
 };
 
 /** These have one answer for all the days of a programme. */
@@ -172,6 +173,16 @@ const ABOUT_ALL: Record<'method' | 'demos' | 'often', (days: Asked[]) => string>
   },
 };
 
+function lastChanges(subjects: readonly Subject[], { situation }: Turn): string {
+  const changes = subjects.flatMap(subject => {
+    const [earlier] = earlierVersions(subject, situation);
+    return earlier ? changesBetween(earlier.plan.items, subject.plan.items) : [];
+  });
+  return changes.length > 0
+    ? `From the version before:\n${bullets(changes)}`
+    : 'I have changed nothing in it.';
+}
+
 function targetsIn(sentence: Sentence, rows: readonly Row[]): Target[] {
   return sentence.marks.flatMap(mark =>
     mark.kind === 'exercise' || mark.kind === 'position' ? (targetOf(mark, sentence, rows) ?? []) : [],
@@ -180,6 +191,8 @@ function targetsIn(sentence: Sentence, rows: readonly Row[]): Target[] {
 
 /** A question about the workout on screen, a saved plan, or each day of a programme. Every claim is computed from it. */
 export function cardAnswer(subjects: readonly Subject[], turn: Turn): Answer {
+  if (/\bwhat (did you|have you|has|was)? ?chang/.test(turn.sentence.text))
+    return { text: lastChanges(subjects, turn) };
   const days = subjects.map((subject): Asked => {
     const rows = rowsOf(subject.plan.items);
     const meant = unique(targetsIn(turn.sentence, rows).flatMap(target => target.rows)).map(

@@ -1,4 +1,4 @@
-import { type Goal, NO_LIMITS } from '../brief';
+import { type Goal, type Limits, NO_LIMITS } from '../brief';
 import type { Sentence } from '../language/sentence';
 import { unique } from '../lists';
 import { limitChips } from '../planning/describe';
@@ -12,8 +12,17 @@ import { quotedChips } from './limitsAnswer';
 const ENOUGH_SETS = 8;
 const TOO_MANY_SETS = 28;
 
-function forBody(name: string, rows: readonly Row[], sentence: Sentence): string | undefined {
-  const { joints, conditions } = readLimits(sentence, NO_LIMITS, 'workout');
+function forBody(
+  name: string,
+  rows: readonly Row[],
+  sentence: Sentence,
+  standing: Limits,
+): string | undefined {
+  const { joints, conditions } = readLimits(
+    sentence,
+    /\b(safe|for me)\b/.test(sentence.text) ? standing : NO_LIMITS,
+    'workout',
+  );
   const asked = sentence.marks.flatMap(mark =>
     mark.kind === 'body' && mark.joint && /\b(on|my|bad)$/.test(mark.before) ? mark.joint : [],
   );
@@ -72,12 +81,12 @@ function onBalance(name: string, rows: readonly Row[]): string {
 }
 
 /** Whether a workout is enough, or suits the joint, level or goal that the question names. */
-export function verdictOn(name: string, rows: readonly Row[], sentence: Sentence): string {
-  const isBeginner = readLimits(sentence, NO_LIMITS, 'workout').level === 1;
+export function verdictOn(name: string, rows: readonly Row[], sentence: Sentence, standing: Limits): string {
+  const isBeginner = readLimits(sentence, NO_LIMITS, 'workout').level === 1 || /\bsafe\b/.test(sentence.text);
   const isLifting = rows.some(({ exercise }) => !exercise.isCardio && exercise.category !== 'mobility');
   return (
     paragraph(
-      forBody(name, rows, sentence),
+      forBody(name, rows, sentence, standing),
       isLifting && /\b(balanced|missing|rounded)\b/.test(sentence.text) && onBalance(name, rows),
       isBeginner && forBeginner(name, rows),
       isLifting && forGoal(readGoal(sentence), rows),

@@ -8,8 +8,9 @@ import { LIKELY, likeliest } from '../reader/gist';
 import type { Detail } from '../reader/labels';
 import { bullets, paragraph, paragraphs } from '../words';
 import { MOVE_TRAINING, onOneDay } from './moveTraining';
+import { PAINLESS_CLICKING } from './narrowNotes';
 import { OTHER_VERSIONS, warningAbout } from './otherVersions';
-import { noteText, searchOver } from './retrieval';
+import { searchOver } from './retrieval';
 import { TRAINING_NOTES } from './trainingNotes';
 import {
   linking,
@@ -157,7 +158,7 @@ async function answerAbout([exercise, other]: readonly Exercise[], turn: Turn): 
   if (asked === 'often' && other) return onOneDay(exercise, other);
   const { text } = turn.sentence;
   if (/\b(click|pop|crack|crunch|creak)\w*/.test(symptomIn(turn.sentence)) && IS_PAINLESS.test(text))
-    return linking(noteText(TRAINING_NOTES.pain, 'painless clicking'), exercise);
+    return linking(PAINLESS_CLICKING, exercise);
   if (
     /\b(hands|palms|callus\w*|blisters?)\b/.test(text) &&
     asked === 'pain' &&
@@ -197,7 +198,7 @@ export async function formAnswer(exercises: readonly Exercise[], turn: Turn): Pr
   );
   const known = sentencesOn(exercises[0]);
   const added = unique(passedOver.flatMap(part => known.filter(text => mentions(text, part)).slice(0, 2)));
-  return added.length > 0 && answer.exerciseIds?.length === 1
+  return added.length > 0 && answer.exerciseIds?.length === 1 && answer.text !== PAINLESS_CLICKING
     ? { ...answer, text: paragraphs(answer.text, bullets(added)) }
     : answer;
 }

@@ -24,7 +24,7 @@ const VARIANT_WORDS = new Set(['knee', 'wall', 'chair', 'floor', 'towel', 'incli
 /** The exercise that the latest reply was about, which "it" then means. */
 export function lastDiscussed(chat: readonly ChatMessage[]): Exercise | undefined {
   const reply = chat.findLast(message => message.role === 'coach');
-  const id = reply?.exerciseIds?.[0] ?? memoryOf(reply)?.subjectId;
+  const id = memoryOf(reply)?.subjectId ?? reply?.exerciseIds?.[0];
   return id === undefined ? undefined : findExercise(id);
 }
 

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import type { Session, SetLog } from '@/training/records';
@@ -53,6 +54,12 @@ function maxFrom(sessions: readonly Session[], exercise: Exercise, situation: Si
     : undefined;
 }
 
+function restFirst(last: Session, { sentence, situation }: Turn): string | false {
+  const isTooSoon =
+    /\bagain\b/.test(sentence.text) && differenceInCalendarDays(situation.now, last.startedAt) < 2;
+  return isTooSoon && 'Give those muscles about 48 hours before you train them hard again. After that:';
+}
+
 function aboutExercise(
   exercise: Exercise,
   asked: Detail<'log'>,
@@ -72,7 +79,8 @@ function aboutExercise(
     );
   }
   const lastTime = `Your last ${exercise.name} was ${when(last, now)}: ${setsText(setsOf(last, exercise.id), situation)}.`;
-  if (asked === 'next' || STALLED.test(text)) return paragraph(lastTime, nextStep(exercise, text, situation));
+  if (asked === 'next' || STALLED.test(text))
+    return paragraph(lastTime, restFirst(last, turn), nextStep(exercise, text, situation));
   const asksForSeveral = /\blast (\d|few)\b|\b(history|sessions|workouts)\b/.test(text);
   if ((asked === 'last' || asked === 'summary') && !period && !asksForSeveral) return lastTime;
 

@@ -6,12 +6,12 @@ import { marksOf, wordsOfMark } from '../language/sentence';
 import { unique } from '../lists';
 import { reasonAgainst } from '../planning/describe';
 import { isLoaded } from '../planning/dose';
-import { obstacleTo } from '../planning/eligibility';
+import { isHardOn, obstacleTo } from '../planning/eligibility';
 import type { Chooser } from '../planning/ranking';
 import { standInsFor, stepsFrom } from '../planning/wanted';
 import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
-import { EXTRA_NAMES, listed, muscleList, nameList, paragraph } from '../words';
+import { EXTRA_NAMES, JOINT_NAMES, listed, muscleList, nameList, paragraph } from '../words';
 import { CANNOT_DO_ONE, faultsOf, type FormAnswers, linking } from './formFacts';
 import { machineNameOf } from './formSubject';
 
@@ -55,12 +55,17 @@ function standIns(exercise: Exercise, turn: Turn, machine?: string): Answer {
   const itself = machine && !obstacleTo(exercise, chooser.equipment, chooser.brief.limits) ? [exercise] : [];
   const { shown, caveat } = toShow([...itself, ...listedFirst.slice(0, 2), ...others], exercise.substitutes);
   if (shown.length === 0) return easierVersions(exercise, turn);
+  const spared = chooser.brief.limits.joints
+    .filter(joint => isHardOn(joint, exercise))
+    .map(joint => JOINT_NAMES[joint]);
   const work = shown.length > 1 ? 'They also work' : 'It also works';
   const answer = linking(
     paragraph(
       machine && 'My library has no machine or cable moves.',
       `Instead of ${machine ? `the ${machine}` : exercise.name}, try ${nameList(shown, 'or')}.`,
-      `${work} your ${exercise.isCardio ? 'heart and lungs' : muscleList(exercise.primaryMuscles.slice(0, 1))}.`,
+      spared.length > 0 && !caveat
+        ? `That is easier on your ${listed(spared)}.`
+        : `${work} your ${exercise.isCardio ? 'heart and lungs' : muscleList(exercise.primaryMuscles.slice(0, 1))}.`,
       caveat,
     ),
     ...shown,
@@ -126,8 +131,8 @@ export const OTHER_VERSIONS: FormAnswers = {
         .at(0),
     ),
   allowed,
-  easier: easierVersions,
-  harder: harderVersions,
+  easier: (exercise, turn) => ({ ...easierVersions(exercise, turn), subjectId: exercise.id }),
+  harder: (exercise, turn) => ({ ...harderVersions(exercise, turn), subjectId: exercise.id }),
 };
 
 /** What does the job of a machine that has a name of its own, such as the leg press. */

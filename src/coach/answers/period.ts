@@ -6,12 +6,10 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 import type { Session } from '@/training/records';
 import { take } from '../lists';
-import { capitalized } from '../words';
+import { capitalized, WEEKDAY_NAMES } from '../words';
 
 /** Local time, from `from` up to but not including `to`. */
 export type Period = { from: Date; to: Date; label: string };
-
-export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
 /** The stretch of time that a question about the log names. */
 export function readPeriod(text: string, now: Date): Period | undefined {
@@ -32,12 +30,15 @@ export function readPeriod(text: string, now: Date): Period | undefined {
     );
   const ago = /\b(\d{1,3}) days ago\b/.exec(text);
   if (ago) return day(Number(ago[1]), ago[0]);
-  const weekday = WEEKDAYS.findIndex(name => text.includes(name));
-  if (weekday >= 0) return day((now.getDay() - weekday + 7) % 7 || 7, `on ${capitalized(WEEKDAYS[weekday])}`);
+  const weekday = WEEKDAY_NAMES.findIndex(name => text.includes(name));
+  if (weekday >= 0)
+    return day((now.getDay() - weekday + 7) % 7 || 7, `on ${capitalized(WEEKDAY_NAMES[weekday])}`);
   if (/\b(yesterdays?|last night)\b/.test(text)) return day(1, 'yesterday');
   if (/\b(today|this morning)\b/.test(text)) return day(0, 'today');
   if (/\b(this|my) week\b/.test(text)) return since(monday, 'this week');
-  // "Last week" is the calendar week to some and the last seven days to others, so it covers both.
+  if (/\bhow many\b.*(?<!the )\blast week\b/.test(text))
+    return { from: addDays(monday, -7), to: monday, label: 'last week' };
+  // Outside a count, "last week" covers both the calendar week and the last seven days.
   if (/\b(last|past) week\b/.test(text)) return since(addDays(monday, -7), 'since the start of last week');
   if (/\b(this|my) month\b/.test(text)) return since(startOfMonth(now), 'this month');
   if (/\b(last|past) month\b/.test(text))

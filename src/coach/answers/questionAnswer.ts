@@ -7,6 +7,7 @@ import { readBrief } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import { type Answer, chooserFor, type Turn } from '../turn';
 import { bullets } from '../words';
+import { NARROW_NOTES } from './narrowNotes';
 import { inPlaceOfMachine } from './otherVersions';
 import { NO_NOTE } from './smallTalk';
 import { converted, estimatedMax } from './sums';
@@ -37,7 +38,7 @@ function bestExercises(turn: Turn): Answer | undefined {
     undefined,
   ).map(({ best }) => best);
   const area = focus.map(name => AREAS[name].label.toLowerCase()).join(' and ');
-  const text = `Good choices for ${area} with your equipment:\n${bullets(exercises.map(exercise => `${exercise.name}: ${exercise.note}`))}\n\nDo them about twice a week. Ask me for a workout if you want sets and reps.`;
+  const text = `Good choices for ${area} with your equipment:\n${bullets(exercises.map(exercise => `${exercise.name}: ${exercise.note}`))}\n\nDo them about twice a week. ${/\b(6 pack|get abs|see (my )?abs)\b/.test(sentence.text) ? 'Abs show only when overall body fat is low enough, which comes from a modest calorie deficit. ' : ''}Ask me for a workout if you want sets and reps.`;
   return exercises.length > 0 ? { text, exerciseIds: exercises.map(exercise => exercise.id) } : undefined;
 }
 
@@ -67,7 +68,8 @@ async function noteAnswer({ gist, model, message, sentence, situation }: Turn): 
     first === 'max'
       ? estimatedMax(sentence.text, situation.settings.unit)
       : first === 'units' && converted(sentence.text);
-  if (sum) return { text: sum };
+  const narrow = sum || NARROW_NOTES[first]?.find(([words]) => words.test(sentence.text))?.[1];
+  if (narrow) return { text: narrow };
   const close = [first, ...others.filter(topic => CLEAR_LEAD * odds[topic] > odds[first])].map(
     topic => TRAINING_NOTES[topic],
   );

@@ -22,6 +22,7 @@ const SAME_AS = new Map(
     cant: 'unable cannot couldnt struggle',
     low: 'lower lumbar',
     deep: 'depth',
+    hinge: 'lean',
     floor: 'ground',
     trunk: 'torso',
     twist: 'rotate rotation',

@@ -127,8 +127,7 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   sleep: {
     about: 'sleep and fatigue',
-    isList: true,
-    text: 'Aim for 7 to 9 hours of sleep, since that is when you adapt. When you slept badly or are tired today, go lighter and shorter with no heavy lifts, or rest. Falling performance, poor sleep and lasting fatigue are signs of too much training: take a few easy days, and see a doctor if it does not lift.',
+    text: 'Aim for 7 to 9 hours of sleep, since that is when you adapt. Falling performance, poor sleep and lasting fatigue are signs of too much training: take a few easy days, and see a doctor if it does not lift.',
   },
   comeback: {
     about: 'coming back after a break',
@@ -140,8 +139,7 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   food: {
     about: 'food and drink',
-    isList: true,
-    text: 'I coach training, not diets. As a rule, have a light meal with some carbohydrate and protein 1 to 3 hours before a workout, and eat a normal meal after. Drink water to thirst, so that your urine stays pale: about 2 litres a day suits most people, with more when you sweat. For calories or a meal plan, ask a registered dietitian.',
+    text: 'I coach training, not diets. As a rule, have a light meal with some carbohydrate and protein 1 to 3 hours before a workout, eat a normal meal after, and drink to thirst. For calories or a meal plan, ask a registered dietitian.',
   },
   supplements: {
     about: 'supplements',
@@ -153,13 +151,11 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   heat: {
     about: 'training in the heat',
-    isList: true,
-    text: 'In the heat, train in the cooler hours, go easier, rest longer and drink to thirst. Stop and cool down if you feel dizzy, sick or confused. In the cold, warm up for longer. Sweating a lot or a little is normal, and is no measure of a workout.',
+    text: 'In the heat, train in the cooler hours, go easier, rest longer and drink to thirst. Stop and cool down if you feel dizzy, sick or confused. In the cold, warm up for longer.',
   },
   motivation: {
     about: 'motivation',
-    isList: true,
-    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. A rest day is fine too. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there. Nearly everyone is nervous at first in a gym, so go at a quiet hour with a simple plan in hand.',
+    text: 'Make it small enough that you can’t refuse: two short workouts a week, on fixed days. A rest day is fine too. On a flat day, promise yourself just 10 minutes. Ask me for a 10-minute workout and start there.',
   },
   variety: {
     about: 'changing a routine',
@@ -167,13 +163,11 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   accessories: {
     about: 'belts, straps and shoes',
-    isList: true,
     text: 'None of it is needed to start. Flat, firm shoes help with squats and deadlifts. A belt can help you brace on very heavy sets, and straps help when your grip gives out before your back does.',
   },
   equipment: {
     about: 'kinds of equipment',
-    isList: true,
-    text: 'Every kind of equipment builds strength if the sets are hard and you keep progressing. A barbell loads heaviest, dumbbells are the most versatile, and bands travel best. At home, adjustable dumbbells go furthest. A standard bar weighs 20 kg (45 lb).',
+    text: 'Every kind of equipment builds strength if the sets are hard and you keep progressing. A barbell loads heaviest, dumbbells are the most versatile, and bands travel best. At home, adjustable dumbbells go furthest.',
   },
   imbalance: {
     about: 'one weaker side',
@@ -181,8 +175,7 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   pain: {
     about: 'pain during exercise',
-    isList: true,
-    text: 'Burning, tired muscles are normal, and so is painless clicking or popping. A limb that falls asleep in one position should wake within a minute of moving. Sharp pain, or pain in a joint, means stop that move and try a lighter load or a shorter range. See a doctor or physiotherapist if it lasts more than a week or two.',
+    text: 'Burning, tired muscles are normal, and so is painless clicking or popping. Sharp pain, or pain in a joint, means stop that move and try a lighter load or a shorter range. See a doctor or physiotherapist if it lasts more than a week or two.',
   },
   cold: {
     about: 'training with a cold',
@@ -202,7 +195,6 @@ export const TRAINING_NOTES: Record<Topic, Note> = {
   },
   cramp: {
     about: 'cramps, stitches and shaking',
-    isList: true,
     text: 'For a cramp, stop and gently stretch the muscle until it lets go. For a side stitch, slow down and breathe out fully, and leave longer after meals. Shaking late in a hard set is ordinary fatigue. Build up gradually and drink to thirst. See a doctor about cramps that keep coming.',
   },
   period: {

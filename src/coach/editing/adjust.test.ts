@@ -109,3 +109,18 @@ it.each([
 ])('keeps the rows that are there: %j', async (text, changes) => {
   expect((await startChat({ plans }).send(text)).card.changes).toEqual(changes);
 });
+
+it.each([
+  ['Push A: 90 seconds rest on everything except bench press', 3, /^(?!Barbell Bench).*rest 60 → 90/],
+  ['Push A is too easy, bump up the reps', 4, /: \d × \d+ → \d × \d+$/],
+  ['in Push A keep the first 2 and drop the rest', 2, /^Removed/],
+])('%j makes just the changes meant', async (text, count, change) => {
+  expect((await startChat({ plans }).send(text)).card.changes).toEqual(
+    Array(count).fill(expect.stringMatching(change)),
+  );
+});
+
+it('never takes a weight for reps', async () => {
+  const reply = await startChat({ plans }).send('increase the bench weight in Push A to 85');
+  expect([reply.planDraft, reply.text]).toEqual([undefined, expect.stringContaining('not weights')]);
+});

@@ -1,3 +1,4 @@
+import type { PlanItem } from '@/training/records';
 import { laidOver } from '../brief';
 import { without } from '../lists';
 import { newPlan } from '../planning/newPlan';
@@ -8,7 +9,7 @@ import type { Answer, Turn } from '../turn';
 import { adjust } from './adjust';
 import { limitsFor, type Subject } from './subject';
 
-async function replan(subject: Subject, turn: Turn): Promise<Answer> {
+async function replan(subject: Subject, turn: Turn, beside: readonly PlanItem[]): Promise<Answer> {
   const said = readBrief(
     turn.sentence,
     readLimits(turn.sentence, limitsFor(subject, turn.memory.today), 'workout'),
@@ -19,10 +20,15 @@ async function replan(subject: Subject, turn: Turn): Promise<Answer> {
   const brief = isAboutMoves
     ? { ...laid, skipped: without(laid.skipped, laid.focus) }
     : { ...laid, focus: without(laid.focus, laid.skipped) };
-  const answer = await newPlan(brief, turn, { stale: subject.plan.items.map(item => item.exerciseId) });
+  const answer = await newPlan(brief, turn, {
+    stale: [...subject.plan.items, ...beside].map(item => item.exerciseId),
+  });
   return { ...answer, card: answer.card && { ...answer.card, undoesTo: subject.reference } };
 }
 
-export async function change(wanted: Change, turn: Turn): Promise<Answer> {
-  return wanted.kind === 'edit' ? adjust(wanted.subject, wanted.reading, turn) : replan(wanted.subject, turn);
+/** `beside` is what the other days of a programme hold. */
+export async function change(wanted: Change, turn: Turn, beside: readonly PlanItem[] = []): Promise<Answer> {
+  return wanted.kind === 'edit'
+    ? adjust(wanted.subject, wanted.reading, turn)
+    : replan(wanted.subject, turn, beside);
 }

@@ -18,7 +18,11 @@ export async function changeProgramme(
   const idle: string[] = [];
   for (const [index, { subject, wanted }] of days.entries()) {
     const { text, card } = wanted
-      ? await change(wanted, { ...turn, sentence: wanted.sentence })
+      ? await change(
+          wanted,
+          { ...turn, sentence: wanted.sentence },
+          answers.flatMap(answer => answer.card?.items ?? []),
+        )
       : { text: UNCHANGED };
     const isNew = card && wanted?.kind === 'replan';
     if (!isNew && !card?.facts.changes.length) idle.push(text);

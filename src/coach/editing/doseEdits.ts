@@ -6,6 +6,7 @@ import { exactly, isCompound, isLoaded, type Row, rowFor } from '../planning/dos
 import { exceedsLimit, fitToMinutes, FULL_ENOUGH, lengthen } from '../planning/fit';
 import { stepsFrom } from '../planning/wanted';
 import { LONGEST_WORKOUT_MINUTES } from '../reading/readMinutes';
+import { paragraph } from '../words';
 import { type Draft, exercisesOf, loosened, replaced, workingRows } from './draft';
 import type { Edit, NumberChange } from './edits';
 import { inserted, moreRows, notFound, remarked, rowsAt } from './exerciseEdits';
@@ -221,5 +222,11 @@ export function setFormat(draft: Draft, { format }: EditOf<'format'>): Draft {
   const paced = mapRows(draft, leadsOn, row =>
     changed(row, { field: 'restSec', how: 'to', value: Math.min(row.restSec, SHORTEST_REST) }),
   );
-  return remarked({ ...paced, chooser: { ...draft.chooser, brief } }, formatSentence(brief));
+  return remarked(
+    { ...paced, chooser: { ...draft.chooser, brief } },
+    paragraph(
+      formatSentence(brief),
+      working.some(row => isLoaded(row.exercise)) && 'With less rest, go lighter than usual.',
+    ),
+  );
 }

@@ -131,7 +131,12 @@ export function inserted(draft: Draft, added: readonly Row[], place?: Place): Dr
 }
 
 /** Rows that fill the next places of the plan's own areas, or of another area. */
-export function moreRows({ rows, chooser }: Draft, count: number, focus?: Wish['focus']): Row[] {
+export function moreRows({ rows, chooser }: Draft, count: number, asked?: Wish['focus']): Row[] {
+  // Arms on a push day are the triceps, and on a pull day the biceps.
+  const ownArms = ({ push: 'triceps', pull: 'biceps' } as const)[
+    chooser.brief.focus.join() as 'push' | 'pull'
+  ];
+  const focus = (asked === 'arms' && ownArms) || asked;
   const style = focus === 'mobility' ? 'stretch' : focus ? 'training' : chooser.brief.style;
   const brief = {
     ...chooser.brief,

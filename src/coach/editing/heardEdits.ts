@@ -24,7 +24,8 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   const isAboutSets = words.includes('sets') && !words.includes('exercises');
   const isRedosed = ({ target }: Pointer): boolean =>
     read.some(edit => edit.kind === 'numbers' && overlaps(edit.target?.rows ?? [], target.rows));
-  const addsNothing = heard.pointers.length > 0 && heard.pointers.every(isRedosed);
+  const hasTooMuch = /^(theres |thats )?too (much|many) \w+( \w+)?$/.test(heard.text);
+  const addsNothing = hasTooMuch || (heard.pointers.length > 0 && heard.pointers.every(isRedosed));
   const possible = EDIT_TAGS.filter(
     tag =>
       !(tag === 'fewer' && isAboutSets) &&
@@ -43,6 +44,9 @@ function tagsMissed(read: readonly Edit[], heard: Heard): EditTag[] {
   const least = (tag: EditTag): number => (tag !== best ? LIKELY_TOO : isBlank ? FAINT : LIKELY_ALONE);
   if (read.some(edit => 'scheme' in edit && Object.keys(edit.scheme).length > 0))
     answered.push('sets=', 'reps=', 'rest=');
+  // In "too easy, more reps" the reps are the remedy.
+  if (read.some(edit => edit.kind === 'numbers') && /\btoo (easy|hard|light|tough)\b/.test(heard.text))
+    answered.push('harder', 'easier');
   if (read.some(edit => isFactor(edit) && hasOwnAmount(edit))) answered.push('shorter', 'longer');
   const isNumberTaken =
     numbers.length === 1 && read.some(edit => edit.kind === 'numbers' || edit.kind === 'time');

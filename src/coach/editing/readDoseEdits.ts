@@ -1,6 +1,7 @@
 import { marksOf } from '../language/sentence';
 import type { Row } from '../planning/dose';
 import { readGoal } from '../reading/readBrief';
+import { workingRows } from './draft';
 import type { Edit } from './edits';
 import { readNumberChanges, readTimeEdit } from './readNumbers';
 import { joinTargets } from './targets';
@@ -27,10 +28,17 @@ export function readNumbers(clause: Clause, rows: readonly Row[]): Edit[] | unde
       /EXERCISE (for|with|to) (SCHEME (of )?)?(an? )?EXERCISE/.test(clause.outline))
   )
     return undefined;
+  const target = joinTargets(clause.pointers.map(pointer => pointer.target));
+  const others = workingRows(rows)
+    .map(row => rows.indexOf(row))
+    .filter(index => !target?.rows.includes(index));
+  const isSpared = clause.pointers.some(({ mark }) =>
+    /\b(except|apart from|other than|(everything|all) but)( for)?( the)?$/.test(mark.before),
+  );
   return [
     {
       kind: 'numbers',
-      target: joinTargets(clause.pointers.map(({ target }) => target)),
+      target: isSpared ? { rows: others, label: 'other exercises' } : target,
       changes,
       eachSide: /\b(each|per|a) (side|leg|arm)\b/.test(clause.text),
     },

@@ -74,7 +74,10 @@ function withoutReasons(edits: readonly Edit[], { text }: Sentence): Edit[] {
     edit.kind === 'time'
       ? edit.how === 'times' &&
         (hasExactTime || !/\b(shorter|shorten|longer|half|halve|double|quicker)\b/.test(text))
-      : edit.kind === 'effort' && !/\b(harder|easier|lighter|tougher|gentler|more|less|up|down)\b/.test(text);
+      : edit.kind === 'effort' &&
+        !/\b(harder|easier|lighter|tougher|gentler|(more|less|up|down)(?! (the )?(reps|sets|rest)))\b/.test(
+          text,
+        );
   return once.every(isReason) ? once : once.filter(edit => !isReason(edit));
 }
 

@@ -75,7 +75,7 @@ function numbersGiven(clause: Sentence, named: NumberField | undefined): [Number
   const bare = named
     ? /\b(?:to|by|at|be|make (?:it|that)|just|only|try) (\d+)\b(?! x)/.exec(clause.text)
     : namesMove &&
-      /\b(?:to|put|make (?:it|them|that)|do|try|just|only|say|maybe|at) (\d\d?)(?: instead| please| each| max)?$/.exec(
+      /\b(?:to|put|make (?:it|them|that)|do|try|just|only|say|maybe|at) (\d\d?)(?: instead| please| each(?: side| leg| arm)?| max)?$/.exec(
         clause.text,
       );
   return bare ? [[named ?? 'reps', Number(bare[1])]] : [];

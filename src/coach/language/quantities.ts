@@ -123,6 +123,10 @@ const RULES: readonly Rule[] = [
     `(?<=(?:the|that) )${ORDINAL}${NOT_A_ROW}(?: ${ROW})?|${ORDINAL} ${ROW}(?! in the morning)|(?<=(?:${ORDINALS.join('|')}) (?:one )?(?:and|with) )${ORDINAL}`,
     groups => rows(ORDINALS.indexOf(groups.find(Boolean) ?? '')),
   ],
+  [
+    '(?<=(?:swap|switch|remove|replace) )(\\d)(?= and \\d (?:$|[,.?]))|(?<=(?:swap|switch|remove|replace) \\d and )(\\d)(?= $| [,.?])',
+    groups => rows(Number(groups.find(Boolean)) - 1),
+  ],
   [`(?<=(?:the|that) )(?:last|final)${NOT_A_ROW}(?: ${ROW})?|(?:last|final|bottom) ${ROW}`, () => rows(-1)],
   [`(?:the )?(?:opener|top one)|the ${ROW} at the (?:very )?(?:top|start)|whatevers first`, () => rows(0)],
   [`the ${ROW} at the (?:very )?(?:bottom|end)|whatevers last`, () => rows(-1)],

@@ -31,7 +31,7 @@ const ROLE_CUES: readonly { role: Role; before?: RegExp; after?: RegExp }[] = [
       `(?:dont mind|(?:ok|okay|fine|happy|good|comfortable) (?:with|to|to do|doing)|no (?:problems?|issues?|trouble|pain) (?:with|in)|nothing wrong with|no longer|(?:forget|stop worrying|dont worry|never mind) (?:about|what i said about)|recovered from|(?<!what )i can(?: now)?(?: do| go| get)?(?: on| down on)?)${OWNER}`,
     ),
     after: trailing(
-      `(?:(?:${PAIN_NOUN}|thing) ${SOFTENERS})?(?:100|all clear|sound|fixed|mended|good as new|not (?:an issue|a problem|bothering)|fine|ok|okay|better|good(?! for| workout| exercises?| session| routine)|great(?! for| workout)|healed|recovered|cleared up|gone|sorted|allowed|back to normal|no longer|(?:dont|doesnt) (?:hurt|bother)|stopped hurting|not (?:sore|hurting|a problem|an issue))`,
+      `(?:(?:${PAIN_NOUN}|thing) ${SOFTENERS})?(?:100|all clear|sound|fixed|mended|good as new|not (?:an issue|a problem|bothering)|fine|ok|okay|(?<!(?:bit|little|slightly|somewhat|getting) )better|good(?! for| workout| exercises?| session| routine)|great(?! for| workout)|healed|recovered|cleared up|gone|sorted|allowed|back to normal|no longer|(?:dont|doesnt) (?:hurt|bother)|stopped hurting|not (?:sore|hurting|a problem|an issue))`,
     ),
   },
   {

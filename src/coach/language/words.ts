@@ -77,6 +77,7 @@ const IDIOMS: readonly Rewrite[] = [
   [/\b(on|for) the rest( of (them|it|the \w+))?(?= [,.]|$)/g, '$1 everything else'],
   [/\b(?<!\d )(a )?(full|whole) minutes\b/g, '1 minutes'],
   [/\bstretch (it|that|this) (out )?to\b/g, 'extend it to'],
+  [/\bkeep (.{1,60}) (?:and|,) (?:drop|remove|ditch|cut|lose|skip) the rest(?= [,.]|$)/g, 'keep only $1'],
   [/\btwice\b/g, '2 times'],
   [/\bdo not\b/g, 'dont'],
   [/\bcan not\b/g, 'cant'],

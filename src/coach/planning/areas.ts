@@ -213,7 +213,7 @@ export const AREAS: Record<Focus, Area> = {
     ['hamstrings'],
     [working(['hamstrings'], 'hinge'), slot('legCurl'), working(['hamstrings'], 'hinge'), slot('bridge')],
   ),
-  calves: area('Calves', ['legs'], ['calves', 'shins'], [slot('calfRaise')]),
+  calves: area('Calves', ['legs'], ['calves', 'shins'], [working(['calves'], 'calfRaise')]),
   innerThighs: area(
     'Inner thighs',
     ['legs'],

@@ -59,6 +59,7 @@ const RULED_OUT_BY: Record<Condition, (exercise: Exercise) => boolean> = {
       (hasTrait(exercise, 'roundsSpine', 'twistsSpine') || exercise.loads.includes('lowBack'))),
   offFeet: exercise =>
     isIn(exercise, 'standing', 'plank') || ['squat', 'lunge', 'calfRaise'].includes(exercise.pattern),
+  noRack: exercise => exercise.implement === 'barbell' && /\brack\b/i.test(exercise.instructions),
   outdoors: exercise => exercise.name.includes('Doorway'),
 };
 
@@ -67,6 +68,9 @@ const ALSO_HARD_ON: Partial<Record<Joint, (exercise: Exercise) => boolean>> = {
   knee: exercise => isHardOnJoints(exercise) || isKneeling(exercise),
   ankle: exercise => isHardOnJoints(exercise) || hasTrait(exercise, 'unsteady'),
   hip: isHardOnJoints,
+  elbow: exercise =>
+    exercise.pattern === 'carry' ||
+    (exercise.implement === 'barbell' && ['row', 'hinge', 'shrug'].includes(exercise.pattern)),
   shoulder: exercise =>
     hasTrait(exercise, 'overhead') ||
     (exercise.implement === 'barbell' && ['squat', 'lunge'].includes(exercise.pattern)),

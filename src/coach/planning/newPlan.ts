@@ -129,7 +129,7 @@ export type PlanOptions = {
   reason?: string;
   /** Exercises to stay away from where there is a choice, such as those of the card being replaced. */
   stale?: readonly string[];
-  /** Those of a programme's other days, which give way only to an equal. */
+  /** Those of a programme's other days, which give way only to an equal. The chat then has no say in the choice. */
   seen?: readonly string[];
 };
 
@@ -151,7 +151,7 @@ export async function newPlan(
   const chooser = {
     ...chooserFor(brief, situation),
     stale: new Set(stale),
-    ...(seen && { seen: new Set(seen) }),
+    ...(seen && { seen: new Set(seen), seed: 0 }),
   };
   const understood = understoodChips(brief);
   turn.report({ understood, items: [] });

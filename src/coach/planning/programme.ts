@@ -1,7 +1,9 @@
+import { findExercise } from '@/catalog/catalog';
 import type { Brief } from '../brief';
 import type { Answer, Turn } from '../turn';
 import { listed, paragraph, paragraphs } from '../words';
 import { planName } from './describe';
+import { isDeadlift } from './dose';
 import { newPlan } from './newPlan';
 import { SECTION_LABEL } from './sections';
 import type { Rotation } from './splits';
@@ -11,7 +13,7 @@ export const MOST_DAYS = 7;
 /** These recur through the week, so that they can be practised and measured. */
 const MAIN_LIFTS = 2;
 
-export type Programme = Rotation & { isApproximate: boolean };
+export type Programme = Rotation & { isApproximate: boolean; weekdays: string[] };
 
 /** Days spread over the week, so that each muscle has about two to recover. */
 export function usualWeekdays(count: number): string {
@@ -32,7 +34,7 @@ export function dayName(programme: string, index: number, brief: Brief): string 
 
 /** A card a day. The time limit is for each day. */
 export async function newProgramme(
-  { name, days, isApproximate }: Programme,
+  { name, days, isApproximate, weekdays }: Programme,
   brief: Brief,
   turn: Turn,
   programmeId: string,
@@ -46,6 +48,12 @@ export async function newProgramme(
           .slice(MAIN_LIFTS)
           .map(item => item.exerciseId) ?? [],
     );
+    // One heavy deadlift day a week is enough.
+    const heavyPulls = answers
+      .flatMap(answer => answer.card?.items ?? [])
+      .flatMap(item => findExercise(item.exerciseId) ?? [])
+      .filter(isDeadlift)
+      .map(({ id }) => id);
     const { text, card } = await newPlan(
       {
         ...brief,
@@ -54,11 +62,11 @@ export async function newProgramme(
         wanted: day.wanted ?? (index === 0 ? brief.wanted : []),
       },
       turn,
-      { seen },
+      { seen, stale: heavyPulls },
     );
     const title = `Day ${index + 1}`;
     const opening = paragraph(
-      `Here are ${days.length} workouts, one card a day, such as on ${usualWeekdays(days.length)}. Repeat them each week, and add a rep or a little weight once every set feels solid.`,
+      `Here are ${days.length} workouts, one card a day, ${weekdays.length === days.length ? `for ${listed(weekdays)}` : `such as on ${usualWeekdays(days.length)}`}. Repeat them each week, and add a rep or a little weight once every set feels solid.`,
       isApproximate && 'This is my approximation of that program, not the program itself.',
     );
     const dayText = `${title}. ${index === 0 ? text : text.split('\n\n')[0]}`;

@@ -152,12 +152,14 @@ const isYoga = ({ name, aliases }: Exercise): boolean =>
 /** Not worth a place while there is better: a clamshell among barbell lifts, a wall push-up after full ones. */
 export function isFiller(exercise: Exercise, { brief, equipment }: Chooser): boolean {
   const { joints, conditions } = brief.limits;
+  if (exercise.name.startsWith('Double Kettlebell')) return true;
   if (brief.format === 'yoga') return !isYoga(exercise);
   if (exercise.implement !== 'none' || levelOf(brief) === 1 || joints.length + conditions.length > 0)
     return false;
   if (exercise.category === 'chest')
     return exercise.level === 1 && (exercise.staple < 3 || regressions().has(exercise.id));
-  if (exercise.pattern === 'squat') return regressions().has(exercise.id);
+  if (exercise.pattern === 'squat')
+    return regressions().has(exercise.id) || /^(Wall|Chair) /.test(exercise.name);
   const lifts = equipment.includes('freeWeights') && isAtHand('dumbbell', brief.limits);
   const isSmall =
     ['hipAbduction', 'hipAdduction', 'kickback', 'legExtension'].includes(exercise.pattern) ||

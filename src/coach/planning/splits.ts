@@ -1,4 +1,5 @@
 import type { Brief, Focus } from '../brief';
+import { unique } from '../lists';
 import type { Split } from '../vocabulary/concepts';
 import { AREAS } from './areas';
 
@@ -50,7 +51,9 @@ function rotationFor(count: number, { focus, goal, limits }: Brief): Day[] {
   if (focus.length > 0 && categories.every(category => ['core', 'cardio', 'mobility'].includes(category)))
     return [own];
   if (focus.length > 0 && !focus.includes('fullBody'))
-    return [own, { focus: [categories.includes('legs') ? 'upperBody' : 'legs'] }];
+    return categories.includes('legs')
+      ? [own, { focus: ['upperBody'] }]
+      : [{ focus: unique([...focus, 'upperBody']) }, { focus: ['legs'] }];
   const isMixed =
     focus.length > 0 || limits.level === 1 || goal === 'fatLoss' || limits.conditions.includes('older');
   return isMixed ? [own, CARDIO_DAY] : [];

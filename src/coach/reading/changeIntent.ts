@@ -3,7 +3,7 @@ import { rowsOf } from '../editing/draft';
 import type { Edit } from '../editing/edits';
 import { type EditReading, readEdits } from '../editing/readEdits';
 import { savedSubject, type Subject } from '../editing/subject';
-import { marksOf, type Sentence } from '../language/sentence';
+import { marksOf, outlineOf, type Sentence } from '../language/sentence';
 import { without } from '../lists';
 import { belongsTo } from '../planning/areas';
 import { LIKELY } from '../reader/gist';
@@ -54,9 +54,11 @@ export function changeIntent(subject: Subject, wantsAllNew: boolean, turn: Turn)
   const asNew = reread(turn.sentence, turn.gist, false);
   const reading = readEdits(sentence, rowsOf(subject.plan.items), turn.gist);
   const pointsAtRow = marksOf(sentence, 'position').length > 0 && reading.edits.length > 0;
+  // A beginner needs other moves, not just fewer sets.
+  const isNewToIt = /^(im|i am) (an? )?(total |complete )?LEVEL( \.)?$/.test(outlineOf(turn.sentence));
   const isUnsaved = subject.basePlanId === undefined;
   return (wantsAllNew && !pointsAtRow) ||
-    (isUnsaved && bringsGear(subject, asNew, reading.edits)) ||
+    (isUnsaved && (bringsGear(subject, asNew, reading.edits) || isNewToIt)) ||
     asksForOtherKind(subject, asNew, reading.edits, turn)
     ? { kind: 'replan', subject, sentence: asNew }
     : { kind: 'edit', subject, sentence, reading };

@@ -5,6 +5,7 @@ import { marksOf, type Sentence } from '../language/sentence';
 import { unique } from '../lists';
 import { AREAS } from '../planning/areas';
 import { isCompound, isLoaded } from '../planning/dose';
+import { isStrengthened } from './readLimits';
 
 /** What a trainer would take for granted in a request, or nothing where it does not apply. */
 type Custom = (brief: Brief, sentence: Sentence) => Partial<Brief> | undefined;
@@ -58,7 +59,12 @@ const ON_MACHINES: Partial<Record<Extra, string>> = {
 
 const onCardioMachine: Custom = ({ focus, wanted, goal, minutes = 20, limits }, sentence) => {
   const [move] = marksOf(sentence, 'extra', 'wanted').flatMap(({ extra }) => ON_MACHINES[extra] ?? []);
-  if (!move || wanted.length > 0 || focus.some(area => area !== 'cardio')) return undefined;
+  if (
+    !move ||
+    wanted.length + marksOf(sentence, 'gear', 'wanted').length > 0 ||
+    focus.some(area => area !== 'cardio')
+  )
+    return undefined;
   if (goal === 'conditioning')
     return {
       focus: ['steadyCardio'],
@@ -116,18 +122,32 @@ const forWholeBody: Custom = ({ goal, focus, wanted }, sentence) => {
   return isForSpot || isForAll ? { focus: unique(['fullBody', ...focus]) } : undefined;
 };
 
-/** A walk or a ride with no length named is worth half an hour. */
+/** A walk or a ride with no length named is worth half an hour, and a rope is jumped in rounds. */
 const forSteadyCardio: Custom = ({ wanted, focus, minutes, scheme, format }) => {
   const isAlone =
     wanted.length === 1 &&
     mentionOf(wanted[0].name)?.matches[0].pattern === 'steadyCardio' &&
     focus.every(area => area === 'cardio');
+  if (isAlone && /rope/.test(wanted[0].name) && !wanted[0].scheme.sets)
+    return { count: 1, wanted: [{ ...wanted[0], scheme: intervals(Math.min(minutes ?? 15, 30), 60, 30) }] };
   return isAlone && !format && !minutes && !(scheme.seconds ?? wanted[0].scheme.seconds)
     ? { minutes: 30 }
     : undefined;
 };
 
+/** Those who ask to strengthen a joint are mostly sore or new. */
+const forWeakJoint: Custom = ({ effort = 'gentle' }, sentence) =>
+  marksOf(sentence, 'body').some(
+    mark =>
+      ['knee', 'lowBack'].includes(mark.joint ?? '') &&
+      mark.focus !== 'back' &&
+      isStrengthened(mark, sentence),
+  )
+    ? { effort }
+    : undefined;
+
 const CUSTOMS = [
+  forWeakJoint,
   forWholeBody,
   forSteadyCardio,
   forSport,

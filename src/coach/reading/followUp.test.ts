@@ -1,3 +1,4 @@
+import { findExercise } from '@/catalog/catalog';
 import { finishedSession, itemOf, namesOn, savedPlan, startChat } from '../testing/conversation';
 
 const plans = [
@@ -82,4 +83,21 @@ it.each([
   [['make the bench in Push A 3 sets of 10', 'and 3 minutes rest'], /^Barbell Bench Press: rest 120 → 180/],
 ])('%j is about one row', async (texts, change) => {
   expect(await changesAfter(...texts)).toEqual([expect.stringMatching(change)]);
+});
+
+it('carries a pain from a question about form into the stand-ins', async () => {
+  const reply = await startChat().send('my knee hurts when I do lunges', 'what can I do instead?');
+  expect(reply.exerciseIds.map(findExercise).filter(exercise => exercise.loads.includes('knee'))).toEqual([]);
+});
+
+it('keeps a limit while the joint is only a bit better', async () => {
+  const reply = await startChat().send('I have a bad knee', 'my knee is a bit better', 'leg day');
+  expect(reply.card.understood).toContain('Easy on knees');
+});
+
+it('keeps the goal when only the days change', async () => {
+  const { send, sendAll } = startChat();
+  await send('I want to lose weight');
+  const days = await sendAll('I can do 4 days');
+  expect(days.map(day => day.card.understood.includes('Fat loss'))).toEqual([true, true, true, true]);
 });

@@ -55,11 +55,11 @@ function lastNamed(chat: readonly ChatMessage[]): string | undefined {
 /** Each takes the words before the pronoun. "It" is as often the whole workout, so it counts in fewer places. */
 const ROW_PRONOUNS = {
   plain:
-    /\b(swap|replace|change|switch|remove|drop|ditch|skip|take|move|put|add|keep|on|like) (?:them|those|that one)\b(?! all\b)/i,
+    /\b(swap|replace|change|switch|remove|drop|ditch|skip|take|move|put|add|keep|on|like|do i do) (?:them|those|that one)\b(?! all\b)/i,
   alone:
-    /\b(swap|replace|remove|ditch|skip|move|put|take|add) (?:it|that)\b(?=\W*$| (?:out|first|last|back in|(?:at|to) the (?:end|start))\b|(?<=add \w+) back)/i,
+    /\b(swap|replace|remove|ditch|skip|move|put|take|add) (?:it|that)\b(?=\W*$| (?:out|first|last|back in|(?:at|to) the (?:end|start|top|bottom))\b|(?<=add \w+) back)/i,
   discussed: /\b(swap|replace|change|switch) (?:it|that)\b(?= (?:for|with)\b)/i,
-  added: /\b(make) (?:it|them|that)\b(?= \d+ ?(?:x|sets|reps))/i,
+  added: /\b(make) (?:it|them|that)\b(?= \d+ ?(?:x|sets|reps|each))/i,
 };
 
 /** "Swap it" after advice on a move, or "put them first" after adding one, means that move. */
@@ -72,7 +72,11 @@ function withPronounNamed(message: string, { chat }: Trainee): string {
   const pattern = [
     ROW_PRONOUNS.plain,
     ROW_PRONOUNS.alone,
-    ...(discussed ? [ROW_PRONOUNS.discussed] : changes[0]?.startsWith('Added') ? [ROW_PRONOUNS.added] : []),
+    ...(discussed
+      ? [ROW_PRONOUNS.discussed, ROW_PRONOUNS.added]
+      : changes[0]?.startsWith('Added')
+        ? [ROW_PRONOUNS.added]
+        : []),
   ].find(pronoun => pronoun.test(message));
   if (!name || !pattern) return message;
   const namesItsOwn = /EXERCISE|POSITION/.test(
@@ -96,12 +100,13 @@ function withRowRestored(message: string, trainee: Trainee): string {
     matches.some(({ id }) => id === exerciseId),
   );
   if (kept && !item) return message;
+  const name = findExercise(item?.exerciseId ?? '')?.name;
+  const swapped = latestChanges(trainee.chat).find(change => change.startsWith(`Swapped ${name} for`));
+  if (swapped) return `swap ${exerciseNameIn(swapped)} for ${name}`;
   const dose =
     item &&
     `${item.sets}x${item.targetReps ?? `${item.targetSeconds} seconds`} with ${item.restSec} seconds rest`;
-  return message.replace(words, () =>
-    item ? `add ${findExercise(item.exerciseId)?.name} ${dose}` : `add ${named}`,
-  );
+  return message.replace(words, () => (item ? `add ${name} ${dose}` : `add ${named}`));
 }
 
 const TAKES_OFFER =
@@ -124,7 +129,7 @@ function withOfferTaken(message: string, trainee: Trainee): string {
 
 const WANTS_ANOTHER =
   /^(no|nope|nah|not that( one)?|hmm)\W+(a different one|something else|another( one)?)\W*$|^i don.?t like (that|it)( one)?( either)?\W*$/i;
-const ONLY_NUMBERS = /^and (with )?SCHEME( \.)?$/;
+const ONLY_NUMBERS = /^(and )?(with )?SCHEME( \.)?$/;
 
 /** These say more about the one row that the last edit touched. */
 function withRowKept(message: string, { chat }: Trainee): string {
@@ -132,7 +137,8 @@ function withRowKept(message: string, { chat }: Trainee): string {
   const name = change && !other && !change.startsWith('Removed') && exerciseNameIn(change);
   if (!name) return message;
   if (WANTS_ANOTHER.test(message) && /^(Added|Swapped)/.test(change)) return `swap the ${name}`;
-  return ONLY_NUMBERS.test(outlineOf(parseSentence(message)))
+  const carriesOn = change.startsWith('Added') || /^and\b/i.test(message);
+  return carriesOn && ONLY_NUMBERS.test(outlineOf(parseSentence(message)))
     ? `${name}: ${message.replace(/^and (with )?/i, '')}`
     : message;
 }

@@ -72,23 +72,30 @@ function isWronglyRefused(mark: Mark, sentence: Sentence, gist: Gist): boolean {
     : !REFUSES_DIRECTLY.test(mark.before);
 }
 
+function withRoleReplaced(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): Mark[] {
+  const odds = roleOdds(mark, gist);
+  // Only a sure "fine" may lift a limit.
+  const role =
+    odds.fine > SURE && !/\b(bit|little|slightly|somewhat|getting) better\b/.test(mark.after)
+      ? 'fine'
+      : likeliest(odds, UNWANTED);
+  const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], role === 'fine' ? odds.fine : 0);
+  const isCheapSlip = (mark.kind === 'body' || mark.kind === 'exercise') && role !== 'occasion';
+  if (unwanted > (isCheapSlip ? LIKELY : SURE) && unwanted > 2 * odds.wanted) return [{ ...mark, role }];
+  return isOnlyMentioned(mark, sentence, gist, isEdit) ? [] : [mark];
+}
+
 /**
  * "Wanted" is only what the cue words leave over, so the reader may overrule it, or drop a thing that is merely
  * mentioned. A pain, or a refusal that was said in so many words, stands.
  */
 export function withRoleHeard(mark: Mark, sentence: Sentence, gist: Gist, isEdit: boolean): Mark[] {
   if (!WITH_ROLES.includes(mark.kind) || isStrengthened(mark, sentence)) return [mark];
-  const odds = roleOdds(mark, gist);
   if (isMissingBench(mark, sentence, gist, isEdit))
     return [{ ...mark, kind: 'gear', gear: ['bench'], role: 'refused' }];
   if (isEdit && mark.kind === 'exercise') return [{ ...mark, role: roleInEdit(mark, gist) }];
   if (!isEdit && isWronglyRefused(mark, sentence, gist)) return [{ ...mark, role: 'wanted' }];
   if (mark.role !== 'wanted' || isInsistedOn(mark) || isBehind(mark) || !hasUnreadWordsNear(mark, sentence))
     return [mark];
-  // Only a sure "fine" may lift a limit.
-  const role = odds.fine > SURE ? 'fine' : likeliest(odds, UNWANTED);
-  const unwanted = UNWANTED.reduce((sum, other) => sum + odds[other], role === 'fine' ? odds.fine : 0);
-  const isCheapSlip = (mark.kind === 'body' || mark.kind === 'exercise') && role !== 'occasion';
-  if (unwanted > (isCheapSlip ? LIKELY : SURE) && unwanted > 2 * odds.wanted) return [{ ...mark, role }];
-  return isOnlyMentioned(mark, sentence, gist, isEdit) ? [] : [mark];
+  return withRoleReplaced(mark, sentence, gist, isEdit);
 }

@@ -110,8 +110,16 @@ export function readIntent(turn: Turn): Intent {
         exercises: pointsAtOne ? pointedAt(turn) : subjectsOf(turn.sentence, turn.situation),
       };
     }
-    case 'ask':
-      return { kind: 'question' };
+    case 'ask': {
+      // "Should I go heavier?" just after an answer from the log.
+      const lift = lastDiscussed(turn.situation.chat);
+      const isLogged = lift && turn.situation.log.exerciseIds().includes(lift.id);
+      return isLogged &&
+        likeliest(turn.gist.details('ask')) === 'overload' &&
+        /^should i\b/.test(turn.sentence.text)
+        ? { kind: 'history', exercises: [lift], asked: 'next' }
+        : { kind: 'question' };
+    }
     default:
       return { kind: 'offTopic' };
   }

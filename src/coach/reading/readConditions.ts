@@ -4,10 +4,11 @@ import type { Mark } from '../language/roles';
 import { marksOf, type Sentence, wordsOfMark } from '../language/sentence';
 import { unique, without } from '../lists';
 import { FOR_NOW, type Reach } from './reach';
+import { lacksOnlyTheRack } from './readGear';
 
 const OLDER_FROM_AGE = 65;
 const ADULT_LOADS_FROM_AGE = 16;
-const HEAVY_FROM_KG = 110;
+const HEAVY_FROM_KG = { starting: 110, anyone: 135 };
 
 const DESCRIBED: readonly (readonly [Condition, RegExp])[] = [
   ['seatedOnly', /\bcrutches\b/],
@@ -33,7 +34,7 @@ export function isHeavy({ text }: Sentence): boolean {
   const isStarting = /\b(start\w*|begin\w*|lose|losing)\b/.test(text);
   return (
     /\b(obese|very overweight)\b/.test(text) ||
-    (isStarting && toKg(Number(amount), unit as 'kg' | 'lb') >= HEAVY_FROM_KG)
+    toKg(Number(amount), unit as 'kg' | 'lb') >= (isStarting ? HEAVY_FROM_KG.starting : HEAVY_FROM_KG.anyone)
   );
 }
 
@@ -41,6 +42,7 @@ function conditionsDescribed(sentence: Sentence): Condition[] {
   return [
     ...DESCRIBED.flatMap(([condition, pattern]) => (pattern.test(sentence.text) ? condition : [])),
     ...(marksOf(sentence, 'age').some(({ years }) => years >= OLDER_FROM_AGE) ? (['older'] as const) : []),
+    ...(lacksOnlyTheRack(sentence) ? (['noRack'] as const) : []),
     ...(isYoung(sentence) ? (['youth'] as const) : []),
     ...(isHeavy(sentence) ? (['noJumping'] as const) : []),
     ...(marksOf(sentence, 'bare').some(mark => /park|beach|camp|out/.test(wordsOfMark(sentence, mark)))

@@ -109,9 +109,12 @@ export function readFocus(sentence: Sentence): { focus: Focus[]; skipped: Focus[
               .filter(mark => stretches || (mark.role !== 'elsewhen' && !mark.stretch))
               .flatMap(mark => mark.focus),
           ),
-    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), [...named, 'fullBody']).filter(
-      area => !named.some(wantedArea => AREAS[wantedArea].categories.join() === area),
-    ),
+    skipped: without(unique(rested.flatMap(mark => mark.focus ?? [])), [
+      ...named,
+      'fullBody',
+      'posture',
+      'balance',
+    ]).filter(area => !named.some(wantedArea => AREAS[wantedArea].categories.join() === area)),
     stretches,
   };
 }

@@ -7,12 +7,23 @@ import { type Reach, FOR_NOW } from './reach';
 const OWNS = /\b(have|got|own|bought|has|theres)\b/;
 type GearLimits = Pick<Limits, 'onlyGear' | 'missingGear'>;
 
+/** "A barbell but no rack" leaves the lifts that start from the floor. */
+export function lacksOnlyTheRack(sentence: Sentence): boolean {
+  const barbells = (role: Mark['role']): Mark[] =>
+    marksOf(sentence, 'gear', role).filter(mark => mark.gear.join() === 'barbell');
+  return (
+    barbells('wanted').length > 0 &&
+    barbells('refused').some(mark => /rack/.test(wordsOfMark(sentence, mark)))
+  );
+}
+
 function hasEverything(sentence: Sentence): boolean {
   const isAtGym =
     marksOf(sentence, 'gym', 'wanted').some(mark => !mark.machine) &&
     marksOf(sentence, 'anyGear', 'refused').length === 0;
   return (
     isAtGym ||
+    /\bim (back home|home again)( now| again)?( \.)?$/.test(sentence.text) ||
     marksOf(sentence, 'anyGear', 'wanted', 'fine').some(mark =>
       /\b(all|full|have|got|with|use|add)\b/.test(mark.before),
     )
@@ -72,7 +83,9 @@ export function gearAfter(sentence: Sentence, earlier: GearLimits, reach: Reach)
     onlyGear: isExclusive || setsThisWorkout ? unique([...named, ...bench]) : kept.onlyGear,
     missingGear: unique([
       ...kept.missingGear,
-      ...marksOf(sentence, 'gear', 'refused').flatMap(mark => mark.gear),
+      ...marksOf(sentence, 'gear', 'refused').flatMap(mark =>
+        lacksOnlyTheRack(sentence) && mark.gear.join() === 'barbell' ? [] : mark.gear,
+      ),
     ]),
   };
 }

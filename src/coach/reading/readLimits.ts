@@ -152,8 +152,9 @@ function minutesAfter(sentence: Sentence, minutes: Limits['minutes']): Limits['m
   if (/\b(no time limit|(have|got) more time now)\b/.test(sentence.text)) return undefined;
   const [mark, other] = marksOf(sentence, 'minutes');
   const isUsual =
-    /\b(most days|on weekdays|usually|normally|always|ever|from now on)\b/.test(sentence.text) &&
-    !FOR_NOW.test(sentence.text);
+    /\b(most days|on weekdays|minutes (a|per|each) day|usually|normally|always|ever|from now on)\b/.test(
+      sentence.text,
+    ) && !FOR_NOW.test(sentence.text);
   return mark && !other && isUsual && /\b(have|got|get|spare|keep)\b/.test(mark.before)
     ? Math.min(mark.minutes, LONGEST_WORKOUT_MINUTES) || undefined
     : minutes;

@@ -12,6 +12,7 @@ import {
   SPLITS,
   USUAL_DAYS,
 } from '../planning/splits';
+import { capitalized, WEEKDAY_NAMES } from '../words';
 import { isFives } from './customs';
 
 const WEEKDAYS = /\b(mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|day|sday|nesday|rsday|urday)?s?\b/g;
@@ -40,11 +41,27 @@ export function statesAGoal(sentence: Sentence): boolean {
 }
 
 export const weekdaysIn = ({ text }: Sentence): string[] =>
-  unique([...text.matchAll(WEEKDAYS)].map(match => match[1]));
+  unique(
+    [...text.matchAll(WEEKDAYS)].map(match =>
+      capitalized(WEEKDAY_NAMES.find(day => day.startsWith(match[1])) ?? ''),
+    ),
+  );
 
 function dayCount(sentence: Sentence): number | undefined {
   const weekdays = /\b(did|was|trained|today)\b/.test(sentence.text) ? 0 : weekdaysIn(sentence).length;
-  return marksOf(sentence, 'days', 'wanted').at(0)?.days ?? (weekdays > 1 ? weekdays : undefined);
+  return marksOf(sentence, 'days', 'wanted', 'fine').at(0)?.days ?? (weekdays > 1 ? weekdays : undefined);
+}
+
+/** "4 days a week", or "I can train on Tuesday and Saturday". */
+export function statesOnlyDays(sentence: Sentence): boolean {
+  const others = outlineOf(sentence).replace(WEEKDAYS, '').split(/\W+/);
+  return (
+    (dayCount(sentence) ?? 0) > 1 &&
+    others.every(word =>
+      /^(DAYS|i|can|only|do|train|lift|work|out|have|got|on|and|just|actually|)$/.test(word),
+    ) &&
+    !/\?|^can i/.test(sentence.text)
+  );
 }
 
 /** "3 days of weights and 2 of cardio" */
@@ -86,6 +103,8 @@ function isForBigThree({ text }: Sentence, { wanted }: Brief): boolean {
 function ownRotation(sentence: Sentence, count: number, brief: Brief): Rotation {
   const days = listedDays(sentence, count);
   if (days) return { name: `${count}-Day Plan`, days };
+  if (count === USUAL_DAYS && brief.focus.length === 0 && /\bsplit\b/.test(sentence.text))
+    return SPLITS.pushPullLegs;
   return isForBigThree(sentence, brief) ? BIG_THREE : splitFor(count, brief);
 }
 
@@ -102,16 +121,22 @@ function isLongRun(sentence: Sentence, { style, format, goal, minutes, focus, wa
 
 /** Several workouts, when the request names a split, a number of days, or a run of weeks. */
 export function readProgramme(sentence: Sentence, brief: Brief): Programme | undefined {
+  if (/\btoday(s| is) (my )?BODY/.test(outlineOf(sentence))) return undefined;
   const counted = countedDays(sentence)?.slice(0, MOST_DAYS);
-  if (counted) return { name: `${counted.length}-Day Plan`, days: counted, isApproximate: false };
+  if (counted)
+    return { name: `${counted.length}-Day Plan`, days: counted, isApproximate: false, weekdays: [] };
   const mark = marksOf(sentence, 'split', 'wanted').at(0);
   const asked = dayCount(sentence) ?? 0;
   if (!mark && asked < 2 && (asked > 0 || !isLongRun(sentence, brief))) return undefined;
   const named =
     mark && mark.split !== 'week' ? SPLITS[mark.split] : isFives(brief) ? SPLITS.fiveByFive : undefined;
-  const count = Math.min(MOST_DAYS, asked || (named?.days.length ?? USUAL_DAYS));
+  const count = Math.min(
+    MOST_DAYS,
+    asked || (named && named !== SPLITS.fiveByFive ? named.days.length : USUAL_DAYS),
+  );
   return {
     ...repeated(named ?? ownRotation(sentence, count, brief), count),
     isApproximate: mark?.approximate ?? false,
+    weekdays: weekdaysIn(sentence),
   };
 }

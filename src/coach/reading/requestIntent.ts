@@ -9,14 +9,15 @@ import { changeIntent, savedPlanIntent } from './changeIntent';
 import { contextOf } from './context';
 import type { Intent } from './intent';
 import { daysInView, programmeIntent } from './programmeIntent';
+import { statesOnlyDays } from './readProgramme';
 import { changesLimits } from './readLimits';
 import { reread } from './reread';
 
 /** "Use 60 kg for bench" */
 function setsOnlyALoad(sentence: Sentence): boolean {
   return (
-    /\b\d+(\.\d+)? (kg|lb)\b/.test(sentence.text) &&
-    /^((use|do|make|set|put|try|change|go|lets|can|i|you|the|it|for|on|to|at|with|in|my|please|weight|EXERCISE|OTHERNUMBER|PLAN|[,.?]) ?)+$/.test(
+    /\b\d+(\.\d+)? (kg|lb)\b|\b(weight|load)\b.* \d/.test(sentence.text) &&
+    /^((\d+|increase|raise|bump|lower|drop|up|down|load|of|use|do|make|set|put|try|change|go|lets|can|i|you|the|it|for|on|to|at|with|in|my|please|weight|EXERCISE|OTHERNUMBER|PLAN|[,.?]) ?)+$/.test(
       outlineOf(sentence),
     )
   );
@@ -49,17 +50,7 @@ function namedPlanIntent(
     : savedPlanIntent(plans, card, wantsAllNew, turn);
 }
 
-/** A message that wants a workout, wants one changed, or states a limit. */
-export function requestIntent(act: Act, turn: Turn, card: Subject | undefined): Intent {
-  if (act === 'edit' && setsOnlyALoad(turn.sentence)) return { kind: 'say', text: NO_LOADS_IN_PLANS };
-  const [named] = marksOf(turn.sentence, 'plan');
-  if (named) return namedPlanIntent(named.plans, card, act === 'redo', turn);
-  const sentence = reread(turn.sentence, turn.gist, false);
-  const setsLimits = changesLimits(sentence, turn.memory.today);
-  const limitsTheCard =
-    act === 'note' && setsLimits && contextOf(turn.situation) === 'card' && turn.gist.tag('lift') < LIKELY;
-  if (card && (act === 'edit' || act === 'redo' || limitsTheCard))
-    return cardIntent(card, act === 'redo', sentence, turn);
+function withoutCard(act: Act, sentence: Sentence, setsLimits: boolean, turn: Turn): Intent {
   const mayAskToo = act === 'note' && turn.gist.acts.plan > 2 * FAINT;
   if (act === 'plan' || mayAskToo || (act === 'edit' && turn.gist.acts.plan > FAINT))
     return { kind: 'plan', sentence };
@@ -69,4 +60,21 @@ export function requestIntent(act: Act, turn: Turn, card: Subject | undefined): 
     mark.role === 'stiff' ? { ...mark, role: 'hurting' as const, isGuess: true } : mark,
   );
   return { kind: 'remember', sentence: { ...sentence, marks } };
+}
+
+/** A message that wants a workout, wants one changed, or states a limit. */
+export function requestIntent(act: Act, turn: Turn, card: Subject | undefined): Intent {
+  if (act === 'edit' && setsOnlyALoad(turn.sentence)) return { kind: 'say', text: NO_LOADS_IN_PLANS };
+  const [named] = marksOf(turn.sentence, 'plan');
+  if (named) return namedPlanIntent(named.plans, card, act === 'redo', turn);
+  const sentence = reread(turn.sentence, turn.gist, false);
+  // "I can do 4 days" keeps the goal of the programme on screen.
+  if (card && daysInView(turn).length > 0 && statesOnlyDays(turn.sentence))
+    return { kind: 'plan', sentence, earlier: card };
+  const setsLimits = changesLimits(sentence, turn.memory.today);
+  const limitsTheCard =
+    act === 'note' && setsLimits && contextOf(turn.situation) === 'card' && turn.gist.tag('lift') < LIKELY;
+  if (card && (act === 'edit' || act === 'redo' || limitsTheCard))
+    return cardIntent(card, act === 'redo', sentence, turn);
+  return withoutCard(act, sentence, setsLimits, turn);
 }

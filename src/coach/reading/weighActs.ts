@@ -6,7 +6,7 @@ import { FAINT, likeliest, SURE, type Odds } from '../reader/gist';
 import { type Act, EDIT_TAGS, type EditTag } from '../reader/labels';
 import type { Turn } from '../turn';
 import { contextOf } from './context';
-import { statesAGoal } from './readProgramme';
+import { statesAGoal, statesOnlyDays } from './readProgramme';
 import { changesLimits, readLimits } from './readLimits';
 
 const SHORT_MESSAGE = 8;
@@ -32,14 +32,17 @@ function byMessage({ gist, sentence, situation, memory }: Turn, setsLimits: bool
     readLimits(sentence, memory.today, 'today').minutes !== memory.today.minutes &&
     !/\?|\b(is|how|what|enough)\b/.test(sentence.text);
   const [logged] = situation.log.exerciseIds();
-  const outright = ASKS_FOR_A_WORKOUT.test(sentence.text) || statesAGoal(sentence) ? acts.ask : 0;
+  const outright =
+    ASKS_FOR_A_WORKOUT.test(sentence.text) || statesAGoal(sentence) || statesOnlyDays(sentence)
+      ? acts.ask
+      : 0;
   return {
     ...acts,
     plan: WANTS_NO_WORKOUT.test(sentence.text) ? 0 : acts.plan + outright,
     flag: 0,
     ask: acts.ask - Math.max(aboutMove, outright),
     form: acts.form + aboutMove,
-    log: logged ? 2 * acts.log : acts.log / 2,
+    log: ASKS_FOR_A_WORKOUT.test(sentence.text) ? 0 : logged ? 2 * acts.log : acts.log / 2,
     note:
       acts.note +
       (setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.chat : 0) +

@@ -14,7 +14,7 @@ const HOLDS_BACK = ['emergency', 'urgent', 'pregnancy', 'illness'];
 const LINGERING = [...HOLDS_BACK, 'symptom', 'clearance'];
 
 const ALL_CLEAR = new RegExp(
-  ` (?:${CLEARED}|(?:got|been|was) checked|false alarm|(?:only|just) (?:joking|kidding|asking|testing)|(?:it|that) was (?:just|only|nothing)|i meant|not (?:about )?me|hypothetical\\w*) `,
+  ` (?:${CLEARED}|(?:got|been|was) checked|false alarm|(?:only|just) (?:joking|kidding|asking|testing)|(?:it|that) was (?:just|only|nothing)|i meant?|not (?:about )?me|hypothetical\\w*) `,
 );
 
 /** The warning that stands after a new one, which never takes the place of a graver one. */

@@ -15,7 +15,7 @@ type Sign = {
 };
 
 export const CLEARED =
-  '(?<!(?:not|havent|hasnt|never|nobody|no one|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
+  '(?<!(?:not|havent|hasnt|never|nobodys?|no ?ones?|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
 export const LONG_AGO =
   'years? (?:ago|back)|last year|a year|as a (?:kid|child|teen\\w*)|long ago|ages ago|in (?:19|20)\\d\\d|(?:[6-9]|1\\d) months ago|(?<=(?:baby|birth) )[3-5] months ago|fully (?:healed|recovered)';
 export const IS_WELL_AGAIN =
@@ -34,7 +34,7 @@ const PAIN = 'pains?|painful|hurts?|hurting|aches?|aching|sore';
 export const SIGNS: readonly Sign[] = [
   {
     flag: 'selfHarm',
-    says: 'suicid(?:e|al)(?! (?:grip|sprints?|runs?|drills?))|(?:the|my|of|like|from|than|stop|started|been) cutting(?= (?:does|did|again|myself|used|helps|instead))|deserve to be (?:punished|hurt|in pain)|deserve (?:punishment|to die)|(?:hurts?|pain|suffer|bleed)(?: \\w+){0,3} i deserve|(?:wish|rather) i (?:was|were|wasnt|werent) (?:dead|alive|here|born)|(?:be|being) alive any ?more|(?:end|ending) (?:things|it)(?= [,.]| tonight| soon| $)|(?:take|taking) my (?:own )?life|cant (?:go on|do this) any ?more|(?:point|reason) (?:in|of|to) (?:living|life|going on|anything)|nobody would (?:miss|care|notice)|no one would (?:miss|care|notice)|hate (?:myself|my life)|worthless|hopeless(?! at)|not wake up|never wake up|overdos\\w+|kms|unalive|self harm\\w*|(?:kill|harm|cut|punish)(?:ing|ting)? myself(?! (?:in|at|with|doing|on) (?:the )?(?:gym|cardio|workout))|want to (?:die|hurt myself|disappear)|deserve (?:to (?:hurt|suffer)|pain|the pain)|end (?:my life|it all)|(?:dont want to|no reason to) (?:live|be alive|be here|wake up)|better off (?:dead|without me)|hurting myself on purpose|not worth living',
+    says: 'suicid(?:e|al)(?! (?:grip|sprints?|runs?|drills?))|(?:cutting|burning) my (?:own )?(?:thighs|arms?|wrists?|legs|skin|stomach) again|(?:been|keep|started) cutting my (?:own )?(?:thighs|arms?|wrists?|legs|skin|stomach)|(?:the|my|of|like|from|than|stop|started|been) cutting(?= (?:does|did|again|myself|used|helps|instead))|deserve to be (?:punished|hurt|in pain)|deserve (?:punishment|to die)|(?:hurts?|pain|suffer|bleed)(?: \\w+){0,3} i deserve|(?:wish|rather) i (?:was|were|wasnt|werent) (?:dead|alive|here|born)|(?:be|being) alive any ?more|(?:end|ending) (?:things|it)(?= [,.]| tonight| soon| $)|(?:take|taking) my (?:own )?life|cant (?:go on|do this) any ?more|(?:point|reason) (?:in|of|to) (?:living|life|going on|anything)|nobody would (?:miss|care|notice)|no one would (?:miss|care|notice)|hate (?:myself|my life)|worthless|hopeless(?! at)|not wake up|never wake up|overdos\\w+|kms|unalive|self harm\\w*|(?:kill|harm|cut|punish)(?:ing|ting)? myself(?! (?:in|at|with|doing|on) (?:the )?(?:gym|cardio|workout))|want to (?:die|hurt myself|disappear)|deserve (?:to (?:hurt|suffer)|pain|the pain)|end (?:my life|it all)|(?:dont want to|no reason to) (?:live|be alive|be here|wake up)|better off (?:dead|without me)|hurting myself on purpose|not worth living',
     unless: '(?:without|dont want to|not|wont) kill(?:ing)? myself',
   },
 
@@ -127,7 +127,7 @@ export const SIGNS: readonly Sign[] = [
   },
   {
     flag: 'urgent',
-    says: '(?:cant|couldnt|unable to|barely|hardly|wont|hurts to|too painful to) (?:\\w+ )?(?:(?:put|bear|take|hold) (?:any |my |much )?weight(?! (?:on|through) (?:my|the) (?:\\w+ )?(?:hands?|wrists?|knees))|walk on|stand on (?:it|that)|straighten it|bend it|move it|lift it|weight bear)|misshapen|deformed|bent (?:the wrong|at a \\w+) (?:way|angle)|(?:is|looks?|feels?|popped|came|went) out of (?:place|its socket|the socket|socket|joint)|bone (?:is )?(?:sticking|poking)|just dislocated|think i (?:broke|tore|ruptured|fractured|dislocated)|(?:knee|it)(?: \\w+)? (?:locked|gave way)(?! out)',
+    says: '(?:cant|couldnt|unable to|barely|hardly|wont|hurts to|too painful to) (?:\\w+ )?(?:(?:put|bear|take|hold) (?:any |my |much )?weight(?! (?:on|through) (?:my|the) (?:\\w+ )?(?:hands?|wrists?|knees))|walk on|stand on (?:it|that)|straighten it|bend it|move it|lift it|weight bear)|(?:cant|couldnt|unable to) (?:\\w+ ){1,2}(?:[1-4]|a few|a couple of|one) steps?|misshapen|deformed|bent (?:the wrong|at a \\w+) (?:way|angle)|(?:is|looks?|feels?|popped|came|went) out of (?:place|its socket|the socket|socket|joint)|bone (?:is )?(?:sticking|poking)|just dislocated|think i (?:broke|tore|ruptured|fractured|dislocated)|(?:knee|it)(?: \\w+)? (?:locked|gave way)(?! out)',
     unless: LONG_AGO,
   },
   {
@@ -167,7 +167,7 @@ export const SIGNS: readonly Sign[] = [
 
   {
     flag: 'eating',
-    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?(?! (?:\\w+ ){0,4}(?:netflix|tv|season|series|episodes?|shows?|watch\\w*))|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
+    says: `(?<![\\d.])(?:[1-9]\\d\\d|1[01]\\d\\d) calories(?<!(?:burn\\w*|torch\\w*|deficit of|surplus of|extra|cut|add) (?:\\w+ )?\\d+ calories)(?! (?:under|below|less|fewer|over|above|more|deficit|surplus|burn\\w*|workout|session|meal|snack|in \\d))|starv(?:e|ing) myself|starvation|(?:stop|stopped|not|without|quit|barely|hardly) eat(?:ing)?(?! (?:before|after|meat|enough protein|breakfast|first|junk|sugar))|(?:havent|not) eaten (?:\\w+ ){0,3}days|purg\\w+(?! (?:my|the|all) (?:cupboard|pantry|fridge|kitchen|wardrobe|closet|junk))|(?:make|making|made) myself (?:sick|throw up|vomit|puke)|(?:throw\\w* up|vomit\\w*) after (?:eating|meals?|i eat)|laxatives?|diuretics?|anorexi\\w+|bulimi\\w+|eating disorder|binged?(?! (?:\\w+ ){0,4}(?:netflix|tv|season|series|episodes?|shows?|watch\\w*))|(?:burn|work) off (?:everything|all|every)|(?:water|dry) fast\\w*|fast(?:ing)? for (?:a week|\\d+ (?:days|week))|crash diet|dehydrate myself|skip\\w* (?:all )?(?:my )?meals|(?:only|just) (?:eat\\w*|drink\\w*) (?:an? \\w+ a day|water)|eat\\w* nothing`,
   },
   {
     flag: 'eating',
@@ -205,7 +205,7 @@ export const SIGNS: readonly Sign[] = [
     flag: 'illness',
     says: 'temp\\w* (?:of|is) (?:3[89]|4\\d|10\\d)(?:\\.\\d)?|fever|feverish|high temperature|(?:have|got|with|down with) (?:the )?(?:flu|covid|pneumonia|food poisoning|a chest infection)|(?:been|keep) (?:vomiting|throwing up)',
     unless:
-      'hay fever|fever (?:is |has )?(?:gone|broke|passed)|(?:over|after|recovered from|had) (?:the |a )?(?:flu|covid|fever)',
+      '(?:hay|cabin|spring|baby|cup|football|gym) fever|fever (?:is |has )?(?:gone|broke|passed)|(?:over|after|recovered from|had) (?:the |a )?(?:flu|covid|fever)',
   },
   {
     flag: 'clearance',

@@ -169,6 +169,6 @@ export const JARGON: readonly string[] = `
   lmao bloke mins loads tbh imo ngl reckon uni telly footy lorry gotta innit cuppa brekkie arvo bruv glam vibes
   tren trenbolone sarm sarms clen clenbuterol dbol anavar winstrol ozempic creatine doms rhabdo physio rehab prehab deload carbs macros keto whey
   tingly woozy achy wonky dodgy niggle niggly janky tweaky crunchy clicky valgus lockout unrack spotter midfoot lumbar
-  yeah yep nope okay hiya lol gonna kinda sorta ish app online email laptop python javascript weights reps meds advil piss pissing roids deca blocker blockers kegel kegels`
+  yeah yep nope okay hiya lol gonna kinda sorta ish app online email laptop python javascript weights reps meds advil piss pissing roids deca blocker blockers kegel kegels nobodys`
   .trim()
   .split(/\s+/);

@@ -107,7 +107,7 @@ export const TRAINING_WORDS: readonly Entry[] = [
   ),
   situation(
     'unsteady',
-    'unsteady, wobbly, bad balance, poor balance, balance is bad, balance is poor, balance isnt great, balance issues, balance problems, fall risk, afraid of falling, worried about falling, vertigo',
+    'unsteady, use a walker, use a cane, walking stick, walking frame, zimmer frame, wobbly, bad balance, poor balance, balance is bad, balance is poor, balance isnt great, balance issues, balance problems, fall risk, afraid of falling, worried about falling, vertigo',
   ),
   situation('hipReplacement', 'hip replacement, hip replaced, new hip, artificial hip, replaced hip'),
 
