@@ -33,7 +33,7 @@ export async function changeProgramme(
     const { text, card } = await newPlan(added, turn);
     if (!card) return [{ text }];
     answers.push({ text, card: { ...card, name: dayName(programme, days.length, card.brief) } });
-  } else if (remark) answers[days.length - 1].text = remark;
+  } else if (remark) answers[0].text = remark;
   else if (idle.length === days.length)
     return [{ text: paragraphs(...unique(idle).filter(text => text !== UNCHANGED)) }];
   return asProgramme(answers, id);

@@ -4,7 +4,7 @@ import type { Answer, Card, Situation } from '../turn';
 import { listed, paragraph } from '../words';
 import { cardSubject, type Subject } from './subject';
 
-export const UNCHANGED = 'Unchanged.';
+export const UNCHANGED = 'This day is unchanged.';
 
 export function keptCard({ plan, brief, basePlanId, reference }: Subject): Card {
   const facts = { removed: 0, trimmed: 0, understood: understoodChips(brief), changes: [], basePlanId };
@@ -21,9 +21,10 @@ export function daysBefore(day: Subject, { chat }: Situation): Subject[] {
 export function asProgramme(days: readonly Answer[], programmeId: string): Answer[] {
   const changed = days.flatMap(({ text }, index) => (text === UNCHANGED ? [] : `day ${index + 1}`));
   return days.map(({ text, card }, index) => {
-    const isLastInView = index === days.length - 1 && text === UNCHANGED && changed.length > 0;
+    // The screen opens on the first day, which may not be the one that changed.
+    const pointsOn = index === 0 && text === UNCHANGED && changed.length > 0;
     return {
-      text: paragraph(text, isLastInView && `See ${listed(changed)} above.`),
+      text: paragraph(text, pointsOn && `See ${listed(changed)} below.`),
       card: card && {
         ...card,
         name: card.name.replace(/, Day \d: /, `, Day ${index + 1}: `),

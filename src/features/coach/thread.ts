@@ -22,7 +22,7 @@ export type FollowUp = 'undo' | 'harder' | 'easier' | 'shorter' | 'longer' | 'di
 
 const SHORTEST_TO_SHORTEN_MINUTES = 20;
 
-/** None for a programme, where it would be unclear which day is meant. */
+/** None for a programme, where one tap would change every day. */
 export function followUpsOf({ replies }: Turn): FollowUp[] {
   const cards = replies.filter(reply => reply.planDraft);
   if (cards.length !== 1) return [];
