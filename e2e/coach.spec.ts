@@ -78,6 +78,20 @@ test('the days of a programme are saved together', async ({ page }) => {
   expect((await savedPlans(page)).map(({ name }) => name)).toEqual(['Push', 'Pull', 'Legs']);
 });
 
+test('a change to one day of a programme is saved with the others', async ({ page }) => {
+  const days = ['Push', 'Pull', 'Legs'].map(name => cardMessage(name, name, { programmeId: 'week' }));
+  await openApp(page, { settings, chat: [userMessage('ask', 'push pull legs'), ...days] });
+  await ask(page, 'add burpees to day 2');
+  await expect(latestTurn(page).getByText('See day 2 below.')).toBeInViewport();
+  await button(latestTurn(page), 'Save all 3').first().click();
+  await expect(page.getByText('3 plans saved')).toBeVisible();
+  expect((await savedPlans(page)).map(plan => namesOf(plan).includes('Burpee'))).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
 test('form advice answers the fault, with the demo playing and no card', async ({ page }) => {
   await openApp(page, { settings });
   await button(page, 'My knees cave in when I squat').click();

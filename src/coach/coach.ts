@@ -3,7 +3,7 @@ import { MESSAGE_LENGTH } from '@/training/limits';
 import { newPlan } from '@/training/plans';
 import type { ChatMessage } from '@/training/records';
 import { alternativesOn, swapOn } from './editing/oneTapSwap';
-import { parseSentence, type Sentence } from './language/sentence';
+import { outlineOf, parseSentence, type Sentence } from './language/sentence';
 import { afterHearing, type CardMessage, latestProgramme, type Memory, recall, storable } from './memory';
 import { Interrupted, type Model, modelForTurn } from './model/model';
 import { systemPrompt } from './model/prompts';
@@ -39,13 +39,17 @@ function painsIn({ marks, text }: Sentence, intent: Intent): Sentence {
   return { words: [], text: '', marks: pains.map(mark => ({ ...mark, isGuess: true })) };
 }
 
+const JUST_A_PLAN =
+  /^((the|my|on|in|for|oh|ok|sorry|i|mean|meant|its|,) )*PLAN( (one|plan|please|thanks|[,.]))*$/;
+
 /** The answer to "which plan?" completes the message that it was asked about. */
 function heard(text: string, trainee: Trainee, { awaiting }: Memory): Pick<Turn, 'message' | 'sentence'> {
   const { plans, chat } = trainee;
   const days = latestProgramme(chat).map(({ planDraft }) => planDraft);
   const sentence = parseSentence(spelledOut(text, trainee), plans, days);
   const named = sentence.marks.find(mark => mark.kind === 'plan');
-  if (!awaiting || !named || sentence.marks.length > 1) return { message: text, sentence };
+  // Any other word may be a warning sign, which must not be lost with the rest of the answer.
+  if (!awaiting || !named || !JUST_A_PLAN.test(outlineOf(sentence))) return { message: text, sentence };
   const earlier = parseSentence(awaiting, plans);
   if (!earlier.marks.some(mark => mark.kind === 'plan'))
     return { message: awaiting, sentence: parseSentence(`${text}: ${awaiting}`, plans, days) };

@@ -53,7 +53,11 @@ function standIns(exercise: Exercise, turn: Turn, machine?: string): Answer {
     .flatMap(id => others.find(other => other.id === id) ?? [])
     .filter(other => isLoaded(other) || !isLoaded(others[0]));
   const itself = machine && !obstacleTo(exercise, chooser.equipment, chooser.brief.limits) ? [exercise] : [];
-  const { shown, caveat } = toShow([...itself, ...listedFirst.slice(0, 2), ...others], exercise.substitutes);
+  const ranked = [...itself, ...listedFirst.slice(0, 2), ...others];
+  const oneOfEach = ranked.filter(
+    (move, index) => ranked.findIndex(other => other.familyId === move.familyId) === index,
+  );
+  const { shown, caveat } = toShow(oneOfEach, exercise.substitutes);
   if (shown.length === 0) return easierVersions(exercise, turn);
   const spared = chooser.brief.limits.joints
     .filter(joint => isHardOn(joint, exercise))

@@ -101,3 +101,10 @@ it('keeps the goal when only the days change', async () => {
   const days = await sendAll('I can do 4 days');
   expect(days.map(day => day.card.understood.includes('Fat loss'))).toEqual([true, true, true, true]);
 });
+
+it.each([
+  [['swap the bench press in Push A for push ups', 'put the bench press back, also I just fainted']],
+  [['3-day push pull legs', 'remove the second one', 'day 1, I just fainted']],
+])('loses no warning sign in spelling out %j', async texts => {
+  expect((await startChat({ plans }).send(...texts)).text).toMatch(/emergency number/);
+});

@@ -102,7 +102,7 @@ function withRowRestored(message: string, trainee: Trainee): string {
   if (kept && !item) return message;
   const name = findExercise(item?.exerciseId ?? '')?.name;
   const swapped = latestChanges(trainee.chat).find(change => change.startsWith(`Swapped ${name} for`));
-  if (swapped) return `swap ${exerciseNameIn(swapped)} for ${name}`;
+  if (swapped) return message.replace(words, () => `swap ${exerciseNameIn(swapped)} for ${name}`);
   const dose =
     item &&
     `${item.sets}x${item.targetReps ?? `${item.targetSeconds} seconds`} with ${item.restSec} seconds rest`;

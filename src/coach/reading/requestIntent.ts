@@ -13,13 +13,16 @@ import { statesOnlyDays } from './readProgramme';
 import { changesLimits } from './readLimits';
 import { reread } from './reread';
 
+const LOAD_WORDS =
+  /^([\d.]+|increase|raise|bump|lower|drop|up|down|load|of|use|do|make|set|put|try|change|go|lets|can|i|you|the|it|for|on|to|at|with|in|my|please|weight|EXERCISE|OTHERNUMBER|PLAN|[,?])$/;
+
 /** "Use 60 kg for bench" */
 function setsOnlyALoad(sentence: Sentence): boolean {
   return (
     /\b\d+(\.\d+)? (kg|lb)\b|\b(weight|load)\b.* \d/.test(sentence.text) &&
-    /^((\d+|increase|raise|bump|lower|drop|up|down|load|of|use|do|make|set|put|try|change|go|lets|can|i|you|the|it|for|on|to|at|with|in|my|please|weight|EXERCISE|OTHERNUMBER|PLAN|[,.?]) ?)+$/.test(
-      outlineOf(sentence),
-    )
+    outlineOf(sentence)
+      .split(' ')
+      .every(word => LOAD_WORDS.test(word))
   );
 }
 
