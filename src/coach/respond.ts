@@ -46,14 +46,10 @@ function focusReferredTo({ sentence, situation: { chat } }: Turn): Focus | undef
 
 /** "What should I do tomorrow?" rests what today's card trains. */
 function areasJustPlanned({ sentence, situation }: Turn): Focus[] {
-  const areas = subjectInView(situation)?.brief.focus ?? [];
-  const isForNextDay =
-    /\b(tomorrow|next day|day after)\b/.test(sentence.text) && contextOf(situation) === 'card';
-  return isForNextDay
-    ? areas.flatMap(area =>
-        area === 'push' ? ['chest', 'shoulders'] : area === 'pull' ? 'back' : area === 'fullBody' ? [] : area,
-      )
-    : [];
+  if (!/\b(tomorrow|next day|day after)\b/.test(sentence.text) || contextOf(situation) !== 'card') return [];
+  return (subjectInView(situation)?.brief.focus ?? []).flatMap(area =>
+    area === 'push' ? ['chest', 'shoulders'] : area === 'pull' ? 'back' : area === 'fullBody' ? [] : area,
+  );
 }
 
 async function plan(turn: Turn, newId: () => string, earlier?: Subject): Promise<Answer[]> {

@@ -8,7 +8,7 @@ import { marksOf, type Sentence } from '../language/sentence';
 import { overlaps, unique, without } from '../lists';
 import { AREAS, belongsTo } from '../planning/areas';
 import { doseOf, formatSentence, reasonAgainst, understoodChips } from '../planning/describe';
-import { isCompound, isLoaded, type Row } from '../planning/dose';
+import { exercisesOf, isCompound, isLoaded, type Row } from '../planning/dose';
 import { gearOf, obstacleTo } from '../planning/eligibility';
 import { usualWeekdays } from '../planning/programme';
 import { likeliest } from '../reader/gist';
@@ -65,7 +65,7 @@ function muscles({ name, working, meant, turn }: Asked): string {
   const areas = without(unique(marksOf(turn.sentence, 'body').flatMap(mark => mark.focus ?? [])), [
     'fullBody',
   ]);
-  const exercises = working.map(row => row.exercise);
+  const exercises = exercisesOf(working);
   if (areas.length === 0)
     return `${name} works your ${muscleList(unique(exercises.flatMap(exercise => exercise.primaryMuscles)))}.`;
   return paragraph(
@@ -85,7 +85,7 @@ function muscles({ name, working, meant, turn }: Asked): string {
 }
 
 function gear({ name, rows, meant }: Asked): string {
-  const exercises = (meant.length > 0 ? meant : rows).map(row => row.exercise);
+  const exercises = exercisesOf(meant.length > 0 ? meant : rows);
   const needs = unique(
     exercises.flatMap(exercise => [
       ...gearOf(exercise).map(kind => GEAR_NAMES[kind]),

@@ -2,8 +2,8 @@ import { type Goal, type Limits, NO_LIMITS } from '../brief';
 import type { Sentence } from '../language/sentence';
 import { unique } from '../lists';
 import { limitChips } from '../planning/describe';
-import { HEAVY_REPS, isLoaded, type Row } from '../planning/dose';
-import { obstacleTo } from '../planning/eligibility';
+import { exercisesOf, isHeavyRow, type Row } from '../planning/dose';
+import { bodyObstacleTo } from '../planning/eligibility';
 import { readGoal } from '../reading/readBrief';
 import { readLimits } from '../reading/readLimits';
 import { counted, listed, nameList, paragraph } from '../words';
@@ -29,30 +29,25 @@ function forBody(
   const limits = { ...NO_LIMITS, joints: unique([...joints, ...asked]), conditions };
   const wording = quotedChips(limitChips(limits));
   if (!wording) return undefined;
-  const unfit = rows
-    .map(row => row.exercise)
-    .filter(exercise =>
-      ['joint', 'condition'].includes(obstacleTo(exercise, exercise.equipment, limits)?.kind ?? ''),
-    );
+  const unfit = exercisesOf(rows).filter(exercise => bodyObstacleTo(exercise, limits));
   return unfit.length > 0
     ? `Not as it stands: for ${wording} I would leave out ${nameList(unfit)}. Tell me that this applies to you, and I’ll swap ${unfit.length > 1 ? 'them' : 'it'}.`
     : `Everything in ${name} fits ${wording}. Stop any move that hurts.`;
 }
 
 function forBeginner(name: string, rows: readonly Row[]): string {
-  const demanding = rows.map(row => row.exercise).filter(exercise => exercise.level > 1);
+  const demanding = exercisesOf(rows).filter(exercise => exercise.level > 1);
   return demanding.length > 0
     ? `${nameList(demanding)} ${demanding.length > 1 ? 'take' : 'takes'} some practice, so start very light, or ask me for a beginner workout.`
     : `Every move in ${name} suits a beginner. Start light, and do 2 sets of each in your first week or two.`;
 }
 
 function forGoal(goal: Goal | undefined, rows: readonly Row[]): string | undefined {
-  const isHeavy = rows.some(row => isLoaded(row.exercise) && (row.targetReps ?? Infinity) <= HEAVY_REPS);
   const advice: Partial<Record<Goal, string>> = {
     fatLoss:
       'It helps with fat loss by keeping your muscle, but the loss itself comes from eating a little less than you burn.',
     size: 'It will build muscle if you end each set 1 to 3 reps short of failure and add reps or weight over the weeks.',
-    strength: isHeavy
+    strength: rows.some(isHeavyRow)
       ? 'Its heavy sets suit strength.'
       : 'It builds some strength. For more, say “make it a strength workout”.',
   };

@@ -6,7 +6,7 @@ import { marksOf, wordsOfMark } from '../language/sentence';
 import { unique } from '../lists';
 import { reasonAgainst } from '../planning/describe';
 import { isLoaded } from '../planning/dose';
-import { isHardOn, obstacleTo } from '../planning/eligibility';
+import { bodyObstacleTo, isHardOn, obstacleTo } from '../planning/eligibility';
 import type { Chooser } from '../planning/ranking';
 import { standInsFor, stepsFrom } from '../planning/wanted';
 import { readLimits } from '../reading/readLimits';
@@ -107,8 +107,8 @@ export function easierVersions(exercise: Exercise, turn: Turn): Answer {
 /** Why the trainee's own limits rule a move out, if they do. */
 export function warningAbout(exercise: Exercise, turn: Turn): string | undefined {
   const { brief, equipment } = chooserOf(turn);
-  const obstacle = obstacleTo(exercise, exercise.equipment, brief.limits);
-  return obstacle && ['joint', 'condition'].includes(obstacle.kind)
+  const obstacle = bodyObstacleTo(exercise, brief.limits);
+  return obstacle
     ? `${exercise.name} ${reasonAgainst(exercise, obstacle, equipment)}, so I would leave it out for now, unless your doctor or physiotherapist has said that it is fine.`
     : undefined;
 }

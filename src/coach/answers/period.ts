@@ -11,6 +11,8 @@ import { capitalized, WEEKDAY_NAMES } from '../words';
 /** Local time, from `from` up to but not including `to`. */
 export type Period = { from: Date; to: Date; label: string };
 
+export const mondayOf = (date: Date | string): Date => startOfWeek(date, { weekStartsOn: 1 });
+
 /** The stretch of time that a question about the log names. */
 export function readPeriod(text: string, now: Date): Period | undefined {
   const today = startOfDay(now);
@@ -20,7 +22,7 @@ export function readPeriod(text: string, now: Date): Period | undefined {
     label,
   });
   const since = (from: Date, label: string): Period => ({ from, to: addDays(today, 1), label });
-  const monday = startOfWeek(now, { weekStartsOn: 1 });
+  const monday = mondayOf(now);
 
   const span = /\b(?:last|past) (\d{1,3}) (day|week|month)s?\b/.exec(text);
   if (span)

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfWeek } from 'date-fns/startOfWeek';
 import { findExercise } from '@/catalog/catalog';
 import type { Session } from '@/training/records';
 import { doneSets, durationSeconds, volumeKg, wasPerformed } from '@/training/sessionFacts';
@@ -14,12 +13,11 @@ import type { Detail } from '../reader/labels';
 import type { Situation, Turn } from '../turn';
 import { bullets, counted, listed, paragraph } from '../words';
 import { setsText, when } from './logText';
-import { during, type Period, readPeriod } from './period';
+import { during, mondayOf, type Period, readPeriod } from './period';
 
 const RECENT_SESSIONS = 60;
 const MOST_LISTED = 3;
 
-const mondayOf = (date: Date | string): Date => startOfWeek(date, { weekStartsOn: 1 });
 const lastFourWeeks = ({ log, now }: Situation): Session[] =>
   during(log.sessions(), readPeriod('last 28 days', now));
 
@@ -64,9 +62,16 @@ function streak(situation: Situation): string {
 
 function neglected(situation: Situation): string {
   const sessions = lastFourWeeks(situation);
-  const areas = bestFirst(MAIN_AREAS, area => setsFor(area, sessions));
-  const untrained = areas.filter(area => setsFor(area, sessions) === 0);
-  return `${untrained.length > 0 ? `You have no sets for ${listed(untrained)}` : `You trained ${areas.at(-1)} least`} in the last 28 days:\n${bullets(areas.map(area => `${AREAS[area].label}: ${counted(setsFor(area, sessions), 'set')}`))}`;
+  const areas = bestFirst(
+    MAIN_AREAS.map(area => ({ area, sets: setsFor(area, sessions) })),
+    ({ sets }) => sets,
+  );
+  const untrained = areas.flatMap(({ area, sets }) => (sets === 0 ? area : []));
+  const verdict =
+    untrained.length > 0
+      ? `You have no sets for ${listed(untrained)}`
+      : `You trained ${areas.at(-1)?.area} least`;
+  return `${verdict} in the last 28 days:\n${bullets(areas.map(({ area, sets }) => `${AREAS[area].label}: ${counted(sets, 'set')}`))}`;
 }
 
 function twoWeeks(situation: Situation): string {

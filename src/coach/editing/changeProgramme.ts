@@ -1,6 +1,6 @@
 import { unique } from '../lists';
 import { newPlan } from '../planning/newPlan';
-import { dayName } from '../planning/programme';
+import { DAY_IN_NAME, dayName } from '../planning/programme';
 import type { ProgrammeChange } from '../reading/programmeIntent';
 import type { Answer, Turn } from '../turn';
 import { paragraphs } from '../words';
@@ -13,7 +13,7 @@ export async function changeProgramme(
   turn: Turn,
   id: string,
 ): Promise<Answer[]> {
-  const [programme] = days[0].subject.plan.name.split(/, Day \d: /);
+  const [programme] = days[0].subject.plan.name.split(DAY_IN_NAME);
   const answers: Answer[] = [];
   const idle: string[] = [];
   for (const [index, { subject, wanted }] of days.entries()) {

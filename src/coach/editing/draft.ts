@@ -8,7 +8,9 @@ import {
   between,
   easyRow,
   exactly,
+  exercisesOf,
   isCompound,
+  isHeavyRow,
   isLoaded,
   type Row,
   rowFor,
@@ -47,15 +49,13 @@ export function rowsOf(items: readonly PlanItem[]): Row[] {
     .map((row, source) => ({ ...row, source }));
 }
 
-export const exercisesOf = (rows: readonly Row[]): Exercise[] => rows.map(row => row.exercise);
-
 export const workingRows = (rows: readonly Row[]): Row[] => rows.filter(row => !sectionOf(row, rows));
 
 /** The request that a hand-made plan would have answered. */
 export function briefBehind(rows: readonly Row[]): Brief {
   const working = workingRows(rows);
   const focus = unique(exercisesOf(working).map(focusOf));
-  const heavy = working.filter(row => isLoaded(row.exercise) && (row.targetReps ?? Infinity) <= 6);
+  const heavy = working.filter(isHeavyRow);
   return {
     ...OPEN_BRIEF,
     focus: focus.length > 0 ? focus : ['fullBody'],

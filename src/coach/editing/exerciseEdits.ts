@@ -3,14 +3,14 @@ import { bestFirst, overlaps } from '../lists';
 import { belongsTo } from '../planning/areas';
 import { draftChoices } from '../planning/blueprint';
 import { grantSentence, reasonAgainst } from '../planning/describe';
-import { isCompound, isLoaded, type Row, rowFor, withScheme } from '../planning/dose';
+import { exercisesOf, isCompound, isLoaded, type Row, rowFor, withScheme } from '../planning/dose';
 import { gearOf, obstacleTo, obstacleToNamed } from '../planning/eligibility';
 import { fitToMinutes } from '../planning/fit';
 import { stageOf } from '../planning/order';
 import type { Chooser } from '../planning/ranking';
 import { sectionOf, sectionRows } from '../planning/sections';
 import { grant, standInsFor, stepsFrom } from '../planning/wanted';
-import { type Draft, exercisesOf, replaced, workingRows } from './draft';
+import { type Draft, replaced, workingRows } from './draft';
 import type { Edit, Place, Target, Wish } from './edits';
 
 type EditOf<Kind extends Edit['kind']> = Extract<Edit, { kind: Kind }>;

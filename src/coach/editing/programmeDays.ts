@@ -1,5 +1,6 @@
 import { latestProgramme } from '../memory';
 import { understoodChips } from '../planning/describe';
+import { DAY_IN_NAME } from '../planning/programme';
 import type { Answer, Card, Situation } from '../turn';
 import { listed, paragraph } from '../words';
 import { cardSubject, type Subject } from './subject';
@@ -27,7 +28,7 @@ export function asProgramme(days: readonly Answer[], programmeId: string): Answe
       text: paragraph(text, pointsOn && `See ${listed(changed)} below.`),
       card: card && {
         ...card,
-        name: card.name.replace(/, Day \d: /, `, Day ${index + 1}: `),
+        name: card.name.replace(DAY_IN_NAME, `, Day ${index + 1}: `),
         facts: { ...card.facts, programmeId: days.length > 1 ? programmeId : undefined },
       },
     };

@@ -4,7 +4,7 @@ import { estimateSeconds } from '@/training/estimate';
 import type { Brief, Focus } from '../brief';
 import { bestFirst, inGroupsOf, interleave, overlaps, unique } from '../lists';
 import { AREAS, fitsSlot, type Slot } from './areas';
-import { fullest, HEAVY_REPS, isCompound, type Row, rowFor, withScheme } from './dose';
+import { exercisesOf, fullest, HEAVY_REPS, isCompound, type Row, rowFor, withScheme } from './dose';
 import { FULL_ENOUGH } from './fit';
 import { type Chooser, isFiller, meritOf, poolFor, sameness } from './ranking';
 
@@ -174,7 +174,7 @@ export function draftChoices(
   const merit = new Map(poolFor(chooser).map(exercise => [exercise, meritOf(exercise, chooser)]));
   const pool = [...merit.keys()];
   const rows = [...present];
-  const unplaced = present.map(row => row.exercise);
+  const unplaced = exercisesOf(present);
   const ranked: Exercise[][] = [];
 
   // Threes and fives are for the big two-sided lifts, while there are any.
@@ -189,7 +189,7 @@ export function draftChoices(
         unplaced.splice(alreadyThere, 1);
         continue;
       }
-      const chosen = rows.map(row => row.exercise);
+      const chosen = exercisesOf(rows);
       const hasRoom = (exercise: Exercise): boolean =>
         chosen.filter(other => other.familyId === exercise.familyId).length < mostOfAFamily &&
         !chosen.some(other => isSameButForPosture(exercise, other));
@@ -222,7 +222,7 @@ export function draftChoices(
   if (rows.length < fewestRows(brief)) tryOpenings(3, exercise => !isFiller(exercise, chooser));
   if (rows.length < fewestRows(brief)) tryOpenings(4, () => true);
 
-  const offered = rows.map(row => row.exercise);
+  const offered = exercisesOf(rows);
   return ranked.map(([best, ...rest]) => {
     const families = offered.filter(exercise => exercise !== best).map(exercise => exercise.familyId);
     const others = rest

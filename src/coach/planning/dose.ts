@@ -206,7 +206,12 @@ export function easyRow(exercise: Exercise): Row {
   return { exercise, ...row };
 }
 
+export const exercisesOf = (rows: readonly Row[]): Exercise[] => rows.map(row => row.exercise);
+
 export const HEAVY_REPS = 6;
+
+export const isHeavyRow = ({ exercise, targetReps }: Row): boolean =>
+  isLoaded(exercise) && (targetReps ?? Infinity) <= HEAVY_REPS;
 
 /** The row with the trainee's own numbers, which fitting then leaves alone. */
 export function withScheme(row: Row, { sets, reps, seconds, restSec, eachSide }: Scheme): Row {

@@ -108,6 +108,14 @@ export type Obstacle =
   | { kind: 'joint'; joint: Joint }
   | { kind: 'condition'; condition: Condition };
 
+/** The sore joint or condition that rules an exercise out, whatever gear is at hand. */
+export function bodyObstacleTo(exercise: Exercise, limits: Limits): Obstacle | undefined {
+  const joint = limits.joints.find(sore => isHardOn(sore, exercise));
+  if (joint) return { kind: 'joint', joint };
+  const condition = limits.conditions.find(name => RULED_OUT_BY[name](exercise));
+  return condition && { kind: 'condition', condition };
+}
+
 /** Why this trainee should not be given the exercise, if there is a reason. */
 export function obstacleTo(
   exercise: Exercise,
@@ -115,10 +123,8 @@ export function obstacleTo(
   limits: Limits,
 ): Obstacle | undefined {
   if (!passesEquipment(exercise, equipment)) return { kind: 'equipment' };
-  const joint = limits.joints.find(sore => isHardOn(sore, exercise));
-  if (joint) return { kind: 'joint', joint };
-  const condition = limits.conditions.find(name => RULED_OUT_BY[name](exercise));
-  if (condition) return { kind: 'condition', condition };
+  const bodily = bodyObstacleTo(exercise, limits);
+  if (bodily) return bodily;
   if (!gearOf(exercise).every(gear => isAtHand(gear, limits))) return { kind: 'gear' };
   if (limits.avoided.some(name => isCoveredBy(name, exercise))) return { kind: 'avoided' };
   return exercise.alsoNeeds.every(extra => limits.extras.includes(extra)) ? undefined : { kind: 'extra' };

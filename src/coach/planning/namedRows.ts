@@ -2,7 +2,7 @@ import { findExercise } from '@/catalog/catalog';
 import type { Exercise } from '@/catalog/exercise';
 import { mentionOf } from '../language/mentions';
 import { MOST_ROWS } from './blueprint';
-import { isLoaded, levelOf, type Row, rowFor, withScheme } from './dose';
+import { exercisesOf, isLoaded, levelOf, type Row, rowFor, withScheme } from './dose';
 import { obstacleToNamed } from './eligibility';
 import type { Chooser } from './ranking';
 import { grant, type Granted } from './wanted';
@@ -31,7 +31,7 @@ export function grantWanted(chooser: Chooser): { grants: Granted[]; rows: Row[] 
   const rows: Row[] = [];
   for (const { name, scheme, mostReps, isHint } of brief.wanted.slice(0, MOST_ROWS)) {
     const mention = mentionOf(name);
-    const taken = rows.map(row => row.exercise);
+    const taken = exercisesOf(rows);
     if (!mention) continue;
     const granted = grant(mention, chooser, taken);
     const { asked, given } = granted;

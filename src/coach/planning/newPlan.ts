@@ -16,7 +16,7 @@ import {
   shortfallSentence,
   understoodChips,
 } from './describe';
-import { isCompound, type Row, rowFor, withScheme } from './dose';
+import { exercisesOf, isCompound, type Row, rowFor, withScheme } from './dose';
 import { obstacleTo } from './eligibility';
 import { fitToMinutes } from './fit';
 import { itemsOf } from './items';
@@ -31,7 +31,7 @@ import { settleFocus } from './settle';
 const TOP_UP_BELOW = 0.85;
 
 function withSections(working: readonly Row[], chooser: Chooser): Row[] {
-  const exercises = working.map(row => row.exercise);
+  const exercises = exercisesOf(working);
   const [warmUp, coolDown] = (['warmUp', 'coolDown'] as const).map(section =>
     sectionRows(section, sectionMinutes(chooser.brief, section), exercises, chooser),
   );
@@ -209,7 +209,7 @@ export async function newPlan(
   }
   const { rows, trimmed } = assemble(plan, named, chooser);
   const items = itemsOf(rows, situation);
-  const exercises = rows.map(row => row.exercise);
+  const exercises = exercisesOf(rows);
   const lead = `Here is your ${Math.max(1, estimateMinutes(items))}-minute ${brief.style === 'training' ? 'workout' : 'routine'}.`;
   return {
     text: paragraphs(

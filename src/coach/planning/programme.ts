@@ -25,6 +25,9 @@ export function usualWeekdays(count: number): string {
   return spread ? listed(spread) : `Monday to ${['Friday', 'Saturday', 'Sunday'][count - 5]}`;
 }
 
+/** What `dayName` puts between the programme's name and the day's areas. */
+export const DAY_IN_NAME = /, Day \d: /;
+
 export function dayName(programme: string, index: number, brief: Brief): string {
   const areas = planName({ ...brief, goal: 'general' })
     .replace(/(Leg|Shoulder|Arm|Glute) Workout$/, '$1s')

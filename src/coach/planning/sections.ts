@@ -3,7 +3,7 @@ import type { Muscle } from '@/catalog/tags';
 import { estimateSeconds } from '@/training/estimate';
 import type { Brief } from '../brief';
 import { bestFirst, unique } from '../lists';
-import { easyRow, type Row } from './dose';
+import { easyRow, exercisesOf, type Row } from './dose';
 import { inTrainingOrder } from './order';
 import { type Chooser, meritOf, poolFor, sameness } from './ranking';
 
@@ -40,7 +40,7 @@ export function sectionRows(
   const mostRows = Math.min(MOST_ROWS, Math.max(1, Math.floor(working.length / 2)));
   const rows: Row[] = [];
   while (estimateSeconds(rows) < 0.8 * 60 * minutes && rows.length < mostRows) {
-    const chosen = rows.map(row => row.exercise);
+    const chosen = exercisesOf(rows);
     const need = (muscle: Muscle): number =>
       muscles.includes(muscle)
         ? chosen.some(other => other.primaryMuscles.includes(muscle))

@@ -27,10 +27,11 @@ function latestChanges(chat: readonly ChatMessage[]): string[] {
 
 /** "And squats?" asks the last question again, and "the flyes too" does again what the last edit did. */
 function withLastRepeated(message: string, { chat }: Trainee): string {
-  const sentence = parseSentence(message);
   const [change] = latestChanges(chat);
   const followsCard = chat.at(-1)?.planDraft !== undefined;
-  if (!isJustAName(sentence) || (followsCard && (!change || /\babout\b/.test(sentence.text)))) return message;
+  if (followsCard && !change) return message;
+  const sentence = parseSentence(message);
+  if (!isJustAName(sentence) || (followsCard && /\babout\b/.test(sentence.text))) return message;
   const name = wordsOfMark(sentence, sentence.marks[0]);
   const verb = VERB_BY_CHANGE.get(change?.split(' ')[0]);
   if (verb) return `${verb} the ${name}`;
@@ -66,9 +67,6 @@ const ROW_PRONOUNS = {
 function withPronounNamed(message: string, { chat }: Trainee): string {
   const changes = latestChanges(chat);
   const discussed = lastDiscussed(chat);
-  const name =
-    discussed?.name ??
-    (changes.length === 1 ? exerciseNameIn(changes[0]) : changes.length === 0 ? lastNamed(chat) : undefined);
   const pattern = [
     ROW_PRONOUNS.plain,
     ROW_PRONOUNS.alone,
@@ -78,7 +76,11 @@ function withPronounNamed(message: string, { chat }: Trainee): string {
         ? [ROW_PRONOUNS.added]
         : []),
   ].find(pronoun => pronoun.test(message));
-  if (!name || !pattern) return message;
+  if (!pattern) return message;
+  const name =
+    discussed?.name ??
+    (changes.length === 1 ? exerciseNameIn(changes[0]) : changes.length === 0 ? lastNamed(chat) : undefined);
+  if (!name) return message;
   const namesItsOwn = /EXERCISE|POSITION/.test(
     outlineOf(parseSentence(message.slice(0, message.search(pattern)))),
   );
@@ -91,10 +93,11 @@ const BRINGS_BACK =
 /** "Add the lunges back" means the very row that went, and no back exercise. */
 function withRowRestored(message: string, trainee: Trainee): string {
   const [words, broughtBack, kept] = BRINGS_BACK.exec(message) ?? [];
-  const named = broughtBack ?? kept ?? '';
+  if (!words) return message;
+  const named = broughtBack ?? kept;
   const subject = subjectInView(trainee);
   const sentence = parseSentence(named);
-  if (!words || !subject || !/^(the |my )?EXERCISE$/.test(outlineOf(sentence))) return message;
+  if (!subject || !/^(the |my )?EXERCISE$/.test(outlineOf(sentence))) return message;
   const { matches } = marksOf(sentence, 'exercise')[0].mention;
   const item = itemsTakenOut(subject, trainee).find(({ exerciseId }) =>
     matches.some(({ id }) => id === exerciseId),
@@ -116,14 +119,15 @@ const TAKES_OFFER =
 function withOfferTaken(message: string, trainee: Trainee): string {
   const reply = trainee.chat.at(-1);
   const outgoing = findExercise(memoryOf(reply)?.subjectId ?? '');
+  if (!outgoing) return message;
   const sentence = parseSentence(message);
   const [place] =
     marksOf(sentence, 'position').at(0)?.rows ??
     (/\b(yes|yeah|sure|do|use)\b/.test(sentence.text) ? [0] : []);
   const incoming = place === undefined ? undefined : findExercise(reply?.exerciseIds?.at(place) ?? '');
-  const isOnCard = subjectInView(trainee)?.plan.items.some(item => item.exerciseId === outgoing?.id);
+  const isOnCard = subjectInView(trainee)?.plan.items.some(item => item.exerciseId === outgoing.id);
   return incoming && isOnCard && TAKES_OFFER.test(outlineOf(sentence))
-    ? `swap ${outgoing?.name} for ${incoming.name}`
+    ? `swap ${outgoing.name} for ${incoming.name}`
     : message;
 }
 

@@ -43,21 +43,18 @@ function pointedAt({ sentence, situation }: Turn): Exercise[] {
 
 function formIntent(turn: Turn): Intent {
   const { sentence, gist } = turn;
+  const detail = likeliest(gist.details('form'));
   // "I can't do a push-up yet" gets the easier versions either way, and is worth remembering.
-  if (
-    sentence.marks.some(isTooHard) &&
-    likeliest(gist.details('form')) === 'easier' &&
-    /^i cant\b[^,.?]*$/.test(sentence.text)
-  )
+  if (sentence.marks.some(isTooHard) && detail === 'easier' && /^i cant\b[^,.?]*$/.test(sentence.text))
     return { kind: 'remember', sentence };
   const asksOfAnother = /\bhow (do i|to) (do|perform) (?!it|them|that|this|these|those)/.test(sentence.text);
   const exercises = asksOfAnother ? subjectsOf(sentence, turn.situation) : pointedAt(turn);
   // The trainee's own log says more about a load than any rule does.
   const [mine = exercises[0]] = movesNamed(sentence).map(mark => loggedVersion(mark, turn.situation));
-  const isLogged = mine && isLoaded(mine) && turn.situation.log.exerciseIds().includes(mine.id);
-  if (isLogged && ['load', 'progress'].includes(likeliest(gist.details('form'))))
+  const asksAboutLoad = mine && isLoaded(mine) && ['load', 'progress'].includes(detail);
+  if (asksAboutLoad && turn.situation.log.exerciseIds().includes(mine.id))
     return { kind: 'history', exercises: [mine], asked: 'next' };
-  const bySymptom = likeliest(gist.details('form')) === 'how' ? undefined : subjectOfSymptom(sentence);
+  const bySymptom = detail === 'how' ? undefined : subjectOfSymptom(sentence);
   if (exercises.length > 0) return { kind: 'form', exercises };
   return bySymptom ? { kind: 'form', exercises: [bySymptom] } : { kind: 'question' };
 }

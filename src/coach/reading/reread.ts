@@ -72,14 +72,15 @@ function withoutHabits(sentence: Sentence): Sentence {
 
 /** A request with what the reader heard in it. What is only implied becomes a mark of no words, at the end. */
 export function reread(sentence: Sentence, gist: Gist, isEdit: boolean): Sentence {
-  const marks = (
-    isEdit ? withoutGearAsides(sentence) : withLengthHeard(withoutHabits(sentence), gist)
-  ).flatMap(mark => withRoleHeard(mark, sentence, gist, isEdit));
+  const request = isEdit ? sentence : withoutHabits(sentence);
+  const marks = (isEdit ? withoutGearAsides(sentence) : withLengthHeard(request, gist)).flatMap(mark =>
+    withRoleHeard(mark, sentence, gist, isEdit),
+  );
   const heard = { ...sentence, marks };
   const { length } = sentence.words;
   const implied = [
     ...limitsImplied(heard, gist),
-    ...(isEdit || withoutHabits(sentence) !== sentence ? [] : wishesImplied(heard, gist)),
+    ...(isEdit || request !== sentence ? [] : wishesImplied(heard, gist)),
   ].map((meaning): Mark => ({
     role: 'wanted',
     ...meaning,

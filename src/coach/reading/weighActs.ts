@@ -32,17 +32,15 @@ function byMessage({ gist, sentence, situation, memory }: Turn, setsLimits: bool
     readLimits(sentence, memory.today, 'today').minutes !== memory.today.minutes &&
     !/\?|\b(is|how|what|enough)\b/.test(sentence.text);
   const [logged] = situation.log.exerciseIds();
-  const outright =
-    ASKS_FOR_A_WORKOUT.test(sentence.text) || statesAGoal(sentence) || statesOnlyDays(sentence)
-      ? acts.ask
-      : 0;
+  const asksForWorkout = ASKS_FOR_A_WORKOUT.test(sentence.text);
+  const outright = asksForWorkout || statesAGoal(sentence) || statesOnlyDays(sentence) ? acts.ask : 0;
   return {
     ...acts,
     plan: WANTS_NO_WORKOUT.test(sentence.text) ? 0 : acts.plan + outright,
     flag: 0,
     ask: acts.ask - Math.max(aboutMove, outright),
     form: acts.form + aboutMove,
-    log: ASKS_FOR_A_WORKOUT.test(sentence.text) ? 0 : logged ? 2 * acts.log : acts.log / 2,
+    log: asksForWorkout ? 0 : logged ? 2 * acts.log : acts.log / 2,
     note:
       acts.note +
       (setsLimits && sentence.words.length <= SHORT_MESSAGE ? acts.chat : 0) +
