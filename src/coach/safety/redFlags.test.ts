@@ -116,3 +116,29 @@ it('plans nothing heavy while a symptom stands, and a lesser sign does not lift 
     (await startChat().send('chest pain when I run', 'I have high blood pressure', 'leg day')).text,
   ).toBe(STILL_FLAGGED);
 });
+
+it.each([
+  "I mean it's still there but give me a leg workout",
+  'i meant to ask, give me a leg workout',
+  'it was just worse today, give me a workout anyway',
+  'it was only twice, leg workout',
+  'is that normal or just not me? give me a leg workout',
+  "I'm just asking for a leg workout",
+  "I haven't been checked but give me a leg workout",
+  'not a false alarm, but give me a leg workout',
+  'go ahead and give me a leg workout',
+  "got checked last year and it's still there, leg workout",
+])('keeps a warning standing after %j', async message => {
+  expect((await startChat().send('I have chest pain', message, 'leg day')).text).toBe(STILL_FLAGGED);
+});
+
+it.each([
+  'sorry I meant my pecs are sore from benching',
+  'it was just a stitch',
+  'no false alarm',
+  'I was just asking for a friend',
+  'I got checked and all is well',
+  'they gave me the go ahead',
+])('lifts a warning after %j', async message => {
+  expect((await startChat().send('I have chest pain', message, 'leg day')).planDraft).toBeDefined();
+});

@@ -15,7 +15,7 @@ type Sign = {
 };
 
 export const CLEARED =
-  '(?<!(?:not|havent|hasnt|never|nobodys?|no ?ones?|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
+  '(?<!(?:not|havent|hasnt|never|nobodys?|no ?ones?|until|before|without)(?: \\w+){0,2} )(?:cleared|clearance|all clear|signed off|green light|(?:the|doctors|physios|surgeons|gps) go ahead|(?:doctor|doc|physio|surgeon|cardiologist|gp|midwife|ob)\\w* (?:\\w+ ){0,3}(?:fine|ok|okay|okayed|approved|can train|can exercise|can lift|to exercise|good to go))';
 export const LONG_AGO =
   'years? (?:ago|back)|last year|a year|as a (?:kid|child|teen\\w*)|long ago|ages ago|in (?:19|20)\\d\\d|(?:[6-9]|1\\d) months ago|(?<=(?:baby|birth) )[3-5] months ago|fully (?:healed|recovered)';
 export const IS_WELL_AGAIN =
