@@ -1,5 +1,5 @@
 import { without } from '../lists';
-import { marksOf, mergedScheme } from '../language/sentence';
+import { countsEachSide, marksOf, mergedScheme } from '../language/sentence';
 import { type Gist, LIKELY, likeliest, roleOdds } from '../reader/gist';
 import type { EditTag, WordRole } from '../reader/labels';
 import { readMinutes } from '../reading/readMinutes';
@@ -46,7 +46,9 @@ function numbersEdit(heard: Heard, field: NumberField, sign: number): Edit[] {
     mergedScheme(marksOf(heard, 'scheme'))[field] ?? Number(heard.words.findLast(word => /^\d+$/.test(word)));
   const change: NumberChange = sign === 0 ? { field, how: 'to', value: given } : stepOf(field, sign);
   const target = joinTargets(changedIn(heard).map(pointer => pointer.target));
-  return Number.isNaN(change.value) ? [] : [{ kind: 'numbers', target, changes: [change], eachSide: false }];
+  return Number.isNaN(change.value)
+    ? []
+    : [{ kind: 'numbers', target, changes: [change], eachSide: countsEachSide(heard) }];
 }
 
 function additions(heard: Heard): Edit[] {

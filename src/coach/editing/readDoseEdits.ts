@@ -1,4 +1,4 @@
-import { marksOf } from '../language/sentence';
+import { countsEachSide, marksOf } from '../language/sentence';
 import type { Row } from '../planning/dose';
 import { readGoal } from '../reading/readBrief';
 import { workingRows } from './draft';
@@ -40,7 +40,7 @@ export function readNumbers(clause: Clause, rows: readonly Row[]): Edit[] | unde
       kind: 'numbers',
       target: isSpared ? { rows: others, label: 'other exercises' } : target,
       changes,
-      eachSide: /\b(each|per|a) (side|leg|arm)\b/.test(clause.text),
+      eachSide: countsEachSide(clause),
     },
   ];
 }

@@ -102,3 +102,5 @@ export function hasUnreadWordsNear(
 export function mergedScheme(marks: readonly MarkOf<'scheme'>[]): Scheme {
   return marks.reduce((all, mark) => ({ ...all, ...mark.scheme }), {});
 }
+
+export const countsEachSide = ({ text }: Sentence): boolean => /\b(each|per|a) (side|leg|arm)\b/.test(text);

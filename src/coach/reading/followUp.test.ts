@@ -108,3 +108,12 @@ it.each([
 ])('loses no warning sign in spelling out %j', async texts => {
   expect((await startChat({ plans }).send(...texts)).text).toMatch(/emergency number/);
 });
+
+it.each(['make them 12 each leg', 'make them 12 each side', 'make the forward lunge 12 reps per leg'])(
+  'counts both sides, and changes one row, for %j',
+  async text => {
+    expect(await changesAfter('add forward lunges 3x16 to Push A', text)).toEqual([
+      'Forward Lunge: 3 × 16 → 3 × 24',
+    ]);
+  },
+);

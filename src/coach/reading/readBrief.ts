@@ -1,7 +1,14 @@
 import { clamp } from '@/training/limits';
 import type { Brief, Goal, Limits } from '../brief';
 import type { Mark } from '../language/roles';
-import { marksOf, mergedScheme, outlineOf, type Sentence, wordsOfMark } from '../language/sentence';
+import {
+  countsEachSide,
+  marksOf,
+  mergedScheme,
+  outlineOf,
+  type Sentence,
+  wordsOfMark,
+} from '../language/sentence';
 import { without } from '../lists';
 import { withCustoms } from './customs';
 import { isBuiltUpTo, readAbility } from './readAbility';
@@ -18,7 +25,7 @@ function readWanted(sentence: Sentence): Pick<Brief, 'wanted' | 'scheme'> {
     mark => mark.role === 'wanted' || isBuiltUpTo(mark, sentence),
   );
   const schemes = marksOf(sentence, 'scheme').filter(mark => mark.role !== 'elsewhen');
-  const eachSide = /\b(each|per|a) (side|leg|arm)\b/.test(sentence.text) ? { eachSide: true } : {};
+  const eachSide = countsEachSide(sentence) ? { eachSide: true } : {};
   const numbersLead = schemes.length > 0 && schemes[0].start < (exercises[0]?.start ?? 0);
   const gap = (first: Mark, second: Mark): string =>
     first.end <= second.start ? sentence.words.slice(first.end, second.start).join(' ') : 'none';
